@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["packages/*/src/**/*.test.ts"],
+    globalSetup: ["packages/server/src/testing/vitest-global-setup.ts"],
+    // Tests wait on conditions, so these only bound a hang on a busy machine.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
