@@ -1,0 +1,56 @@
+/** The colours of the app and the public pages, by role. */
+const light = {
+  page: "#ffffff",
+  card: "#fafafa",
+  fill: "#f4f4f5",
+  selected: "#e9e9ec",
+  sidebar: "#f4f4f5",
+  border: "#e4e4e7",
+  outline: "#d0d0d6",
+  scrim: "#00000066",
+  text: "#1a1a1e",
+  quiet: "#63636b",
+  link: "#20744a",
+  danger: "#b04138",
+  primary: "#20744a",
+  dangerFill: "#b04138",
+  onFill: "#ffffff",
+  highlight: "#fdeea3",
+  notice: "#fdf5dc",
+  added: "#166534",
+  addedTint: "#ebf8ef",
+  addedMark: "#c3ebcf",
+  removed: "#b91c1c",
+  removedTint: "#fdf0ef",
+  removedMark: "#fad4d1",
+};
+
+export type Palette = typeof light;
+
+const dark: Palette = {
+  page: "#181b1a",
+  card: "#1e2120",
+  fill: "#272a29",
+  selected: "#2b2f2e",
+  sidebar: "#141716",
+  border: "#2b3130",
+  outline: "#3d4442",
+  scrim: "#00000099",
+  text: "#fafafa",
+  quiet: "#a1a5a4",
+  link: "#7ccba0",
+  danger: "#f08a7e",
+  primary: "#20744a",
+  dangerFill: "#b04138",
+  onFill: "#ffffff",
+  highlight: "#574a12",
+  notice: "#2f2a17",
+  added: "#4ade80",
+  addedTint: "#1b2a21",
+  addedMark: "#1f4a30",
+  removed: "#fca5a5",
+  removedTint: "#2e1f1e",
+  removedMark: "#5c2724",
+};
+
+export const palette = { light, dark };
