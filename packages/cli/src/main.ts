@@ -1,0 +1,18 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { SetupError } from "@aiwiki/server/setup-error";
+import { description, version } from "../../../package.json";
+
+// Service files and `.env` templates often leave a setting blank, which means "use the default".
+for (const [name, value] of Object.entries(process.env)) {
+  if (value?.trim() === "") delete process.env[name];
+}
+
+const program = new Command("aiwiki").description(description).version(version);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  program.error(`error: ${error.message}`);
+}
