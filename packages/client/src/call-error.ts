@@ -1,0 +1,53 @@
+import {
+  type ErrorCode,
+  type ErrorDetails,
+  errorReplySchema,
+  isErrorCode,
+} from "@aiwiki/protocol/errors";
+import { isAxiosError } from "axios";
+
+/** The server's own codes, and the ways in which a call can fail without an answer from it. */
+export type FailureCode = ErrorCode | "unreachable" | "timeout" | "unexpected_reply";
+
+export class CallError extends Error {
+  readonly code: FailureCode;
+  /** The HTTP status, or null where no reply came. */
+  readonly status: number | null;
+  readonly details: ErrorDetails;
+
+  constructor(
+    code: FailureCode,
+    message: string,
+    status: number | null,
+    details: ErrorDetails = {},
+  ) {
+    super(message);
+    this.name = "CallError";
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+}
+
+export function unexpectedReply(status: number): CallError {
+  return new CallError(
+    "unexpected_reply",
+    `The reply (HTTP ${status}) is not from an AI Editable Wiki server.`,
+    status,
+  );
+}
+
+/** Axios errors hold the request, token included, so none of them leaves the client. */
+export function toCallError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response) {
+    return error.code === "ECONNABORTED" || error.code === "ETIMEDOUT"
+      ? new CallError("timeout", "The server took too long to answer.", null)
+      : new CallError("unreachable", "Server not reachable.", null);
+  }
+  const { status, data } = error.response;
+  const reply = errorReplySchema.safeParse(data);
+  if (!reply.success) return unexpectedReply(status);
+  const { code, message, ...details } = reply.data.error;
+  return new CallError(isErrorCode(code) ? code : "internal", message, status, details);
+}

@@ -1,0 +1,48 @@
+import { slug as slugOf } from "github-slugger";
+import { firstCharacters } from "./text";
+
+const UUID = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
+const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
+const SHORT_ID = /^[0-9a-f]{8}$/i;
+// A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.
+const IN_ADDRESS = new RegExp(`(?:/n|/pages|/w/[^/]+)/(${UUID})`, "i");
+const IN_LINK = /^(?:\[\[)?node:([0-9a-f-]+)(?:\|.*)?(?:\]\])?$/i;
+
+export function isUuid(text: string): boolean {
+  return WHOLE_UUID.test(text);
+}
+
+export function isShortId(text: string): boolean {
+  return SHORT_ID.test(text);
+}
+
+/** The first eight characters of a node's id, which are unique in its wiki. */
+export function shortId(id: string): string {
+  return id.slice(0, 8);
+}
+
+/** The uuid or short id in an id, a node link or an address, or null where there is none. */
+export function readNodeId(text: string): string | null {
+  const given = text.trim();
+  const id = IN_ADDRESS.exec(given)?.[1] ?? IN_LINK.exec(given)?.[1] ?? given;
+  return isUuid(id) || isShortId(id) ? id.toLowerCase() : null;
+}
+
+export function nodePath(id: string): string {
+  return `/n/${id}`;
+}
+
+export function signUpPath(code: string): string {
+  return `/sign-up?code=${encodeURIComponent(code)}`;
+}
+
+/** The readable end of a public address. It is empty for a title with no letter or digit. */
+export function titleSlug(title: string): string {
+  const words = slugOf(title).replace(/[\uFE00-\uFE0F]/g, "");
+  return firstCharacters(words.replace(/-+/g, "-"), 60).replace(/^-|-$/g, "");
+}
+
+export function publicPagePath(wikiSlug: string, node: { id: string; title: string }): string {
+  const slug = titleSlug(node.title);
+  return `/w/${wikiSlug}/${node.id}${slug === "" ? "" : `-${encodeURIComponent(slug)}`}`;
+}

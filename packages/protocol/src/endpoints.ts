@@ -1,0 +1,225 @@
+import { z } from "zod";
+import {
+  handleSchema,
+  passwordChangeSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+} from "./accounts";
+import {
+  changedNodeSchema,
+  changeListSchema,
+  deletedListSchema,
+  runListSchema,
+  undoRequestSchema,
+  undoResultSchema,
+  versionDetailSchema,
+  versionListSchema,
+} from "./history";
+import { LIMITS } from "./limits";
+import {
+  actorSchema,
+  nextCursorSchema,
+  nodeIdSchema,
+  nodeLabelSchema,
+  nodeSchema,
+  outlineSchema,
+  pageSchema,
+} from "./nodes";
+import { changeRequestSchema, changeResultSchema } from "./operations";
+import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
+import { storableText } from "./text";
+import {
+  connectionSchema,
+  connectionSettingsSchema,
+  memberSchema,
+  roleSchema,
+  visibilitySchema,
+  wikiSchema,
+  wikiSettingsSchema,
+} from "./wikis";
+
+export type Method = "GET" | "POST" | "PATCH" | "DELETE";
+
+/**
+ * One HTTP route, from which both the server and the client take their types. `input` holds the
+ * path's parameters together with the query (GET, DELETE) or the JSON body (POST, PATCH).
+ */
+export interface Endpoint<
+  Input extends z.ZodObject = z.ZodObject,
+  Output extends z.ZodType = z.ZodType,
+> {
+  method: Method;
+  path: string;
+  input: Input;
+  output: Output;
+}
+
+export function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
+  method: Method,
+  path: string,
+  input: Shape,
+  output: Output,
+): Endpoint<z.ZodObject<Shape, z.core.$strict>, Output> {
+  return { method, path, input: z.strictObject(input), output };
+}
+
+export function takesBody(method: Method): boolean {
+  return method === "POST" || method === "PATCH";
+}
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber<number | string> {
+  const rule = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number<number | string>(rule).int(rule).min(min, rule).max(max, rule);
+}
+
+const W = "/api/wikis/:wiki_id";
+const N = `${W}/nodes/:node_id`;
+const wiki = { wiki_id: z.string() };
+const node = { ...wiki, node_id: nodeIdSchema };
+const paged = { cursor: storableText.max(200).optional() };
+const byActor = { actor_kind: actorSchema.shape.kind.optional() };
+const done = z.object({});
+
+export const endpoints = {
+  health: endpoint(
+    "GET",
+    "/health",
+    {},
+    z.object({ name: z.literal("aiwiki"), version: z.string(), open_sign_up: z.boolean() }),
+  ),
+
+  signUp: endpoint("POST", "/auth/sign-up", signUpSchema.shape, sessionSchema),
+  signIn: endpoint("POST", "/auth/sign-in", signInSchema.shape, sessionSchema),
+  signOut: endpoint("POST", "/auth/sign-out", {}, done),
+  changePassword: endpoint("POST", "/auth/password", passwordChangeSchema.shape, done),
+  signUpLink: endpoint("GET", "/auth/sign-up-link", {}, z.object({ url: z.string() })),
+
+  locateNode: endpoint(
+    "GET",
+    "/api/nodes/:node_id",
+    { node_id: nodeIdSchema },
+    z.object({ wiki_id: z.string() }),
+  ),
+  listWikis: endpoint("GET", "/api/wikis", {}, z.object({ wikis: z.array(wikiSchema) })),
+  createWiki: endpoint(
+    "POST",
+    "/api/wikis",
+    { ...wikiSettingsSchema.shape, visibility: visibilitySchema.default("team") },
+    wikiSchema,
+  ),
+  readWiki: endpoint("GET", W, wiki, wikiSchema),
+  updateWiki: endpoint("PATCH", W, { ...wiki, ...wikiSettingsSchema.partial().shape }, wikiSchema),
+  deleteWiki: endpoint("DELETE", W, { ...wiki, slug: storableText.trim().toLowerCase() }, done),
+
+  readNode: endpoint("GET", N, node, nodeSchema),
+  readOutline: endpoint(
+    "GET",
+    `${N}/outline`,
+    {
+      ...node,
+      depth: wholeNumber(0, LIMITS.outlineDepth).default(2),
+      limit: wholeNumber(1, LIMITS.outlineNodes).default(LIMITS.outlineNodes),
+      ...paged,
+    },
+    outlineSchema,
+  ),
+  readPage: endpoint("GET", `${N}/page`, { ...node, ...paged }, pageSchema),
+  listBacklinks: endpoint(
+    "GET",
+    `${N}/backlinks`,
+    { ...node, ...paged },
+    z.object({ backlinks: z.array(nodeLabelSchema), next_cursor: nextCursorSchema }),
+  ),
+  listVersions: endpoint("GET", `${N}/versions`, { ...node, ...paged }, versionListSchema),
+  readVersion: endpoint(
+    "GET",
+    `${N}/versions/:version`,
+    { ...node, version: wholeNumber(0, 2 ** 31 - 1) },
+    versionDetailSchema,
+  ),
+  readLinkTitles: endpoint(
+    "POST",
+    `${W}/link-titles`,
+    { ...wiki, ids: z.array(z.string().max(65)).max(5000) },
+    pageSchema.pick({ link_titles: true }),
+  ),
+
+  applyChange: endpoint(
+    "POST",
+    `${W}/changes`,
+    { ...wiki, ...changeRequestSchema.shape },
+    changeResultSchema,
+  ),
+  listChanges: endpoint(
+    "GET",
+    `${W}/changes`,
+    { ...wiki, ...byActor, run_id: z.guid().optional(), ...paged },
+    changeListSchema,
+  ),
+  listChangeVersions: endpoint(
+    "GET",
+    `${W}/changes/:change_id/versions`,
+    { ...wiki, change_id: z.guid(), ...paged },
+    z.object({ versions: z.array(changedNodeSchema), next_cursor: nextCursorSchema }),
+  ),
+  listRuns: endpoint("GET", `${W}/runs`, { ...wiki, ...byActor, ...paged }, runListSchema),
+  listDeleted: endpoint("GET", `${W}/deleted`, { ...wiki, ...paged }, deletedListSchema),
+  undo: endpoint("POST", `${W}/undo`, { ...wiki, ...undoRequestSchema.shape }, undoResultSchema),
+
+  search: endpoint(
+    "GET",
+    `${W}/search`,
+    {
+      ...wiki,
+      q: querySchema,
+      under_id: nodeIdSchema.optional(),
+      limit: wholeNumber(1, LIMITS.searchResults).default(LIMITS.searchResults),
+    },
+    searchResultsSchema,
+  ),
+  listQueries: endpoint("GET", `${W}/queries`, wiki, recentQueriesSchema),
+  saveQuery: endpoint("POST", `${W}/queries`, { ...wiki, text: querySchema }, done),
+  clearQueries: endpoint("DELETE", `${W}/queries`, wiki, done),
+
+  listMembers: endpoint("GET", `${W}/members`, wiki, z.object({ members: z.array(memberSchema) })),
+  addMember: endpoint(
+    "POST",
+    `${W}/members`,
+    { ...wiki, handle: handleSchema, role: roleSchema },
+    memberSchema,
+  ),
+  updateMember: endpoint(
+    "PATCH",
+    `${W}/members/:user_id`,
+    { ...wiki, user_id: z.guid(), role: roleSchema },
+    memberSchema,
+  ),
+  removeMember: endpoint("DELETE", `${W}/members/:user_id`, { ...wiki, user_id: z.guid() }, done),
+
+  listConnections: endpoint(
+    "GET",
+    `${W}/connections`,
+    wiki,
+    z.object({ connections: z.array(connectionSchema) }),
+  ),
+  createConnection: endpoint(
+    "POST",
+    `${W}/connections`,
+    { ...wiki, ...connectionSettingsSchema.shape },
+    connectionSchema.extend({ token: z.string() }),
+  ),
+  revokeConnection: endpoint(
+    "DELETE",
+    `${W}/connections/:connection_id`,
+    { ...wiki, connection_id: z.guid() },
+    done,
+  ),
+
+  exportWiki: endpoint(
+    "GET",
+    `${W}/export`,
+    wiki,
+    z.object({ files: z.array(z.object({ path: z.string(), content: z.string() })) }),
+  ),
+};

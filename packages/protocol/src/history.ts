@@ -1,0 +1,135 @@
+import { z } from "zod";
+import { actorSchema, nextCursorSchema, nodeLabelSchema, pathSchema } from "./nodes";
+import { requestIdSchema } from "./operations";
+
+const versionOpSchema = z.enum(["create", "rewrite", "rename", "move", "delete", "restore"]);
+export type VersionOp = z.infer<typeof versionOpSchema>;
+
+/** One step of a node's history: `op` took it from `version` to the next. A create is version 0. */
+const versionSchema = z.object({
+  version: z.number(),
+  op: versionOpSchema,
+  actor: actorSchema,
+  note: z.string().nullable(),
+  change_id: z.string(),
+  created_at: z.string(),
+});
+export type Version = z.infer<typeof versionSchema>;
+
+const nodeStateSchema = nodeLabelSchema.extend({ version: z.number(), deleted: z.boolean() });
+
+export const versionListSchema = z.object({
+  node: nodeStateSchema,
+  versions: z.array(versionSchema),
+  next_cursor: nextCursorSchema,
+});
+export type VersionList = z.infer<typeof versionListSchema>;
+
+export const versionDetailSchema = versionSchema.extend({
+  snapshot_title: z.string(),
+  snapshot_body: z.string(),
+  snapshot_parent_id: z.string().nullable(),
+  snapshot_deleted: z.boolean(),
+  /** The path to the old parent, as that parent stands today. */
+  snapshot_path: pathSchema,
+  /** Whether this step changed the node's parent or its place among its siblings. */
+  moved: z.boolean(),
+  /** The node just after this step. */
+  after: z.object({ title: z.string(), body_md: z.string(), path: pathSchema }),
+  current: nodeStateSchema.extend({ body_md: z.string() }),
+  /** The current title of each live node that these bodies link to. */
+  link_titles: z.record(z.string(), z.string()),
+});
+export type VersionDetail = z.infer<typeof versionDetailSchema>;
+
+/** A step within a change. `title` and `deleted` are the node's current ones. */
+export const changedNodeSchema = z.object({
+  node_id: z.string(),
+  title: z.string(),
+  deleted: z.boolean(),
+  version: z.number(),
+  op: versionOpSchema,
+});
+export type ChangedNode = z.infer<typeof changedNodeSchema>;
+
+const changeSchema = z.object({
+  id: z.string(),
+  run_id: z.string(),
+  revision: z.number(),
+  actor: actorSchema,
+  note: z.string().nullable(),
+  is_undo: z.boolean(),
+  created_at: z.string(),
+  version_count: z.number(),
+  /** The first of its steps; `versions_cursor` leads to the rest. */
+  versions: z.array(changedNodeSchema),
+  versions_cursor: nextCursorSchema,
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const changeListSchema = z.object({
+  changes: z.array(changeSchema),
+  next_cursor: nextCursorSchema,
+});
+export type ChangeList = z.infer<typeof changeListSchema>;
+
+/** One actor's changes with gaps under ten minutes. */
+const runSchema = z.object({
+  id: z.string(),
+  actor: actorSchema,
+  started_at: z.string(),
+  ended_at: z.string(),
+  /** The wiki's revision after the run's latest change. */
+  revision: z.number(),
+  change_count: z.number(),
+  version_count: z.number(),
+  /** The latest note among its changes. */
+  note: z.string().nullable(),
+  /** A few of the nodes that it touched last. */
+  nodes: z.array(nodeLabelSchema),
+});
+export type Run = z.infer<typeof runSchema>;
+
+export const runListSchema = z.object({ runs: z.array(runSchema), next_cursor: nextCursorSchema });
+export type RunList = z.infer<typeof runListSchema>;
+
+/** The top of a deleted subtree. Restoring `version - 1` at `version` brings it back. */
+const deletedNodeSchema = nodeLabelSchema.extend({
+  version: z.number(),
+  deleted_at: z.string(),
+  deleted_by: actorSchema,
+  descendants: z.number(),
+  path: pathSchema,
+});
+export type DeletedNode = z.infer<typeof deletedNodeSchema>;
+
+export const deletedListSchema = z.object({
+  nodes: z.array(deletedNodeSchema),
+  next_cursor: nextCursorSchema,
+});
+export type DeletedList = z.infer<typeof deletedListSchema>;
+
+export const undoRequestSchema = z.strictObject({
+  change_ids: z.array(z.guid().toLowerCase()).min(1).optional(),
+  run_id: z.guid().optional(),
+  dry_run: z.boolean().optional(),
+  request_id: requestIdSchema.optional(),
+});
+export type UndoRequest = z.infer<typeof undoRequestSchema>;
+
+const skipReasonSchema = z.enum([
+  "changed_since",
+  "already_undone",
+  "holds_kept_nodes",
+  "would_cycle",
+]);
+export type SkipReason = z.infer<typeof skipReasonSchema>;
+
+export const undoResultSchema = z.object({
+  /** Null for a dry run, and where every node was skipped. */
+  change_id: z.string().nullable(),
+  revision: z.number(),
+  undone: z.array(nodeLabelSchema.extend({ effect: z.enum(["reverted", "deleted", "revived"]) })),
+  skipped: z.array(nodeLabelSchema.extend({ reason: skipReasonSchema })),
+});
+export type UndoResult = z.infer<typeof undoResultSchema>;

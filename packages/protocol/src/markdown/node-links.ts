@@ -1,0 +1,60 @@
+import { canonicalTarget, mayHoldNodeLinks, NODE_LINK_PATTERN } from "./node-link-rules";
+import { markdownParser } from "./parser";
+
+/** A node link outside code, with its place in the source. */
+export interface NodeLink {
+  /** A uuid or short id in lower case, an @ref, or whatever else was typed. */
+  target: string;
+  /** The label as typed, or null for a link that shows its target's title. */
+  label: string | null;
+  start: number;
+  end: number;
+}
+
+const TARGET_OFFSET = "[[node:".length;
+
+export function findNodeLinks(markdown: string): NodeLink[] {
+  if (!mayHoldNodeLinks(markdown)) return [];
+  // Inline tokens carry no offsets, so each candidate's number takes the place of its target.
+  const candidates: NodeLink[] = [];
+  const numbered = markdown.replace(
+    NODE_LINK_PATTERN,
+    (link: string, target: string, label: string | undefined, start: number) => {
+      const number = candidates.length;
+      candidates.push({
+        target: canonicalTarget(target),
+        label: label ?? null,
+        start,
+        end: start + link.length,
+      });
+      return `[[node:${number}${link.slice(TARGET_OFFSET + target.length)}`;
+    },
+  );
+  const links = new Set<string>();
+  for (const block of markdownParser.parse(numbered, {})) {
+    for (const token of block.children ?? []) {
+      if (token.type === "node_link") links.add(token.info);
+    }
+  }
+  return candidates.filter((_, number) => links.has(String(number)));
+}
+
+/** The source with each of its links replaced by what `write` makes of it. */
+export function replaceNodeLinks(
+  markdown: string,
+  links: readonly NodeLink[],
+  write: (link: NodeLink, source: string) => string,
+): string {
+  let written = "";
+  let from = 0;
+  for (const link of links) {
+    written += markdown.slice(from, link.start) + write(link, markdown.slice(link.start, link.end));
+    from = link.end;
+  }
+  return written + markdown.slice(from);
+}
+
+/** The source of a link, pointed at another target. */
+export function retargetNodeLink(link: NodeLink, source: string, target: string): string {
+  return `[[node:${target}${source.slice(TARGET_OFFSET + link.target.length)}`;
+}

@@ -1,0 +1,139 @@
+import type { Env, Token } from "markdown-it";
+import { LIMITS } from "../limits";
+import { byteLength, firstCharacters, fitsInBytes, foldText } from "../text";
+import { blockParser, markdownParser } from "./parser";
+import { splitIntoParts } from "./parts";
+import { inlineText } from "./plain-text";
+import { liftDefinitions } from "./reference-definitions";
+import { WikiError } from "../errors";
+
+/** One node of a split document. */
+export interface DocumentSection {
+  title: string;
+  body: string;
+  /** The index of its parent in the list, or null for the first, which is the document itself. */
+  parent: number | null;
+}
+
+interface Heading {
+  level: number;
+  /** Its markdown, without the marks that make it a heading. */
+  source: string;
+  start: number;
+  end: number;
+}
+
+const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:[\w-]+:|[ #-]).*\n|\n)*?)---(?:\n|$)/;
+
+// Leaves room for short ids in links, which grow when they are saved.
+const PART_BYTES = LIMITS.bodyBytes * 0.75;
+
+function findHeadings(tokens: readonly Token[]): Heading[] {
+  return tokens.flatMap((token, index) => {
+    if (token.type !== "heading_open" || token.level > 0 || !token.map) return [];
+    const [start, end] = token.map;
+    return [
+      { level: Number(token.tag.slice(1)), source: tokens[index + 1]?.content ?? "", start, end },
+    ];
+  });
+}
+
+/** A title is plain text, so a heading that holds more than that also stays in the body. */
+function readHeading(source: string, env: Env): { title: string; kept: string } {
+  const tokens = markdownParser.parseInline(source, env)[0]?.children ?? [];
+  const text = inlineText(tokens).replace(/\s+/g, " ").trim().normalize("NFC");
+  const title = firstCharacters(text, LIMITS.titleCharacters).trim();
+  const holdsMore =
+    title !== text || tokens.some(({ type }) => ["link_open", "image", "node_link"].includes(type));
+  return { title: title || "…", kept: holdsMore ? source : "" };
+}
+
+function joinBlocks(...blocks: string[]): string {
+  return blocks.filter((block) => block !== "").join("\n\n");
+}
+
+function withoutBlankEdges(lines: readonly (string | null)[]): string {
+  return lines
+    .filter((line) => line !== null)
+    .join("\n")
+    .replace(/^(?:[ \t]*\n)+/, "")
+    .trimEnd();
+}
+
+function continuationTitle(title: string, part: number): string {
+  const suffix = ` (${part})`;
+  return firstCharacters(title, LIMITS.titleCharacters - suffix.length) + suffix;
+}
+
+/**
+ * Splits markdown (with LF line ends) into one section per heading, in reading order, losing no
+ * text. A first heading that repeats `title` is the document's own. A section over the body limit
+ * goes on in its first children.
+ */
+export function splitDocument(title: string, markdown: string): DocumentSection[] {
+  // Front matter would otherwise read as a rule and an underlined heading.
+  const source = markdown
+    .replace(/^\uFEFF/, "")
+    .replace(FRONT_MATTER, (_, fields: string) => `~~~~yaml\n${fields}~~~~\n`);
+  const env: Env = {};
+  const tokens = blockParser.parse(source, env);
+  const headings = findHeadings(tokens);
+  const { lines, definitionsFor } = liftDefinitions(source, tokens, env);
+  const sections: DocumentSection[] = [];
+  let definitionBytes = 0;
+
+  function withDefinitions(text: string): string {
+    const definitions = definitionsFor(text);
+    definitionBytes += byteLength(definitions);
+    if (definitionBytes > 4 * LIMITS.documentBytes) {
+      throw new WikiError(
+        "limit_exceeded",
+        `The link definitions, repeated in each section that uses them, pass ${4 * LIMITS.documentBytes} bytes. Write the links inline.`,
+      );
+    }
+    return joinBlocks(text, definitions);
+  }
+
+  function fit(text: string, partBytes: number): string[] {
+    const body = withDefinitions(text);
+    if (fitsInBytes(body, LIMITS.bodyBytes) || partBytes < 1024) return [body];
+    return splitIntoParts(text, partBytes).flatMap((part) => fit(part, partBytes / 2));
+  }
+
+  function addSection(sectionTitle: string, text: string, parent: number | null): number {
+    const index = sections.length;
+    fit(text, PART_BYTES).forEach((body, part) => {
+      sections.push(
+        part === 0
+          ? { title: sectionTitle, body, parent }
+          : { title: continuationTitle(sectionTitle, part + 1), body, parent: index },
+      );
+    });
+    return index;
+  }
+
+  function textBetween(start: number, next: Heading | undefined): string {
+    return withoutBlankEdges(lines.slice(start, next?.start));
+  }
+
+  let opening = textBetween(0, headings[0]);
+  const [first] = headings;
+  const firstHeading = first && readHeading(first.source, env);
+  if (first && firstHeading && foldText(firstHeading.title) === foldText(title)) {
+    headings.shift();
+    opening = joinBlocks(opening, firstHeading.kept, textBetween(first.end, headings[0]));
+  }
+  addSection(title, opening, null);
+
+  const open: { level: number; index: number }[] = [];
+  headings.forEach((heading, number) => {
+    while ((open.at(-1)?.level ?? 0) >= heading.level) open.pop();
+    const read = readHeading(heading.source, env);
+    const text = joinBlocks(read.kept, textBetween(heading.end, headings[number + 1]));
+    open.push({
+      level: heading.level,
+      index: addSection(read.title, text, open.at(-1)?.index ?? 0),
+    });
+  });
+  return sections;
+}

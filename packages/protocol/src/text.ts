@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+const encoder = new TextEncoder();
+
+// With the u flag, a surrogate range matches only halves that lack their partner.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+export function byteLength(text: string): number {
+  return encoder.encode(text).length;
+}
+
+/** Whether the text takes at most `limit` bytes of UTF-8, without encoding it where that is plain. */
+export function fitsInBytes(text: string, limit: number): boolean {
+  return text.length * 3 <= limit || (text.length <= limit && byteLength(text) <= limit);
+}
+
+/** The first `count` code points, so that no emoji is cut in half. */
+export function firstCharacters(text: string, count: number): string {
+  return text.length <= count
+    ? text
+    : Array.from(text.slice(0, count * 2))
+        .slice(0, count)
+        .join("");
+}
+
+/** The form in which text compares equal whatever its case and accents. */
+export function foldText(text: string): string {
+  return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+}
+
+export const storableText = z
+  .string()
+  .refine((text) => !UNSTORABLE.test(text), "must not contain a NUL or half of a surrogate pair");
+
+/** Trimmed text on one line, measured in code points. */
+export function lineOfText(max: number, min = 1): z.ZodString {
+  return storableText
+    .trim()
+    .normalize("NFC")
+    .refine((text) => !/[\n\r]/.test(text), "must be on one line")
+    .refine(
+      (text) => firstCharacters(text, max) === text && firstCharacters(text, min - 1) !== text,
+      `must be ${min} to ${max} characters`,
+    );
+}
+
+/** Markdown as it is stored: line ends become LF, and nothing else changes. */
+export const markdownText = storableText.overwrite((text) => text.replace(/\r\n?/g, "\n"));

@@ -1,0 +1,33 @@
+import { type Migration, Migrator, sql } from "kysely";
+import { SetupError } from "../setup-error";
+import { type Database, rowsOf } from "./connect";
+import * as core from "./migrations/0001-core";
+
+/** In the order in which they run. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "0001-core": core,
+};
+
+async function refuseNewerDatabase(db: Database): Promise<void> {
+  const [table] = await rowsOf(
+    db,
+    sql<{ found: boolean }>`select to_regclass('kysely_migration') is not null as found`,
+  );
+  if (!table?.found) return;
+  const applied = await rowsOf(db, sql<{ name: string }>`select name from kysely_migration`);
+  if (applied.some(({ name }) => !Object.hasOwn(MIGRATIONS, name))) {
+    throw new SetupError(
+      "This database was written by a newer release of aiwiki. Upgrade aiwiki to open it.",
+    );
+  }
+}
+
+/** Brings the schema up to date, or up to `last`, in one transaction and under a lock that other servers wait for. */
+export async function migrate(db: Database, last?: string): Promise<void> {
+  await refuseNewerDatabase(db);
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await (last === undefined
+    ? migrator.migrateToLatest()
+    : migrator.migrateTo(last));
+  if (error) throw error;
+}
