@@ -51,7 +51,9 @@ export async function prepareDataDir(dataDir: string, account: Account): Promise
   if (await canReach(account, dataDir)) return;
 
   // Opening a folder that holds anything else, such as /root, would expose that too.
-  const isOurs = (await fs.readdir(dataDir)).every((name) => /^(postgres|programs-)/.test(name));
+  const isOurs = (await fs.readdir(dataDir)).every((name) =>
+    /^(postgres|programs-|lock$)/.test(name),
+  );
   if (isOurs && (await canReach(account, path.dirname(dataDir)))) {
     await fs.chmod(dataDir, (await fs.stat(dataDir)).mode | 0o011);
     return;

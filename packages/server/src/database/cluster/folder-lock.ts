@@ -27,11 +27,16 @@ export async function lockFolder(folder: string): Promise<FolderLock | undefined
   }
 }
 
-async function holdSocketName(folder: string): Promise<FolderLock> {
+/** A name that is the same by any path to the folder, and differs for a copy of it. */
+export async function folderIdentity(folder: string): Promise<string> {
   const { dev, ino } = await stat(folder, { bigint: true });
+  return `aiwiki-${dev}-${ino}-data`;
+}
+
+async function holdSocketName(folder: string): Promise<FolderLock> {
   const namespace = process.platform === "win32" ? "\\\\.\\pipe\\" : "\0";
   const holder = createServer((socket) => socket.destroy()).unref();
-  await once(holder.listen(`${namespace}aiwiki-${dev}-${ino}`), "listening");
+  await once(holder.listen(namespace + (await folderIdentity(folder))), "listening");
   return { release: () => new Promise((resolve) => holder.close(() => resolve())) };
 }
 

@@ -54,18 +54,27 @@ export async function startPrivateCluster(options: ClusterOptions): Promise<Priv
     await stopPostmaster(installation);
     const port = await startOnFreePort(installation);
     const stopWatching = keepRunning(installation, port, options.onRestart);
+    let stopping: Promise<void> | undefined;
     return {
       url: await clusterUrl(installation.folder, port),
-      async stop() {
-        await stopWatching();
-        await stopPostmaster(installation);
-        await lock.release();
-      },
+      stop: () =>
+        (stopping ??= stopWatching()
+          .then(() => stopPostmaster(installation))
+          .then(lock.release)),
     };
   } catch (error) {
     await lock.release();
     throw error;
   }
+}
+
+/** For one-off commands: shares a running server's Postgres, or else starts it for the while. */
+export async function borrowPrivateCluster(options: ClusterOptions): Promise<PrivateCluster> {
+  const folder = clusterFolder(options.dataDir);
+  // A folder that cannot be read is explained by the attempt to start.
+  const running = await findPostmaster(folder).catch(() => undefined);
+  if (!running?.isReady) return startPrivateCluster(options);
+  return { url: await clusterUrl(folder, running.port), stop: () => Promise.resolve() };
 }
 
 async function install(options: ClusterOptions, account: Account): Promise<Installation> {
@@ -102,7 +111,7 @@ function keepRunning(
   async function watch(): Promise<void> {
     const pause = { signal: stopped.signal, ref: false };
     while (await sleep(WATCH_INTERVAL_MS, true, pause).catch(() => false)) {
-      if (await findPostmaster(installation.folder)) continue;
+      if (await findPostmaster(installation.folder).catch(() => "unknown")) continue;
       onRestart?.();
       await startPostmaster(installation, port).catch(() => undefined);
     }

@@ -1,0 +1,65 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { clusterFolder } from "@aiwiki/server/database/cluster/cluster-folder";
+import {
+  borrowPrivateCluster,
+  type ClusterOptions,
+  type PrivateCluster,
+} from "@aiwiki/server/database/cluster/private-cluster";
+import { SetupError } from "@aiwiki/server/setup-error";
+import { Option } from "commander";
+import envPaths from "env-paths";
+
+export interface DatabaseOptions {
+  dataDir: string;
+}
+
+export const DATABASE_HELP = `
+Environment:
+  DATABASE_URL         use this PostgreSQL instead of a private one in the data folder
+  AIWIKI_POSTGRES      programs for the private one: "bundled", or a bin folder`;
+
+export function dataDirOption(): Option {
+  // Root's home is closed to the account that Postgres runs as.
+  const isRoot = process.getuid?.() === 0;
+  return new Option("--data-dir <folder>", "where the private database is kept")
+    .env("AIWIKI_DATA_DIR")
+    .default(isRoot ? "/var/lib/aiwiki" : envPaths("aiwiki", { suffix: "" }).data);
+}
+
+export function clusterOptions({ dataDir }: DatabaseOptions): ClusterOptions {
+  return { dataDir: path.resolve(dataDir), postgres: process.env.AIWIKI_POSTGRES };
+}
+
+/** The operator's own Postgres, if DATABASE_URL names one. */
+export function externalDatabase(): PrivateCluster | undefined {
+  const url = process.env.DATABASE_URL?.trim();
+  if (!url) return undefined;
+  if (!/^postgres(ql)?:\/\//.test(url)) {
+    throw new SetupError(
+      "DATABASE_URL must look like postgres://user:password@host:5432/database.",
+    );
+  }
+  return { url, stop: () => Promise.resolve() };
+}
+
+/** Runs a one-off job on the database that `serve` would use, whether or not it is running. */
+export async function withDatabase<Result>(
+  options: DatabaseOptions,
+  job: (url: string) => Promise<Result>,
+): Promise<Result> {
+  const database = externalDatabase() ?? (await borrowPrivateCluster(clusterOptions(options)));
+  try {
+    return await job(database.url);
+  } finally {
+    await database.stop();
+  }
+}
+
+/** Keeps a mistyped folder from being answered with a new, empty database. */
+export function requireExistingDatabase({ dataDir }: DatabaseOptions): void {
+  if (externalDatabase() || existsSync(clusterFolder(dataDir).root)) return;
+  throw new SetupError(
+    `There is no database in ${path.resolve(dataDir)}. Give the --data-dir or DATABASE_URL that the server uses.`,
+  );
+}
