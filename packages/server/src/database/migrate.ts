@@ -2,10 +2,12 @@ import { type Migration, Migrator, sql } from "kysely";
 import { SetupError } from "../setup-error";
 import { type Database, rowsOf } from "./connect";
 import * as core from "./migrations/0001-core";
+import * as search from "./migrations/0002-search";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   "0001-core": core,
+  "0002-search": search,
 };
 
 async function refuseNewerDatabase(db: Database): Promise<void> {
