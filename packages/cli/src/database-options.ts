@@ -7,24 +7,26 @@ import {
   type PrivateCluster,
 } from "@aiwiki/server/database/cluster/private-cluster";
 import { SetupError } from "@aiwiki/server/setup-error";
-import { Option } from "commander";
+import { Command, Option } from "commander";
 import envPaths from "env-paths";
 
 export interface DatabaseOptions {
   dataDir: string;
 }
 
-export const DATABASE_HELP = `
+const ENVIRONMENT_HELP = `
 Environment:
-  DATABASE_URL         use this PostgreSQL instead of a private one in the data folder
-  AIWIKI_POSTGRES      programs for the private one: "bundled", or a bin folder`;
+  DATABASE_URL         use this PostgreSQL instead of a private one
+  AIWIKI_POSTGRES      the private one's programs: "bundled", or a bin folder`;
 
-export function dataDirOption(): Option {
+/** A command that reaches the database, with the settings that say where it is. */
+export function databaseCommand(name: string): Command {
   // Root's home is closed to the account that Postgres runs as.
   const isRoot = process.getuid?.() === 0;
-  return new Option("--data-dir <folder>", "where the private database is kept")
+  const dataDir = new Option("--data-dir <folder>", "where the private database is kept")
     .env("AIWIKI_DATA_DIR")
     .default(isRoot ? "/var/lib/aiwiki" : envPaths("aiwiki", { suffix: "" }).data);
+  return new Command(name).addOption(dataDir).addHelpText("after", ENVIRONMENT_HELP);
 }
 
 export function clusterOptions({ dataDir }: DatabaseOptions): ClusterOptions {

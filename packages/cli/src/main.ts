@@ -2,6 +2,8 @@
 import { Command } from "commander";
 import { SetupError } from "@aiwiki/server/setup-error";
 import { description, version } from "../../../package.json";
+import { backupCommand } from "./commands/backup";
+import { restoreCommand } from "./commands/restore";
 
 // Service files and `.env` templates often leave a setting blank, which means "use the default".
 for (const [name, value] of Object.entries(process.env)) {
@@ -9,6 +11,8 @@ for (const [name, value] of Object.entries(process.env)) {
 }
 
 const program = new Command("aiwiki").description(description).version(version);
+program.addCommand(backupCommand());
+program.addCommand(restoreCommand());
 
 try {
   await program.parseAsync();
