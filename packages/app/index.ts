@@ -1,0 +1,3 @@
+// Themes must be registered before the router loads any screen's style sheet.
+import "./src/styles/register-themes";
+import "expo-router/entry";

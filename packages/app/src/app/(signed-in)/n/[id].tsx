@@ -1,0 +1,1 @@
+export { NodeAddressScreen as default } from "../../../shell/node-address-screen";

@@ -1,0 +1,83 @@
+import { flip, offset, shift, useFloating } from "@floating-ui/react-native";
+import { type ReactNode, useLayoutEffect } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { size, space } from "../../styles/theme";
+import { Backdrop } from "./backdrop";
+import { Icon } from "./icon";
+import { closeMenu, type OpenMenu, useOpenMenu } from "./menu";
+import { MenuLayer } from "./menu-layer";
+import { surface } from "./surface";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+type Measured = (x: number, y: number, width: number, height: number) => void;
+
+/** Draws the one open menu, so that a row pays nothing for having one. */
+export function MenuHost(): ReactNode {
+  const open = useOpenMenu((state) => state.open);
+  return (
+    open && (
+      <MenuLayer label={open.menu.label} onClose={closeMenu}>
+        <Backdrop onPress={closeMenu} />
+        <MenuCard {...open} />
+      </MenuLayer>
+    )
+  );
+}
+
+function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
+  const { refs, x, y, update } = useFloating({
+    placement: `bottom-${align}`,
+    sameScrollView: false,
+    middleware: [offset(space.xs), flip(), shift({ padding: space.sm, crossAxis: true })],
+  });
+  const { setReference, setFloating } = refs;
+  useLayoutEffect(() => {
+    setReference(
+      anchor && "pageX" in anchor
+        ? { measureInWindow: (report: Measured) => report(anchor.pageX, anchor.pageY, 0, 0) }
+        : anchor,
+    );
+  }, [anchor, setReference]);
+  return (
+    <View
+      ref={setFloating}
+      collapsable={false}
+      role="menu"
+      aria-label={menu.label}
+      onLayout={update}
+      style={[surface.floating, styles.menu, styles.at(x, y)]}
+    >
+      {menu.items.map((item) => (
+        <Touchable
+          key={item.label}
+          role="menuitem"
+          disabled={item.disabled}
+          onPress={() => {
+            closeMenu();
+            // Once the menu has given the focus back, so that a sheet can take it.
+            setTimeout(item.onPress);
+          }}
+          style={styles.item}
+        >
+          {item.icon && <Icon icon={item.icon} size={16} />}
+          <Text kind="small">{item.label}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { position: "absolute", minWidth: 208, padding: space.xs },
+  // The corner is where it waits to be measured.
+  at: (left: number, top: number) => ({ left, top, opacity: left === 0 && top === 0 ? 0 : 1 }),
+  item: {
+    minHeight: { phone: size.touch, wide: 36 },
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.md,
+  },
+});

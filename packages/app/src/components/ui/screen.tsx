@@ -1,0 +1,72 @@
+import { type Href, useFocusEffect } from "expo-router";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { type ReactNode, useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { setWindowTitle } from "../../device/window";
+import { goBack } from "../../shell/links";
+import { OfflineBanner } from "../../shell/offline-banner";
+import { space } from "../../styles/theme";
+import { Column } from "./column";
+import { Header } from "./header";
+import { IconButton } from "./icon-button";
+import { KeyboardScroll } from "./keyboard";
+import { Text } from "./text";
+
+interface Props {
+  title: string;
+  /** Shows the back arrow. It leads here when there is no earlier screen, as after a reload. */
+  back?: Href;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A header and the Offline banner above a body that scrolls by itself, such as a list. */
+export function Screen({ title, back, actions, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
+  return (
+    <View role="main" style={styles.screen}>
+      <Header>
+        {back && <IconButton icon={ArrowLeft} label={t("back")} onPress={() => goBack(back)} />}
+        <Text
+          kind="heading"
+          role="heading"
+          numberOfLines={1}
+          style={[styles.title, !back && styles.firstTitle]}
+        >
+          {title}
+        </Text>
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </Header>
+      <OfflineBanner />
+      <View style={styles.body}>{children}</View>
+    </View>
+  );
+}
+
+/** A screen for forms and settings: a centred column that scrolls, clear of the keyboard. */
+export function FormScreen({ children, ...screen }: Props): ReactNode {
+  return (
+    <Screen {...screen}>
+      <KeyboardScroll>
+        <Column style={styles.form}>{children}</Column>
+      </KeyboardScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  screen: { flex: 1, backgroundColor: theme.colors.page },
+  title: { flex: 1, marginHorizontal: space.xs },
+  firstTitle: { marginLeft: space.md },
+  actions: { flexDirection: "row", alignItems: "center", gap: { phone: 0, wide: space.xs } },
+  body: { flex: 1 },
+  form: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingTop: space.xl,
+    paddingBottom: space.xl + runtime.insets.bottom,
+  },
+}));

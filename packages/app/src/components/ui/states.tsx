@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { failureCode, isGone } from "../../data/failure";
+import { useOnline } from "../../data/online";
+import { errorText } from "../../i18n/error-text";
+import { space } from "../../styles/theme";
+import { Button } from "./button";
+import { Spinner } from "./spinner";
+import { Text } from "./text";
+import { showFailure } from "./toast-store";
+
+/** One quiet line and at most one button. */
+export function Empty({ text, action }: { text: string; action?: ReactNode }): ReactNode {
+  return (
+    <View style={styles.centre}>
+      <Text kind="small" tone="quiet" style={styles.line}>
+        {text}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <View style={styles.centre}>
+      <Spinner />
+    </View>
+  );
+}
+
+interface Props {
+  query: { error: unknown; isFetching: boolean; refetch: () => unknown };
+}
+
+/** Stands in for a query that has no data yet: a spinner, or what went wrong and Retry. */
+export function QueryState({ query }: Props): ReactNode {
+  const { t } = useTranslation(["common", "shell"]);
+  const online = useOnline();
+  const { error, isFetching, refetch } = query;
+  const mayPass = Boolean(error) && !isFetching && online && !isGone(error);
+  useEffect(() => {
+    if (!mayPass || failureCode(error) === "unauthorized") return undefined;
+    return showFailure(error, () => void refetch());
+  }, [mayPass, error, refetch]);
+
+  if (!error || isFetching) return <Loading />;
+  if (!mayPass) return <Empty text={online ? errorText(error) : t("shell:notStored")} />;
+  return (
+    <Empty
+      text={t("loadFailed")}
+      action={<Button label={t("loadAgain")} onPress={() => void refetch()} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.lg,
+    padding: space.xl,
+  },
+  line: { textAlign: "center", maxWidth: 360 },
+});

@@ -1,0 +1,7 @@
+import { t } from "i18next";
+import { failureCode } from "../data/failure";
+
+/** What went wrong, in the reader's language. The server's own message is English, so it isn't used. */
+export function errorText(error: unknown): string {
+  return t(failureCode(error), { ns: "errors" });
+}

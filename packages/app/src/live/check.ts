@@ -1,0 +1,63 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { Wiki } from "@aiwiki/protocol/wikis";
+import { isConnectionFailure, isGone } from "../data/failure";
+import { useConnection } from "../data/online";
+import { queryClient, queryKeyOf, refreshQueries } from "../data/query-client";
+import { type Account, useSession } from "../data/session";
+
+const TIMEOUT_MS = 8000;
+
+/** The revision of each wiki for which its reads were last refreshed. */
+const refreshedAt = new Map<string, number>();
+
+/** Asks whether the server is there and whether the open wiki has changed. Never raises a toast. */
+export async function check(account: Account, wikiId: string | null): Promise<void> {
+  const options = { timeoutMs: TIMEOUT_MS };
+  let wiki: Wiki | null = null;
+  let failure: unknown = null;
+  try {
+    if (wikiId === null) await account.client.call(endpoints.health, {}, options);
+    else wiki = await account.client.call(endpoints.readWiki, { wiki_id: wikiId }, options);
+  } catch (error) {
+    failure = error;
+  }
+  if (useSession.getState().account !== account) return;
+  setOnline(!isConnectionFailure(failure));
+  if (wiki) noteRevision(wiki);
+  else if (wikiId !== null && isGone(failure)) await dropWiki(account, wikiId);
+}
+
+function setOnline(online: boolean): void {
+  if (online === useConnection.getState().online) return;
+  useConnection.setState({ online });
+  if (online) void refreshQueries();
+  else void readWaitingFromStorage();
+}
+
+/** Screens that still wait for a first reply can have the stored one now. */
+async function readWaitingFromStorage(): Promise<void> {
+  await queryClient.cancelQueries();
+  await queryClient.refetchQueries({
+    type: "active",
+    predicate: (query) => query.state.data === undefined,
+  });
+}
+
+function noteRevision(wiki: Wiki): void {
+  queryClient.setQueryData(queryKeyOf(endpoints.readWiki, { wiki_id: wiki.id }), wiki);
+  if (refreshedAt.get(wiki.id) === wiki.revision) return;
+  refreshedAt.set(wiki.id, wiki.revision);
+  void refreshQueries(wiki.id);
+}
+
+/** Notes the revision at which a wiki is first opened, before any of its pages is read. */
+export function noteOpened(wiki: Wiki): void {
+  if (!refreshedAt.has(wiki.id)) refreshedAt.set(wiki.id, wiki.revision);
+}
+
+/** The wiki was deleted, or the reader removed from it. */
+async function dropWiki({ cache }: Account, wikiId: string): Promise<void> {
+  await cache.forget((scope) => scope === wikiId);
+  void queryClient.resetQueries({ queryKey: [wikiId] });
+  void refreshQueries("account");
+}

@@ -1,0 +1,45 @@
+import { type Href, router } from "expo-router";
+
+function withQuery(path: string, query: Record<string, string | undefined>): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value ? `${name}=${encodeURIComponent(value)}` : [],
+  );
+  return pairs.length > 0 ? `${path}?${pairs.join("&")}` : path;
+}
+
+/** The address of every screen. */
+export const links = {
+  /** `next` is where to go once signed in. */
+  signIn: (next?: string) => withQuery("/sign-in", { next }),
+  signUp: (code?: string, next?: string) => withQuery("/sign-up", { code, next }),
+  wikis: () => "/",
+  newWiki: () => "/new",
+  settings: () => "/settings",
+  connect: (request: string) => withQuery("/connect", { request }),
+  node: (nodeId: string) => `/n/${nodeId}`,
+  tree: (wikiId: string) => `/wikis/${wikiId}`,
+  /** `find` is text to scroll to and highlight. */
+  page: (wikiId: string, nodeId: string, find?: string) =>
+    withQuery(`/wikis/${wikiId}/pages/${nodeId}`, { find }),
+  editSource: (wikiId: string, nodeId: string) => `/wikis/${wikiId}/pages/${nodeId}/edit`,
+  history: (wikiId: string, nodeId: string) => `/wikis/${wikiId}/pages/${nodeId}/history`,
+  version: (wikiId: string, nodeId: string, version: number) =>
+    `/wikis/${wikiId}/pages/${nodeId}/history/${version}`,
+  search: (wikiId: string) => `/wikis/${wikiId}/search`,
+  changes: (wikiId: string) => `/wikis/${wikiId}/changes`,
+  members: (wikiId: string) => `/wikis/${wikiId}/members`,
+  connections: (wikiId: string) => `/wikis/${wikiId}/connections`,
+  export: (wikiId: string) => `/wikis/${wikiId}/export`,
+  editWiki: (wikiId: string) => `/wikis/${wikiId}/edit`,
+};
+
+/** Returns to the previous screen, or to `fallback` when the app was opened on this one. */
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+/** Where Sign in leads: its `next` parameter, if that is a screen of this app. */
+export function afterSignIn(next: string | undefined): string {
+  return next && /^\/[a-z]/.test(next) && !next.startsWith("/sign-") ? next : links.wikis();
+}

@@ -1,0 +1,25 @@
+import { isUuid } from "@aiwiki/protocol/addresses";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "../components/ui/screen";
+import { QueryState } from "../components/ui/states";
+import { isGone } from "../data/failure";
+import { useRead } from "../data/queries";
+import { links } from "./links";
+import { NotFoundScreen } from "./not-found-screen";
+
+/** A node's permanent address names no wiki, so this finds it and opens the Page there. */
+export function NodeAddressScreen(): ReactNode {
+  const { t } = useTranslation("shell");
+  const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
+  const query = useRead(endpoints.locateNode, { node_id: id }, { enabled: isUuid(id) });
+  if (!isUuid(id) || isGone(query.error)) return <NotFoundScreen />;
+  if (query.data) return <Redirect href={links.page(query.data.wiki_id, id)} />;
+  return (
+    <Screen title={t("opening")} back={links.wikis()}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "../components/ui/banner";
+import { useOnline } from "../data/online";
+
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation("shell");
+  if (useOnline()) return null;
+  return <Banner edgeToEdge icon={CloudOff} title={t("offline")} detail={t("offlineDetail")} />;
+}

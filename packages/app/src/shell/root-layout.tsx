@@ -1,0 +1,45 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { MenuHost } from "../components/ui/menu-host";
+import { ToastHost } from "../components/ui/toast-host";
+import { queryClient } from "../data/query-client";
+import { restoreSession, useSession } from "../data/session";
+import { restoreLanguage } from "../i18n/language";
+import { useChecks } from "../live/use-checks";
+import { useFontsReady } from "../styles/fonts";
+import { DeviceProviders } from "./device-providers";
+import { ScreenStack } from "./screen-stack";
+
+export function RootLayout(): ReactNode {
+  const fontsReady = useFontsReady();
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    // What can't be read counts as not stored: the app then opens on Sign in.
+    void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
+  }, []);
+  useChecks(useSession((state) => state.account));
+  return (
+    <DeviceProviders>
+      <QueryClientProvider client={queryClient}>
+        <View style={styles.app}>
+          <StatusBar />
+          {fontsReady && restored && <ScreenStack />}
+          <MenuHost />
+          <ToastHost />
+        </View>
+      </QueryClientProvider>
+    </DeviceProviders>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  app: {
+    flex: 1,
+    paddingLeft: runtime.insets.left,
+    paddingRight: runtime.insets.right,
+    backgroundColor: theme.colors.page,
+  },
+}));

@@ -1,0 +1,120 @@
+import { router, usePathname } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Header } from "../components/ui/header";
+import { Icon } from "../components/ui/icon";
+import { IconButton } from "../components/ui/icon-button";
+import { Text } from "../components/ui/text";
+import { Touchable } from "../components/ui/touchable";
+import { useWiki } from "../data/current-wiki";
+import { useOnline } from "../data/online";
+import { useSession } from "../data/session";
+import { size, space } from "../styles/theme";
+import { useWide } from "../styles/use-wide";
+import { links } from "./links";
+import { OfflineBanner } from "./offline-banner";
+import { WikiMenu } from "./wiki-menu";
+
+/** The wiki's tree and its ways out: beside the page on wide screens, the Tree screen on phones. */
+export function Sidebar(): ReactNode {
+  const { t } = useTranslation("shell");
+  const { wiki } = useWiki();
+  const wide = useWide();
+  return (
+    <View role={wide ? "navigation" : "main"} aria-label={wiki.title} style={styles.sidebar}>
+      <Header>
+        <WikiMenu />
+      </Header>
+      {!wide && <OfflineBanner />}
+      <View style={styles.shortcuts}>
+        <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />
+        <Shortcut icon={Clock} label={t("changes")} href={links.changes(wiki.id)} />
+      </View>
+      <View style={styles.tree} />
+      <View style={styles.footer}>
+        <ServerStatus />
+        <IconButton
+          icon={Settings}
+          label={t("settings")}
+          onPress={() => router.push(links.settings())}
+        />
+      </View>
+    </View>
+  );
+}
+
+function Shortcut(props: { icon: LucideIcon; label: string; href: string }): ReactNode {
+  const selected = usePathname() === props.href;
+  return (
+    <Touchable
+      selected={selected}
+      disabled={!useOnline()}
+      onPress={() => router.navigate(props.href)}
+      style={styles.shortcut}
+    >
+      <Icon icon={props.icon} size={16} />
+      <Text tone={selected ? "text" : "quiet"} style={styles.shortcutLabel}>
+        {props.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function ServerStatus(): ReactNode {
+  const { t } = useTranslation("shell");
+  const online = useOnline();
+  const server = useSession((state) => state.lastServer ?? "");
+  return (
+    <View style={styles.status}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(online ? "online" : "offline")}
+        style={[styles.dot, online && styles.dotOnline]}
+      />
+      <Text kind="small" tone="quiet" numberOfLines={1} style={styles.server}>
+        {server.replace(/^https?:\/\//, "")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  sidebar: {
+    width: { phone: "100%", wide: size.sidebar },
+    height: "100%",
+    paddingBottom: runtime.insets.bottom,
+    borderRightWidth: { phone: 0, wide: 1 },
+    borderColor: theme.colors.border,
+    backgroundColor: { phone: theme.colors.page, wide: theme.colors.sidebar },
+  },
+  shortcuts: { padding: space.sm },
+  shortcut: {
+    minHeight: { phone: size.touch, wide: size.pointer },
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  shortcutLabel: { fontSize: { phone: 16, wide: 14 } },
+  tree: { flex: 1 },
+  footer: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg + space.xs,
+    paddingRight: space.sm,
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+  },
+  status: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: theme.colors.quiet },
+  dotOnline: { backgroundColor: theme.colors.link },
+  server: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { Wiki } from "@aiwiki/protocol/wikis";
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Screen } from "../components/ui/screen";
+import { QueryState } from "../components/ui/states";
+import { type CurrentWiki, WikiContext } from "../data/current-wiki";
+import { isGone } from "../data/failure";
+import { readOptions } from "../data/queries";
+import { noteOpened } from "../live/check";
+import { useWatchedWiki } from "../live/use-checks";
+import { useWide } from "../styles/use-wide";
+import { links } from "./links";
+import { ScreenStack } from "./screen-stack";
+import { Sidebar } from "./sidebar";
+
+function withoutRevision(wiki: Wiki): CurrentWiki {
+  const { id, slug, title, visibility, role, root_node_id, origin } = wiki;
+  return { id, slug, title, visibility, role, root_node_id, origin };
+}
+
+export function WikiLayout(): ReactNode {
+  const { t } = useTranslation("shell");
+  const { wikiId } = useLocalSearchParams<{ wikiId: string }>();
+  const { queryKey, queryFn } = readOptions(endpoints.readWiki, { wiki_id: wikiId });
+  const query = useQuery({
+    queryKey,
+    queryFn: async (context) => {
+      const wiki = await queryFn(context);
+      noteOpened(wiki);
+      return wiki;
+    },
+    select: withoutRevision,
+  });
+  if (query.data && !isGone(query.error)) return <WikiFrame key={wikiId} wiki={query.data} />;
+  return (
+    <Screen title={t(isGone(query.error) ? "notFound" : "opening")} back={links.wikis()}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}
+
+function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
+  const wide = useWide();
+  useWatchedWiki(wiki.id);
+  return (
+    <WikiContext value={wiki}>
+      <View style={styles.frame}>
+        {wide && <Sidebar />}
+        <View style={styles.screens}>
+          <ScreenStack />
+        </View>
+      </View>
+    </WikiContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: "row" },
+  screens: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { palette } from "@aiwiki/protocol/palette";
+import { StyleSheet } from "react-native-unistyles";
+import { size } from "./theme";
+
+const themes = { light: { colors: palette.light }, dark: { colors: palette.dark } };
+const breakpoints = { phone: 0, wide: size.wideFrom };
+
+type Themes = typeof themes;
+type Breakpoints = typeof breakpoints;
+
+declare module "react-native-unistyles" {
+  export interface UnistylesThemes extends Themes {}
+  export interface UnistylesBreakpoints extends Breakpoints {}
+}
+
+StyleSheet.configure({ themes, breakpoints, settings: { adaptiveThemes: true } });
