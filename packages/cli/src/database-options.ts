@@ -42,6 +42,12 @@ export function externalDatabase(): PrivateCluster | undefined {
       "DATABASE_URL must look like postgres://user:password@host:5432/database.",
     );
   }
+  // The driver also takes a URL with a user and no host, for a Unix socket.
+  if (url.includes("#") || !URL.canParse(url.replace("@/", "@localhost/"))) {
+    throw new SetupError(
+      "DATABASE_URL is not a valid URL. In its password, write # as %23, / as %2F and ? as %3F.",
+    );
+  }
   return { url, stop: () => Promise.resolve() };
 }
 
