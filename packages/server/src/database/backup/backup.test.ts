@@ -3,6 +3,7 @@ import path from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { beforeAll, expect, onTestFinished, test } from "vitest";
 import { databaseContents } from "../../testing/database-contents";
+import { emptyDatabase } from "../../testing/empty-database";
 import { temporaryFolder } from "../../testing/temporary-folder";
 import {
   createThrowawayDatabase,
@@ -26,12 +27,6 @@ const AWKWARD_TEXTS = [
 const EMPTY = { schema: [], rows: {} };
 
 let source;
-
-async function emptyDatabase(adminUrl = process.env.TEST_DATABASE_URL) {
-  const database = await createThrowawayDatabase(adminUrl);
-  onTestFinished(database.drop);
-  return database.url;
-}
 
 async function backupOf(url) {
   const file = path.join(await temporaryFolder(), "wiki.backup");
