@@ -27,6 +27,12 @@
         scrollbar-width: thin;
         scrollbar-color: #8886 transparent;
       }
+      /* Beside a pointer, a row shows its menu button only while it is pointed at or focused. */
+      @media (hover: hover) and (min-width: 720px) {
+        .reveals:not(:hover, :focus-within) .revealed {
+          opacity: 0;
+        }
+      }
       @keyframes rise {
         from {
           opacity: 0;

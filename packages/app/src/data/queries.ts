@@ -23,6 +23,9 @@ interface ReadOptions {
   subscribed?: boolean;
 }
 
+/** For the tree and pages, which are drawn from memory until the wiki's revision changes. */
+export const UNTIL_REVISED = { staleTime: Infinity, gcTime: 30 * 60_000 };
+
 /** The key and fetcher of a read, for React Query's own functions. */
 export function readOptions<Input extends z.ZodObject, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,

@@ -1,11 +1,13 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
 import { router, usePathname } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Header } from "../components/ui/header";
 import { Icon } from "../components/ui/icon";
@@ -14,18 +16,21 @@ import { Text } from "../components/ui/text";
 import { Touchable } from "../components/ui/touchable";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
-import { useSession } from "../data/session";
+import { api, useSession } from "../data/session";
+import { useAction } from "../data/use-action";
 import { size, space } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
+import { Tree } from "../tree/tree";
 import { links } from "./links";
 import { OfflineBanner } from "./offline-banner";
 import { WikiMenu } from "./wiki-menu";
 
 /** The wiki's tree and its ways out: beside the page on wide screens, the Tree screen on phones. */
-export function Sidebar(): ReactNode {
-  const { t } = useTranslation("shell");
+export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
+  const { t } = useTranslation(["shell", "tree"]);
   const { wiki } = useWiki();
   const wide = useWide();
+  const refresh = useAction(() => api().call(endpoints.readWiki, { wiki_id: wiki.id }));
   return (
     <View role={wide ? "navigation" : "main"} aria-label={wiki.title} style={styles.sidebar}>
       <Header>
@@ -36,9 +41,20 @@ export function Sidebar(): ReactNode {
         <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />
         <Shortcut icon={Clock} label={t("changes")} href={links.changes(wiki.id)} />
       </View>
-      <View style={styles.tree} />
+      <View style={styles.tree}>
+        <Tree inFront={inFront} refresh={refresh} />
+      </View>
       <View style={styles.footer}>
         <ServerStatus />
+        {/* A browser has no pull to refresh. */}
+        {Platform.OS === "web" && (
+          <IconButton
+            icon={RefreshCw}
+            label={t("tree:refresh")}
+            disabled={refresh.pending}
+            onPress={refresh.run}
+          />
+        )}
         <IconButton
           icon={Settings}
           label={t("settings")}
@@ -94,13 +110,13 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderColor: theme.colors.border,
     backgroundColor: { phone: theme.colors.page, wide: theme.colors.sidebar },
   },
-  shortcuts: { padding: space.sm },
+  shortcuts: { paddingVertical: space.sm, paddingHorizontal: { phone: space.xs, wide: space.sm } },
   shortcut: {
     minHeight: { phone: size.touch, wide: size.pointer },
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
-    paddingHorizontal: space.sm,
+    gap: { phone: 14, wide: space.sm },
+    paddingHorizontal: { phone: 14, wide: space.sm },
   },
   shortcutLabel: { fontSize: { phone: 16, wide: 14 } },
   tree: { flex: 1 },

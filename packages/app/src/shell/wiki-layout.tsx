@@ -50,7 +50,7 @@ function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
   return (
     <WikiContext value={wiki}>
       <View style={styles.frame}>
-        {wide && <Sidebar />}
+        {wide && <Sidebar inFront />}
         <View style={styles.screens}>
           <ScreenStack />
         </View>

@@ -5,10 +5,10 @@ import { size, space } from "../../styles/theme";
 
 /** The centred reading column, with its gutters. */
 export function Column({ style, ...rest }: ViewProps): ReactNode {
-  return <View {...rest} style={[styles.column, style]} />;
+  return <View {...rest} style={[readingColumn.column, style]} />;
 }
 
-const styles = StyleSheet.create({
+export const readingColumn = StyleSheet.create({
   column: {
     width: "100%",
     maxWidth: size.column + 2 * space.xl,

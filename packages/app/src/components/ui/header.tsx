@@ -20,7 +20,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
   },
   bar: {
     minHeight: { phone: 56, wide: 48 },
-    paddingHorizontal: { phone: space.xs, wide: space.sm },
+    paddingLeft: { phone: space.xs, wide: space.sm },
+    paddingRight: space.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: { phone: 0, wide: space.xs },

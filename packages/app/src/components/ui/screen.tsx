@@ -19,11 +19,13 @@ interface Props {
   /** Shows the back arrow. It leads here when there is no earlier screen, as after a reload. */
   back?: Href;
   actions?: ReactNode;
+  /** For a body with a title of its own: whether that has scrolled away, so the header repeats it. */
+  echoTitle?: boolean;
   children: ReactNode;
 }
 
 /** A header and the Offline banner above a body that scrolls by itself, such as a list. */
-export function Screen({ title, back, actions, children }: Props): ReactNode {
+export function Screen({ title, back, actions, echoTitle, children }: Props): ReactNode {
   const { t } = useTranslation();
   useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
   return (
@@ -32,11 +34,11 @@ export function Screen({ title, back, actions, children }: Props): ReactNode {
         {back && <IconButton icon={ArrowLeft} label={t("back")} onPress={() => goBack(back)} />}
         <Text
           kind="heading"
-          role="heading"
+          role={echoTitle === undefined ? "heading" : undefined}
           numberOfLines={1}
           style={[styles.title, !back && styles.firstTitle]}
         >
-          {title}
+          {echoTitle !== false && title}
         </Text>
         {actions && <View style={styles.actions}>{actions}</View>}
       </Header>

@@ -5,7 +5,7 @@ export const surface = StyleSheet.create((theme) => ({
   floating: {
     borderRadius: 12,
     borderWidth: 1,
-    borderColor: theme.colors.border,
+    borderColor: theme.colors.outline,
     backgroundColor: theme.colors.card,
     boxShadow: "0 8px 24px rgba(0, 0, 0, 0.16)",
   },

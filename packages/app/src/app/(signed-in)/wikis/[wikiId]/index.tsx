@@ -1,1 +1,1 @@
-export { Sidebar as default } from "../../../../shell/sidebar";
+export { WikiHomeScreen as default } from "../../../../shell/wiki-home-screen";

@@ -1,0 +1,39 @@
+import { type ReactNode, startTransition, useEffect, useState } from "react";
+
+/**
+ * How much of something long to draw now. It starts at one `step` and grows by another after each
+ * paint, so the first screen comes at once and no task is long. It ends a step past `total`, so
+ * that a live edit doesn't take the end away for a moment.
+ */
+function useDrawBudget(total: number, step: number): number {
+  const [budget, setBudget] = useState(total <= step ? total + step : step);
+  useEffect(() => {
+    if (budget >= total) return undefined;
+    const next = budget + step >= total ? total + step : budget + step;
+    const timer = setTimeout(() => startTransition(() => setBudget(next)), 16);
+    return () => clearTimeout(timer);
+  }, [budget, total, step]);
+  return budget;
+}
+
+/** The leading items that start within a growing budget, of which `spent` goes to what is above. */
+export function useGradual<Item>(
+  items: readonly Item[],
+  weigh: (item: Item) => number,
+  step: number,
+  spent = 0,
+): readonly Item[] {
+  let total = spent;
+  const starts: number[] = [];
+  for (const item of items) {
+    starts.push(total);
+    total += weigh(item);
+  }
+  const budget = useDrawBudget(total, step);
+  return items.filter((_, index) => (starts[index] ?? 0) < budget);
+}
+
+/** Draws many children a few at a time. */
+export function Gradual({ step, children }: { step: number; children: ReactNode[] }): ReactNode {
+  return children.slice(0, useDrawBudget(children.length, step));
+}

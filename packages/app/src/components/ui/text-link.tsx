@@ -1,0 +1,60 @@
+import { openURL } from "expo-linking";
+import { router } from "expo-router";
+import { t } from "i18next";
+import type { ReactNode } from "react";
+import { type GestureResponderEvent, Platform, Text, type TextProps } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { showToast } from "./toast-store";
+
+/** Props that make a text or pressable a real link in a browser, where it can open in a new tab. */
+export function linkProps(
+  href: string,
+  go: (href: string) => void = router.push,
+): { role: "link"; href: string; onPress: (event?: GestureResponderEvent) => void } {
+  return {
+    role: "link",
+    href,
+    onPress(event) {
+      if (Platform.OS === "web" && event?.nativeEvent instanceof MouseEvent) {
+        const { ctrlKey, metaKey, shiftKey } = event.nativeEvent;
+        if (ctrlKey || metaKey || shiftKey) return;
+        event.preventDefault();
+      }
+      go(href);
+    },
+  };
+}
+
+function openOutside(url: string): void {
+  openURL(url).catch(() => showToast({ text: t("openFailed"), failed: true }));
+}
+
+const NEW_TAB = { target: "_blank", rel: "noopener noreferrer" };
+
+interface Props extends TextProps {
+  /** A screen of this app, or an address outside it. */
+  href: string;
+}
+
+/** A link within a run of text. */
+export function TextLink({ href, style, ...rest }: Props): ReactNode {
+  const outside = Platform.select<object>({
+    web: { role: "link", href, hrefAttrs: NEW_TAB },
+    default: linkProps(href, openOutside),
+  });
+  return (
+    <Text
+      {...rest}
+      {...(href.startsWith("/") ? linkProps(href) : outside)}
+      style={[styles.link, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  link: {
+    color: theme.colors.link,
+    textDecorationLine: "underline",
+    _web: { textDecorationThickness: "1px", textUnderlineOffset: "3px" },
+  },
+}));

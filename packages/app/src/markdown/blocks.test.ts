@@ -1,0 +1,32 @@
+import { expect, test } from "vitest";
+import { blockText, splitIntoBlocks } from "./blocks";
+
+function keys(source) {
+  return splitIntoBlocks(source).map((block) => block.key);
+}
+
+test("a body splits at its top level only", () => {
+  const blocks = splitIntoBlocks("# One\n\n- a\n\n  b\n- c\n\n```\nx\n\ny\n```\n\n---");
+  expect(blocks.map((block) => blockText(block).trim().replace(/\s+/g, " "))).toEqual([
+    "One",
+    "a b c",
+    "x y",
+    "",
+  ]);
+});
+
+test("blocks keep their keys when text is added above them, and repeats differ", () => {
+  const before = keys("same\n\nsame\n\n- item");
+  expect(new Set(before).size).toBe(3);
+  expect(keys("new\n\nsame\n\nsame\n\n- item").slice(1)).toEqual(before);
+});
+
+test.each([
+  ["- [ ] task", "- [x] task"],
+  ["# a", "## a"],
+  ["1. a", "2. a"],
+  ["[a]\n\n[a]: https://one.example", "[a]\n\n[a]: https://two.example"],
+  ["| a |\n| :- |", "| a |\n| -: |"],
+])("%j and %j have different keys", (one, other) => {
+  expect(keys(one)).not.toEqual(keys(other));
+});

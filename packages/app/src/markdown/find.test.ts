@@ -1,0 +1,27 @@
+import { expect, test } from "vitest";
+import { bestMatch, findTerms, matchRanges } from "./find";
+
+function marked(text, find) {
+  return matchRanges(text, findTerms(find)).map(([start, end]) => text.slice(start, end));
+}
+
+test.each([
+  ["Ask João first", "joao", ["João"]],
+  ["Ask Joa\u0303o first", "JOÃO", ["Joa\u0303o"]],
+  ["Retention policy", "retenti", ["Retention"]],
+  ["call refreshAccessToken()", "access token", ["Access", "Token"]],
+  ["src/auth/session.ts and OPS-4412", "session.ts 4412", ["session", "ts", "4412"]],
+  ["我们的备份策略很简单", "备份", ["备份"]],
+  ["IT fixed its items", "IT", ["IT"]],
+  ["a concatenated cat", "cat", ["cat"]],
+  ["anything", "( | !", []],
+])("in %j, %j marks %j", (text, find, expected) => {
+  expect(marked(text, find)).toEqual(expected);
+});
+
+test("the best match is the first text with the most different words", () => {
+  const terms = findTerms("retention period");
+  const texts = ["retention, retention", "the period of retention", "retention period"];
+  expect(bestMatch(texts, terms)).toBe(1);
+  expect(bestMatch(["nothing here"], terms)).toBe(-1);
+});

@@ -1,0 +1,49 @@
+import { isUuid, readNodeId } from "@aiwiki/protocol/addresses";
+import { createContext, type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { TextLink } from "../components/ui/text-link";
+import { useWiki } from "../data/current-wiki";
+import { links } from "../shell/links";
+import { Highlighted } from "./highlight";
+
+/** The current title of each live node that is linked to; null until that is known. */
+export const LinkTitles = createContext<Readonly<Record<string, string>> | null>(null);
+
+export function NodeLink({ target, label }: { target: string; label: string }): ReactNode {
+  const { wiki } = useWiki();
+  const titles = use(LinkTitles);
+  if (titles && !Object.hasOwn(titles, target)) return <MissingLink label={label} />;
+  return (
+    <TextLink href={links.page(wiki.id, target)}>
+      <Highlighted text={label || (titles?.[target] ?? "…")} />
+    </TextLink>
+  );
+}
+
+function MissingLink({ label }: { label: string }): ReactNode {
+  const { t } = useTranslation("markdown");
+  return (
+    <Text style={styles.quiet}>
+      <Text style={styles.struck}>{label || t("missing")}</Text>
+      {label !== "" && <Text style={styles.note}> ({t("missing")})</Text>}
+    </Text>
+  );
+}
+
+/** An ordinary link. A relative one has nothing to be relative to, so it stays text. */
+export function WebLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
+  const { wiki } = useWiki();
+  const ours = href.startsWith(`${wiki.origin}/n/`) || href.startsWith("/n/");
+  const nodeId = ours ? readNodeId(href) : null;
+  if (nodeId && isUuid(nodeId)) return <TextLink href={links.node(nodeId)}>{children}</TextLink>;
+  if (!/^(?:https?|mailto|tel):/i.test(href)) return children;
+  return <TextLink href={href}>{children}</TextLink>;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  quiet: { color: theme.colors.quiet },
+  struck: { textDecorationLine: "line-through" },
+  note: { fontSize: 14 },
+}));

@@ -1,0 +1,40 @@
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import type { ASTNode } from "react-native-markdown-display";
+import { Icon } from "../components/ui/icon";
+import { prose } from "./prose";
+
+interface Props {
+  node: ASTNode;
+  list: ASTNode | undefined;
+  children: ReactNode;
+}
+
+export function ListItem({ node, list, children }: Props): ReactNode {
+  const first = node.children[0]?.children[0]?.children[0];
+  const task = first?.type === "task_box";
+  const ordered = list?.type === "ordered_list";
+  return (
+    <View role="listitem" style={prose.item}>
+      {(ordered || !task) && (
+        <Text aria-hidden={!ordered} style={prose.marker}>
+          {ordered ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•"}
+        </Text>
+      )}
+      {task && <TaskBox done={first.attributes.state === "done"} />}
+      <View style={prose.itemBody}>{children}</View>
+    </View>
+  );
+}
+
+function TaskBox({ done }: { done: boolean }): ReactNode {
+  const { t } = useTranslation("markdown");
+  return (
+    <View accessible role="img" aria-label={t(done ? "done" : "toDo")} style={prose.taskBox}>
+      <Icon icon={done ? SquareCheck : Square} tone={done ? "link" : "quiet"} />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Page, Section, WikiNode } from "@aiwiki/protocol/nodes";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useGradual } from "../components/ui/gradual";
+import type { Menu } from "../components/ui/menu";
+import { Text } from "../components/ui/text";
+import { Body } from "../markdown/body";
+import { findTerms } from "../markdown/find";
+import { Terms } from "../markdown/highlight";
+import { LinkTitles } from "../markdown/links";
+import { space } from "../styles/theme";
+import { FirstSteps } from "../tree/first-steps";
+import { Backlinks } from "./backlinks";
+import { MoreButton, type Paging } from "./more-button";
+import { PageHead } from "./page-head";
+import { ReadingScroll, useNearEnd, useScrollToMatch } from "./reading-scroll";
+import { SectionView } from "./section-view";
+
+/** Sections are weighed in characters, which needs no parsing. */
+const CHARACTERS_PER_STEP = 2500;
+
+function weigh(section: Section): number {
+  return 300 + section.body_md.length + 100 * section.children.length;
+}
+
+/** A live edit between two batches can put a section in both. */
+function joinSections(batches: Page[]): Section[] {
+  const sections = batches.flatMap((batch) => batch.sections);
+  return [...new Map(sections.map((section) => [section.id, section])).values()];
+}
+
+interface Props {
+  node: WikiNode;
+  batches: Page[];
+  find: string;
+  focused: boolean;
+  paging: Paging;
+  sectionMenu: (section: Section) => Menu;
+  onPastTitle: (past: boolean) => void;
+}
+
+export function Article(props: Props): ReactNode {
+  const { node, batches, paging } = props;
+  const titles = useMemo(
+    () => Object.fromEntries(batches.flatMap((batch) => Object.entries(batch.link_titles))),
+    [batches],
+  );
+  return (
+    <LinkTitles value={titles}>
+      <ReadingScroll focused={props.focused} onPastTitle={props.onPastTitle}>
+        <Opening node={node} find={props.find} />
+        <Sections node={node} batches={batches} paging={paging} menuFor={props.sectionMenu} />
+      </ReadingScroll>
+    </LinkTitles>
+  );
+}
+
+/** The node itself, which is where a search found its words. */
+function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
+  const { t } = useTranslation("page");
+  const terms = useMemo(() => findTerms(find), [find]);
+  const matchRef = useScrollToMatch();
+  const blank = node.body_md.trim() === "" && node.child_count === 0;
+  return (
+    <Terms value={terms}>
+      <PageHead node={node} />
+      <Body source={node.body_md} target={{ terms, ref: matchRef }} />
+      {blank && node.parent_id !== null && (
+        <Text tone="quiet" style={styles.note}>
+          {t("empty")}
+        </Text>
+      )}
+      {node.parent_id === null && node.child_count === 0 && (
+        <View style={styles.note}>
+          <FirstSteps />
+        </View>
+      )}
+    </Terms>
+  );
+}
+
+interface SectionsProps extends Pick<Props, "node" | "batches" | "paging"> {
+  menuFor: Props["sectionMenu"];
+}
+
+function Sections({ node, batches, paging, menuFor }: SectionsProps): ReactNode {
+  const sections = useMemo(() => joinSections(batches), [batches]);
+  const drawn = useGradual(sections, weigh, CHARACTERS_PER_STEP, node.body_md.length);
+  const complete = drawn.length === sections.length;
+  useNearEnd(
+    complete && paging.hasNextPage && !paging.isFetching && !paging.isError,
+    paging.fetchNextPage,
+  );
+  return (
+    <>
+      {drawn.map((section) => (
+        <SectionView key={section.id} section={section} menuFor={menuFor} />
+      ))}
+      {complete && <MoreButton paging={paging} />}
+      {complete && <Backlinks node={node} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingTop: space.xl } });

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "../components/ui/button";
+import { showFailure } from "../components/ui/toast-store";
+import { space } from "../styles/theme";
+
+export interface Paging {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isError: boolean;
+  fetchNextPage: () => Promise<{ error: unknown }>;
+}
+
+/** Loads the next batch of a list, while there is one. */
+export function MoreButton({ paging }: { paging: Paging }): ReactNode {
+  const { t } = useTranslation("page");
+  async function load(): Promise<void> {
+    const { error } = await paging.fetchNextPage();
+    if (error) showFailure(error, () => void load());
+  }
+  return (
+    paging.hasNextPage && (
+      <Button
+        kind="ghost"
+        label={t("showMore")}
+        pending={paging.isFetchingNextPage}
+        onPress={() => void load()}
+        style={styles.button}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: "center", marginTop: space.lg } });

@@ -1,0 +1,66 @@
+import type { WikiNode } from "@aiwiki/protocol/nodes";
+import Bot from "lucide-react-native/icons/bot";
+import User from "lucide-react-native/icons/user";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Icon } from "../components/ui/icon";
+import { useRelativeTime } from "../components/ui/relative-time";
+import { Text } from "../components/ui/text";
+import { linkProps } from "../components/ui/text-link";
+import { Touchable } from "../components/ui/touchable";
+import { useWiki } from "../data/current-wiki";
+import { Highlighted } from "../markdown/highlight";
+import { links } from "../shell/links";
+import { size, space } from "../styles/theme";
+
+export function PageHead({ node }: { node: WikiNode }): ReactNode {
+  const { t } = useTranslation("page");
+  const { wiki } = useWiki();
+  const time = useRelativeTime(node.updated_at);
+  return (
+    <View style={node.path.length > 0 ? styles.underPath : styles.head}>
+      {node.path.length > 0 && (
+        <View role="navigation" aria-label={t("path")} style={styles.path}>
+          {node.path.map(({ id, title }) => (
+            <View key={id} style={styles.step}>
+              <Touchable {...linkProps(links.page(wiki.id, id))} style={styles.crumb}>
+                <Text kind="small" tone="quiet" numberOfLines={1}>
+                  {title}
+                </Text>
+              </Touchable>
+              <Text kind="small" tone="quiet" aria-hidden>
+                /
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+      <Text kind="title" role="heading" selectable>
+        <Highlighted text={node.title} />
+      </Text>
+      <View style={styles.byline}>
+        <Icon icon={node.updated_by.kind === "agent" ? Bot : User} size={14} />
+        <Text kind="small" tone="quiet" style={styles.bylineText}>
+          {t("changedBy", { name: node.updated_by.name, time })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingTop: { phone: space.xl, wide: space.huge } },
+  underPath: { paddingTop: { phone: space.xs, wide: space.xl } },
+  path: { flexDirection: "row", flexWrap: "wrap", marginLeft: -6 },
+  step: { flexDirection: "row", alignItems: "center" },
+  crumb: {
+    maxWidth: { phone: 156, wide: 240 },
+    minHeight: { phone: size.touch, wide: size.pointer },
+    justifyContent: "center",
+    paddingHorizontal: 6,
+  },
+  byline: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: space.sm },
+  bylineText: { flexShrink: 1 },
+});

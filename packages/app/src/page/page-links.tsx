@@ -1,0 +1,34 @@
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
+import type { ReactNode } from "react";
+import { Text } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Gradual } from "../components/ui/gradual";
+import { linkProps } from "../components/ui/text-link";
+import { useWiki } from "../data/current-wiki";
+import { links } from "../shell/links";
+import { font } from "../styles/theme";
+
+/** Pages as links, one to a line. */
+export function PageLinks({ nodes }: { nodes: readonly NodeLabel[] }): ReactNode {
+  const { wiki } = useWiki();
+  return (
+    <Gradual step={25}>
+      {nodes.map(({ id, title }) => (
+        <Text key={id} {...linkProps(links.page(wiki.id, id))} style={styles.link}>
+          {title}
+        </Text>
+      ))}
+    </Gradual>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  link: {
+    paddingVertical: { phone: 11, wide: 5 },
+    color: theme.colors.link,
+    fontFamily: font.regular,
+    fontSize: 16,
+    lineHeight: 22,
+    _web: { _hover: { textDecorationLine: "underline" }, textUnderlineOffset: "3px" },
+  },
+}));

@@ -1,0 +1,95 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { Section } from "@aiwiki/protocol/nodes";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../components/ui/icon-button";
+import { type Menu, MenuButton } from "../components/ui/menu";
+import { Screen } from "../components/ui/screen";
+import { QueryState } from "../components/ui/states";
+import { useWiki } from "../data/current-wiki";
+import { isGone } from "../data/failure";
+import { UNTIL_REVISED, usePagedRead } from "../data/queries";
+import { useNodeActions } from "../node-actions/use-node-actions";
+import { links } from "../shell/links";
+import { useWide } from "../styles/use-wide";
+import { revealInTree } from "../tree/tree-state";
+import { Article } from "./article";
+import { itemsBeyond, usePageActions } from "./use-page-actions";
+
+export function PageScreen(): ReactNode {
+  const { nodeId, find } = useLocalSearchParams<{ nodeId: string; find?: string }>();
+  return <PageView key={nodeId} nodeId={nodeId} find={find} />;
+}
+
+interface Props {
+  nodeId: string;
+  find?: string | undefined;
+  /** The page stands in for the Tree beside the sidebar, with nothing to go back to. */
+  home?: boolean;
+}
+
+export function PageView({ nodeId, find = "", home = false }: Props): ReactNode {
+  const { t } = useTranslation(["common", "shell"]);
+  const { wiki } = useWiki();
+  const wide = useWide();
+  const focused = useIsFocused();
+  const [pastTitle, setPastTitle] = useState(false);
+  const query = usePagedRead(
+    endpoints.readPage,
+    { wiki_id: wiki.id, node_id: nodeId },
+    { ...UNTIL_REVISED, subscribed: focused },
+  );
+  const batches = isGone(query.error) ? undefined : query.data?.pages;
+  const node = batches?.[0]?.node;
+  // As text, so that an edit of the page doesn't open again what the reader has since closed.
+  const ancestors = node?.path.map((ancestor) => ancestor.id).join(" ");
+  const id = node?.id;
+  useEffect(() => {
+    if (focused && id) void revealInTree(wiki.id, id, ancestors ? ancestors.split(" ") : []);
+  }, [focused, id, ancestors, wiki.id]);
+
+  const pageActions = usePageActions();
+  const { itemsFor, sheets } = useNodeActions();
+  const sectionMenu = useCallback(
+    (section: Section): Menu => {
+      const first = pageActions(section);
+      const items = [...first, ...itemsBeyond(first, itemsFor(section))];
+      return { label: t("actionsFor", { name: section.title }), items };
+    },
+    [t, pageActions, itemsFor],
+  );
+  const toolbar = node ? pageActions(node) : [];
+  const more = node ? itemsBeyond(toolbar, itemsFor(node)) : [];
+
+  return (
+    <Screen
+      title={node?.title ?? t(isGone(query.error) ? "shell:notFound" : "shell:opening")}
+      echoTitle={node ? pastTitle : query.isError}
+      back={home && wide ? undefined : links.tree(wiki.id)}
+      actions={
+        <>
+          {toolbar.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
+          {more.length > 0 && <MenuButton menu={{ label: t("moreActions"), items: more }} />}
+        </>
+      }
+    >
+      {batches && node ? (
+        <Article
+          node={node}
+          batches={batches}
+          find={find}
+          focused={focused}
+          paging={query}
+          sectionMenu={sectionMenu}
+          onPastTitle={setPastTitle}
+        />
+      ) : (
+        <QueryState query={query} />
+      )}
+      {sheets}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ScrollView, View } from "react-native";
+
+/** Room above a match, so that it is read in its context. */
+const MATCH_MARGIN = 96;
+
+/**
+ * Where the reader is in a page. A page is drawn a little at a time, so a place to scroll to is
+ * held until the page has grown far enough to show it.
+ */
+export class ReadingPosition {
+  private scroll: ScrollView | null = null;
+  private offset = 0;
+  private content = 0;
+  private viewport = 0;
+  private wanted: number | null = null;
+  private matchShown = false;
+  private onNearEnd: (() => unknown) | null = null;
+
+  /** A scroll view that takes an earlier one's place goes back to where that was. */
+  attach(scroll: ScrollView | null): () => void {
+    this.scroll = scroll;
+    return () => {
+      this.wanted = this.offset > 0 ? this.offset : null;
+      this.content = 0;
+    };
+  }
+
+  scrolled(offset: number): void {
+    // Scrolling up can only be the reader, who then no longer wants to be taken anywhere.
+    if (offset < this.offset - MATCH_MARGIN) this.wanted = null;
+    this.offset = offset;
+    this.checkEnd();
+  }
+
+  resized({ content, viewport }: { content?: number; viewport?: number }): void {
+    // A covered screen reports a size of nothing.
+    this.content = content || this.content;
+    this.viewport = viewport || this.viewport;
+    this.seek();
+    this.checkEnd();
+  }
+
+  readonly showMatch = (block: View | null): void => {
+    if (!block || this.matchShown) return;
+    requestAnimationFrame(() =>
+      block.measure((_x, top) => {
+        this.matchShown = true;
+        if (top < this.viewport / 2) return;
+        this.wanted = Math.max(0, top - MATCH_MARGIN);
+        this.seek();
+      }),
+    );
+  };
+
+  whenNearEnd(callback: () => unknown): () => void {
+    // What was just drawn has to be measured first.
+    const timer = setTimeout(() => {
+      this.onNearEnd = callback;
+      this.checkEnd();
+    }, 100);
+    return () => {
+      clearTimeout(timer);
+      this.onNearEnd = null;
+    };
+  }
+
+  private reachable(): number {
+    return Math.max(0, this.content - this.viewport);
+  }
+
+  private seek(): void {
+    if (this.wanted === null || this.content === 0) return;
+    this.offset = Math.min(this.wanted, this.reachable());
+    this.scroll?.scrollTo({ y: this.offset, animated: false });
+    if (this.offset === this.wanted) this.wanted = null;
+  }
+
+  private checkEnd(): void {
+    if (this.content === 0 || this.reachable() - this.offset > 2 * this.viewport) return;
+    const callback = this.onNearEnd;
+    this.onNearEnd = null;
+    callback?.();
+  }
+}

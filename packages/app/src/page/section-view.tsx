@@ -1,0 +1,68 @@
+import type { Section } from "@aiwiki/protocol/nodes";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { type Menu, MenuButton } from "../components/ui/menu";
+import { linkProps } from "../components/ui/text-link";
+import { useWiki } from "../data/current-wiki";
+import { Body } from "../markdown/body";
+import { HeadingLevel } from "../markdown/inline";
+import { prose } from "../markdown/prose";
+import { links } from "../shell/links";
+import { space } from "../styles/theme";
+import { PageLinks } from "./page-links";
+
+interface Props {
+  section: Section;
+  menuFor: (section: Section) => Menu;
+}
+
+/** A descendant, read as part of the page. Its heading opens it as a page of its own. */
+export const SectionView = memo(function SectionView({ section, menuFor }: Props): ReactNode {
+  const { wiki } = useWiki();
+  const level = Math.min(6, section.depth + 1);
+  return (
+    <HeadingLevel value={level}>
+      <View collapsable={false} style={styles.head(level === 2)}>
+        <Text role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
+          <Text {...linkProps(links.page(wiki.id, section.id))} style={styles.titleLink}>
+            {section.title}
+          </Text>
+        </Text>
+        <MenuButton menu={menuFor(section)} />
+      </View>
+      <Body source={section.body_md} />
+      {section.children.length > 0 && <Subpages section={section} />}
+    </HeadingLevel>
+  );
+});
+
+function Subpages({ section }: { section: Section }): ReactNode {
+  const { t } = useTranslation("page");
+  const count = section.child_count - section.children.length;
+  const rest = count > 0 ? [{ id: section.id, title: t("moreSubpages", { count }) }] : [];
+  return (
+    <View style={styles.subpages}>
+      <PageLinks nodes={[...section.children, ...rest]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  head: (top: boolean) => ({
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: top ? space.xxl : space.xl,
+    marginRight: -space.sm,
+    marginBottom: -space.sm,
+  }),
+  title: { flex: 1 },
+  titleLink: { _web: { _hover: { color: theme.colors.link } } },
+  subpages: {
+    marginTop: space.lg,
+    paddingLeft: space.lg,
+    borderLeftWidth: 1,
+    borderColor: theme.colors.border,
+  },
+}));
