@@ -1,32 +1,84 @@
 import { sql } from "kysely";
-import type { Database } from "../database/connect";
-import { wordsOf } from "./words";
+import { createBreather } from "../breather";
+import { type Database, rowsOf } from "../database/connect";
+import { bodyText } from "./body-text";
+import { isSampled, lexeme, SAMPLE, wikiKey } from "./lexemes";
+import { vectorsOf } from "./vectors";
+import { isVocabulary } from "./vocabulary";
+import { titleKey, type Word, wordsOf } from "./words";
 
-export interface IndexedNode {
+interface IndexedNode {
   id: string;
   title: string;
   body_md: string;
 }
 
-function vectorOf({ title, body_md }: IndexedNode): string {
-  return [
-    ...wordsOf(title).map((word) => `${word}:1A`),
-    ...new Set(wordsOf(body_md).map((word) => `${word}:2B`)),
-  ].join(" ");
+const REBUILD_BATCH = 100;
+
+function collectWords(words: readonly Word[], into: Set<string>): void {
+  for (const { text, parts } of words) {
+    into.add(text);
+    if (parts.length > 0) collectWords(parts, into);
+  }
 }
 
-/** Adds the nodes to the index, or replaces what it holds for them. */
+/** Adds the nodes to the index, or replaces what it holds for them. Hold the wiki's lock. */
 export async function indexNodes(
   db: Database,
   wikiId: string,
   nodes: readonly IndexedNode[],
 ): Promise<void> {
   if (nodes.length === 0) return;
+  const key = wikiKey(wikiId);
+  const breathe = createBreather();
+  const seen = new Set<string>();
+  const rows = new Map<string, string>();
+  let length = 0;
+  for (const node of new Map(nodes.map((each) => [each.id, each])).values()) {
+    const title = wordsOf(node.title);
+    const body = wordsOf(bodyText(node.body_md));
+    await breathe();
+    const vectors = vectorsOf(key, title, body);
+    collectWords(title, seen);
+    collectWords(body, seen);
+    length += title.length + body.length;
+    const row = {
+      node_id: node.id,
+      length: title.length + body.length,
+      title_length: title.length,
+      title_key: titleKey(title),
+      title_words: vectors.title,
+      words: vectors.whole + (isSampled(node.id) ? lexeme(key, SAMPLE.word) : ""),
+      later_words: vectors.later,
+    };
+    rows.set(node.id, JSON.stringify(row));
+  }
+  const words = [...seen].filter(isVocabulary).join(" ");
   await sql`
-    insert into search_documents (node_id, wiki_id, words)
-    select id, ${wikiId}, words::tsvector
-    from unnest(${nodes.map(({ id }) => id)}::uuid[], ${nodes.map(vectorOf)}::text[]) given (id, words)
-    on conflict (node_id) do update set words = excluded.words`.execute(db);
+    with given as (
+      select * from json_to_recordset(${`[${[...rows.values()]}]`}) as given (
+        node_id uuid, length integer, title_length integer, title_key text,
+        title_words tsvector, words tsvector, later_words tsvector[])
+    ), replaced as (
+      select (select length from search_nodes where wiki_id = ${wikiId} and node_id = given.node_id)
+      from given
+    ), saved as (
+      insert into search_nodes select ${wikiId}, * from given
+      on conflict (wiki_id, node_id) do update set
+        length = excluded.length, title_length = excluded.title_length, title_key = excluded.title_key,
+        title_words = excluded.title_words, words = excluded.words, later_words = excluded.later_words
+    ), learned as (
+      insert into search_words
+      select ${wikiId}, used, search_stems(${key}, used) from string_to_table(${words}, ' ') used
+      where not exists (select from search_words where wiki_id = ${wikiId} and word = used offset 0)
+      on conflict do nothing
+    )
+    insert into search_totals as totals
+    select ${wikiId}, count(*) - count(length), ${length} - coalesce(sum(length), 0) from replaced
+    on conflict (wiki_id) do update
+    set nodes = totals.nodes + excluded.nodes, length = totals.length + excluded.length`.execute(
+    db,
+  );
 }
 
 export async function unindexNodes(
@@ -35,11 +87,43 @@ export async function unindexNodes(
   ids: readonly string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await sql`delete from search_documents where wiki_id = ${wikiId} and node_id = any(${ids}::uuid[])`.execute(
-    db,
-  );
+  // Each row is looked up by its key, whatever the table's size was when this was planned.
+  await sql`
+    with removed as (
+      delete from search_nodes where ctid = any(array(
+        select (select ctid from search_nodes where wiki_id = ${wikiId} and node_id = id)
+        from unnest(${ids}::uuid[]) id))
+      returning length
+    )
+    update search_totals set
+      nodes = nodes - (select count(*) from removed),
+      length = length - (select coalesce(sum(length), 0) from removed)
+    where wiki_id = ${wikiId}`.execute(db);
 }
 
 export async function clearSearchIndex(db: Database, wikiId: string): Promise<void> {
-  await sql`delete from search_documents where wiki_id = ${wikiId}`.execute(db);
+  await sql`
+    with nodes as (delete from search_nodes where wiki_id = ${wikiId}),
+      words as (delete from search_words where wiki_id = ${wikiId})
+    delete from search_totals where wiki_id = ${wikiId}`.execute(db);
+}
+
+/** Indexes every wiki anew from its live nodes. For a migration, whose transaction it runs in. */
+export async function rebuildSearchIndex(db: Database): Promise<void> {
+  const wikis = await rowsOf(db, sql<{ id: string }>`select id from wikis order by id for update`);
+  for (const wiki of wikis) {
+    await clearSearchIndex(db, wiki.id);
+    let after: string | undefined = "00000000-0000-0000-0000-000000000000";
+    while (after !== undefined) {
+      const nodes: IndexedNode[] = await rowsOf(
+        db,
+        sql<IndexedNode>`
+          select id, title, body_md from nodes
+          where wiki_id = ${wiki.id} and id > ${after} and deleted_at is null
+          order by id limit ${REBUILD_BATCH}`,
+      );
+      await indexNodes(db, wiki.id, nodes);
+      after = nodes.at(-1)?.id;
+    }
+  }
 }

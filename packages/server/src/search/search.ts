@@ -1,50 +1,68 @@
-import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
-import { firstCharacters } from "@aiwiki/protocol/text";
-import { sql } from "kysely";
-import { type Database, rowsOf } from "../database/connect";
-import { wordsOf } from "./words";
+import type { SearchResults } from "@aiwiki/protocol/search";
+import type { Database } from "../database/connect";
+import { findCandidates } from "./candidates";
+import { readHits } from "./hits";
+import { wikiKey } from "./lexemes";
+import { phrasesOf } from "./phrases";
+import { parseQuery, type QueryWord } from "./query";
+import { type Candidate, rank } from "./ranking";
+import { findScope } from "./scope";
+import type { Search } from "./shortlist";
+import { respell } from "./spelling";
+import { type Term, weighWords } from "./terms";
+import { titleKey, wordsOf } from "./words";
 
 export interface SearchRequest {
   query: string;
   /** The full id of a live node: only it and the nodes below it are searched. */
   underId?: string | undefined;
   limit: number;
+  /** How many characters the snippet of each result, counted from 0, may take. */
+  snippetLength?: (rank: number) => number;
 }
 
-type Row = Pick<SearchHit, "id" | "title" | "version" | "path" | "match"> & { body_md: string };
+interface Ranking {
+  ranked: Candidate[];
+  terms: Term[];
+  corrections: SearchResults["corrections"];
+}
 
+const SNIPPET_LENGTH = 160;
+
+async function rankNodes(
+  db: Database,
+  request: Pick<Search, "wikiId" | "titleKey" | "scope" | "limit">,
+  words: readonly QueryWord[],
+): Promise<Ranking> {
+  const { wikiId } = request;
+  const asTyped = await weighWords(db, wikiId, words);
+  const respelt = await respell(db, wikiId, asTyped.terms);
+  const query = respelt ? await weighWords(db, wikiId, respelt.words) : asTyped;
+  const phrases = phrasesOf(wikiKey(wikiId), words);
+  const candidates = await findCandidates(db, { ...request, ...query, phrases });
+  return {
+    ranked: rank(candidates, query).slice(0, request.limit),
+    terms: query.terms,
+    corrections: respelt?.corrections ?? [],
+  };
+}
+
+/** The one search behind MCP, the API and the public pages. */
 export async function searchWiki(
   db: Database,
   wikiId: string,
-  { query, underId, limit }: SearchRequest,
+  { query, underId, limit, snippetLength = () => SNIPPET_LENGTH }: SearchRequest,
 ): Promise<SearchResults> {
-  const words = wordsOf(query);
+  const words = parseQuery(query);
   if (words.length === 0) return { results: [], corrections: [] };
-  const inTitle = words.map((word) => `${word}:*A`).join(" & ");
-  const anywhere = words.map((word) => `${word}:*`).join(" & ");
-  const rows = await rowsOf(
-    db,
-    sql<Row>`
-      select n.id, n.title, n.version, n.body_md, above.path,
-        case when d.words @@ ${inTitle}::tsquery then 'title' else 'body' end as match
-      from search_documents d join nodes n on n.id = d.node_id,
-      lateral (
-        with recursive up as (
-          select id, parent_id, title, 0 as height from nodes where id = n.parent_id
-          union all
-          select p.id, p.parent_id, p.title, height + 1 from up join nodes p on p.id = up.parent_id)
-        select coalesce(json_agg(json_build_object('id', id, 'title', title) order by height desc), '[]') as path,
-          array_agg(id) as ids
-        from up) above
-      where d.wiki_id = ${wikiId} and d.words @@ ${anywhere}::tsquery
-        and (${underId ?? null}::uuid is null or ${underId ?? null} = any(above.ids || n.id))
-      order by match desc, n.id limit ${limit}`,
-  );
-  const results = rows.map(({ body_md, ...hit }) => ({
-    ...hit,
-    partial: false,
-    title_ranges: [],
-    snippet: { text: firstCharacters(body_md, 160), ranges: [] },
-  }));
-  return { results, corrections: [] };
+  const scope = await findScope(db, wikiId, underId);
+  const request = { wikiId, titleKey: titleKey(wordsOf(query)), scope, limit };
+  let ranking = await rankNodes(db, request, words);
+  if (ranking.ranked.length === 0 && words.some(({ phrase }) => phrase !== null)) {
+    const unquoted = words.map((word) => ({ ...word, phrase: null }));
+    ranking = await rankNodes(db, request, unquoted);
+    ranking.ranked = ranking.ranked.map((node) => ({ ...node, in_title: false, is_whole: false }));
+  }
+  const results = await readHits(db, wikiId, ranking.ranked, ranking.terms, snippetLength);
+  return { results, corrections: results.length > 0 ? ranking.corrections : [] };
 }

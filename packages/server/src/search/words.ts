@@ -1,5 +1,92 @@
 import { foldText } from "@aiwiki/protocol/text";
 
-export function wordsOf(text: string): string[] {
-  return foldText(text).match(/[\p{L}\p{N}]{1,64}/gu) ?? [];
+/** A word of a text, without case or accents, and its offsets in that text. */
+export interface Word {
+  text: string;
+  start: number;
+  end: number;
+  /** The pieces of an identifier: `refreshAccessToken` also holds `access` and `accesstoken`. */
+  parts: readonly Word[];
+}
+
+const MAX_WORD_LENGTH = 64;
+const MAX_PARTS = 6;
+const NO_PARTS: readonly Word[] = [];
+
+const UNSPACED = String.raw`[[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]&&[\p{L}\p{Nl}]]`;
+const CHARACTER = String.raw`${UNSPACED}[\p{M}\uFF9E\uFF9F]*`;
+const LETTER = String.raw`[[\p{L}\p{N}]--${UNSPACED}]`;
+// Groups: a character of a script written without spaces, and the one after it.
+const WORD = new RegExp(
+  String.raw`${LETTER}[${LETTER}\p{M}\xAD]*(?:(?:\+\+|#)(?![a-zA-Z+#]))?|(${CHARACTER})(?=(${CHARACTER})|)|\p{Emoji_Presentation}`,
+  "gv",
+);
+const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "v");
+const PART = /(?:\p{Lu}\p{M}*){2,}s?(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{M}]+|\p{Lu}|\p{N}+/gu;
+const SIMPLE = /^(?:[A-Z]?[a-z]+|[A-Z]+|\d+)$/;
+const MAY_HAVE_PARTS = /.[\p{Lu}\p{N}+#]|\p{N}./u;
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  đ: "d",
+  ł: "l",
+  ı: "i",
+  ς: "σ",
+};
+
+function foldWord(written: string): string {
+  return foldText(written)
+    .replace(
+      /[^\p{L}\p{N}\p{Emoji_Presentation}+#]|[ßæœøđłıς]/gu,
+      (odd) => PLAIN_LETTERS[odd] ?? "",
+    )
+    .normalize("NFC");
+}
+
+function partsOf(written: string, offset: number, whole: string): readonly Word[] {
+  // A word that folding lengthens could, with its parts, outgrow what a tsvector holds.
+  if (whole.length > written.length || !MAY_HAVE_PARTS.test(written)) return NO_PARTS;
+  const pieces = [...written.matchAll(PART)];
+  if (pieces.length > MAX_PARTS) return NO_PARTS;
+  function part(start: number, end: number): Word {
+    const text = foldWord(written.slice(start, end));
+    return { text, start: offset + start, end: offset + end, parts: NO_PARTS };
+  }
+  return [
+    ...pieces.map(({ 0: piece, index }) => part(index, index + piece.length)),
+    ...pieces.slice(1, -1).map(({ index }) => part(index, written.length)),
+  ].filter(({ text }) => text !== "" && text !== whole);
+}
+
+/** Whether a word is from a script in which each two neighbouring characters count as a word. */
+export function isUnspaced(word: string): boolean {
+  return STARTS_UNSPACED.test(word);
+}
+
+/** Splits text the one way that the index, queries and highlighting share. */
+export function wordsOf(text: string): Word[] {
+  const words: Word[] = [];
+  WORD.lastIndex = 0;
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    const written = match[2] === undefined ? match[0] : match[0] + match[2];
+    const start = match.index;
+    const end = start + written.length;
+    const isSimple = SIMPLE.test(written);
+    const folded = isSimple ? written.toLowerCase() : foldWord(written);
+    if (folded.length > MAX_WORD_LENGTH) {
+      const head = folded.slice(0, MAX_WORD_LENGTH).toWellFormed();
+      words.push({ text: head, start, end, parts: NO_PARTS });
+    } else if (folded !== "") {
+      const parts = isSimple ? NO_PARTS : partsOf(written, start, folded);
+      words.push({ text: folded, start, end, parts });
+    }
+  }
+  return words;
+}
+
+/** Equal for titles that differ only in case, accents and punctuation. */
+export function titleKey(words: readonly Word[]): string {
+  return words.map(({ text }) => text).join(" ");
 }

@@ -1,0 +1,34 @@
+import { type RawBuilder, sql } from "kysely";
+
+/**
+ * Every lexeme starts with its wiki's key, so that a search reads that wiki's part of the index
+ * and no other. Two wikis can share a key: `inWiki` is what keeps them apart.
+ */
+export function wikiKey(wikiId: string): string {
+  return wikiId.slice(0, 4).toLowerCase();
+}
+
+/** Written so that Postgres cannot choose the primary key, and read the whole wiki through it. */
+export function inWiki(wikiId: string): RawBuilder<boolean> {
+  return sql`(wiki_id = ${wikiId}) is true`;
+}
+
+/** A word for a tsvector or tsquery. No word holds a quote or a backslash. */
+export function lexeme(key: string, word: string): string {
+  return `'${key}${word}'`;
+}
+
+/** One node in sixteen holds this word, by which common words are counted quickly. */
+export const SAMPLE = { word: "%", rate: 16 };
+
+export function isSampled(nodeId: string): boolean {
+  return nodeId.endsWith("0");
+}
+
+export function allOf(queries: readonly string[]): string {
+  return `(${queries.join("&")})`;
+}
+
+export function anyOf(queries: readonly string[]): string {
+  return `(${queries.join("|")})`;
+}

@@ -1,0 +1,56 @@
+import { stopWordsAmong } from "./stop-words";
+import { isUnspaced, type Word, wordsOf } from "./words";
+
+export interface QueryWord {
+  text: string;
+  /** As it was typed. */
+  written: string;
+  /** The words of an identifier, to search for where no node holds it whole. */
+  parts: string[];
+  /** Its place among the query's words. */
+  position: number;
+  isPrefix: boolean;
+  isStopWord: boolean;
+  /** Whether a node that lacks it is still a whole match. */
+  isOptional: boolean;
+  /** The number of the quoted phrase that it is in. */
+  phrase: number | null;
+}
+
+/** From this many words on, a query is a sentence, and its stop words are not what is sought. */
+const SENTENCE_WORDS = 4;
+const PHRASE = /["“„«]([^"“”„«»]*)["“”»]/g;
+const ACRONYM = /^\p{Lu}{2,}$/u;
+
+function piecesOf({ parts }: Word): string[] {
+  const pieces = parts.filter(({ start }, index) => start >= (parts[index - 1]?.end ?? 0));
+  // The joined tails follow the pieces, and each starts before its neighbour ends.
+  return pieces.length > 1 ? pieces.map(({ text }) => text) : [];
+}
+
+/** A query's words, in order. Only a pair of quotes has a meaning. */
+export function parseQuery(query: string): QueryWord[] {
+  const phrases = [...query.matchAll(PHRASE)];
+  const words = wordsOf(query);
+  const stopWords = stopWordsAmong(words.map(({ text }) => text));
+  const hasLowerCase = /\p{Ll}/u.test(query);
+  const parsed = words.flatMap((word, position): QueryWord[] => {
+    const { text, start, end } = word;
+    // The last character of an unspaced run is already in the pair before it.
+    if (words[position - 1]?.end === end) return [];
+    const written = query.slice(start, end);
+    const quoted = phrases.findIndex(
+      ({ 0: phrase, index }) => start > index && start < index + phrase.length,
+    );
+    const isStopWord = stopWords.has(text) && !(hasLowerCase && ACRONYM.test(written));
+    const isPrefix = isUnspaced(text)
+      ? Array.from(text).length === 1
+      : quoted === -1 && end === query.trimEnd().length;
+    const phrase = quoted === -1 ? null : quoted;
+    const parts = piecesOf(word);
+    return [{ text, written, parts, position, isPrefix, isStopWord, isOptional: false, phrase }];
+  });
+  const isSentence = parsed.length >= SENTENCE_WORDS || query.includes("?");
+  if (!isSentence || parsed.every(({ isStopWord }) => isStopWord)) return parsed;
+  return parsed.map((word) => ({ ...word, isOptional: word.isStopWord && word.phrase === null }));
+}
