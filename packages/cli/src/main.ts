@@ -3,6 +3,8 @@ import { Command } from "commander";
 import { SetupError } from "@aiwiki/server/setup-error";
 import { description, version } from "../../../package.json";
 import { backupCommand } from "./commands/backup";
+import { exportCommand } from "./commands/export";
+import { importCommand } from "./commands/import";
 import { restoreCommand } from "./commands/restore";
 
 // Service files and `.env` templates often leave a setting blank, which means "use the default".
@@ -11,6 +13,8 @@ for (const [name, value] of Object.entries(process.env)) {
 }
 
 const program = new Command("aiwiki").description(description).version(version);
+program.addCommand(importCommand());
+program.addCommand(exportCommand());
 program.addCommand(backupCommand());
 program.addCommand(restoreCommand());
 

@@ -48,6 +48,29 @@ function readHeading(source: string, env: Env): { title: string; kept: string } 
   return { title: title || "…", kept: holdsMore ? source : "" };
 }
 
+interface FirstHeading {
+  title: string;
+  level: number;
+  /** The markdown that precedes it. */
+  before: string;
+  /** The share of the document's lines that come before the next heading of its level or higher. */
+  reach: number;
+}
+
+export function findFirstHeading(markdown: string): FirstHeading | null {
+  const env: Env = {};
+  const [first, ...others] = findHeadings(blockParser.parse(markdown, env));
+  if (!first) return null;
+  const lines = markdown.split("\n");
+  const end = others.find(({ level }) => level <= first.level)?.start ?? lines.length;
+  return {
+    title: readHeading(first.source, env).title,
+    level: first.level,
+    before: lines.slice(0, first.start).join("\n"),
+    reach: end / lines.length,
+  };
+}
+
 function joinBlocks(...blocks: string[]): string {
   return blocks.filter((block) => block !== "").join("\n\n");
 }

@@ -1,0 +1,35 @@
+import { existsSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
+import { exportZip } from "@aiwiki/client/export-zip";
+import { SetupError } from "@aiwiki/server/setup-error";
+import type { Command } from "commander";
+import { messageOf } from "../import/import-error";
+import { counted, createStatusLine } from "../status-line";
+import { wikiCommand, type WikiOptions, withWiki } from "../wiki-options";
+
+export function exportCommand(): Command {
+  return wikiCommand("export")
+    .description("Save a wiki as a zip of markdown files")
+    .argument("<file.zip>", "the file to write")
+    .option("--force", "replace the file if it exists")
+    .action(async (file: string, options: WikiOptions & { force?: boolean }) => {
+      if (existsSync(file) && !options.force) {
+        throw new SetupError(`${file} already exists. Choose another name, or add --force.`);
+      }
+      await withWiki(options, async (client, wiki) => {
+        const status = createStatusLine();
+        const { bytes, fileCount } = await exportZip(client, wiki.id, {
+          onProgress: (progress) =>
+            status.show(
+              progress.step === "downloading"
+                ? `Downloading: ${(progress.bytes / 1e6).toFixed(1)} MB`
+                : `Zipping ${counted(progress.files, "file")}: ${progress.percent}%`,
+            ),
+        }).finally(status.clear);
+        await writeFile(file, bytes).catch((error: unknown) => {
+          throw new SetupError(`Cannot write ${file}: ${messageOf(error)}`);
+        });
+        console.log(`Saved ${counted(fileCount, "markdown file")} from ${wiki.slug} in ${file}.`);
+      });
+    });
+}

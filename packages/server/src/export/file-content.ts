@@ -1,0 +1,44 @@
+import { posix } from "node:path";
+import { EXCLAMATION_MARK, writeFileLink } from "@aiwiki/protocol/markdown/file-links";
+import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
+import type { PlacedNode } from "./file-tree";
+
+/** A JSON string is a YAML one, but for the few characters that YAML does not allow as they are. */
+function yamlString(text: string): string {
+  return JSON.stringify(text).replace(
+    /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
+}
+
+/** A link to a node that is not in the export stays as it is. */
+function withFileLinks(
+  body: string,
+  from: PlacedNode,
+  nodes: ReadonlyMap<string, PlacedNode>,
+): string {
+  let written = "";
+  let offset = 0;
+  for (const link of findNodeLinks(body)) {
+    const target = nodes.get(link.target);
+    if (!target) continue;
+    const path = posix.relative(posix.dirname(`/${from.path}`), `/${target.path}.md`);
+    written += body.slice(offset, link.start).replace(/!$/, (mark, at: number, text: string) => {
+      let backslashes = 0;
+      while (text[at - backslashes - 1] === "\\") backslashes += 1;
+      return backslashes % 2 === 0 ? EXCLAMATION_MARK : mark;
+    });
+    written += writeFileLink(link, body.slice(link.start, link.end), target.title, path);
+    offset = link.end;
+  }
+  return written + body.slice(offset);
+}
+
+export function fileContent(
+  node: PlacedNode,
+  body: string,
+  nodes: ReadonlyMap<string, PlacedNode>,
+): string {
+  const frontMatter = `---\nid: ${node.id}\ntitle: ${yamlString(node.title)}\norder: ${node.order}\n---\n`;
+  return body === "" ? frontMatter : `${frontMatter}\n${withFileLinks(body, node, nodes)}\n`;
+}
