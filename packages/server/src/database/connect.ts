@@ -4,6 +4,7 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
   type RawBuilder,
+  sql,
 } from "kysely";
 import { Pool, TypeOverrides, types as pgTypes } from "pg";
 import { PreparingDriver } from "./driver";
@@ -53,4 +54,8 @@ export function connectDatabase(url: string, maxConnections = 10): Database {
 
 export async function rowsOf<Row>(db: Database, query: RawBuilder<Row>): Promise<Row[]> {
   return (await query.execute(db)).rows;
+}
+
+export async function pingDatabase(db: Database): Promise<void> {
+  await sql`select 1`.execute(db);
 }

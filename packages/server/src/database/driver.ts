@@ -5,7 +5,33 @@ import type {
   QueryResult,
   TransactionSettings,
 } from "kysely";
-import type { Pool, PoolClient } from "pg";
+import {
+  DatabaseError,
+  type Pool,
+  type PoolClient,
+  type QueryConfig,
+  type QueryResult as PgResult,
+} from "pg";
+
+/** The database can't be reached just now. A write that ends in this may or may not have been kept. */
+export class DatabaseAwayError extends Error {
+  constructor(cause: unknown) {
+    super("The database is not reachable", { cause });
+    this.name = "DatabaseAwayError";
+  }
+}
+
+// Connection failures, shutdowns and restarts. Any other DatabaseError is about the statement.
+const AWAY_CODES = /^(?:08|57P)/;
+
+async function run(client: PoolClient, query: QueryConfig): Promise<PgResult> {
+  try {
+    return await client.query(query);
+  } catch (error) {
+    const isAboutStatement = error instanceof DatabaseError && !AWAY_CODES.test(error.code ?? "");
+    throw isAboutStatement ? error : new DatabaseAwayError(error);
+  }
+}
 
 // Bounds the memory that statements with a varying text could take on each connection.
 const MAX_PREPARED_STATEMENTS = 400;
@@ -27,7 +53,7 @@ class PreparingConnection implements DatabaseConnection {
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
     const name = parameters.length > 0 ? statementName(sql) : undefined;
-    const { rows, rowCount } = await this.client.query({
+    const { rows, rowCount } = await run(this.client, {
       name,
       text: sql,
       values: [...parameters],
@@ -51,20 +77,24 @@ export class PreparingDriver implements Driver {
   async init(): Promise<void> {}
 
   async acquireConnection(): Promise<PreparingConnection> {
-    return new PreparingConnection(await this.#pool.connect());
+    try {
+      return new PreparingConnection(await this.#pool.connect());
+    } catch (error) {
+      throw new DatabaseAwayError(error);
+    }
   }
 
   async beginTransaction(
     { client }: PreparingConnection,
     { isolationLevel, accessMode }: TransactionSettings,
   ): Promise<void> {
-    await client.query(
-      `begin isolation level ${isolationLevel ?? "read committed"} ${accessMode ?? ""}`,
-    );
+    await run(client, {
+      text: `begin isolation level ${isolationLevel ?? "read committed"} ${accessMode ?? ""}`,
+    });
   }
 
   async commitTransaction({ client }: PreparingConnection): Promise<void> {
-    const { command } = await client.query("commit");
+    const { command } = await run(client, { text: "commit" });
     // Postgres answers the commit of a failed transaction with a rollback, and no error.
     if (command !== "COMMIT") throw new Error("The transaction was rolled back");
   }

@@ -1,6 +1,7 @@
 import { type Migration, Migrator, sql } from "kysely";
 import { SetupError } from "../setup-error";
-import { type Database, rowsOf } from "./connect";
+import { type Database, pingDatabase, rowsOf } from "./connect";
+import { DatabaseAwayError } from "./driver";
 import * as core from "./migrations/0001-core";
 import * as search from "./migrations/0002-search";
 
@@ -9,6 +10,18 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0001-core": core,
   "0002-search": search,
 };
+
+async function requireReachable(db: Database): Promise<void> {
+  try {
+    await pingDatabase(db);
+  } catch (error) {
+    if (!(error instanceof DatabaseAwayError && error.cause instanceof Error)) throw error;
+    const reason = error.cause.message || "connection refused";
+    throw new SetupError(
+      `Can't reach the database (${reason}). Check DATABASE_URL and that Postgres is running, or unset it to use a private one.`,
+    );
+  }
+}
 
 async function refuseNewerDatabase(db: Database): Promise<void> {
   const [table] = await rowsOf(
@@ -26,6 +39,7 @@ async function refuseNewerDatabase(db: Database): Promise<void> {
 
 /** Brings the schema up to date, or up to `last`, in one transaction and under a lock that other servers wait for. */
 export async function migrate(db: Database, last?: string): Promise<void> {
+  await requireReachable(db);
   await refuseNewerDatabase(db);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await (last === undefined

@@ -20,7 +20,7 @@ const STATEMENTS = [
     created_at timestamptz not null default now())`,
   `create index on sessions (user_id)`,
 
-  `create table rate_limits (key text primary key, count integer not null, resets_at timestamptz not null)`,
+  `create unlogged table rate_limits (key text primary key, count integer not null, resets_at timestamptz not null)`,
 
   `create table wikis (
     id uuid primary key,
@@ -70,6 +70,7 @@ const STATEMENTS = [
     title text not null,
     body_md text not null)`,
   `create index nodes_siblings on nodes (parent_id, position) include (deleted_at)`,
+  `create index nodes_sibling_titles on nodes (parent_id, lower(title))`,
   `create index nodes_of_wiki on nodes (wiki_id, id)`,
   `create index nodes_deleted_tops on nodes (wiki_id, deleted_at, id) where deleted_with = id`,
   `create index nodes_deleted_together on nodes (deleted_with) where deleted_with is not null`,

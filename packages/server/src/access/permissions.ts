@@ -1,0 +1,52 @@
+import { WikiError } from "@aiwiki/protocol/errors";
+import type { ActorKind } from "@aiwiki/protocol/nodes";
+import type { Role, Wiki } from "@aiwiki/protocol/wikis";
+
+export interface Actor {
+  kind: ActorKind;
+  id: string;
+}
+
+export type WikiRecord = Omit<Wiki, "role" | "origin">;
+
+/** An actor in one wiki. A read agent is a viewer of its wiki, and a read-write agent an editor. */
+export interface Access {
+  actor: Actor;
+  role: Role;
+  wiki: WikiRecord;
+}
+
+const EVERYONE: readonly Role[] = ["owner", "editor", "viewer"];
+
+/** Who may do what. Every door asks here. */
+const PERMISSIONS = {
+  read: { roles: EVERYONE, agents: true, what: "read this wiki" },
+  keep_queries: { roles: EVERYONE, agents: false, what: "keep recent queries" },
+  write: { roles: ["owner", "editor"], agents: true, what: "change this wiki" },
+  restore: { roles: ["owner"], agents: false, what: "restore or undo" },
+  manage: { roles: ["owner"], agents: false, what: "manage this wiki" },
+} satisfies Record<string, { roles: readonly Role[]; agents: boolean; what: string }>;
+
+export type Action = keyof typeof PERMISSIONS;
+
+export function isAllowed({ actor, role }: Access, action: Action): boolean {
+  const { roles, agents } = PERMISSIONS[action];
+  return (agents || actor.kind === "user") && roles.some((allowed) => allowed === role);
+}
+
+export function requirePermission(access: Access, action: Action): void {
+  if (isAllowed(access, action)) return;
+  const { agents, what } = PERMISSIONS[action];
+  if (access.actor.kind === "user") {
+    throw new WikiError("forbidden", `As ${access.role} you cannot ${what}. Ask an owner.`);
+  }
+  throw agents
+    ? new WikiError(
+        "insufficient_scope",
+        "This connection is read-only. Ask the wiki's owner for a read-write one.",
+      )
+    : new WikiError(
+        "forbidden",
+        `An agent cannot ${what}. Ask the wiki's owner to do it in the app.`,
+      );
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import type { User } from "@aiwiki/protocol/accounts";
+import { WikiError } from "@aiwiki/protocol/errors";
+import { foldText } from "@aiwiki/protocol/text";
+import type { Database } from "../database/connect";
+
+export interface Account {
+  user: User;
+  passwordHash: string;
+}
+
+export async function findAccount(db: Database, handle: string): Promise<Account | undefined> {
+  const row = await db
+    .selectFrom("users")
+    .select(["id", "handle", "display_name", "password_hash"])
+    .where("auth_subject", "=", foldText(handle))
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { password_hash: passwordHash, ...user } = row;
+  return { user, passwordHash };
+}
+
+export async function requireUser(db: Database, handle: string): Promise<User> {
+  const account = await findAccount(db, handle);
+  if (account) return account.user;
+  throw new WikiError(
+    "unknown_handle",
+    `Nobody on this server has the handle "${handle}". Send them the sign-up link first.`,
+    { field: "handle" },
+  );
+}
+
+export async function createUser(
+  db: Database,
+  profile: Omit<User, "id">,
+  passwordHash: string,
+): Promise<User> {
+  const user = await db
+    .insertInto("users")
+    .values({
+      ...profile,
+      id: randomUUID(),
+      auth_subject: foldText(profile.handle),
+      password_hash: passwordHash,
+    })
+    .onConflict((conflict) => conflict.column("auth_subject").doNothing())
+    .returning(["id", "handle", "display_name"])
+    .executeTakeFirst();
+  if (user) return user;
+  throw new WikiError("handle_taken", "That handle is taken. Choose another, or sign in.", {
+    field: "handle",
+  });
+}

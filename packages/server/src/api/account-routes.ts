@@ -1,0 +1,34 @@
+import { signUpPath } from "@aiwiki/protocol/addresses";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+
+import { requirePerson } from "../access/authenticate";
+import { changePassword } from "../accounts/passwords";
+import { endSession, signIn } from "../accounts/sessions";
+import { signUp } from "../accounts/sign-up";
+import { pingDatabase } from "../database/connect";
+import { VERSION } from "../version";
+import { callerRoute, openRoute, type Route } from "./route";
+
+export const accountRoutes: Route[] = [
+  openRoute(endpoints.health, async ({ db, context }) => {
+    await pingDatabase(db);
+    return { name: "aiwiki" as const, version: VERSION, open_sign_up: context.signUp.isOpen };
+  }),
+  openRoute(endpoints.signUp, ({ db, context, input, request }) =>
+    signUp(db, context.signUp, input, request.ip ?? ""),
+  ),
+  openRoute(endpoints.signIn, ({ db, input }) => signIn(db, input.handle, input.password)),
+  callerRoute(endpoints.signOut, async ({ db, caller }) => {
+    requirePerson(caller);
+    await endSession(db, caller.tokenHash);
+    return {};
+  }),
+  callerRoute(endpoints.changePassword, async ({ db, caller, input }) => {
+    await changePassword(db, caller, input.password, input.new_password);
+    return {};
+  }),
+  callerRoute(endpoints.signUpLink, async ({ caller, context, origin }) => {
+    requirePerson(caller);
+    return { url: origin + signUpPath(context.signUp.code) };
+  }),
+];

@@ -1,0 +1,41 @@
+import { type RequestHandler, Router } from "express";
+import type { ServerContext } from "../http/context";
+import { accountRoutes } from "./account-routes";
+import { historyRoutes } from "./history-routes";
+import { nodeRoutes } from "./node-routes";
+import { type Route, STREAMED } from "./route";
+import { wikiRoutes } from "./wiki-routes";
+
+export const API_ROUTES: readonly Route[] = [
+  ...accountRoutes,
+  ...wikiRoutes,
+  ...nodeRoutes,
+  ...historyRoutes,
+];
+
+const METHODS = { GET: "get", POST: "post", PATCH: "patch", DELETE: "delete" } as const;
+
+/** Any origin may call: authority lies in a token that the page must hold, never in a cookie. */
+export const allowAnyOrigin: RequestHandler = (request, response, next) => {
+  response.setHeader("Access-Control-Allow-Origin", "*");
+  response.setHeader("Cache-Control", "no-store");
+  if (request.method !== "OPTIONS") return next();
+  response.set({
+    "Access-Control-Allow-Methods": "GET, POST, PATCH, DELETE",
+    "Access-Control-Allow-Headers": "Authorization, Content-Type",
+    "Access-Control-Max-Age": "7200",
+  });
+  response.status(204).end();
+};
+
+export function apiRouter(context: ServerContext): Router {
+  const router = Router();
+  router.use(["/api", "/auth", "/health"], allowAnyOrigin);
+  for (const route of API_ROUTES) {
+    router[METHODS[route.endpoint.method]](route.endpoint.path, async (request, response) => {
+      const reply = await route.answer(context, request, response);
+      if (reply !== STREAMED) response.json(reply);
+    });
+  }
+  return router;
+}

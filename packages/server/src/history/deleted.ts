@@ -1,0 +1,40 @@
+import { isUuid } from "@aiwiki/protocol/addresses";
+import type { DeletedList, DeletedNode } from "@aiwiki/protocol/history";
+import { sql } from "kysely";
+import { type Database, rowsOf } from "../database/connect";
+import { cutPage, invalidCursor, numberCursor } from "../database/paging";
+import { namedActor, pathTo } from "../tree/fragments";
+
+const DELETED_PER_PAGE = 50;
+
+/** The cursor is the last node's time of deletion and its id, so it holds if that node is restored. */
+function readCursor(cursor: string | undefined): [time: string, id: string] {
+  if (cursor === undefined) return ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
+  const [milliseconds = "", id = ""] = cursor.split("_");
+  if (!isUuid(id) || milliseconds.length > 13) throw invalidCursor();
+  return [new Date(numberCursor(milliseconds, 0)).toISOString(), id];
+}
+
+/** The tops of deleted subtrees, latest first. */
+export async function listDeleted(
+  db: Database,
+  wikiId: string,
+  cursor: string | undefined,
+): Promise<DeletedList> {
+  const [time, id] = readCursor(cursor);
+  const rows = await rowsOf(
+    db,
+    sql<DeletedNode>`
+    select n.id, n.title, n.version, n.deleted_at, ${namedActor("n.updated_by_kind", "n.updated_by_id")} as deleted_by,
+      (select count(*) - 1 from nodes where deleted_with = n.id) as descendants, ${pathTo("n.parent_id")} as path
+    from nodes n
+    where n.wiki_id = ${wikiId} and n.deleted_with = n.id and (n.deleted_at, n.id) < (${time}, ${id})
+    order by n.deleted_at desc, n.id desc limit ${sql.lit(DELETED_PER_PAGE + 1)}`,
+  );
+  const [nodes, next_cursor] = cutPage(
+    rows,
+    DELETED_PER_PAGE,
+    (last) => `${Date.parse(last.deleted_at)}_${last.id}`,
+  );
+  return { nodes, next_cursor };
+}

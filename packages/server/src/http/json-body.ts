@@ -1,0 +1,32 @@
+import { WikiError } from "@aiwiki/protocol/errors";
+import { LIMITS } from "@aiwiki/protocol/limits";
+import { json, type Request, type Response } from "express";
+import { isRecord } from "../read-input";
+
+type BodyReader = (request: Request, response: Response) => Promise<unknown>;
+
+function bodyReader(limit: number): BodyReader {
+  // No cookie carries authority here, so a body is JSON whatever its Content-Type says.
+  const parse = json({ limit, type: () => true });
+  function tooLarge(): WikiError {
+    return new WikiError(
+      "request_too_large",
+      `A request may be at most ${limit} bytes. Send less at a time.`,
+    );
+  }
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      // The parser would first read the whole of an oversized body.
+      if (Number(request.headers["content-length"]) > limit) throw tooLarge();
+      parse(request, response, (error?: unknown) => {
+        if (error === undefined) resolve(request.body);
+        else if (isRecord(error) && error["status"] === 413) reject(tooLarge());
+        else reject(new WikiError("invalid_input", "The body must be a JSON object in UTF-8."));
+      });
+    });
+}
+
+/** Call this only once the caller is known, so that strangers can't make the server parse megabytes. */
+export const readJsonBody = bodyReader(LIMITS.requestBytes);
+
+export const readSmallJsonBody = bodyReader(16 * 1024);

@@ -1,0 +1,77 @@
+import { pino, type Logger } from "pino";
+import { dropExpiredAttempts } from "./accounts/rate-limit";
+import { storedSignUpCode } from "./accounts/sign-up";
+import { connectDatabase } from "./database/connect";
+import { migrate } from "./database/migrate";
+import { createApp } from "./http/app";
+import type { ServerContext } from "./http/context";
+import { logFailure } from "./http/failures";
+import { listen } from "./http/listen";
+import { dropExpiredRequests } from "./tree/write/write-once";
+import type { RequestListener } from "node:http";
+
+export interface ServerOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  publicUrl?: string | undefined;
+  signUpCode?: string | undefined;
+  openSignUp: boolean;
+  /** The app's web build. */
+  webDir?: string | undefined;
+  logger?: Logger | undefined;
+}
+
+export interface RunningServer {
+  url: string;
+  port: number;
+  signUpCode: string;
+  /** Finishes the requests in flight, then closes the database's connections. */
+  close(): Promise<void>;
+}
+
+const TIDY_EVERY_MS = 60 * 60 * 1000;
+
+async function tidy({ db, logger }: ServerContext): Promise<void> {
+  try {
+    await dropExpiredRequests(db);
+    await dropExpiredAttempts(db);
+  } catch (error) {
+    logFailure(logger, error);
+  }
+}
+
+/** Migrates the database and listens. `buildApp` is for callers in code that put routes in front of ours. */
+export async function startServer(
+  options: ServerOptions,
+  buildApp: (context: ServerContext, options: ServerOptions) => RequestListener = createApp,
+): Promise<RunningServer> {
+  const db = connectDatabase(options.databaseUrl);
+  try {
+    await migrate(db);
+    const context: ServerContext = {
+      db,
+      logger: options.logger ?? pino(),
+      signUp: {
+        code: options.signUpCode ?? (await storedSignUpCode(db)),
+        isOpen: options.openSignUp,
+      },
+      publicUrl: options.publicUrl && new URL(options.publicUrl).origin,
+    };
+    const listener = await listen(buildApp(context, options), options.host, options.port);
+    const tidying = setInterval(() => void tidy(context), TIDY_EVERY_MS).unref();
+    return {
+      url: listener.url,
+      port: listener.port,
+      signUpCode: context.signUp.code,
+      async close() {
+        clearInterval(tidying);
+        await listener.close();
+        await db.destroy();
+      },
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

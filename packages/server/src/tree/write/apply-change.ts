@@ -1,0 +1,190 @@
+import { shortId } from "@aiwiki/protocol/addresses";
+import { WikiError } from "@aiwiki/protocol/errors";
+import {
+  type ChangeRequest,
+  type ChangeResult,
+  isRef,
+  type Operation,
+  type Outcome,
+} from "@aiwiki/protocol/operations";
+import { type Access, requirePermission } from "../../access/permissions";
+import { createBreather } from "../../breather";
+import type { Database } from "../../database/connect";
+import { possibleTargets } from "../links";
+import { nameOf } from "../refusals";
+import { addNodes } from "./add-node";
+import { deleteNode } from "./delete-node";
+import { Draft, type DraftNode } from "./draft";
+import { appendToNode, patchNode, rewriteNode, setText } from "./edit-node";
+import type { Effect } from "./effect";
+import { moveNode } from "./move-node";
+import { type NewNode, planNewNodes, settleIds } from "./new-nodes";
+import { restoreNode } from "./restore-node";
+import { writeOnce } from "./write-once";
+
+type NodeOperation = Exclude<Operation, { op: "add" }>;
+
+interface Applied extends Effect {
+  node: DraftNode;
+  /** The node's version before the whole change. */
+  startVersion: number;
+}
+
+function namedIds(operation: Operation, rootId: string): string[] {
+  const ids = [operation.op === "add" ? (operation.parent_id ?? rootId) : operation.node_id];
+  if (operation.op === "move") ids.push(operation.parent_id);
+  const siblingId =
+    "after_id" in operation || "before_id" in operation
+      ? (operation.after_id ?? operation.before_id)
+      : undefined;
+  return siblingId === undefined ? ids : [...ids, siblingId];
+}
+
+function writtenTexts(operation: Operation): string[] {
+  if (operation.op === "patch")
+    return operation.edits.flatMap(({ find, replace }) => [find, replace]);
+  if (operation.op === "append") return [operation.text];
+  return "body_md" in operation ? [operation.body_md ?? ""] : [];
+}
+
+/** Reads in one round trip all that the operations name, and gives the new nodes their ids and refs. */
+async function prepare(
+  draft: Draft,
+  operations: readonly Operation[],
+  newNodes: readonly NewNode[][],
+): Promise<void> {
+  await draft.load(
+    operations.flatMap((operation) => namedIds(operation, draft.wiki.rootId)),
+    [
+      ...possibleTargets(operations.flatMap(writtenTexts)),
+      ...newNodes.flat().map(({ id }) => shortId(id)),
+    ],
+  );
+  await settleIds(draft, newNodes.flat());
+  operations.forEach((operation, index) => {
+    const top = newNodes[index]?.[0];
+    if (operation.op !== "add" || operation.ref === undefined || !top) return;
+    if (draft.refs.has(`@${operation.ref}`)) {
+      throw new WikiError(
+        "invalid_input",
+        `Two adds have the ref "${operation.ref}". Give each its own.`,
+        { operation: index },
+      );
+    }
+    draft.refs.set(`@${operation.ref}`, top.id);
+  });
+}
+
+function runOn(draft: Draft, node: DraftNode, operation: NodeOperation): Promise<Effect> {
+  switch (operation.op) {
+    case "rewrite":
+      return rewriteNode(draft, node, operation);
+    case "patch":
+      return patchNode(draft, node, operation);
+    case "append":
+      return appendToNode(draft, node, operation);
+    case "rename":
+      return setText(draft, node, operation.title, node.body_md);
+    case "move":
+      return moveNode(draft, node, operation);
+    case "delete":
+      return deleteNode(draft, node, operation);
+    case "restore":
+      return restoreNode(draft, node, operation);
+  }
+}
+
+// The refusals that a caller mends by looking at the text as it now stands.
+const SHOWS_CURRENT_TEXT = ["version_conflict", "patch_not_found", "patch_ambiguous"];
+
+async function applyToNode(draft: Draft, operation: NodeOperation): Promise<Applied> {
+  const { node_id: given, expected_version: expected } = operation;
+  const node = await (operation.op === "restore" ? draft.anyNode(given) : draft.node(given));
+  const startVersion = node.version - draft.log.stepsOf(node.id);
+  try {
+    if (expected !== undefined && expected !== startVersion && !isRef(given)) {
+      throw new WikiError(
+        "version_conflict",
+        `${nameOf(node)} is at version ${startVersion}, not ${expected}. Look at its current text, then send your edit again with expected_version ${startVersion}.`,
+      );
+    }
+    return { ...(await runOn(draft, node, operation)), node, startVersion };
+  } catch (error) {
+    if (error instanceof WikiError && SHOWS_CURRENT_TEXT.includes(error.code)) {
+      error.details.node_id = node.id;
+      // Earlier operations on the node are about to be rolled back, so their text is not current.
+      if (node.version === startVersion)
+        error.details.current = { version: startVersion, title: node.title, body_md: node.body_md };
+    }
+    throw error;
+  }
+}
+
+async function applyOne(
+  draft: Draft,
+  operation: Operation,
+  newNodes: readonly NewNode[],
+): Promise<Applied> {
+  if (operation.op !== "add") return applyToNode(draft, operation);
+  const effect = await addNodes(draft, operation, newNodes);
+  return { ...effect, node: await draft.node(newNodes[0]?.id ?? ""), startVersion: 0 };
+}
+
+function toOutcome(
+  draft: Draft,
+  { node, startVersion, targets = [], ...effect }: Applied,
+): Outcome {
+  const missing = [...new Set(targets)].filter((target) => draft.glimpse(target)?.deleted ?? true);
+  return {
+    id: node.id,
+    version: startVersion + draft.log.stepsOf(node.id),
+    title: node.title,
+    ...effect,
+    same_title_id: startVersion === 0 ? draft.log.sameTitles.get(node.id) : undefined,
+    missing_links: missing.length > 0 ? missing : undefined,
+  };
+}
+
+/** The one way in which any door writes nodes: all the operations, in order, or none. */
+export async function applyChange(
+  db: Database,
+  access: Access,
+  request: ChangeRequest,
+): Promise<ChangeResult> {
+  const { operations } = request;
+  requirePermission(access, operations.some(({ op }) => op === "restore") ? "restore" : "write");
+  const newNodes = await planNewNodes(operations);
+
+  return writeOnce(db, access, request, async (wiki) => {
+    const draft = new Draft(wiki);
+    await prepare(draft, operations, newNodes);
+    const breathe = createBreather();
+    const applied: Applied[] = [];
+    for (const [index, operation] of operations.entries()) {
+      try {
+        applied.push(await applyOne(draft, operation, newNodes[index] ?? []));
+      } catch (error) {
+        if (!(error instanceof WikiError)) throw error;
+        const which =
+          operations.length > 1
+            ? `operations.${index} (${operation.op}) failed, so nothing was written: `
+            : "";
+        throw new WikiError(error.code, which + error.message, {
+          ...error.details,
+          operation: index,
+        });
+      }
+      await breathe();
+    }
+    await draft.load(
+      [],
+      applied.flatMap(({ targets = [] }) => targets),
+    );
+    const change_id = await draft.log.finish(request.note);
+    return {
+      change_id,
+      revision: wiki.revision,
+      nodes: applied.map((one) => toOutcome(draft, one)),
+    };
+  });
+}

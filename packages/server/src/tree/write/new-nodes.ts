@@ -1,0 +1,49 @@
+import { shortId } from "@aiwiki/protocol/addresses";
+import { WikiError } from "@aiwiki/protocol/errors";
+import { LIMITS } from "@aiwiki/protocol/limits";
+import { type DocumentSection, splitDocument } from "@aiwiki/protocol/markdown/sections";
+import type { Operation } from "@aiwiki/protocol/operations";
+import { createBreather } from "../../breather";
+import { type Draft, drawNodeId } from "./draft";
+
+export interface NewNode extends DocumentSection {
+  id: string;
+}
+
+/** The nodes that each operation adds, with ids that `settleIds` has yet to check. It needs no lock. */
+export async function planNewNodes(operations: readonly Operation[]): Promise<NewNode[][]> {
+  const breathe = createBreather();
+  const planned: NewNode[][] = [];
+  let count = 0;
+  for (const operation of operations) {
+    let sections: DocumentSection[] = [];
+    if (operation.op === "add") {
+      const { title, body_md: body = "" } = operation;
+      sections = operation.split_headings
+        ? splitDocument(title, body)
+        : [{ title, body, parent: null }];
+    }
+    count += sections.length;
+    if (count > LIMITS.nodesAddedPerChange) {
+      throw new WikiError(
+        "limit_exceeded",
+        `One change may add at most ${LIMITS.nodesAddedPerChange} nodes. Send these in several changes.`,
+      );
+    }
+    planned.push(sections.map((section) => ({ ...section, id: drawNodeId() })));
+    await breathe();
+  }
+  return planned;
+}
+
+/** Draws again each id whose short form the wiki, or another of these nodes, already has. */
+export async function settleIds(draft: Draft, newNodes: readonly NewNode[]): Promise<void> {
+  const taken = new Set<string>();
+  for (const node of newNodes) {
+    while (taken.has(shortId(node.id)) || draft.glimpse(shortId(node.id)) !== null) {
+      node.id = drawNodeId();
+      await draft.load([], [shortId(node.id)]);
+    }
+    taken.add(shortId(node.id));
+  }
+}

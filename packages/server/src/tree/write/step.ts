@@ -1,0 +1,35 @@
+import type { VersionOp } from "@aiwiki/protocol/history";
+import type { Actor } from "../../access/permissions";
+import type { Database } from "../../database/connect";
+
+/** A wiki whose row lock this transaction holds, and the change that is being made to it. */
+export interface LockedWiki {
+  db: Database;
+  wikiId: string;
+  rootId: string;
+  actor: Actor;
+  revision: number;
+  now: string;
+}
+
+export interface NodeText {
+  title: string;
+  body_md: string;
+}
+
+/** Takes one node to its next version. What is left out stays as it is. */
+export interface Step {
+  id: string;
+  op: VersionOp;
+  /** Given whenever the search index needs the text: when it changes, or the node comes back. */
+  text?: NodeText;
+  /** Given when the body changes: the uuids that it links to. */
+  links?: string[];
+  /** `followed` is the sibling before it in its old place. */
+  place?: { parent_id: string | null; position: number; followed: string | null };
+  /** The top of the subtree with which it is deleted, or null to bring it back. */
+  deletedWith?: string | null;
+  revertsTo?: number;
+  /** Asks for `sameTitles` to name a sibling that already has this title. */
+  checksTitle?: boolean;
+}
