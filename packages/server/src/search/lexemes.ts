@@ -18,13 +18,6 @@ export function lexeme(key: string, word: string): string {
   return `'${key}${word}'`;
 }
 
-/** One node in sixteen holds this word, by which common words are counted quickly. */
-export const SAMPLE = { word: "%", rate: 16 };
-
-export function isSampled(nodeId: string): boolean {
-  return nodeId.endsWith("0");
-}
-
 export function allOf(queries: readonly string[]): string {
   return `(${queries.join("&")})`;
 }

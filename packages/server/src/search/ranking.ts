@@ -63,10 +63,13 @@ function nearbyScore(found: readonly { term: Term; at: Occurrence[] }[]): number
     lastSeen.set(term, position);
     let total = 0;
     let rarest = 0;
-    for (const [{ rarity }, seen] of lastSeen) {
-      if (position - seen >= NEARBY_WORDS) continue;
-      total += rarity;
-      rarest = Math.max(rarest, rarity);
+    for (const [other, seen] of lastSeen) {
+      if (position - seen >= NEARBY_WORDS) {
+        lastSeen.delete(other);
+      } else {
+        total += other.rarity;
+        rarest = Math.max(rarest, other.rarity);
+      }
     }
     best = Math.max(best, total - rarest);
   }

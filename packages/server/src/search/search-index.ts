@@ -2,10 +2,10 @@ import { sql } from "kysely";
 import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
 import { bodyText } from "./body-text";
-import { isSampled, lexeme, SAMPLE, wikiKey } from "./lexemes";
+import { wikiKey } from "./lexemes";
 import { vectorsOf } from "./vectors";
 import { isVocabulary } from "./vocabulary";
-import { titleKey, type Word, wordsOf } from "./words";
+import { titleKey, wordsOf } from "./words";
 
 interface IndexedNode {
   id: string;
@@ -14,13 +14,6 @@ interface IndexedNode {
 }
 
 const REBUILD_BATCH = 100;
-
-function collectWords(words: readonly Word[], into: Set<string>): void {
-  for (const { text, parts } of words) {
-    into.add(text);
-    if (parts.length > 0) collectWords(parts, into);
-  }
-}
 
 /** Adds the nodes to the index, or replaces what it holds for them. Hold the wiki's lock. */
 export async function indexNodes(
@@ -32,15 +25,14 @@ export async function indexNodes(
   const key = wikiKey(wikiId);
   const breathe = createBreather();
   const seen = new Set<string>();
-  const rows = new Map<string, string>();
+  const rows: string[] = [];
   let length = 0;
   for (const node of new Map(nodes.map((each) => [each.id, each])).values()) {
     const title = wordsOf(node.title);
     const body = wordsOf(bodyText(node.body_md));
     await breathe();
     const vectors = vectorsOf(key, title, body);
-    collectWords(title, seen);
-    collectWords(body, seen);
+    for (const word of vectors.words) seen.add(word);
     length += title.length + body.length;
     const row = {
       node_id: node.id,
@@ -48,15 +40,15 @@ export async function indexNodes(
       title_length: title.length,
       title_key: titleKey(title),
       title_words: vectors.title,
-      words: vectors.whole + (isSampled(node.id) ? lexeme(key, SAMPLE.word) : ""),
+      words: vectors.whole,
       later_words: vectors.later,
     };
-    rows.set(node.id, JSON.stringify(row));
+    rows.push(JSON.stringify(row));
   }
   const words = [...seen].filter(isVocabulary).join(" ");
   await sql`
     with given as (
-      select * from json_to_recordset(${`[${[...rows.values()]}]`}) as given (
+      select * from json_to_recordset(${`[${rows.join(",")}]`}) as given (
         node_id uuid, length integer, title_length integer, title_key text,
         title_words tsvector, words tsvector, later_words tsvector[])
     ), replaced as (

@@ -8,37 +8,37 @@ interface Mark {
   end: number;
   term: Term;
   weight: number;
-  /** Whether it comes right after a match of the query's previous word. */
-  continues: boolean;
 }
 
 const SENTENCE_START = /\n|[.!?] |[。！？]/g;
+/** How much more a match counts right after one of the query's previous word. */
+const IN_ORDER = 1.5;
 const ELLIPSIS = "…";
 
-function matchIn(word: Word, terms: readonly Term[]): Omit<Mark, "continues">[] {
-  const marks: Omit<Mark, "continues">[] = [];
-  for (const term of terms) {
-    const part = word.parts.find(({ text }) => text === term.text);
-    const found = part ?? [word, ...word.parts].find(({ text }) => closeness(term, text) > 0);
-    if (!found) continue;
-    const weight = term.rarity * closeness(term, found.text);
-    marks.push({ start: found.start, end: found.end, term, weight });
-  }
-  return marks;
+/** The word, or the part of it, that matches the term. */
+function matchIn(word: Word, term: Term): Word | undefined {
+  if (word.parts.length === 0) return closeness(term, word.text) > 0 ? word : undefined;
+  return (
+    word.parts.find(({ text }) => text === term.text) ??
+    [word, ...word.parts].find(({ text }) => closeness(term, text) > 0)
+  );
 }
 
 function marksIn(text: string, terms: readonly Term[]): Mark[] {
   const sought = terms.filter(({ isOptional }) => !isOptional);
   const marks: Mark[] = [];
-  let previous: Omit<Mark, "continues">[] = [];
-  for (const word of wordsOf(text)) {
-    const matched = matchIn(word, sought);
-    for (const mark of matched) {
-      const continues = previous.some(({ term }) => term.position + 1 === mark.term.position);
-      marks.push({ ...mark, continues });
+  // For each place in the query, the last word of the text that matched there.
+  const lastMatch = new Map<number, number>();
+  wordsOf(text).forEach((word, index) => {
+    for (const term of sought) {
+      const found = matchIn(word, term);
+      if (!found) continue;
+      const continues = (lastMatch.get(term.position - 1) ?? -Infinity) >= index - 1;
+      const weight = term.rarity * closeness(term, found.text) * (continues ? IN_ORDER : 1);
+      marks.push({ start: found.start, end: found.end, term, weight });
+      lastMatch.set(term.position, index);
     }
-    previous = matched;
-  }
+  });
   return marks.sort((one, other) => one.start - other.start);
 }
 
@@ -52,12 +52,10 @@ function rangesOf(marks: readonly Mark[], shift: number): MatchRanges {
   return ranges;
 }
 
-/** Each term counts once, and double where it is in the query's order. Repeats break ties. */
+/** Each term counts once, and repeats break ties. */
 function worth(marks: readonly Mark[]): number {
   const best = new Map<Term, number>();
-  for (const { term, weight, continues } of marks) {
-    best.set(term, Math.max(best.get(term) ?? 0, continues ? weight * 1.5 : weight));
-  }
+  for (const { term, weight } of marks) best.set(term, Math.max(best.get(term) ?? 0, weight));
   return [...best.values()].reduce((total, weight) => total + weight, marks.length / 1000);
 }
 

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { anyOf, inWiki, lexeme, SAMPLE, wikiKey } from "./lexemes";
+import { anyOf, inWiki, lexeme, wikiKey } from "./lexemes";
 import type { QueryWord } from "./query";
 import { findRelatives } from "./vocabulary";
 import { isUnspaced } from "./words";
@@ -23,7 +23,8 @@ export interface WeighedQuery {
   averageLength: number;
 }
 
-const COUNTED_EXACTLY = 200;
+/** The nodes of the index `search_nodes_sample`, and how many matches there give an estimate. */
+const SAMPLE = { holds: sql`get_byte(uuid_send(node_id), 15) < 8`, oneIn: 32, enough: 10 };
 const SHORTEST_TELLING_PREFIX = 3;
 
 /** How much an occurrence counts, beside one of the word as it was typed. */
@@ -59,14 +60,12 @@ export async function countMatches(
     db,
     sql<Counts>`
       select nodes, length, array(
-        select case when few.count < ${COUNTED_EXACTLY} then few.count else greatest(few.count, (
-          select count(*) * ${SAMPLE.rate} from search_nodes
-          where words @@ (query && ${lexeme(wikiKey(wikiId), SAMPLE.word)}::tsquery) and ${inWiki(wikiId)}
-        )) end::integer
+        select case when sample.count >= ${SAMPLE.enough} then sample.count * ${SAMPLE.oneIn} else (
+          select count(*) from search_nodes where words @@ query and ${inWiki(wikiId)}
+        ) end::integer
         from unnest(${queries}::tsquery[]) with ordinality given (query, place), lateral (
-          select count(*) from (
-            select from search_nodes where words @@ query and ${inWiki(wikiId)} limit ${COUNTED_EXACTLY}
-          ) first) few
+          select count(*) from search_nodes
+          where strip(words) @@ query and ${SAMPLE.holds} and ${inWiki(wikiId)}) sample
         order by place) as matches
       from search_totals where wiki_id = ${wikiId}`,
   );

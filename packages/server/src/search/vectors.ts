@@ -16,31 +16,40 @@ export interface Vectors {
   whole: string;
   /** Overlapping stretches of a long body whose positions `whole` could not keep, for phrases. */
   later: string[];
+  /** Each word in them, once. */
+  words: Iterable<string>;
 }
 
 class VectorBuilder {
-  readonly positions = new Map<string, string[]>();
+  readonly positions = new Map<string, number[]>();
 
   /** Says whether the word's position was kept. */
-  add(word: Word, position: number, weight: string): boolean {
+  add(word: Word, position: number): boolean {
     const fits = position < LAST_POSITION - 1;
-    const entry = `${fits ? position : LAST_POSITION}${weight}`;
-    for (const part of word.parts) this.#addEntry(part.text, entry);
-    return this.#addEntry(word.text, entry) && fits;
+    const stored = fits ? position : LAST_POSITION;
+    let isKept = this.#addPosition(word.text, stored);
+    for (const part of word.parts) isKept = this.#addPosition(part.text, stored) && isKept;
+    return isKept && fits;
   }
 
-  #addEntry(text: string, entry: string): boolean {
-    const entries = this.positions.get(text);
-    if (entries?.length === POSITIONS_PER_WORD) return false;
-    if (!entries) this.positions.set(text, [entry]);
-    else if (entries.at(-1) !== entry) entries.push(entry);
+  #addPosition(text: string, position: number): boolean {
+    const positions = this.positions.get(text);
+    if (positions?.length === POSITIONS_PER_WORD) return false;
+    if (!positions) this.positions.set(text, [position]);
+    else if (positions.at(-1) !== position) positions.push(position);
     return true;
   }
 
-  literal(key: string): string {
-    let literal = "";
-    for (const [text, entries] of this.positions) literal += `${lexeme(key, text)}:${entries} `;
-    return literal;
+  literal(key: string, titleLength = 0): string {
+    const entries: string[] = [];
+    for (const [text, positions] of this.positions) {
+      let entry = lexeme(key, text);
+      positions.forEach((position, index) => {
+        entry += `${index === 0 ? ":" : ","}${position}${position <= titleLength ? "A" : "B"}`;
+      });
+      entries.push(entry);
+    }
+    return entries.join(" ");
   }
 }
 
@@ -50,9 +59,9 @@ function laterVectors(key: string, body: readonly Word[], lost: number): string[
   for (let end = lost; end < body.length;) {
     const vector = new VectorBuilder();
     const start = Math.max(0, end - LIMITS.queryCharacters.max);
-    const stretch = body.slice(start, start + LAST_POSITION);
-    const next = stretch.findIndex((word, index) => !vector.add(word, index + 1, ""));
-    end = next === -1 ? body.length : start + next;
+    end = start;
+    for (let word = body[end]; word && vector.add(word, end - start + 1); word = body[end])
+      end += 1;
     vectors.push(vector.literal(key));
   }
   return vectors;
@@ -60,11 +69,16 @@ function laterVectors(key: string, body: readonly Word[], lost: number): string[
 
 export function vectorsOf(key: string, title: readonly Word[], body: readonly Word[]): Vectors {
   const vector = new VectorBuilder();
-  title.forEach((word, index) => vector.add(word, index + 1, "A"));
-  const titleLiteral = vector.literal(key);
+  title.forEach((word, index) => vector.add(word, index + 1));
+  const titleLiteral = vector.literal(key, title.length);
   let lost = body.length;
   body.forEach((word, index) => {
-    if (!vector.add(word, title.length + BODY_GAP + index, "B")) lost = Math.min(lost, index);
+    if (!vector.add(word, title.length + BODY_GAP + index)) lost = Math.min(lost, index);
   });
-  return { title: titleLiteral, whole: vector.literal(key), later: laterVectors(key, body, lost) };
+  return {
+    title: titleLiteral,
+    whole: vector.literal(key, title.length),
+    later: laterVectors(key, body, lost),
+    words: vector.positions.keys(),
+  };
 }

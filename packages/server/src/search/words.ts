@@ -23,7 +23,8 @@ const WORD = new RegExp(
 );
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "v");
 const PART = /(?:\p{Lu}\p{M}*){2,}s?(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{M}]+|\p{Lu}|\p{N}+/gu;
-const SIMPLE = /^(?:[A-Z]?[a-z]+|[A-Z]+|\d+)$/;
+// Most words need only lower case, which is many times quicker than folding and splitting.
+const SIMPLE = /^(?:[A-Z]?[a-z]+|[A-Z]+|\d+|[\u4E00-\u9FFF]+)$/;
 const MAY_HAVE_PARTS = /.[\p{Lu}\p{N}+#]|\p{N}./u;
 const PLAIN_LETTERS: Record<string, string> = {
   ß: "ss",
@@ -37,6 +38,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 function foldWord(written: string): string {
+  if (SIMPLE.test(written)) return written.toLowerCase();
   return foldText(written)
     .replace(
       /[^\p{L}\p{N}\p{Emoji_Presentation}+#]|[ßæœøđłıς]/gu,

@@ -14,7 +14,12 @@ const STATEMENTS = [
     primary key (wiki_id, node_id)) with (toast_tuple_target = 8160)`,
   `alter table search_nodes alter words set storage external`,
   `create index search_nodes_titles on search_nodes using gin (title_words) with (fastupdate = off)`,
-  `create index search_nodes_words on search_nodes using gin (words) with (fastupdate = off)`,
+  // A short pending list halves the cost of a write. Emptying the default one stalls a writer.
+  `create index search_nodes_words on search_nodes using gin (words)
+    with (fastupdate = on, gin_pending_list_limit = 128)`,
+  // One node in 32, by which common words are counted. `strip` ties a query to this index.
+  `create index search_nodes_sample on search_nodes using gin (strip(words)) with (fastupdate = off)
+    where get_byte(uuid_send(node_id), 15) < 8`,
 
   `create table search_totals (wiki_id uuid primary key, nodes integer not null, length bigint not null)`,
 
