@@ -1,11 +1,17 @@
 #!/usr/bin/env node
+import { fileURLToPath } from "node:url";
 import { Command } from "commander";
 import { SetupError } from "@aiwiki/server/setup-error";
 import { description, version } from "../../../package.json";
 import { backupCommand } from "./commands/backup";
 import { exportCommand } from "./commands/export";
 import { importCommand } from "./commands/import";
+import { resetPasswordCommand } from "./commands/reset-password";
 import { restoreCommand } from "./commands/restore";
+import { serveCommand } from "./commands/serve";
+
+// This file and its bundle lie equally deep, in a checkout and in the installed package.
+const WEB_DIR = fileURLToPath(new URL("../../app/dist", import.meta.url));
 
 // Service files and `.env` templates often leave a setting blank, which means "use the default".
 for (const [name, value] of Object.entries(process.env)) {
@@ -13,10 +19,12 @@ for (const [name, value] of Object.entries(process.env)) {
 }
 
 const program = new Command("aiwiki").description(description).version(version);
+program.addCommand(serveCommand(WEB_DIR));
 program.addCommand(importCommand());
 program.addCommand(exportCommand());
 program.addCommand(backupCommand());
 program.addCommand(restoreCommand());
+program.addCommand(resetPasswordCommand());
 
 try {
   await program.parseAsync();
