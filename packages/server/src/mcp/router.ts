@@ -1,7 +1,5 @@
 import { isIP } from "node:net";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { toNodeHandler } from "@modelcontextprotocol/node";
-import { createMcpHandler } from "@modelcontextprotocol/server";
 import { type Request, type Response, Router } from "express";
 import { authenticateAgent } from "../access/authenticate";
 import { type Access, requirePermission } from "../access/permissions";
@@ -9,6 +7,7 @@ import { bearerToken, originOf, type ServerContext } from "../http/context";
 import { readJsonBody } from "../http/json-body";
 import { isRecord } from "../read-input";
 import { createToolServer, TOOLS } from "./server";
+import { answerMcp } from "./transport";
 
 /** Refuses web pages of other sites, including one whose name has been pointed at this machine. */
 function requireOwnOrigin(
@@ -59,10 +58,6 @@ export function mcpRouter(context: ServerContext): Router {
   return Router().all("/mcp", async (request, response) => {
     const { access, message } = await admit(context, request, response);
     const tools = { db: context.db, access, origin: originOf(context, request) };
-    await toNodeHandler(createMcpHandler(() => createToolServer(tools, context.logger)))(
-      request,
-      response,
-      message,
-    );
+    await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
   });
 }
