@@ -1,0 +1,1 @@
+export { default } from "@aiwiki/server/testing/vitest-global-setup";
