@@ -32,8 +32,10 @@ import { storableText } from "./text";
 import {
   connectionSchema,
   connectionSettingsSchema,
+  consentSchema,
   memberSchema,
   roleSchema,
+  scopeSchema,
   visibilitySchema,
   wikiSchema,
   wikiSettingsSchema,
@@ -214,6 +216,13 @@ export const endpoints = {
     `${W}/connections/:connection_id`,
     { ...wiki, connection_id: z.guid() },
     done,
+  ),
+  readConsent: endpoint("GET", "/api/consent", { request: z.string() }, consentSchema),
+  giveConsent: endpoint(
+    "POST",
+    `${W}/consent`,
+    { ...wiki, request: z.string(), scope: scopeSchema },
+    z.object({ redirect_url: z.string() }),
   ),
 
   exportWiki: endpoint(

@@ -63,3 +63,16 @@ export const connectionSchema = z.object({
   revoked_at: z.string().nullable(),
 });
 export type Connection = z.infer<typeof connectionSchema>;
+
+/** What an owner is shown when an assistant asks to connect through OAuth. */
+export const consentSchema = z.object({
+  /** The client's own word, which nobody has checked. */
+  client_name: z.string(),
+  return_host: z.string(),
+  /** Whether that host is the owner's own machine, where any program could be listening. */
+  returns_to_device: z.boolean(),
+  /** What the client asks for. */
+  scope: scopeSchema,
+  decline_url: z.string(),
+});
+export type Consent = z.infer<typeof consentSchema>;

@@ -7,6 +7,7 @@ import { createApp } from "./http/app";
 import type { ServerContext } from "./http/context";
 import { logFailure } from "./http/failures";
 import { listen } from "./http/listen";
+import { dropExpiredGrants } from "./oauth/expiry";
 import { dropExpiredRequests } from "./tree/write/write-once";
 import type { RequestListener } from "node:http";
 
@@ -36,6 +37,7 @@ async function tidy({ db, logger }: ServerContext): Promise<void> {
   try {
     await dropExpiredRequests(db);
     await dropExpiredAttempts(db);
+    await dropExpiredGrants(db);
   } catch (error) {
     logFailure(logger, error);
   }

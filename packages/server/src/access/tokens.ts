@@ -1,18 +1,22 @@
 import { createHash, randomBytes } from "node:crypto";
 
-// The prefix says which table to look in, and lets secret scanners spot a leaked token.
-const AGENT_PREFIX = "aiwiki_agent_";
+type SecretKind = "session" | "agent" | "refresh" | "code" | "client";
+
+/** The prefix says which table to look in, and lets secret scanners spot a leaked token. */
+export function newSecret(kind: SecretKind, bytes: Buffer = randomBytes(32)): string {
+  return `aiwiki_${kind}_${bytes.toString("base64url")}`;
+}
 
 export function newSessionToken(): string {
-  return `aiwiki_session_${randomBytes(32).toString("base64url")}`;
+  return newSecret("session");
 }
 
 export function newAgentToken(): string {
-  return AGENT_PREFIX + randomBytes(32).toString("base64url");
+  return newSecret("agent");
 }
 
 export function isAgentToken(token: string): boolean {
-  return token.startsWith(AGENT_PREFIX);
+  return token.startsWith("aiwiki_agent_");
 }
 
 /** Tokens are long and random, so a fast hash is enough to keep them out of the database. */

@@ -1,6 +1,7 @@
 import { type RequestHandler, Router } from "express";
 import type { ServerContext } from "../http/context";
 import { accountRoutes } from "./account-routes";
+import { consentRoutes } from "./consent-routes";
 import { historyRoutes } from "./history-routes";
 import { nodeRoutes } from "./node-routes";
 import { type Route, STREAMED } from "./route";
@@ -9,6 +10,7 @@ import { wikiRoutes } from "./wiki-routes";
 export const API_ROUTES: readonly Route[] = [
   ...accountRoutes,
   ...wikiRoutes,
+  ...consentRoutes,
   ...nodeRoutes,
   ...historyRoutes,
 ];

@@ -4,11 +4,13 @@ import { type Database, pingDatabase, rowsOf } from "./connect";
 import { DatabaseAwayError } from "./driver";
 import * as core from "./migrations/0001-core";
 import * as search from "./migrations/0002-search";
+import * as oauth from "./migrations/0003-oauth";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   "0001-core": core,
   "0002-search": search,
+  "0003-oauth": oauth,
 };
 
 async function requireReachable(db: Database): Promise<void> {

@@ -5,6 +5,7 @@ import { authenticateAgent } from "../access/authenticate";
 import { type Access, requirePermission } from "../access/permissions";
 import { bearerToken, originOf, type ServerContext } from "../http/context";
 import { readJsonBody } from "../http/json-body";
+import { challengeFor } from "../oauth/metadata";
 import { isRecord } from "../read-input";
 import { createToolServer, TOOLS } from "./server";
 import { answerMcp } from "./transport";
@@ -29,12 +30,6 @@ function callsWritingTool(message: unknown): boolean {
   return TOOLS.get(String(message["params"]["name"]))?.writes ?? false;
 }
 
-/** The `WWW-Authenticate` header that goes with a refusal of the token. */
-function challengeFor(error: WikiError): string | undefined {
-  if (error.code === "insufficient_scope") return 'Bearer error="insufficient_scope"';
-  return error.code === "unauthorized" ? 'Bearer error="invalid_token"' : undefined;
-}
-
 async function admit(
   context: ServerContext,
   request: Request,
@@ -47,7 +42,9 @@ async function admit(
     if (callsWritingTool(message)) requirePermission(access, "write");
     return { access, message };
   } catch (error) {
-    const challenge = error instanceof WikiError ? challengeFor(error) : undefined;
+    const challenge =
+      error instanceof WikiError &&
+      challengeFor(originOf(context, request), error, bearerToken(request) !== undefined);
     if (challenge) response.set("WWW-Authenticate", challenge);
     throw error;
   }

@@ -1,0 +1,16 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { requirePerson } from "../access/authenticate";
+import { readAuthorizationRequest, toConsent } from "../oauth/authorization-request";
+import { approveRequest } from "../oauth/codes";
+import { callerRoute, type Route, wikiRoute } from "./route";
+
+export const consentRoutes: Route[] = [
+  callerRoute(endpoints.readConsent, async ({ db, caller, origin, input }) => {
+    requirePerson(caller);
+    return toConsent(await readAuthorizationRequest(db, origin, input.request));
+  }),
+  wikiRoute(endpoints.giveConsent, "manage", async ({ db, wikiId, origin, input }) => {
+    const request = await readAuthorizationRequest(db, origin, input.request);
+    return { redirect_url: await approveRequest(db, request, wikiId, input.scope) };
+  }),
+];

@@ -1,0 +1,27 @@
+const LOOPBACK = /^(http:\/\/(?:localhost|127\.0\.0\.1|\[::1\]))(?::\d{1,5})?(?=[/?]|$)/;
+
+// Printable ASCII, without the "#" of a fragment or the backslash that browsers read as a slash.
+const PLAIN_ADDRESS = /^[!"$-[\]-~]{1,500}$/;
+
+export function isLoopback(address: string): boolean {
+  return LOOPBACK.test(address);
+}
+
+/** MCP allows HTTPS, and plain HTTP to the person's own machine. */
+export function isAllowedRedirect(address: string): boolean {
+  if (!PLAIN_ADDRESS.test(address) || !URL.canParse(address)) return false;
+  const { username, password } = new URL(address);
+  return username + password === "" && (address.startsWith("https://") || isLoopback(address));
+}
+
+function withoutLoopbackPort(address: string): string {
+  return address.replace(LOOPBACK, "$1");
+}
+
+/** Character for character, but that a desktop program listens on whichever port is free. */
+export function isRegisteredRedirect(registered: readonly string[], address: string): boolean {
+  return (
+    isAllowedRedirect(address) &&
+    registered.map(withoutLoopbackPort).includes(withoutLoopbackPort(address))
+  );
+}
