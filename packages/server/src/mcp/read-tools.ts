@@ -10,7 +10,7 @@ import { resolveNodeId } from "../tree/read-node";
 import { listReply, nodeLine } from "./format";
 import { historyReply } from "./history-reply";
 import { nodeReply } from "./node-reply";
-import { SEARCH_DESCRIPTION, searchReply } from "./search-reply";
+import { LONGEST_SNIPPET, SEARCH_DESCRIPTION, searchReply } from "./search-reply";
 import { defineTool, type WikiTool } from "./tool";
 
 // About as many as fit in one reply.
@@ -80,7 +80,9 @@ export const readTools: WikiTool[] = [
     },
     async reply({ db, access: { wiki } }, { query, under_id, limit }) {
       const underId = under_id && (await resolveNodeId(db, wiki.id, under_id));
-      return searchReply(await searchWiki(db, wiki.id, { query, underId, limit }));
+      return searchReply(
+        await searchWiki(db, wiki.id, { query, underId, limit, snippetLength: LONGEST_SNIPPET }),
+      );
     },
   }),
   defineTool({

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from "kysely";
 import { allOf, lexeme } from "./lexemes";
 import type { QueryWord } from "./query";
+import { isUnspaced } from "./words";
 
 /** A quoted phrase, as tsqueries. */
 export interface Phrase {
@@ -8,16 +9,24 @@ export interface Phrase {
   inOrder: string;
 }
 
+/** A tsquery for the words as they were typed, one after the other. */
+export function inOrder(key: string, words: readonly QueryWord[]): string {
+  const steps = words.map(({ text, position, isPrefix }, index) => {
+    const previous = words[index - 1];
+    const distance = previous ? `<${position - previous.position}>` : "";
+    return distance + lexeme(key, text) + (isPrefix && isUnspaced(text) ? ":*" : "");
+  });
+  return `(${steps.join("")})`;
+}
+
 export function phrasesOf(key: string, words: readonly QueryWord[]): Phrase[] {
   const numbers = new Set(words.flatMap(({ phrase }) => phrase ?? []));
   return [...numbers].map((number) => {
     const quoted = words.filter(({ phrase }) => phrase === number);
-    const lexemes = quoted.map(({ text, isPrefix }) => lexeme(key, text) + (isPrefix ? ":*" : ""));
-    const steps = quoted.map(({ position }, index) => {
-      const previous = quoted[index - 1];
-      return `${previous ? `<${position - previous.position}>` : ""}${lexemes[index]}`;
-    });
-    return { words: allOf(lexemes), inOrder: `(${steps.join("")})` };
+    return {
+      words: allOf(quoted.map((word) => inOrder(key, [word]))),
+      inOrder: inOrder(key, quoted),
+    };
   });
 }
 
@@ -25,6 +34,6 @@ export function phrasesOf(key: string, words: readonly QueryWord[]): Phrase[] {
 export function holdsPhrases(phrases: readonly Phrase[]): RawBuilder<boolean> {
   if (phrases.length === 0) return sql`true`;
   return sql`not exists (
-    select from unnest(${phrases.map(({ inOrder }) => inOrder)}::tsquery[]) phrase
+    select from unnest(${phrases.map((phrase) => phrase.inOrder)}::tsquery[]) phrase
     where not (words @@ phrase or phrase @@ any(later_words)))`;
 }

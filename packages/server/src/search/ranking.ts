@@ -28,6 +28,8 @@ const TITLE_WEIGHT = 3;
 const NEARBY_WORDS = 20;
 const NEARBY_WEIGHT = 0.3;
 const NEIGHBOUR_WEIGHT = 0.2;
+/** About what the two add for a node that holds the query word for word. */
+export const IN_ORDER_WEIGHT = NEARBY_WEIGHT + NEIGHBOUR_WEIGHT;
 
 // The wiki's key, the word and its positions.
 const LEXEME = /'.{4}([^']+)':(\S+)/g;
@@ -55,20 +57,20 @@ function occurrencesIn(vector: string, terms: readonly Term[]): Map<string, Occu
 /** The most that different terms weigh within one stretch of text, leaving out the rarest. */
 function nearbyScore(found: readonly { term: Term; at: Occurrence[] }[]): number {
   const all = found
-    .flatMap(({ term, at }) => at.map(({ position }) => ({ position, term })))
-    .sort((one, other) => one.position - other.position);
-  const lastSeen = new Map<Term, number>();
+    .flatMap(({ term, at }) => at.map((occurrence) => ({ term, occurrence })))
+    .sort((one, other) => one.occurrence.position - other.occurrence.position);
+  const lastSeen = new Map<Term, Occurrence>();
   let best = 0;
-  for (const { position, term } of all) {
-    lastSeen.set(term, position);
+  for (const { term, occurrence } of all) {
+    lastSeen.set(term, occurrence);
     let total = 0;
     let rarest = 0;
     for (const [other, seen] of lastSeen) {
-      if (position - seen >= NEARBY_WORDS) {
+      if (occurrence.position - seen.position >= NEARBY_WORDS) {
         lastSeen.delete(other);
       } else {
-        total += other.rarity;
-        rarest = Math.max(rarest, other.rarity);
+        total += other.rarity * seen.closeness;
+        rarest = Math.max(rarest, other.rarity * seen.closeness);
       }
     }
     best = Math.max(best, total - rarest);
@@ -82,12 +84,13 @@ function neighbourScore(terms: readonly Term[], found: Map<string, Occurrence[]>
   terms.forEach((term, index) => {
     const next = terms[index + 1];
     if (!next) return;
-    const after = new Set(found.get(next.text)?.map(({ position }) => position));
-    // The parts of an identifier share one position.
-    const follows = found
-      .get(term.text)
-      ?.some(({ position }) => after.has(position + 1) || after.has(position));
-    if (follows) score += (term.rarity + next.rarity) / 2;
+    const after = new Map(found.get(next.text)?.map((each) => [each.position, each.closeness]));
+    let best = 0;
+    for (const { position, closeness: value } of found.get(term.text) ?? []) {
+      // The parts of an identifier share one position.
+      best = Math.max(best, value * (after.get(position + 1) ?? after.get(position) ?? 0));
+    }
+    score += (best * (term.rarity + next.rarity)) / 2;
   });
   return score;
 }

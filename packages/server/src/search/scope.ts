@@ -27,6 +27,10 @@ export async function findScope(
   return nodes.length > SMALL_SUBTREE ? { topId: underId } : { nodeIds: nodes.map(({ id }) => id) };
 }
 
+export function isLarge(scope: Scope): scope is { topId: string } {
+  return scope !== null && "topId" in scope;
+}
+
 /** A condition on `node_id` that is cheap enough to ask of every match. */
 export function mayBeInScope(scope: Scope): RawBuilder<boolean> {
   return scope && "nodeIds" in scope
@@ -36,7 +40,7 @@ export function mayBeInScope(scope: Scope): RawBuilder<boolean> {
 
 /** The rest of the test, which walks up the tree, and so is asked of the best matches first. */
 export function isInScope(scope: Scope): RawBuilder<boolean> {
-  return scope && "topId" in scope
+  return isLarge(scope)
     ? sql`exists (
         with recursive up as (
           select node_id as id

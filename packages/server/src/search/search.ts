@@ -8,7 +8,7 @@ import { parseQuery, type QueryWord } from "./query";
 import { type Candidate, rank } from "./ranking";
 import { findScope } from "./scope";
 import type { Search } from "./shortlist";
-import { respell } from "./spelling";
+import { respell, withAccents } from "./spelling";
 import { type Term, weighWords } from "./terms";
 import { titleKey, wordsOf } from "./words";
 
@@ -17,8 +17,8 @@ export interface SearchRequest {
   /** The full id of a live node: only it and the nodes below it are searched. */
   underId?: string | undefined;
   limit: number;
-  /** How many characters the snippet of each result, counted from 0, may take. */
-  snippetLength?: (rank: number) => number;
+  /** In characters. */
+  snippetLength?: number;
 }
 
 interface Ranking {
@@ -51,7 +51,7 @@ async function rankNodes(
 export async function searchWiki(
   db: Database,
   wikiId: string,
-  { query, underId, limit, snippetLength = () => SNIPPET_LENGTH }: SearchRequest,
+  { query, underId, limit, snippetLength = SNIPPET_LENGTH }: SearchRequest,
 ): Promise<SearchResults> {
   const words = parseQuery(query);
   if (words.length === 0) return { results: [], corrections: [] };
@@ -64,5 +64,9 @@ export async function searchWiki(
     ranking.ranked = ranking.ranked.map((node) => ({ ...node, in_title: false, is_whole: false }));
   }
   const results = await readHits(db, wikiId, ranking.ranked, ranking.terms, snippetLength);
-  return { results, corrections: results.length > 0 ? ranking.corrections : [] };
+  const corrections = results.length > 0 ? ranking.corrections : [];
+  return {
+    results,
+    corrections: corrections.map(({ from, to }) => ({ from, to: withAccents(to, results) })),
+  };
 }

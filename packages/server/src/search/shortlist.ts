@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { allOf, inWiki, lexeme, wikiKey } from "./lexemes";
-import { holdsPhrases, type Phrase } from "./phrases";
-import { BM25, type Candidate } from "./ranking";
-import { isInScope, mayBeInScope, type Scope } from "./scope";
-import { requiredTerms, type WeighedQuery } from "./terms";
+import { holdsPhrases, inOrder, type Phrase } from "./phrases";
+import { BM25, type Candidate, IN_ORDER_WEIGHT } from "./ranking";
+import { isInScope, isLarge, mayBeInScope, type Scope } from "./scope";
+import { requiredTerms, type Term, type WeighedQuery } from "./terms";
 
 /** A query, ready to be put to the index. */
 export interface Search extends WeighedQuery {
@@ -17,30 +17,39 @@ export interface Search extends WeighedQuery {
 
 // Each count of terms makes a statement of its own to prepare.
 const MAX_SCORED_TERMS = 10;
-// What ts_rank gives for one occurrence at full weight.
-const ONE_OCCURRENCE = 6 / Math.PI ** 2;
+// What ts_rank gives for one occurrence with weight B.
+const ONE_IN_BODY = (0.75 * 6) / Math.PI ** 2;
 
-function shortlistSize(limit: number): number {
-  return limit + 30;
-}
+/** How many nodes beyond the limit get a closer look. */
+const RUNNERS_UP = 35;
 
 /**
- * BM25, as nearly as Postgres computes it quickly. ts_rank averages over a tsquery's lexemes, and
- * for n occurrences of one gives 1 + 1/4 + … + 1/n², whose square stands in for n.
+ * About how often a node holds a term. For n occurrences of a lexeme, ts_rank gives 1 + 1/4 + … +
+ * 1/n², averaged over the tsquery's lexemes; a power of that stands in for n.
  */
-function roughScore({ terms, averageLength }: Search): RawBuilder<number> {
+function roughCount(key: string, { text, core }: Term): RawBuilder<number> {
+  function rankOf(query: string): RawBuilder<number> {
+    const scale = query.split("|").length / ONE_IN_BODY;
+    return sql`(ts_rank('{0,0,0.75,1}', words, ${query}::tsquery) * ${scale}::float8)`;
+  }
+  return sql`0.6 * ${rankOf(core)} + 0.4 * ${rankOf(lexeme(key, text))} ^ 5`;
+}
+
+/** BM25, as nearly as Postgres computes it quickly. */
+function roughScore({ wikiId, terms, averageLength }: Search): RawBuilder<number> {
   const { k1, b } = BM25;
   const damping = sql`(${k1 * (1 - b)}::float8 + ${(k1 * b) / averageLength}::float8 * length)`;
   const scores = requiredTerms(terms)
     .filter(({ matches }) => matches > 0)
     .sort((one, other) => other.rarity - one.rarity)
     .slice(0, MAX_SCORED_TERMS)
-    .map(({ core, rarity }) => {
-      const scale = core.split("|").length / ONE_OCCURRENCE;
-      const count = sql`(ts_rank('{1,1,1,1}', words, ${core}::tsquery) * ${scale}::float8) ^ 2`;
-      return sql`${rarity * (k1 + 1)}::float8 * (1 - ${damping} / (${count} + ${damping}))`;
+    .map((term) => {
+      const count = roughCount(wikiKey(wikiId), term);
+      return sql`${term.rarity * (k1 + 1)}::float8 * (1 - ${damping} / (${count} + ${damping}))`;
     });
-  return sql`${sql.join([sql`0::float8`, ...scores], sql` + `)}`;
+  const bonus = IN_ORDER_WEIGHT * terms.reduce((total, { rarity }) => total + rarity, 0);
+  const asTyped = sql`(words @@ ${inOrder(wikiKey(wikiId), terms)}::tsquery)::integer * ${bonus}::float8`;
+  return sql`${sql.join([asTyped, ...scores], sql` + `)}`;
 }
 
 function wholeQuery({ terms }: Search): string {
@@ -48,7 +57,7 @@ function wholeQuery({ terms }: Search): string {
 }
 
 function titleQuery(search: Search): string {
-  return allOf([wholeQuery(search), ...search.phrases.map(({ inOrder }) => inOrder)]);
+  return allOf([wholeQuery(search), ...search.phrases.map((phrase) => phrase.inOrder)]);
 }
 
 /** Scores every match in Postgres, and reads the best ones' positions of the query's words. */
@@ -60,6 +69,7 @@ function shortlist(
 ): Promise<Candidate[]> {
   const { wikiId, terms, scope, limit } = search;
   const key = wikiKey(wikiId);
+  const size = limit + RUNNERS_UP;
   const forms = terms.flatMap(({ text, relatives }) => [text, ...relatives]);
   const prefixes = terms.filter(({ isPrefix }) => isPrefix).map(({ text }) => key + text);
   const sought = sql`${forms.map((form) => key + form)}::text[] || array(
@@ -77,8 +87,8 @@ function shortlist(
         select * from (
           select ctid as place, node_id, ${score} as rough from search_nodes
           where ${condition} and ${inWiki(wikiId)} and ${mayBeInScope(scope)}
-          order by rough desc, node_id ${scope && "topId" in scope ? sql`offset 0` : sql`limit ${shortlistSize(limit)}`}) ranked
-        where ${isInScope(scope)} limit ${shortlistSize(limit)}) best,
+          order by rough desc, node_id limit ${isLarge(scope) ? null : size}) ranked
+        where ${isInScope(scope)} limit ${size}) best,
       lateral (
         select length, title_length, title_key, title_words, words from search_nodes
         where ctid = best.place offset 0) found`,

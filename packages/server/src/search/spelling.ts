@@ -1,8 +1,10 @@
-import type { SearchResults } from "@aiwiki/protocol/search";
+import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
+import { foldText } from "@aiwiki/protocol/text";
 import editDistance from "damerau-levenshtein";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { lexeme, wikiKey } from "./lexemes";
+import { highlightsOf } from "./marks";
 import type { QueryWord } from "./query";
 import { countMatches, type Term } from "./terms";
 import { isVocabulary } from "./vocabulary";
@@ -94,4 +96,10 @@ export async function respell(
     }));
   });
   return { words, corrections: [...corrections.values()] };
+}
+
+/** A word of the index with the accents that it has in the results. */
+export function withAccents(word: string, hits: readonly SearchHit[]): string {
+  const written = hits.flatMap(highlightsOf).find((each) => foldText(each) === word) ?? word;
+  return written.normalize("NFC").toLowerCase();
 }

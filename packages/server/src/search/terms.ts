@@ -30,12 +30,14 @@ const SHORTEST_TELLING_PREFIX = 3;
 /** How much an occurrence counts, beside one of the word as it was typed. */
 const RELATIVE = 0.7;
 const COMPLETION = 0.4;
+const LOOSE_COMPLETION = 0.02;
 
 /** From 1 for the term's own word, to 0 for a word that does not match it. */
 export function closeness(term: Term, word: string): number {
   if (word === term.text) return 1;
   if (term.relatives.has(word)) return RELATIVE;
-  return term.isPrefix && word.startsWith(term.text) ? COMPLETION : 0;
+  if (!term.isPrefix || !word.startsWith(term.text)) return 0;
+  return term.core === term.query ? COMPLETION : LOOSE_COMPLETION;
 }
 
 /** The terms that a whole match holds, each once. */

@@ -14,11 +14,13 @@ const MAX_PARTS = 6;
 const NO_PARTS: readonly Word[] = [];
 
 const UNSPACED = String.raw`[[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]&&[\p{L}\p{Nl}]]`;
-const CHARACTER = String.raw`${UNSPACED}[\p{M}\uFF9E\uFF9F]*`;
+// With its marks, the rest of a decomposed Korean syllable, or a half-width voicing sign.
+const CHARACTER = String.raw`${UNSPACED}[\p{M}\u1160-\u11FF\uFF9E\uFF9F]*`;
 const LETTER = String.raw`[[\p{L}\p{N}]--${UNSPACED}]`;
-// Groups: a character of a script written without spaces, and the one after it.
+// A run of letters and digits, as in `c++` too; a character of a script written without spaces
+// (group 1) and the one after it (group 2); or an emoji.
 const WORD = new RegExp(
-  String.raw`${LETTER}[${LETTER}\p{M}\xAD]*(?:(?:\+\+|#)(?![a-zA-Z+#]))?|(${CHARACTER})(?=(${CHARACTER})|)|\p{Emoji_Presentation}`,
+  String.raw`${LETTER}[${LETTER}\p{M}\xAD]*(?:\+\+(?![a-zA-Z+])|#(?![\w#]))?|(${CHARACTER})(?=(${CHARACTER})|)|\p{Extended_Pictographic}`,
   "gv",
 );
 const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "v");
@@ -41,7 +43,7 @@ function foldWord(written: string): string {
   if (SIMPLE.test(written)) return written.toLowerCase();
   return foldText(written)
     .replace(
-      /[^\p{L}\p{N}\p{Emoji_Presentation}+#]|[ßæœøđłıς]/gu,
+      /[^\p{L}\p{N}\p{Extended_Pictographic}+#]|[ßæœøđłıς]/gu,
       (odd) => PLAIN_LETTERS[odd] ?? "",
     )
     .normalize("NFC");

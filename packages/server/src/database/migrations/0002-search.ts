@@ -1,4 +1,6 @@
-import { type Kysely, sql } from "kysely";
+import { sql } from "kysely";
+import { rebuildSearchIndex } from "../../search/search-index";
+import type { Database } from "../connect";
 
 const STATEMENTS = [
   // Ranking reads a vector for each match, so vectors stay uncompressed, and inline up to a page.
@@ -62,6 +64,7 @@ const STATEMENTS = [
   end $$`,
 ];
 
-export async function up(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Database): Promise<void> {
   for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  await rebuildSearchIndex(db);
 }
