@@ -1,3 +1,5 @@
+import { nodeActionStrings } from "../node-actions/strings";
+import { searchStrings } from "../search/strings";
 import { pageStrings } from "../page/strings";
 import { shellStrings } from "../shell/strings";
 import { treeStrings } from "../tree/strings";
@@ -10,7 +12,9 @@ export const namespaces = {
   common: commonStrings,
   errors: errorStrings,
   markdown: markdownStrings,
+  nodeActions: nodeActionStrings,
   page: pageStrings,
+  search: searchStrings,
   shell: shellStrings,
   tree: treeStrings,
 };

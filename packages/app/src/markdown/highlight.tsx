@@ -1,6 +1,7 @@
+import type { MatchRanges } from "@aiwiki/protocol/search";
 import { createContext, type ReactNode, use } from "react";
-import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Marked } from "../components/ui/marked";
 import { matchRanges } from "./find";
 
 /** The words to highlight, from `findTerms`. */
@@ -9,19 +10,11 @@ export const Terms = createContext<readonly string[]>([]);
 /** Text inside a `Text`, with the searched words marked. */
 export function Highlighted({ text }: { text: string }): ReactNode {
   const terms = use(Terms);
-  if (terms.length === 0) return text;
-  const parts: ReactNode[] = [];
-  let from = 0;
-  for (const [start, end] of matchRanges(text, terms)) {
-    parts.push(
-      text.slice(from, start),
-      <Text key={start} testID="match" style={styles.mark}>
-        {text.slice(start, end)}
-      </Text>,
-    );
-    from = end;
-  }
-  return [...parts, text.slice(from)];
+  return terms.length === 0 ? text : <Matches text={text} ranges={matchRanges(text, terms)} />;
+}
+
+export function Matches(props: { text: string; ranges: MatchRanges }): ReactNode {
+  return <Marked {...props} testID="match" style={styles.mark} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -13,6 +13,7 @@ import { isGone } from "../data/failure";
 import { readOptions } from "../data/queries";
 import { noteOpened } from "../live/check";
 import { useWatchedWiki } from "../live/use-checks";
+import { useSearchShortcut } from "../search/use-search-shortcut";
 import { useWide } from "../styles/use-wide";
 import { links } from "./links";
 import { ScreenStack } from "./screen-stack";
@@ -47,6 +48,7 @@ export function WikiLayout(): ReactNode {
 function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
   const wide = useWide();
   useWatchedWiki(wiki.id);
+  useSearchShortcut(wiki.id);
   return (
     <WikiContext value={wiki}>
       <View style={styles.frame}>

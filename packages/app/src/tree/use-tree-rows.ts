@@ -1,6 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Outline, OutlineNode } from "@aiwiki/protocol/nodes";
-import { type QueryKey, useQueries, type UseQueryResult } from "@tanstack/react-query";
+import { type QueryKey, useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useWiki } from "../data/current-wiki";
 import { UNTIL_REVISED } from "../data/queries";
@@ -36,6 +36,22 @@ export function useTreeRows(inFront: boolean): TreeRows {
   const { wiki } = useWiki();
   const open = useTreeState((state) => state.open[wiki.id]);
   useEffect(() => void openNodes(wiki.id, wiki.root_node_id), [wiki.id, wiki.root_node_id]);
+  return useOpenRows(open, inFront);
+}
+
+/** A node and its children, from the tree's own cache. */
+export function useBranch(nodeId: string): UseQueryResult<Branch> {
+  const { wiki } = useWiki();
+  return useQuery({
+    ...UNTIL_REVISED,
+    queryKey: branchKey(wiki.id, nodeId),
+    queryFn: ({ signal }) => readBranch(wiki.id, nodeId, signal),
+  });
+}
+
+/** The rows of a tree in which these nodes are open. */
+export function useOpenRows(open: readonly string[] | undefined, inFront: boolean): TreeRows {
+  const { wiki } = useWiki();
   // Which branches are needed depends on what they hold, so the layout reads the cache, and the
   // queries below render it again as replies arrive.
   const { rows, needed } = layOutTree(wiki.root_node_id, new Set(open), (id) =>

@@ -1,0 +1,12 @@
+/** Calls `handler` for Ctrl or Cmd with this letter, in place of the browser's own action. */
+export function onShortcut(letter: string, handler: () => void): (() => void) | undefined {
+  function listener(event: KeyboardEvent): void {
+    if (!(event.ctrlKey || event.metaKey) || event.altKey || event.shiftKey) return;
+    if (event.key.toLowerCase() !== letter) return;
+    event.preventDefault();
+    handler();
+  }
+  // Text fields stop key events from bubbling.
+  document.addEventListener("keydown", listener, true);
+  return () => document.removeEventListener("keydown", listener, true);
+}

@@ -1,0 +1,32 @@
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
+import type { SearchHit } from "@aiwiki/protocol/search";
+
+export type HitGroup = "title" | "body" | "partial";
+
+export function groupOf(hit: SearchHit): HitGroup {
+  return hit.partial ? "partial" : hit.match;
+}
+
+/** The words for the Page to highlight: those that matched, which can differ from those typed. */
+export function matchedWords({ title, title_ranges, snippet }: SearchHit, query: string): string {
+  const words = [
+    ...title_ranges.map(([start, end]) => title.slice(start, end)),
+    ...snippet.ranges.map(([start, end]) => snippet.text.slice(start, end)),
+  ];
+  return [...new Set(words.map((word) => word.toLowerCase()))].join(" ") || query;
+}
+
+export function pathText(path: readonly NodeLabel[]): string {
+  return path.map(({ title }) => title).join(" / ");
+}
+
+/** A path for one line. The nearest ancestors tell most, so the middle gives way. */
+export function shortPathText(path: readonly NodeLabel[]): string {
+  return path.length > 2 ? `… / ${pathText(path.slice(-2))}` : pathText(path);
+}
+
+/** Where an arrow key takes the choice among `count` rows. -1 is none. */
+export function stepChoice(index: number, key: "ArrowDown" | "ArrowUp", count: number): number {
+  if (count === 0) return -1;
+  return key === "ArrowDown" ? (index + 1) % count : (Math.max(index, 0) + count - 1) % count;
+}
