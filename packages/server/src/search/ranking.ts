@@ -1,3 +1,4 @@
+import { createBreather } from "../breather";
 import { closeness, requiredTerms, type Term, type WeighedQuery } from "./terms";
 
 /** A node on the shortlist. */
@@ -95,6 +96,7 @@ function neighbourScore(terms: readonly Term[], found: Map<string, Occurrence[]>
   return score;
 }
 
+/** What a node is ordered by, most important first. */
 function scoresOf(candidate: Candidate, { terms, averageLength }: WeighedQuery): number[] {
   const { k1, b } = BM25;
   const occurrences = occurrencesIn(candidate.positions, terms);
@@ -123,9 +125,17 @@ function scoresOf(candidate: Candidate, { terms, averageLength }: WeighedQuery):
 }
 
 /** An exact title, other title matches, whole matches and partial ones; within each, by score. */
-export function rank(candidates: readonly Candidate[], query: WeighedQuery): Candidate[] {
-  return candidates
-    .map((candidate) => ({ candidate, scores: scoresOf(candidate, query) }))
+export async function rank(
+  candidates: readonly Candidate[],
+  query: WeighedQuery,
+): Promise<Candidate[]> {
+  const breathe = createBreather();
+  const scored: { candidate: Candidate; scores: number[] }[] = [];
+  for (const candidate of candidates) {
+    scored.push({ candidate, scores: scoresOf(candidate, query) });
+    await breathe();
+  }
+  return scored
     .sort((one, other) => {
       const gaps = one.scores.map((score, index) => (other.scores[index] ?? 0) - score);
       return gaps.find((gap) => gap !== 0) ?? one.candidate.id.localeCompare(other.candidate.id);

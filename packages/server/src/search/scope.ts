@@ -1,51 +1,52 @@
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
+import { ancestorIds } from "../tree/fragments";
 
 /** The part of a wiki to search: a small subtree's nodes, or the top of a large one. */
 export type Scope = { nodeIds: string[] } | { topId: string } | null;
 
 const SMALL_SUBTREE = 1500;
+/** Past this many of the best matches, listing a large subtree is quicker than walking up to it. */
+const MOST_WALKS = 400;
 
-export async function findScope(
-  db: Database,
-  wikiId: string,
-  underId: string | undefined,
-): Promise<Scope> {
+function subtree(topId: string): RawBuilder<{ id: string }> {
+  return sql`
+    with recursive down as (
+      select ${topId}::uuid as id
+      union all
+      select child.id from down, lateral (
+        select id from nodes where parent_id = down.id and deleted_at is null offset 0) child)
+    select id from down`;
+}
+
+export async function findScope(db: Database, underId: string | undefined): Promise<Scope> {
   if (underId === undefined) return null;
   const nodes = await rowsOf(
     db,
-    sql<{ id: string; is_root: boolean }>`
-      with recursive down as (
-        select id, parent_id is null as is_root from nodes where id = ${underId} and wiki_id = ${wikiId}
-        union all
-        select child.id, false from down, lateral (
-          select id from nodes where parent_id = down.id and deleted_at is null offset 0) child
-        where not down.is_root)
-      select * from down limit ${SMALL_SUBTREE + 1}`,
+    sql<{ id: string }>`${subtree(underId)} limit ${SMALL_SUBTREE + 1}`,
   );
-  if (nodes[0]?.is_root) return null;
   return nodes.length > SMALL_SUBTREE ? { topId: underId } : { nodeIds: nodes.map(({ id }) => id) };
 }
 
-export function isLarge(scope: Scope): scope is { topId: string } {
-  return scope !== null && "topId" in scope;
-}
-
-/** A condition on `node_id` that is cheap enough to ask of every match. */
-export function mayBeInScope(scope: Scope): RawBuilder<boolean> {
-  return scope && "nodeIds" in scope
-    ? sql`(node_id in (select unnest(${scope.nodeIds}::uuid[]))) is true`
-    : sql`true`;
-}
-
-/** The rest of the test, which walks up the tree, and so is asked of the best matches first. */
-export function isInScope(scope: Scope): RawBuilder<boolean> {
-  return isLarge(scope)
-    ? sql`exists (
-        with recursive up as (
-          select node_id as id
-          union all
-          select (select parent_id from nodes where id = up.id) from up where up.id is not null)
-        select from up where id = ${scope.topId})`
-    : sql`true`;
+/** The `size` best rows in the scope, of a query whose rows have a `node_id` and a `rough` score. */
+export function bestInScope(
+  scope: Scope,
+  matches: RawBuilder<unknown>,
+  size: number,
+): RawBuilder<unknown> {
+  const bestFirst = sql`order by rough desc, node_id`;
+  if (scope === null) return sql`${matches} ${bestFirst} limit ${size}`;
+  if ("nodeIds" in scope) {
+    return sql`
+      select * from (${matches}) matches
+      where (node_id in (select unnest(${scope.nodeIds}::uuid[]))) is true ${bestFirst} limit ${size}`;
+  }
+  return sql`
+    select * from (
+      select *, row_number() over (${bestFirst} rows unbounded preceding) from (${matches}) matches
+    ) ranked
+    where case when row_number <= ${MOST_WALKS}
+      then ${ancestorIds("node_id")}::jsonb ? ${scope.topId}
+      else node_id in (${subtree(scope.topId)}) end
+    limit ${size}`;
 }

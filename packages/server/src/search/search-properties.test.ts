@@ -1,5 +1,5 @@
 import { querySchema } from "@aiwiki/protocol/search";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { searchIn } from "../testing/search-in";
 import { serverForFile } from "../testing/server-for-file";

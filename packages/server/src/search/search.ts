@@ -41,7 +41,7 @@ async function rankNodes(
   const phrases = phrasesOf(wikiKey(wikiId), words);
   const candidates = await findCandidates(db, { ...request, ...query, phrases });
   return {
-    ranked: rank(candidates, query).slice(0, request.limit),
+    ranked: (await rank(candidates, query)).slice(0, request.limit),
     terms: query.terms,
     corrections: respelt?.corrections ?? [],
   };
@@ -55,7 +55,7 @@ export async function searchWiki(
 ): Promise<SearchResults> {
   const words = parseQuery(query);
   if (words.length === 0) return { results: [], corrections: [] };
-  const scope = await findScope(db, wikiId, underId);
+  const scope = await findScope(db, underId);
   const request = { wikiId, titleKey: titleKey(wordsOf(query)), scope, limit };
   let ranking = await rankNodes(db, request, words);
   if (ranking.ranked.length === 0 && words.some(({ phrase }) => phrase !== null)) {

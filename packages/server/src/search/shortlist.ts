@@ -3,7 +3,7 @@ import { type Database, rowsOf } from "../database/connect";
 import { allOf, inWiki, lexeme, wikiKey } from "./lexemes";
 import { holdsPhrases, inOrder, type Phrase } from "./phrases";
 import { BM25, type Candidate, IN_ORDER_WEIGHT } from "./ranking";
-import { isInScope, isLarge, mayBeInScope, type Scope } from "./scope";
+import { bestInScope, type Scope } from "./scope";
 import { requiredTerms, type Term, type WeighedQuery } from "./terms";
 
 /** A query, ready to be put to the index. */
@@ -69,7 +69,9 @@ function shortlist(
 ): Promise<Candidate[]> {
   const { wikiId, terms, scope, limit } = search;
   const key = wikiKey(wikiId);
-  const size = limit + RUNNERS_UP;
+  const matches = sql`
+    select ctid as place, node_id, ${score} as rough from search_nodes
+    where ${condition} and ${inWiki(wikiId)}`;
   const forms = terms.flatMap(({ text, relatives }) => [text, ...relatives]);
   const prefixes = terms.filter(({ isPrefix }) => isPrefix).map(({ text }) => key + text);
   const sought = sql`${forms.map((form) => key + form)}::text[] || array(
@@ -83,12 +85,7 @@ function shortlist(
         title_words @@ ${titleQuery(search)}::tsquery as in_title,
         words @@ ${wholeQuery(search)}::tsquery as is_whole,
         ts_filter(setweight(words, 'C', ${sought}), '{C}')::text as positions
-      from (
-        select * from (
-          select ctid as place, node_id, ${score} as rough from search_nodes
-          where ${condition} and ${inWiki(wikiId)} and ${mayBeInScope(scope)}
-          order by rough desc, node_id limit ${isLarge(scope) ? null : size}) ranked
-        where ${isInScope(scope)} limit ${size}) best,
+      from (${bestInScope(scope, matches, limit + RUNNERS_UP)}) best,
       lateral (
         select length, title_length, title_key, title_words, words from search_nodes
         where ctid = best.place offset 0) found`,

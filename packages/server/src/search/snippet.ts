@@ -6,6 +6,8 @@ type Snippet = SearchHit["snippet"];
 
 const SENTENCE_START = /\n|[.!?] |[。！？]/g;
 const ELLIPSIS = "…";
+/** In a text with more matches than this, not every one is tried as the start of the passage. */
+const DENSE_MARKS = 1000;
 
 /** Each term counts once, and repeats break ties. */
 function worth(marks: readonly Mark[]): number {
@@ -17,8 +19,12 @@ function worth(marks: readonly Mark[]): number {
 /** The offsets from the first to the last match of the best passage of at most `length`. */
 function bestPassage(marks: readonly Mark[], length: number): [number, number] {
   let best = { worth: 0, start: 0, end: 0 };
+  const stride = marks.length > DENSE_MARKS ? length / 4 : 0;
+  let lastTried = -Infinity;
   let next = 0;
   marks.forEach(({ start, end }, first) => {
+    if (start < lastTried + stride) return;
+    lastTried = start;
     next = Math.max(next, first + 1);
     while ((marks[next]?.end ?? Infinity) - start <= length) next += 1;
     const found = worth(marks.slice(first, next));
