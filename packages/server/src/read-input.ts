@@ -28,6 +28,13 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.code === "unrecognized_keys" && issue.inst instanceof z.ZodObject) {
     return describeUnknownFields(issue.keys, Object.keys(issue.inst.shape));
   }
+  if (
+    issue.inst instanceof z.ZodDiscriminatedUnion &&
+    issue.code === "invalid_union" &&
+    Array.isArray(issue["options"])
+  ) {
+    return `must be one of: ${issue["options"].join(", ")}`;
+  }
   if (issue.code !== "invalid_type") return undefined;
   if (issue.input === undefined) return "is required";
   return `must be of type ${issue.expected === "int" ? "integer" : issue.expected}`;

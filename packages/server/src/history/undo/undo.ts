@@ -81,9 +81,12 @@ function toStep(
     deletedWith,
     revertsTo: first.version,
   };
+  // An undo's delete may also have put back older text.
+  const textChanged = steps.some(
+    ({ op, reverts_to }) => reverts_to !== null || (op !== "move" && op !== "delete"),
+  );
   // A node that was only added keeps its latest text, for whoever restores it.
-  if (first.op !== "create" && steps.some(({ op }) => op !== "move" && op !== "delete"))
-    return { step, textFrom: first.version };
+  if (textChanged && first.op !== "create") return { step, textFrom: first.version };
   return { step, textFrom: node.deleted_with !== null && deletedWith === null ? "current" : null };
 }
 
@@ -98,6 +101,25 @@ async function requireDepthFits(db: Database, movedIds: readonly string[]): Prom
   if (tooLow) throw tooDeep();
 }
 
+/** A skipped node that stays deleted while its parent returns becomes the top of its own subtree. */
+async function regroupLeftBehind(db: Database, plan: UndoPlan): Promise<void> {
+  const groups = new Set(
+    [...plan.reversals.values()].flatMap(({ node }) => node.deleted_with ?? []),
+  );
+  if (groups.size === 0) return;
+  await sql`
+    with recursive left_behind as (
+      select id, id as top_id, deleted_with from nodes n
+      where deleted_with = any(${[...groups]}::uuid[]) and deleted_with <> id
+        and deleted_with is distinct from (select deleted_with from nodes where id = n.parent_id)
+      union all
+      select child.id, above.top_id, above.deleted_with from left_behind above, lateral (
+        select id from nodes where parent_id = above.id and deleted_with = above.deleted_with offset 0) child)
+    update nodes set deleted_with = top_id from left_behind where nodes.id = left_behind.id`.execute(
+    db,
+  );
+}
+
 async function carryOut(wiki: LockedWiki, plan: UndoPlan): Promise<string | null> {
   const places = await restorePlaces(wiki.db, plan);
   const staying = [...plan.reversals.keys()].filter((id) => !places.has(id));
@@ -108,6 +130,7 @@ async function carryOut(wiki: LockedWiki, plan: UndoPlan): Promise<string | null
   const log = new StepLog(wiki);
   for await (const step of withStoredText(wiki.db, steps)) await log.add(step);
   const changeId = await log.finish(undefined, true);
+  await regroupLeftBehind(wiki.db, plan);
   if (places.size > 0) await requireDepthFits(wiki.db, [...places.keys()]);
   return changeId;
 }

@@ -4,13 +4,19 @@ import type { Access, Actor } from "../../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
 import type { LockedWiki } from "./step";
 
-const lastInLine = new Map<string, Promise<unknown>>();
+const linesByPool = new WeakMap<Database, Map<string, Promise<unknown>>>();
 
 /**
- * Runs one wiki's writes one at a time in this process. The row lock alone would order them too,
+ * Runs one wiki's writes one at a time on this pool. The row lock alone would order them too,
  * but each waiting writer would hold a connection that readers need.
  */
-async function inTurn<Result>(wikiId: string, work: () => Promise<Result>): Promise<Result> {
+async function inTurn<Result>(
+  db: Database,
+  wikiId: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const lastInLine = linesByPool.get(db) ?? new Map<string, Promise<unknown>>();
+  linesByPool.set(db, lastInLine);
   const turn = (lastInLine.get(wikiId) ?? Promise.resolve()).then(work, work);
   lastInLine.set(wikiId, turn);
   try {
@@ -38,7 +44,7 @@ export function withLockedWiki<Result>(
   { wiki, actor }: Access,
   work: (wiki: LockedWiki) => Promise<Result>,
 ): Promise<Result> {
-  return inTurn(wiki.id, () =>
+  return inTurn(db, wiki.id, () =>
     db.transaction().execute(async (trx) => work(await lockWiki(trx, wiki.id, actor))),
   );
 }
