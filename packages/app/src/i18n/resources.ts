@@ -4,12 +4,14 @@ import { pageStrings } from "../page/strings";
 import { shellStrings } from "../shell/strings";
 import { treeStrings } from "../tree/strings";
 import { markdownStrings } from "../markdown/strings";
+import { consentStrings } from "../consent/strings";
 import { commonStrings } from "./common-strings";
 import { errorStrings } from "./error-strings";
 
 /** Every feature's strings, by namespace. */
 export const namespaces = {
   common: commonStrings,
+  consent: consentStrings,
   errors: errorStrings,
   markdown: markdownStrings,
   nodeActions: nodeActionStrings,

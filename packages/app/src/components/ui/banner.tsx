@@ -45,5 +45,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   rounded: { borderRadius: size.radius, paddingVertical: space.md },
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: "100%" },
 }));

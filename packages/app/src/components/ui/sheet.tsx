@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingRight: { phone: space.xs, wide: space.lg },
     paddingTop: { phone: space.xs, wide: space.lg },
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   fill: { flex: 1 },
   scroll: { flexGrow: 0, flexShrink: 1 },
   body: {

@@ -1,0 +1,59 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../components/ui/button";
+import { Screen } from "../components/ui/screen";
+import { Empty, QueryState } from "../components/ui/states";
+import { failureCode } from "../data/failure";
+import { useRead } from "../data/queries";
+import { links } from "../shell/links";
+import { ConsentSheet } from "./consent-sheet";
+import { returnToClient } from "./return-to-client";
+
+export function ConsentScreen(): ReactNode {
+  const { t } = useTranslation("consent");
+  const { request = "" } = useLocalSearchParams<{ request?: string }>();
+  return (
+    <Screen title={t("title")} back={links.wikis()}>
+      <Request key={request} request={request} />
+    </Screen>
+  );
+}
+
+function Request({ request }: { request: string }): ReactNode {
+  const { t } = useTranslation("consent");
+  const isFocused = useIsFocused();
+  const consentQuery = useRead(endpoints.readConsent, { request });
+  const wikisQuery = useRead(endpoints.listWikis, {});
+  const [stage, setStage] = useState<"asking" | "put-aside" | "answered">("asking");
+
+  if (failureCode(consentQuery.error) === "invalid_input") return <Empty text={t("invalid")} />;
+  if (!consentQuery.data) return <QueryState query={consentQuery} />;
+  if (!wikisQuery.data) return <QueryState query={wikisQuery} />;
+  const consent = consentQuery.data;
+  const name = consent.client_name;
+  if (stage === "answered") return <Empty text={t("returning", { name })} />;
+
+  function answer(url: string): void {
+    setStage("answered");
+    returnToClient(url);
+  }
+
+  // Closing the sheet is no answer, so that a stray tap sends nobody to a stranger's address.
+  return stage === "asking" && isFocused ? (
+    <ConsentSheet
+      request={request}
+      consent={consent}
+      wikis={wikisQuery.data.wikis.filter(({ role }) => role === "owner")}
+      onAnswer={answer}
+      onCreateWiki={() => router.push(links.newWiki())}
+      onClose={() => setStage("put-aside")}
+    />
+  ) : (
+    <Empty
+      text={t("waiting", { name })}
+      action={<Button label={t("review")} onPress={() => setStage("asking")} />}
+    />
+  );
+}

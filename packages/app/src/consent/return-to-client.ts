@@ -1,0 +1,5 @@
+import { openURL } from "expo-linking";
+
+export function returnToClient(url: string): void {
+  void openURL(url);
+}
