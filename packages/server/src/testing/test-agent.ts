@@ -51,8 +51,12 @@ export function toTestAgent(client: McpClient, token: string): TestAgent {
   return agent;
 }
 
-export function bearerOptions(token: string): { requestInit: RequestInit } {
-  return { requestInit: { headers: { Authorization: `Bearer ${token}` } } };
+export function bearerOptions(token: string): { requestInit: RequestInit; fetch: typeof fetch } {
+  return {
+    requestInit: { headers: { Authorization: `Bearer ${token}` } },
+    // The clients share one signal among all calls, on which Node's fetch piles up listeners and warns.
+    fetch: (url, init) => fetch(url, { ...init, signal: null }),
+  };
 }
 
 /** The current official MCP client, connected to a server. */
