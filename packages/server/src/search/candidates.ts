@@ -37,10 +37,23 @@ async function findPartial(db: Database, search: Search): Promise<Candidate[]> {
     (_, index) =>
       index === 0 || sum(terms.slice(0, index + 1).map(({ matches }) => matches)) <= FIRST_LOOK,
   );
-  const found = await shortlistBodies(db, search, anyOf(rare.map(({ core }) => core)));
-  const scores = found.map(({ rough }) => rough).sort((one, other) => other - one);
-  const others = ableToPass(terms.slice(rare.length), scores[search.limit - 1] ?? 0);
-  return others === null ? found : [...found, ...(await shortlistBodies(db, search, others))];
+  const common = terms.slice(rare.length);
+  const found = new Map<string, Candidate>();
+
+  /** Adds the best matches of a tsquery, and gives the score that it then takes to be a result. */
+  async function look(query: string | null): Promise<number> {
+    const candidates = query === null ? [] : await shortlistBodies(db, search, query);
+    for (const candidate of candidates) found.set(candidate.id, candidate);
+    const scores = Array.from(found.values(), ({ rough }) => rough);
+    return scores.sort((one, other) => other - one)[search.limit - 1] ?? 0;
+  }
+
+  const floor = await look(anyOf(rare.map(({ core }) => core)));
+  // Nodes with two common words are far fewer than those with one, and often enough.
+  const oneWord = common[0]?.rarity ?? 0;
+  const raised = await look(ableToPass(common, Math.max(floor, oneWord)));
+  if (raised < oneWord) await look(ableToPass(common, raised));
+  return [...found.values()];
 }
 
 /** Title matches, then whole matches, then partial ones, until there are enough to rank. */
