@@ -1,3 +1,6 @@
+import { editorStrings } from "../editor/strings";
+import { feedStrings } from "../history/feed/strings";
+import { historyStrings } from "../history/strings";
 import { nodeActionStrings } from "../node-actions/strings";
 import { searchStrings } from "../search/strings";
 import { pageStrings } from "../page/strings";
@@ -12,7 +15,10 @@ import { errorStrings } from "./error-strings";
 export const namespaces = {
   common: commonStrings,
   consent: consentStrings,
+  editor: editorStrings,
   errors: errorStrings,
+  feed: feedStrings,
+  history: historyStrings,
   markdown: markdownStrings,
   nodeActions: nodeActionStrings,
   page: pageStrings,

@@ -27,6 +27,7 @@ export const links = {
     `/wikis/${wikiId}/pages/${nodeId}/history/${version}`,
   search: (wikiId: string) => `/wikis/${wikiId}/search`,
   changes: (wikiId: string) => `/wikis/${wikiId}/changes`,
+  deleted: (wikiId: string) => `/wikis/${wikiId}/deleted`,
   members: (wikiId: string) => `/wikis/${wikiId}/members`,
   connections: (wikiId: string) => `/wikis/${wikiId}/connections`,
   export: (wikiId: string) => `/wikis/${wikiId}/export`,

@@ -1,11 +1,12 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { router, usePathname } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
+import FilePen from "lucide-react-native/icons/file-pen";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -18,6 +19,8 @@ import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
 import { api, useSession } from "../data/session";
 import { useAction } from "../data/use-action";
+import { DraftsSheet } from "../editor/drafts-sheet";
+import { useDraftList } from "../editor/use-drafts";
 import { size, space } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
 import { Tree } from "../tree/tree";
@@ -40,6 +43,7 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
       <View style={styles.shortcuts}>
         <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />
         <Shortcut icon={Clock} label={t("changes")} href={links.changes(wiki.id)} />
+        <DraftsShortcut />
       </View>
       <View style={styles.tree}>
         <Tree inFront={inFront} refresh={refresh} />
@@ -65,18 +69,46 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
   );
 }
 
-function Shortcut(props: { icon: LucideIcon; label: string; href: string }): ReactNode {
-  const selected = usePathname() === props.href;
+function Shortcut({ href, ...row }: { icon: LucideIcon; label: string; href: string }): ReactNode {
   return (
-    <Touchable
-      selected={selected}
+    <ShortcutRow
+      {...row}
+      selected={usePathname() === href}
       disabled={!useOnline()}
-      onPress={() => router.navigate(props.href)}
-      style={styles.shortcut}
-    >
-      <Icon icon={props.icon} size={16} />
-      <Text tone={selected ? "text" : "quiet"} style={styles.shortcutLabel}>
-        {props.label}
+      onPress={() => router.navigate(href)}
+    />
+  );
+}
+
+/** Shows only while there is unsaved text on this device. */
+function DraftsShortcut(): ReactNode {
+  const { t } = useTranslation("editor");
+  const drafts = useDraftList();
+  const [open, setOpen] = useState(false);
+  return (
+    drafts.length > 0 && (
+      <>
+        <ShortcutRow icon={FilePen} label={t("drafts")} onPress={() => setOpen(true)} />
+        {open && <DraftsSheet drafts={drafts} onClose={() => setOpen(false)} />}
+      </>
+    )
+  );
+}
+
+interface ShortcutProps {
+  icon: LucideIcon;
+  label: string;
+  selected?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function ShortcutRow({ icon, label, ...touchable }: ShortcutProps): ReactNode {
+  return (
+    <Touchable {...touchable} style={styles.shortcut}>
+      <Icon icon={icon} size={16} />
+      <Text tone={touchable.selected ? "text" : "quiet"} style={styles.shortcutLabel}>
+        {label}
       </Text>
     </Touchable>
   );

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { space } from "../../styles/theme";
+import { Column } from "./column";
+
+/** Buttons that stay in view under a body that scrolls, the main one last. */
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <Column style={styles.buttons}>{children}</Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  bar: {
+    paddingTop: space.sm,
+    paddingBottom: space.sm + runtime.insets.bottom,
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+  },
+  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.sm },
+}));

@@ -1,0 +1,90 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ActionBar } from "../components/ui/action-bar";
+import { Banner } from "../components/ui/banner";
+import { Button } from "../components/ui/button";
+import { KeyboardScroll } from "../components/ui/keyboard";
+import { DiffPanel } from "../history/diff/diff-panel";
+import { useComparison } from "../history/diff/use-comparison";
+import type { NodeText } from "../node-actions/write-node";
+import { space } from "../styles/theme";
+import type { PageText } from "./draft";
+
+interface Props {
+  current: NodeText;
+  mine: PageText;
+  pending: boolean;
+  canSave: boolean;
+  onKeepMine: () => void;
+  onKeepEditing: () => void;
+  onDiscard: () => void;
+}
+
+export function ConflictView({ current, mine, pending, ...props }: Props): ReactNode {
+  const { t } = useTranslation("editor");
+  return (
+    <>
+      <KeyboardScroll>
+        <View style={styles.body}>
+          <Banner icon={TriangleAlert} title={t("conflict")} detail={t("conflictDetail")} />
+          {current.title !== mine.title && (
+            <Pair
+              labels={[t("currentTitle"), t("yourTitle")]}
+              current={current.title}
+              mine={mine.title}
+            />
+          )}
+          <Pair
+            key={current.version}
+            labels={[t("currentText", { version: current.version }), t("yourText")]}
+            current={current.body_md}
+            mine={mine.body_md}
+          />
+        </View>
+      </KeyboardScroll>
+      <ActionBar>
+        <Button
+          kind="ghost"
+          label={t("keepEditing")}
+          disabled={pending}
+          onPress={props.onKeepEditing}
+        />
+        <View style={styles.choices}>
+          <Button label={t("discard")} disabled={pending} onPress={props.onDiscard} />
+          <Button
+            kind="primary"
+            label={t("keepMine")}
+            pending={pending}
+            disabled={!props.canSave}
+            onPress={props.onKeepMine}
+          />
+        </View>
+      </ActionBar>
+    </>
+  );
+}
+
+/** Both texts, each with what the other lacks marked: side by side, or stacked on a phone. */
+function Pair(props: { labels: [string, string]; current: string; mine: string }): ReactNode {
+  const comparison = useComparison(props.current, props.mine);
+  return (
+    <View style={styles.pair}>
+      <View style={styles.side}>
+        <DiffPanel label={props.labels[0]} comparison={comparison} without="added" />
+      </View>
+      <View style={styles.side}>
+        <DiffPanel label={props.labels[1]} comparison={comparison} without="removed" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.lg, padding: { phone: space.lg, wide: space.xl } },
+  pair: { flexDirection: { phone: "column", wide: "row" }, gap: space.md },
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: { phone: "auto", wide: 0 } },
+  choices: { flexDirection: "row", gap: space.sm },
+});

@@ -1,0 +1,143 @@
+import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
+import { memo, type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Text as NativeText, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useGradual } from "../../components/ui/gradual";
+import { Icon } from "../../components/ui/icon";
+import { Marked } from "../../components/ui/marked";
+import { Loading } from "../../components/ui/states";
+import { Text } from "../../components/ui/text";
+import { Touchable } from "../../components/ui/touchable";
+import { font, size, space } from "../../styles/theme";
+import type { Comparison, DiffLine } from "./compare";
+import { type DiffRow, foldLines } from "./folds";
+
+const WEIGHT_PER_STEP = 150;
+const SIGNS = { same: " ", added: "+", removed: "−" };
+
+function weigh(row: DiffRow): number {
+  return "line" in row ? 3 + row.line.marks.length + row.line.text.length / 100 : 3;
+}
+
+interface Props {
+  label: string;
+  comparison: Comparison | null;
+  /** Shows one text alone, by leaving out the other's lines. */
+  without?: "added" | "removed";
+  /** Shows the number of lines added and removed. */
+  counted?: boolean;
+}
+
+/** Tinted lines with the changed words marked, in a labelled frame. */
+export function DiffPanel({ label, comparison, without, counted }: Props): ReactNode {
+  const { t } = useTranslation("history");
+  return (
+    <View role="group" aria-label={label} style={styles.panel}>
+      <View style={styles.head}>
+        <Text kind="label" style={styles.label}>
+          {label}
+        </Text>
+        {counted && comparison && (
+          <View
+            accessible
+            role="img"
+            aria-label={t("lineCounts", { added: comparison.added, removed: comparison.removed })}
+            style={styles.counts}
+          >
+            <Text kind="mono" tone="added">{`+${comparison.added}`}</Text>
+            <Text kind="mono" tone="removed">{`−${comparison.removed}`}</Text>
+          </View>
+        )}
+      </View>
+      {comparison ? <Lines lines={comparison.lines} without={without} /> : <Loading />}
+    </View>
+  );
+}
+
+function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "without">): ReactNode {
+  const { t } = useTranslation("history");
+  const [opened, setOpened] = useState<ReadonlySet<number>>(new Set());
+  const rows = useMemo(
+    () => foldLines(lines, opened).filter((row) => !("line" in row) || row.line.kind !== without),
+    [lines, opened, without],
+  );
+  const drawn = useGradual(rows, weigh, WEIGHT_PER_STEP);
+  if (rows.length === 0) {
+    return (
+      <Text kind="small" tone="quiet" style={styles.empty}>
+        {t("noText")}
+      </Text>
+    );
+  }
+  return drawn.map((row) =>
+    "line" in row ? (
+      <Line key={row.index} line={row.line} />
+    ) : (
+      <Touchable
+        key={row.index}
+        onPress={() => setOpened(new Set(opened).add(row.index))}
+        style={styles.fold}
+      >
+        <Icon icon={UnfoldVertical} size={14} />
+        <Text kind="caption" tone="quiet">
+          {t("unfold", { count: row.folded })}
+        </Text>
+      </Touchable>
+    ),
+  );
+}
+
+const Line = memo(function Line({ line }: { line: DiffLine }): ReactNode {
+  const { kind, text, marks } = line;
+  const mark = kind === "added" ? styles.addedMark : styles.removedMark;
+  return (
+    <View testID={`${kind}-line`} style={[styles.line, kind !== "same" && styles[kind]]}>
+      <NativeText style={[styles.text, styles.sign]}>
+        {line.continues ? " " : SIGNS[kind]}
+      </NativeText>
+      <NativeText selectable style={[styles.text, styles.words, kind === "same" && styles.quiet]}>
+        <Marked text={text} ranges={marks} testID={`${kind}-words`} style={mark} />
+      </NativeText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  panel: {
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: size.radius,
+    overflow: "hidden",
+  },
+  head: {
+    flexDirection: "row",
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.card,
+  },
+  label: { flex: 1 },
+  counts: { flexDirection: "row", gap: space.sm },
+  empty: { padding: space.md },
+  fold: {
+    minHeight: { phone: size.touch, wide: size.pointer },
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: 0,
+    backgroundColor: theme.colors.card,
+  },
+  line: { flexDirection: "row", paddingVertical: 2, paddingRight: space.sm },
+  added: { backgroundColor: theme.colors.addedTint },
+  removed: { backgroundColor: theme.colors.removedTint },
+  text: { color: theme.colors.text, fontFamily: font.mono, fontSize: 13, lineHeight: 20 },
+  sign: { width: 28, textAlign: "center", color: theme.colors.quiet, _web: { userSelect: "none" } },
+  words: { flex: 1 },
+  quiet: { color: theme.colors.quiet },
+  addedMark: { backgroundColor: theme.colors.addedMark, borderRadius: 2 },
+  removedMark: { backgroundColor: theme.colors.removedMark, borderRadius: 2 },
+}));
