@@ -1,0 +1,82 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { LIMITS } from "../limits";
+import { byteLength } from "../text";
+import { markdownParser } from "./parser";
+import { splitDocument } from "./sections";
+
+const split = (markdown, title = "Doc") =>
+  splitDocument(title, markdown).map(({ parent, title: name, body }) => [parent, name, body]);
+
+test("a first heading that repeats the title is the document's own", () => {
+  expect(split("# `DOC`\n\nIntro\n\n## Part\n\nText\n")).toEqual([
+    [null, "Doc", "Intro"],
+    [0, "Part", "Text"],
+  ]);
+});
+
+test("headings in quotes, lists and comments stay in the body, and front matter becomes code", () => {
+  const body = "> # quoted\n\n- # listed\n\n<!--\n# hidden\n-->";
+  expect(split(`---\ntags: a\n---\n${body}`)).toEqual([
+    [null, "Doc", `~~~~yaml\ntags: a\n~~~~\n${body}`],
+  ]);
+});
+
+test("a heading that a title can't hold also stays in the body", () => {
+  const long = "x".repeat(201);
+  expect(split(`# See [this](https://example.com)\n\n# ${long}\n\n#\n\ntext`).slice(1)).toEqual([
+    [0, "See this", "See [this](https://example.com)"],
+    [0, long.slice(1), long],
+    [0, "…", "text"],
+  ]);
+});
+
+test("a definition that nothing uses stays where it is", () => {
+  expect(split("# A\n\n[x][USED]\n\n# B\n\n[used]: /u\n[spare]: /s").slice(1)).toEqual([
+    [0, "A", "[x][USED]\n\n[used]: /u"],
+    [0, "B", "[spare]: /s"],
+  ]);
+});
+
+test.each([
+  ["paragraphs", "word é\n\n".repeat(40_000), "paragraph_open"],
+  ["one line", "word 😀 ".repeat(40_000), "paragraph_open"],
+  ["a fence", `\`\`\`js\n${"# word\n".repeat(40_000)}\`\`\``, "fence"],
+  ["a table", `| h |\n|---|\n${"| word |\n".repeat(40_000)}`, "table_open"],
+])("an oversized section of %s goes on in further nodes of the same kind", (_, text, kind) => {
+  const sections = splitDocument("Doc", text);
+  expect(sections[1]).toMatchObject({ title: "Doc (2)", parent: 0 });
+  for (const { body } of sections) {
+    expect(byteLength(body)).toBeLessThanOrEqual(LIMITS.bodyBytes);
+    expect(body.isWellFormed()).toBe(true);
+    expect(markdownParser.parse(body, {})[0].type).toBe(kind);
+  }
+  expect(sections.flatMap(({ body }) => body.match(/word/g) ?? [])).toHaveLength(40_000);
+});
+
+test("no word is lost or reordered, whatever the document", () => {
+  const start = fc.constantFrom(
+    "",
+    "",
+    "# ",
+    "## ",
+    "#### ",
+    "> ",
+    "- ",
+    "    ",
+    "```\n",
+    "===\n",
+    "---\n",
+    "\n",
+    "| ",
+    "1. # ",
+  );
+  fc.assert(
+    fc.property(fc.array(start, { maxLength: 30 }), (starts) => {
+      const markdown = starts.map((mark, index) => `${mark}w${index}`).join("\n");
+      const kept = splitDocument("Doc", markdown).map(({ title, body }) => `${title} ${body}`);
+      expect(kept.join(" ").match(/w\d+/g)).toEqual(markdown.match(/w\d+/g));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
