@@ -4,7 +4,8 @@ export function onShortcut(letter: string, handler: () => void): (() => void) | 
     if (!(event.ctrlKey || event.metaKey) || event.altKey || event.shiftKey) return;
     if (event.key.toLowerCase() !== letter) return;
     event.preventDefault();
-    handler();
+    // A sheet keeps the keyboard to itself.
+    if (!document.querySelector("[aria-modal=true]")) handler();
   }
   // Text fields stop key events from bubbling.
   document.addEventListener("keydown", listener, true);

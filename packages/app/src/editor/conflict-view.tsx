@@ -45,7 +45,7 @@ export function ConflictView({ current, mine, pending, ...props }: Props): React
           />
         </View>
       </KeyboardScroll>
-      <ActionBar>
+      <ActionBar fullWidth>
         <Button
           kind="ghost"
           label={t("keepEditing")}

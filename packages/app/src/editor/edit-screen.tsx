@@ -14,8 +14,11 @@ import { useDraftStore } from "./use-drafts";
 
 export function EditScreen(): ReactNode {
   const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
-  // A covered editor would hold text older than another's of the same node. Its draft is stored.
-  return useIsFocused() ? <Opening key={nodeId} nodeId={nodeId} /> : null;
+  const focused = useIsFocused();
+  // It opens afresh at each return: another editor of this node may have covered it meanwhile.
+  const [visit, setVisit] = useState({ focused, count: 0 });
+  if (visit.focused !== focused) setVisit({ focused, count: visit.count + Number(focused) });
+  return <Opening key={`${nodeId} ${visit.count}`} nodeId={nodeId} />;
 }
 
 /** Starts from the stored draft, or else from the node as the server has it now. */

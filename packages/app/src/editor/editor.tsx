@@ -1,5 +1,5 @@
 import type { WikiNode } from "@aiwiki/protocol/nodes";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { Banner } from "../components/ui/banner";
 import { Button } from "../components/ui/button";
-import { IconButton } from "../components/ui/icon-button";
 import { Screen } from "../components/ui/screen";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
@@ -34,6 +33,7 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
   const { t } = useTranslation(["editor", "page", "common"]);
   const { wiki } = useWiki();
   const online = useOnline();
+  const focused = useIsFocused();
   const editing = useDraft(nodeId, initial);
   const { draft } = editing;
   const [conflict, setConflict] = useState<NodeText | null>(null);
@@ -59,12 +59,24 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
     goBack(page);
   }
 
-  useEffect(() => (shownConflict ? undefined : onShortcut("s", submit)));
+  useEffect(() => (focused && !shownConflict ? onShortcut("s", submit) : undefined));
+
+  const discardButton = (
+    <Button
+      compact
+      kind="ghost"
+      label={t("discard")}
+      aria-label={t("discardDraft")}
+      disabled={action.pending}
+      onPress={discard}
+    />
+  );
 
   function notice(): ReactNode {
     if (editing.unstored)
       return <Banner edgeToEdge icon={TriangleAlert} title={t("draftNotStored")} />;
-    if (deleted) return <Banner edgeToEdge icon={Trash} title={t("deletedDraft")} />;
+    if (deleted)
+      return <Banner edgeToEdge icon={Trash} title={t("deletedDraft")} action={discardButton} />;
     if (live && live.version > draft.base.version && conflictsWith(draft, live) && !save.pending) {
       return (
         <Banner
@@ -87,14 +99,7 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
       actions={
         !shownConflict && (
           <>
-            {isEdited(draft) && (
-              <IconButton
-                icon={Trash}
-                label={t("discardDraft")}
-                disabled={action.pending}
-                onPress={discard}
-              />
-            )}
+            {isEdited(draft) && !deleted && discardButton}
             <Button
               compact
               kind="primary"

@@ -54,7 +54,7 @@ export function useDraft(nodeId: string, initial: Draft): Editing {
     edit: (text) => change({ ...draft, ...text }),
     // The version stays: a save goes through a newer one that has the base's text.
     rebase: ({ title, body_md }) => change({ ...draft, base: { ...draft.base, title, body_md } }),
-    settle: () => void keep(null),
+    settle: () => void keep(null).then(refreshDraftList),
     discard(onUndo) {
       void keep(null);
       if (!isEdited(draft)) return;

@@ -17,9 +17,10 @@ export function useDraftStore(): DraftStore {
 }
 
 export function useDraftList(): NodeLabel[] {
-  const { wiki } = useWiki();
+  const { wiki, canEdit } = useWiki();
   const store = useDraftStore();
-  return useQuery({ queryKey: ["drafts", wiki.id], queryFn: () => store.list() }).data ?? [];
+  const { data } = useQuery({ queryKey: ["drafts", wiki.id], queryFn: () => store.list() });
+  return canEdit && data ? data : [];
 }
 
 export function refreshDraftList(): void {

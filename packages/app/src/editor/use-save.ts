@@ -1,5 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../components/ui/toast-store";
 import { useWiki } from "../data/current-wiki";
@@ -26,6 +26,7 @@ export function useSave(
 ): Saving {
   const { t } = useTranslation("editor");
   const { wiki } = useWiki();
+  const navigation = useNavigation();
 
   /** A Retry sends the text of the failed save, and what was typed after that is still unsaved. */
   function finish(saved: Draft, leave: () => void): void {
@@ -34,7 +35,8 @@ export function useSave(
       return;
     }
     editing.settle();
-    leave();
+    // Whoever left during a slow save stays where they went.
+    if (navigation.isFocused()) leave();
     showToast({ text: t("saved") });
   }
 

@@ -77,7 +77,7 @@ function VersionRow({ step, href }: { step: Version; href: string }): ReactNode 
               {step.note}
             </Text>
           )}
-          <Text kind="small" tone="quiet">
+          <Text kind="small" tone="quiet" style={styles.facts}>
             {`${stepText(step.version)} · ${time}`}
           </Text>
         </>
@@ -88,6 +88,7 @@ function VersionRow({ step, href }: { step: Version; href: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  facts: { marginBottom: space.xs },
   head: {
     gap: space.xs,
     paddingHorizontal: space.md,

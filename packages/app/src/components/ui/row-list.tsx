@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { Platform, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { space } from "../../styles/theme";
 import { Column } from "./column";
@@ -10,15 +10,12 @@ export function Bleed({ fill, children }: PropsWithChildren<{ fill?: boolean }>)
 }
 
 /** The body of a screen that is a short or paged list of rows. */
-export function RowList({
-  ref,
-  children,
-}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+export function RowList({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      // In a browser, this would take the focus from a field whose arrow keys scroll the list.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={styles.grow}
     >
       <Column style={styles.column}>

@@ -16,20 +16,30 @@ function soleIndexes(items: readonly string[]): Map<string, number> {
   return indexes;
 }
 
-/** Where to split two lists: at an item that each has once, as near their middles as there is one. */
+/** Where to split two lists: at the middle one of the items that each has once, or else in half. */
 function splitPoint(before: readonly string[], after: readonly string[]): [number, number] {
   const inAfter = soleIndexes(after);
+  const anchors = [...soleIndexes(before)]
+    .map(([item, old]) => ({ old, now: inAfter.get(item) ?? -1 }))
+    .filter(({ old, now }) => old !== -1 && now !== -1)
+    .map((anchor, oldRank) => ({ ...anchor, oldRank }))
+    .sort((a, b) => a.now - b.now);
+  const middle = anchors.length / 2;
   let best: [number, number] = [before.length >> 1, after.length >> 1];
-  // Any further out, and the parts would hardly shrink.
-  let bestDistance = 0.8;
-  for (const [item, old] of soleIndexes(before)) {
-    const now = inAfter.get(item) ?? -1;
-    const distance = Math.abs(old / before.length - 0.5) + Math.abs(now / after.length - 0.5);
-    if (old === -1 || now === -1 || distance >= bestDistance) continue;
+  let bestDistance = Infinity;
+  // An item that was moved far is near the middle of one list only.
+  anchors.forEach(({ old, now, oldRank }, newRank) => {
+    const distance = Math.abs(oldRank - middle) + Math.abs(newRank - middle);
+    if (distance >= bestDistance) return;
     best = [old, now];
     bestDistance = distance;
-  }
+  });
   return best;
+}
+
+function commonStart(a: readonly string[], b: readonly string[]): number {
+  const index = a.findIndex((item, at) => item !== b[at]);
+  return index === -1 ? a.length : index;
 }
 
 /**
@@ -55,6 +65,12 @@ export function* changedSpans(before: string[], after: string[]): Generator<void
   function* walk(a: string[], b: string[]): Generator<void, void> {
     if (a.length === 0 || b.length === 0) {
       if (a.length + b.length > 0) differ(a.length, b.length);
+      return;
+    }
+    const same = commonStart(a, b);
+    if (same > 0) {
+      [old, now] = [old + same, now + same];
+      yield* walk(a.slice(same), b.slice(same));
       return;
     }
     const parts = diffArrays(a, b, { maxEditLength: MOST_EDITS });

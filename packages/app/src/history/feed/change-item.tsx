@@ -27,7 +27,7 @@ import { OP_ICONS, stepText } from "../ops";
 import type { UndoTarget } from "./undo-sheet";
 
 /** Enough to tell what a large change is about, without pushing the next one off the screen. */
-const FIRST_SHOWN = 5;
+const FIRST_SHOWN = 3;
 
 interface Props {
   change: Change;

@@ -49,11 +49,7 @@ function DeletedRow({ node, onRestore }: { node: DeletedNode; onRestore: () => v
   const { t } = useTranslation(["feed", "history"]);
   const { wiki, isOwner } = useWiki();
   const online = useOnline();
-  const facts = [
-    t("deletedBy", { name: node.deleted_by.name }),
-    useRelativeTime(node.deleted_at),
-    node.descendants > 0 && t("withPages", { count: node.descendants }),
-  ];
+  const time = useRelativeTime(node.deleted_at);
   return (
     <Row
       title={node.title}
@@ -63,8 +59,13 @@ function DeletedRow({ node, onRestore }: { node: DeletedNode; onRestore: () => v
             {shortPathText(node.path)}
           </Text>
           <Text kind="small" tone="quiet">
-            {facts.filter(Boolean).join(" · ")}
+            {`${t("deletedBy", { name: node.deleted_by.name })} · ${time}`}
           </Text>
+          {node.descendants > 0 && (
+            <Text kind="small" tone="quiet">
+              {t("withPages", { count: node.descendants })}
+            </Text>
+          )}
         </>
       }
       opens={!isOwner}

@@ -69,7 +69,7 @@ export const RunItem = memo(function RunItem(props: Props): ReactNode {
           )}
           {!open && (
             <Text kind="small" tone={run.note ? "quiet" : "text"} numberOfLines={1}>
-              {run.nodes.map(({ title }) => title).join(", ")}
+              {run.nodes.map(({ title }) => title).join(" · ")}
             </Text>
           )}
         </View>

@@ -1,7 +1,7 @@
 import type { UndoRequest } from "@aiwiki/protocol/history";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,6 +10,7 @@ import { Button } from "../../components/ui/button";
 import { Sheet } from "../../components/ui/sheet";
 import { QueryState } from "../../components/ui/states";
 import { Text } from "../../components/ui/text";
+import { dismissToast } from "../../components/ui/toast-store";
 import { useWiki } from "../../data/current-wiki";
 import { useOnline } from "../../data/online";
 import { useAction } from "../../data/use-action";
@@ -34,6 +35,8 @@ export function UndoSheet({
   const { wiki } = useWiki();
   const online = useOnline();
   const announce = useAnnounce();
+  // An earlier toast may offer an Undo of its own, of something else.
+  useEffect(dismissToast, []);
   const undo = useAction((_: void, request_id) => callUndo(wiki.id, { ...target, request_id }), {
     onSuccess(result) {
       onClose();

@@ -1,0 +1,150 @@
+import { expect } from "@playwright/test";
+import { expectAccessible, test } from "./fixtures";
+import { button, loseNextReply, sheet, shown } from "./steps";
+
+function runs(page) {
+  return page.getByTestId("run");
+}
+
+async function openAgentRun(page, wiki) {
+  await page.goto(`/wikis/${wiki.id}/changes`);
+  await page.getByRole("button", { name: /^Claude/ }).click();
+}
+
+test("runs open to changes and versions, and filter by who made them", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  const b = await wiki.add("Budget", { body_md: "Ten euros" });
+  await agent.add("Minutes");
+  await agent.call("patch_node", {
+    node_id: b,
+    expected_version: 1,
+    edits: [{ find: "Ten", replace: "Twenty" }],
+    note: "Prices rose",
+  });
+  await page.goto(`/wikis/${wiki.id}`);
+  await button(page, "Recent changes").click();
+  await expect(runs(page)).toHaveText([
+    /Claude.*2 changes.*Prices rose.*Budget, Minutes/,
+    /person-/,
+  ]);
+  await page.getByRole("radio", { name: "People" }).click();
+  await expect(runs(page)).toHaveText([/person-/]);
+  await page.getByRole("radio", { name: "Agents" }).click();
+  await expect(runs(page)).toHaveText([/Claude/]);
+
+  await page.getByRole("button", { name: /^Claude/ }).click();
+  await expect(page.getByTestId("change")).toHaveText([
+    /Prices rose.*Budget.*Rewritten/,
+    /Minutes.*Created/,
+  ]);
+  await expectAccessible(page);
+  await page.getByRole("link", { name: /Budget.*Rewritten/ }).click();
+  await expect(page.getByTestId("added-words")).toHaveText("Twenty");
+  await button(page, "Back").click();
+  await expect(page.getByRole("link", { name: /Budget.*Rewritten/ })).toBeVisible();
+});
+
+test("what came since the last visit is marked as new", async ({ page, wiki, agent }) => {
+  await agent.add("Seen");
+  await page.goto(`/wikis/${wiki.id}/changes`);
+  await expect(runs(page)).toHaveText([/New/, /New/]);
+  await button(page, "Back").click();
+  await agent.add("Unseen");
+  await button(page, "Recent changes").click();
+  await expect(runs(page).first()).toContainText(/New.*2 changes/);
+  await expect(runs(page).last()).not.toContainText("New");
+  await page.getByRole("button", { name: /^Claude/ }).click();
+  await expect(page.getByTestId("change").first()).toContainText(/New.*Unseen/);
+  await expect(page.getByTestId("change").last()).not.toContainText("New");
+});
+
+test("a run is undone after a preview, once, sparing a person's edit", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  const [kept, spoilt, dropped] = [
+    await wiki.add("Kept"),
+    await wiki.add("Spoilt"),
+    await wiki.add("Dropped"),
+  ];
+  const added = await agent.add("Added");
+  for (const node_id of [kept, spoilt])
+    await agent.call("append_to_node", { node_id, text: "Wrong" });
+  await agent.call("delete_node", { node_id: dropped, expected_version: 1 });
+  await wiki.change({ op: "rewrite", node_id: kept, expected_version: 2, body_md: "Fixed" });
+
+  await openAgentRun(page, wiki);
+  await button(page, "Undo all 4 changes").click();
+  await expect(sheet(page)).toContainText(
+    /stay as it is.*Kept.*changed again.*be deleted.*Added.*come back.*Dropped.*be reverted.*Spoilt/,
+  );
+  expect((await wiki.read(spoilt)).body_md).toBe("Wrong");
+  await expectAccessible(page);
+
+  await loseNextReply(page, /\/undo$/);
+  await button(sheet(page), "Undo").click();
+  await button(page, "Retry").click();
+  await expect(shown(page, "Undone on 3 pages. 1 page was left as it is.")).toBeVisible();
+  expect(await wiki.read(spoilt)).toMatchObject({ body_md: "", version: 3 });
+  expect((await wiki.read(kept)).body_md).toBe("Fixed");
+  expect((await wiki.read(dropped)).title).toBe("Dropped");
+  await expect(wiki.read(added)).rejects.toMatchObject({ code: "node_deleted" });
+
+  await button(page, "Undo all 4 changes").click();
+  await expect(sheet(page)).toContainText("nothing left to undo");
+  await expect(button(sheet(page), "Undo")).toBeDisabled();
+});
+
+test("one change of thousands of pages is listed in parts, and undone alone", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  const stays = await agent.add("Stays");
+  const body_md = Array.from({ length: 2000 }, (_, n) => `# Part ${n}`).join("\n");
+  await agent.add("Dump", { body_md, split_headings: true });
+  await openAgentRun(page, wiki);
+  await button(page, "Show 1998 more").click();
+  await expect(page.getByTestId("change").first().getByRole("link")).toHaveCount(200);
+
+  await button(page, "Undo this change").first().click();
+  await expect(sheet(page)).toContainText("2001 pages will be deleted");
+  expect(
+    await sheet(page)
+      .getByText(/^Part /)
+      .count(),
+  ).toBeLessThan(200);
+  await button(sheet(page), "Undo").click();
+  await expect(shown(page, "Undone on 2001 pages")).toBeVisible();
+  expect((await wiki.read(wiki.rootId)).child_count).toBe(1);
+  expect((await wiki.read(stays)).version).toBe(1);
+});
+
+test("deleted pages are listed, and only an owner restores or undoes", async ({
+  page,
+  wiki,
+  agent,
+  openDevice,
+}) => {
+  const b = await wiki.add("B");
+  const c = await wiki.add("C", { parent_id: b });
+  await agent.call("delete_node", { node_id: b, expected_version: 1, recursive: true });
+  const editor = await openDevice(await wiki.addMember("editor"));
+  for (const device of [editor, page]) {
+    await openAgentRun(device, wiki);
+    await expect(device.getByTestId("change")).toBeVisible();
+    await expect(button(device, "Undo this change")).toHaveCount(device === page ? 1 : 0);
+    await button(device, "Deleted").click();
+    await expect(shown(device, "With 1 subpage")).toBeVisible();
+    await expect(button(device, "Restore B")).toHaveCount(device === page ? 1 : 0);
+  }
+  await expectAccessible(page);
+  await button(page, "Restore B").click();
+  await button(sheet(page), "Restore").click();
+  await expect(shown(page, "No page is deleted.")).toBeVisible();
+  expect((await wiki.read(c)).parent_id).toBe(b);
+});

@@ -1,0 +1,34 @@
+import type { Locator, Page } from "@playwright/test";
+
+export function button(within: Page | Locator, name: string): Locator {
+  return within.getByRole("button", { name, exact: true });
+}
+
+/** The topmost sheet. */
+export function sheet(page: Page): Locator {
+  return page.getByRole("dialog").last();
+}
+
+/** Text on the screen in front. Those under it stay in the document. */
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function chooseFromMenu(page: Page, title: string, item: string): Promise<void> {
+  await button(page, `Actions for ${title}`).click();
+  await page.getByRole("menuitem", { name: item }).click();
+}
+
+/** Lets the next write that the server accepts land, and loses its reply. */
+export async function loseNextReply(page: Page, path: RegExp): Promise<void> {
+  let lost = false;
+  await page.route(path, async (route) => {
+    const request = route.request();
+    if (lost || request.method() !== "POST" || request.postDataJSON().dry_run) {
+      return route.fallback();
+    }
+    const response = await route.fetch();
+    lost = response.ok();
+    return lost ? route.abort() : route.fulfill({ response });
+  });
+}

@@ -1,0 +1,17 @@
+import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
+import { expect, test } from "vitest";
+import { insertLink } from "./insert-link";
+
+// Braces stand for the selection, and ^ for the caret afterwards.
+test.each([
+  ["See {} now", "See [[node:id]]^ now"],
+  ["See {the plan} now", "See [[node:id|the plan]]^ now"],
+  ["See{ the plan }now", "See [[node:id|the plan]]^ now"],
+  ["{two\nlines}", "two\nlines[[node:id]]^"],
+  ["{a]]b}", "a]]b[[node:id]]^"],
+])("a link goes into %j", (given, expected) => {
+  const selection = { start: given.indexOf("{"), end: given.indexOf("}") - 1 };
+  const { body, caret } = insertLink(given.replace(/[{}]/g, ""), selection, "id");
+  expect(`${body.slice(0, caret)}^${body.slice(caret)}`).toBe(expected);
+  expect(findNodeLinks(body)).toHaveLength(1);
+});
