@@ -7,13 +7,11 @@ import { failureCode } from "../data/failure";
 import { refreshQueries } from "../data/query-client";
 import { api } from "../data/session";
 import { newRequestId } from "../device/request-id";
-
-/** An undo can span tens of thousands of pages. */
-const UNDO_TIMEOUT_MS = 120_000;
+import { LONG_WRITE } from "./write-node";
 
 export function callUndo(wikiId: string, request: UndoRequest): Promise<UndoResult> {
   const input = { wiki_id: wikiId, ...request };
-  return api().call(endpoints.undo, input, { timeoutMs: UNDO_TIMEOUT_MS });
+  return api().call(endpoints.undo, input, LONG_WRITE);
 }
 
 export function undoReport({ undone, skipped }: UndoResult): string {

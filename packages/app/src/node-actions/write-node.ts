@@ -11,6 +11,9 @@ export type NodeText = NonNullable<ErrorDetails["current"]>;
 /** Against an agent that writes the node without a pause, the conflict is shown in the end. */
 const MOST_TRIES = 4;
 
+/** For a write that can span tens of thousands of pages. */
+export const LONG_WRITE = { timeoutMs: 180_000 };
+
 /** The node as it stands now, if `error` is a version conflict. */
 export function conflictOf(error: unknown): NodeText | undefined {
   return error instanceof CallError && error.code === "version_conflict"
@@ -29,10 +32,11 @@ interface Write {
 /** Makes one operation, and gives its change's id: null if it changed nothing or was made before. */
 export async function writeNode(client: WikiClient, write: Write): Promise<string | null> {
   let { operation } = write;
+  const options = operation.op === "restore" || operation.op === "delete" ? LONG_WRITE : {};
   for (let tries = 1; ; tries++) {
     try {
       const input = { wiki_id: write.wikiId, operations: [operation], request_id: write.requestId };
-      return (await client.call(endpoints.applyChange, input)).change_id;
+      return (await client.call(endpoints.applyChange, input, options)).change_id;
     } catch (error) {
       // A request id serves one action, so this is a Retry after a later try lost only its reply.
       if (failureCode(error) === "request_id_reused") return null;

@@ -82,7 +82,12 @@ const styles = StyleSheet.create((theme) => ({
     fontSize: 16,
     _web: { outlineStyle: "none" },
   },
-  mono: { fontFamily: font.mono, fontSize: { phone: 16, wide: 14 } },
+  // Source shows as typed: the face would join "-->" into an arrow.
+  mono: {
+    fontFamily: font.mono,
+    fontSize: { phone: 16, wide: 14 },
+    fontVariant: ["no-contextual"],
+  },
   multiline: { paddingVertical: space.md, lineHeight: 22, textAlignVertical: "top" },
   focused: { borderColor: theme.colors.link },
   invalid: { borderColor: theme.colors.danger },
