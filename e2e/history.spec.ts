@@ -38,6 +38,22 @@ test("acceptance check 4: history snapshot", async ({ page, wiki, agent }) => {
   await expect(page.getByTestId("added-words")).toHaveText("sixty");
 });
 
+test("the pencil on a diff opens the source at the changed line", async ({ page, wiki, agent }) => {
+  const filler = "Filler\n".repeat(300);
+  const b = await wiki.add("B", { body_md: `${filler}Old line\n${filler}` });
+  await rewrite(agent, b, 1, `${filler}wrong line\n${filler}`);
+  await page.goto(`${pageOf(wiki, b)}/history/1`);
+  await button(page, "Edit source").click();
+  const source = page.getByRole("textbox", { name: "Markdown" });
+  await expect(source).toBeFocused();
+  await expect
+    .poll(() => source.evaluate((field) => field.scrollTop / field.scrollHeight))
+    .toBeCloseTo(0.47, 1);
+  await page.keyboard.type("No ");
+  await button(page, "Save").click();
+  await expect.poll(async () => (await wiki.read(b)).body_md).toContain("\nNo wrong line\n");
+});
+
 test("Restore makes one new version, however it is retried", async ({ page, wiki, agent }) => {
   const b = await wiki.add("B", { body_md: "Good" });
   await rewrite(agent, b, 1, "Bad");

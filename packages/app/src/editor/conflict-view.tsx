@@ -19,7 +19,6 @@ interface Props {
   pending: boolean;
   canSave: boolean;
   onKeepMine: () => void;
-  onKeepEditing: () => void;
   onDiscard: () => void;
 }
 
@@ -46,22 +45,14 @@ export function ConflictView({ current, mine, pending, ...props }: Props): React
         </View>
       </KeyboardScroll>
       <ActionBar fullWidth>
+        <Button label={t("discard")} disabled={pending} onPress={props.onDiscard} />
         <Button
-          kind="ghost"
-          label={t("keepEditing")}
-          disabled={pending}
-          onPress={props.onKeepEditing}
+          kind="primary"
+          label={t("keepMine")}
+          pending={pending}
+          disabled={!props.canSave}
+          onPress={props.onKeepMine}
         />
-        <View style={styles.choices}>
-          <Button label={t("discard")} disabled={pending} onPress={props.onDiscard} />
-          <Button
-            kind="primary"
-            label={t("keepMine")}
-            pending={pending}
-            disabled={!props.canSave}
-            onPress={props.onKeepMine}
-          />
-        </View>
       </ActionBar>
     </>
   );
@@ -86,5 +77,4 @@ const styles = StyleSheet.create({
   body: { gap: space.lg, padding: { phone: space.lg, wide: space.xl } },
   pair: { flexDirection: { phone: "column", wide: "row" }, gap: space.md },
   side: { flexGrow: 1, flexShrink: 1, flexBasis: { phone: "auto", wide: 0 } },
-  choices: { flexDirection: "row", gap: space.sm },
 });

@@ -97,7 +97,15 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
       title={t("page:editSource")}
       back={page}
       actions={
-        !shownConflict && (
+        shownConflict ? (
+          <Button
+            compact
+            kind="ghost"
+            label={t("keepEditing")}
+            disabled={save.pending}
+            onPress={() => setConflict(null)}
+          />
+        ) : (
           <>
             {isEdited(draft) && !deleted && discardButton}
             <Button
@@ -119,7 +127,6 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
           pending={save.pending}
           canSave={online && valid}
           onKeepMine={() => save.run({ ...draft, base: shownConflict })}
-          onKeepEditing={() => setConflict(null)}
           onDiscard={discard}
         />
       ) : (

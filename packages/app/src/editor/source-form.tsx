@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import Link from "lucide-react-native/icons/link-2";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,8 +35,14 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
   const selection = useRef<Selection | null>(null);
   /** The selection that a link is being found for. */
   const [linking, setLinking] = useState<Selection | null>(null);
-  /** Set for one moment, to put the caret after a new link. */
-  const [caret, setCaret] = useState<Selection>();
+  const { at } = useLocalSearchParams<{ at?: string }>();
+  /** Set for one moment, to put the caret on the line that History showed, or after a new link. */
+  const [caret, setCaret] = useState<Selection | undefined>(() => {
+    const start = Number(at);
+    return Number.isInteger(start) && start >= 0 && start <= text.body_md.length
+      ? { start, end: start }
+      : undefined;
+  });
   useEffect(() => {
     if (!caret) return undefined;
     // The sheet has to be gone before the field can take the focus.
@@ -46,8 +53,8 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [caret]);
 
-  function link(at: Selection, nodeId: string): void {
-    const inserted = insertLink(text.body_md, at, nodeId);
+  function link(place: Selection, nodeId: string): void {
+    const inserted = insertLink(text.body_md, place, nodeId);
     onChange({ body_md: inserted.body });
     selection.current = { start: inserted.caret, end: inserted.caret };
     setCaret(selection.current);

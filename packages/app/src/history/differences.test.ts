@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { currentDifferences, editDifferences, isReorder } from "./differences";
+import { currentDifferences, editDifferences, firstWrittenOffset, isReorder } from "./differences";
 
 const ROOT = { id: "root", title: "Notes" };
 const ARCHIVE = { id: "archive", title: "Archive" };
@@ -39,4 +39,13 @@ test("the snapshot is compared with the node as it is now", () => {
   expect(currentDifferences(step("delete"))).toEqual([
     { part: "title", before: "B", after: "Now" },
   ]);
+});
+
+test.each([
+  ["Newer\nText\nNew", 11],
+  ["Text", undefined],
+])("in %j, the line that the step wrote is at %s", (body_md, offset) => {
+  expect(
+    firstWrittenOffset(step("rewrite", { current: { body_md } }, { body_md: "Text\n\nNew" })),
+  ).toBe(offset);
 });

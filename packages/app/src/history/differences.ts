@@ -52,3 +52,15 @@ export function currentDifferences(step: VersionDetail): Difference[] {
     ...bodies(step, step.snapshot_body, step.current.body_md),
   ];
 }
+
+/** Where the current body has the first line that the step wrote, if it still does. */
+export function firstWrittenOffset({
+  snapshot_body,
+  after,
+  current,
+}: VersionDetail): number | undefined {
+  const old = new Set(snapshot_body.split("\n"));
+  const written = after.body_md.split("\n").find((line) => line.trim() !== "" && !old.has(line));
+  const offset = written === undefined ? -1 : `\n${current.body_md}\n`.indexOf(`\n${written}\n`);
+  return offset === -1 ? undefined : offset;
+}

@@ -26,6 +26,7 @@ import { exactTime } from "../i18n/time";
 import { goBack, links } from "../shell/links";
 import { space } from "../styles/theme";
 import { DeletedBanner } from "./deleted-banner";
+import { firstWrittenOffset } from "./differences";
 import { ACTOR_ICONS, stepText } from "./ops";
 import { type Restoration, RestoreConfirmation } from "./restore-confirmation";
 import { VERSION_VIEWS, type VersionViewName } from "./version-views";
@@ -62,7 +63,11 @@ export function VersionScreen(): ReactNode {
               icon={Pencil}
               label={t("page:editSource")}
               disabled={!online}
-              onPress={() => router.push(links.editSource(wiki.id, nodeId))}
+              onPress={() =>
+                router.push(
+                  links.editSource(wiki.id, nodeId, query.data && firstWrittenOffset(query.data)),
+                )
+              }
             />
           )}
           <IconButton

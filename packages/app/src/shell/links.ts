@@ -21,7 +21,9 @@ export const links = {
   /** `find` is text to scroll to and highlight. */
   page: (wikiId: string, nodeId: string, find?: string) =>
     withQuery(`/wikis/${wikiId}/pages/${nodeId}`, { find }),
-  editSource: (wikiId: string, nodeId: string) => `/wikis/${wikiId}/pages/${nodeId}/edit`,
+  /** `at` is where in the body to put the caret. */
+  editSource: (wikiId: string, nodeId: string, at?: number) =>
+    withQuery(`/wikis/${wikiId}/pages/${nodeId}/edit`, { at: at?.toString() }),
   history: (wikiId: string, nodeId: string) => `/wikis/${wikiId}/pages/${nodeId}/history`,
   version: (wikiId: string, nodeId: string, version: number) =>
     `/wikis/${wikiId}/pages/${nodeId}/history/${version}`,
