@@ -1,4 +1,3 @@
-import { TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
 import { expectAccessible, pageOf, test } from "./fixtures";
@@ -185,14 +184,16 @@ test("a draft survives going offline and closing the app", async ({ page, contex
   expect(await reopened.evaluate(() => Object.keys(localStorage).join())).not.toContain("draft");
 });
 
-test("a draft survives a 401", async ({ page, wiki, server, owner }) => {
+test("a draft survives a 401", async ({ page, wiki, server }) => {
   const b = await wiki.add("B");
   await edit(page, wiki, b, "Typed before the session ended");
+  const session = await page.evaluate(() => localStorage.session);
   server.switches.unauthorized = true;
-  await page.getByRole("textbox", { name: "Handle" }).fill(owner.user.handle);
+  await expect(page).toHaveURL(/sign-in/);
+  await expect.poll(() => page.evaluate(() => localStorage.session)).toBeUndefined();
   server.switches.unauthorized = false;
-  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
-  await button(page, "Sign in").click();
+  await page.evaluate((stored) => localStorage.setItem("session", stored), session);
+  await page.goto(new URL(page.url()).searchParams.get("next") ?? "/");
   await expect(source(page)).toHaveValue("Typed before the session ended");
   await save(page);
 });

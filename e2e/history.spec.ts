@@ -104,7 +104,8 @@ test("a deleted page has its history, and can come back from there", async ({
 }) => {
   const b = await wiki.add("B", { body_md: "Worth keeping" });
   await agent.call("delete_node", { node_id: b, expected_version: 1 });
-  await page.goto(`${pageOf(wiki, b)}/history`);
+  await page.goto(pageOf(wiki, b));
+  await button(page, "History").click();
   await step(page, "Claude deleted").click();
   await expect(page.getByTestId("removed-line")).toContainText("Worth keeping");
   await button(page, "Back").click();

@@ -1,6 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Section } from "@aiwiki/protocol/nodes";
-import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import History from "lucide-react-native/icons/history";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/ui/icon-button";
@@ -8,7 +9,7 @@ import { type Menu, MenuButton } from "../components/ui/menu";
 import { Screen } from "../components/ui/screen";
 import { QueryState } from "../components/ui/states";
 import { useWiki } from "../data/current-wiki";
-import { isGone } from "../data/failure";
+import { failureCode, isGone } from "../data/failure";
 import { UNTIL_REVISED, usePagedRead } from "../data/queries";
 import { useNodeActions } from "../node-actions/use-node-actions";
 import { links } from "../shell/links";
@@ -30,7 +31,7 @@ interface Props {
 }
 
 export function PageView({ nodeId, find = "", home = false }: Props): ReactNode {
-  const { t } = useTranslation(["common", "shell"]);
+  const { t } = useTranslation(["common", "shell", "page"]);
   const { wiki } = useWiki();
   const wide = useWide();
   const focused = useIsFocused();
@@ -72,6 +73,13 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
           {toolbar.map((action) => (
             <IconButton key={action.label} {...action} />
           ))}
+          {failureCode(query.error) === "node_deleted" && (
+            <IconButton
+              icon={History}
+              label={t("page:history")}
+              onPress={() => router.push(links.history(wiki.id, nodeId))}
+            />
+          )}
           {more.length > 0 && <MenuButton menu={{ label: t("moreActions"), items: more }} />}
         </>
       }
