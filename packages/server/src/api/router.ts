@@ -2,6 +2,7 @@ import { type RequestHandler, Router } from "express";
 import type { ServerContext } from "../http/context";
 import { accountRoutes } from "./account-routes";
 import { consentRoutes } from "./consent-routes";
+import { exportRoutes } from "./export-routes";
 import { historyRoutes } from "./history-routes";
 import { nodeRoutes } from "./node-routes";
 import { type Route, STREAMED } from "./route";
@@ -13,6 +14,7 @@ export const API_ROUTES: readonly Route[] = [
   ...consentRoutes,
   ...nodeRoutes,
   ...historyRoutes,
+  ...exportRoutes,
 ];
 
 const METHODS = { GET: "get", POST: "post", PATCH: "patch", DELETE: "delete" } as const;

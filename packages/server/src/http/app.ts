@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from "express";
 import { apiRouter } from "../api/router";
 import { mcpRouter } from "../mcp/router";
 import { oauthRouter } from "../oauth/router";
+import { siteRouter } from "../site/router";
 import type { ServerContext } from "./context";
 import { answerFailure } from "./failures";
 import { webApp } from "./web-app";
@@ -31,6 +32,7 @@ export function createApp(context: ServerContext, { webDir }: AppOptions): Expre
   app.use(mcpRouter(context));
   app.use(apiRouter(context));
   app.use(oauthRouter(context));
+  app.use(siteRouter(context));
   app.use(SERVER_PATHS, noSuchRoute);
   if (webDir !== undefined) app.use(webApp(webDir));
   app.use(noSuchRoute);

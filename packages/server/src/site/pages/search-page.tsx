@@ -1,0 +1,85 @@
+import { publicPagePath } from "@aiwiki/protocol/addresses";
+import { LIMITS } from "@aiwiki/protocol/limits";
+import type { MatchRanges, SearchHit, SearchResults } from "@aiwiki/protocol/search";
+import type { ReactNode } from "react";
+import { LABELS } from "../labels";
+import type { PublicWiki } from "../public-wiki";
+import { Frame, type Setting } from "./frame";
+
+interface Props {
+  setting: Setting;
+  wiki: PublicWiki;
+  query: string;
+  /** Null where the query is too short or too long. */
+  found: SearchResults | null;
+}
+
+const GROUPS = ["titleMatches", "textMatches", "partialMatches"] as const;
+
+function groupOf({ match, partial }: SearchHit): (typeof GROUPS)[number] {
+  if (partial) return "partialMatches";
+  return match === "title" ? "titleMatches" : "textMatches";
+}
+
+export function SearchPage({ setting, wiki, query, found }: Props): ReactNode {
+  const labels = LABELS[setting.language];
+  const { min, max } = LIMITS.queryCharacters;
+  const title = found ? `${labels.search}: ${query}` : labels.search;
+  return (
+    <Frame setting={setting} wiki={wiki} title={title} query={query}>
+      <h1>{title}</h1>
+      {!found && <p className="quiet">{labels.queryRule(min, max)}</p>}
+      {found?.results.length === 0 && <p className="quiet">{labels.noResults}</p>}
+      {found?.corrections.map(({ from, to }) => (
+        <p key={from} className="quiet">
+          {labels.searchedFor(from, to)}
+        </p>
+      ))}
+      {GROUPS.map((group) => {
+        const hits = found?.results.filter((hit) => groupOf(hit) === group) ?? [];
+        return (
+          hits.length > 0 && <Hits key={group} wiki={wiki} label={labels[group]} hits={hits} />
+        );
+      })}
+    </Frame>
+  );
+}
+
+function Hits({
+  wiki,
+  label,
+  hits,
+}: {
+  wiki: PublicWiki;
+  label: string;
+  hits: SearchHit[];
+}): ReactNode {
+  return (
+    <section>
+      <h2 className="label">{label}</h2>
+      <ol className="results">
+        {hits.map((hit) => (
+          <li key={hit.id}>
+            <a href={publicPagePath(wiki.slug, hit)} dir="auto">
+              <strong>
+                <Marked text={hit.title} ranges={hit.title_ranges} />
+              </strong>
+              <p className="quiet">{hit.path.map(({ title }) => title).join(" › ")}</p>
+              <p>
+                <Marked {...hit.snippet} />
+              </p>
+            </a>
+          </li>
+        ))}
+      </ol>
+    </section>
+  );
+}
+
+function Marked({ text, ranges }: { text: string; ranges: MatchRanges }): ReactNode {
+  const parts = ranges.flatMap(([start, end], index) => [
+    text.slice(ranges[index - 1]?.[1] ?? 0, start),
+    <mark key={start}>{text.slice(start, end)}</mark>,
+  ]);
+  return [...parts, text.slice(ranges.at(-1)?.[1] ?? 0)];
+}
