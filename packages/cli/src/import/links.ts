@@ -124,6 +124,11 @@ function outsideCode(body: string, links: PlannedLink[]): PlannedLink[] {
   );
 }
 
+/** A "]" right after a node link would be read as the end of its label, unless it is escaped. */
+function closedOff(link: PlannedLink, body: string): PlannedLink {
+  return link.label !== "" && body[link.end] === "]" ? { ...link, after: `${link.after}\\` } : link;
+}
+
 /** The links of a body that lead to other imported nodes. */
 export function findLinks(body: string, from: Document, targets: LinkTargets): PlannedLink[] {
   const reading: Reading = { body, from, targets, env: {} };
@@ -132,7 +137,7 @@ export function findLinks(body: string, from: Document, targets: LinkTargets): P
   MAYBE_LINK.lastIndex = 0;
   for (let match = MAYBE_LINK.exec(body); match; match = MAYBE_LINK.exec(body)) {
     const link = readLink(match, reading);
-    if (link) links.push(link);
+    if (link) links.push(closedOff(link, body));
     // Plain brackets may hold a link, but the second pair of [text][reference] is no link of its own.
     else if (!isReferenceLink(match, reading.env)) MAYBE_LINK.lastIndex = match.index + 1;
   }
