@@ -49,6 +49,8 @@ export function ReadingScroll({ focused, onPastTitle, children }: Props): ReactN
         maintainVisibleContentPosition={HOLD_PLACE}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => {
+          // A browser reports the top for a page that has just been covered.
+          if (nativeEvent.layoutMeasurement.height === 0) return;
           position.scrolled(nativeEvent.contentOffset.y);
           onPastTitle(nativeEvent.contentOffset.y > PAST_TITLE);
         }}

@@ -151,7 +151,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingHorizontal: { phone: 14, wide: space.sm },
   },
   shortcutLabel: { fontSize: { phone: 16, wide: 14 } },
-  tree: { flex: 1 },
+  tree: { flex: 1, borderTopWidth: 1, borderColor: theme.colors.border },
   footer: {
     minHeight: 48,
     flexDirection: "row",

@@ -16,7 +16,7 @@ import type { TreeRow } from "./rows";
 import { toggleNode, useTreeState } from "./tree-state";
 import { useTreeRows } from "./use-tree-rows";
 
-const LIST_PADDING = { paddingBottom: space.lg };
+const LIST_PADDING = { paddingVertical: space.sm };
 
 interface Props {
   /** False while another screen covers the tree, which then stops refreshing. */
