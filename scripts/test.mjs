@@ -18,10 +18,10 @@ const STEPS = {
   types: () => script("typecheck"),
   unused: () => npm(["exec", "--", "knip", "--no-progress"]),
   unit: (report) => script("test:unit", vitestReport(report)),
-  build: () => script("build"),
   system: (report) => script("test:system", vitestReport(report)),
   browser: async (report) =>
     (await ensureBrowser()) &&
+    script("build") &&
     script("test:e2e", ["--reporter=list,json"], { PLAYWRIGHT_JSON_OUTPUT_FILE: report }),
   native: (report) => appScript("test:native", ["--json", `--outputFile=${report}`]),
   "ios-bundle": (report) => exportFor("ios", `${report}.bundle`),
