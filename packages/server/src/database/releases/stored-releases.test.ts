@@ -1,0 +1,70 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { createWikiClient } from "@aiwiki/client/wiki-client";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { version } from "../../../../../package.json";
+import { startServer } from "../../start";
+import { databaseContents } from "../../testing/database-contents";
+import { emptyDatabase } from "../../testing/empty-database";
+import { queryOnce } from "../../testing/throwaway-postgres";
+import { restoreBackup } from "../backup/restore-backup";
+import {
+  fetchReply,
+  RECORDED_OWNER,
+  RECORDED_SERVER,
+  releaseRecordSchema,
+  RELEASES_FOLDER,
+} from "./release-record";
+
+const releases = readdirSync(RELEASES_FOLDER)
+  .filter((name) => name.endsWith(".backup"))
+  .map((name) => path.basename(name, ".backup"));
+
+async function storedDatabase(release) {
+  const url = await emptyDatabase();
+  await restoreBackup(url, path.join(RELEASES_FOLDER, `${release}.backup`));
+  return url;
+}
+
+test("this version has a stored database (npm run store-release)", () => {
+  expect(releases).toContain(version);
+});
+
+describe.each(releases)("a database of %s", (release) => {
+  const text = readFileSync(path.join(RELEASES_FOLDER, `${release}.json`), "utf8");
+  const record = releaseRecordSchema.parse(JSON.parse(text));
+  const { wiki_id } = record;
+
+  test("has the schema that it was released with: released migrations are never edited", async () => {
+    expect((await databaseContents(await storedDatabase(release))).schema).toEqual(record.schema);
+  });
+
+  test("opens whole, and can be searched and written to", async () => {
+    const databaseUrl = await storedDatabase(release);
+    const server = await startServer({ ...RECORDED_SERVER, databaseUrl });
+    onTestFinished(() => server.close());
+    expect(server.signUpCode).toBe(record.sign_up_code);
+
+    const visitor = createWikiClient({ server: server.url });
+    const { token } = await visitor.call(endpoints.signIn, RECORDED_OWNER);
+    for (const [route, reply] of Object.entries(record.replies)) {
+      expect(await fetchReply(server.url, token, route), route).toMatchObject(reply);
+    }
+
+    const agent = createWikiClient({ server: server.url, token: record.agent_token });
+    const [found] = (await agent.call(endpoints.search, { wiki_id, q: "feijao" })).results;
+    expect(found.title).toBe("North bed");
+    const operations = [{ op: "append", node_id: found.id, text: "Netted." }];
+    const { nodes } = await agent.call(endpoints.applyChange, { wiki_id, operations });
+    expect(nodes).toMatchObject([{ version: 2 }]);
+  });
+});
+
+test("a database from a newer release is refused untouched", async () => {
+  const databaseUrl = await storedDatabase(version);
+  await queryOnce(databaseUrl, "insert into kysely_migration values ('9999-future', now())");
+  const before = await databaseContents(databaseUrl);
+  await expect(startServer({ ...RECORDED_SERVER, databaseUrl })).rejects.toThrow("newer release");
+  expect(await databaseContents(databaseUrl)).toEqual(before);
+});
