@@ -21,6 +21,8 @@ interface ReadOptions {
   gcTime?: number;
   /** False for a screen that is covered by another, which then stops refreshing. */
   subscribed?: boolean;
+  /** For what changes without a revision. It starts once there is something to show. */
+  pollMs?: number;
 }
 
 /** For the tree and pages, which are drawn from memory until the wiki's revision changes. */
@@ -41,11 +43,12 @@ export function readOptions<Input extends z.ZodObject, Output extends z.ZodType>
 export function useRead<Input extends z.ZodObject, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,
   input: z.input<Input>,
-  { keepPrevious, ...options }: ReadOptions = {},
+  { keepPrevious, pollMs, ...options }: ReadOptions = {},
 ): UseQueryResult<z.output<Output>> {
   return useQuery({
     ...options,
     ...readOptions(endpoint, input),
+    refetchInterval: ({ state }) => state.data !== undefined && pollMs,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

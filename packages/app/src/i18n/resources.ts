@@ -3,6 +3,10 @@ import { feedStrings } from "../history/feed/strings";
 import { historyStrings } from "../history/strings";
 import { nodeActionStrings } from "../node-actions/strings";
 import { searchStrings } from "../search/strings";
+import { accountStrings } from "../account/strings";
+import { connectionStrings } from "../connections/strings";
+import { memberStrings } from "../members/strings";
+import { wikiStrings } from "../wikis/strings";
 import { pageStrings } from "../page/strings";
 import { shellStrings } from "../shell/strings";
 import { treeStrings } from "../tree/strings";
@@ -13,6 +17,10 @@ import { errorStrings } from "./error-strings";
 
 /** Every feature's strings, by namespace. */
 export const namespaces = {
+  account: accountStrings,
+  connections: connectionStrings,
+  members: memberStrings,
+  wikis: wikiStrings,
   common: commonStrings,
   consent: consentStrings,
   editor: editorStrings,

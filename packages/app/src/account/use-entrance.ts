@@ -1,0 +1,46 @@
+import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
+import type { Session } from "@aiwiki/protocol/accounts";
+import { useState } from "react";
+import { failureCode } from "../data/failure";
+import { startSession } from "../data/session";
+import { useAction } from "../data/use-action";
+import { findServer } from "./find-server";
+import { addressOf, chooseServer, useServerChoice } from "./server-choice";
+
+interface Entrance<Values> {
+  enter: (values: Values) => void;
+  pending: boolean;
+  /** The chosen address was tried, and our server is not there. */
+  unreachable: boolean;
+}
+
+/** Gets a session from the chosen server, by signing in or up, and starts it. */
+export function useEntrance<Values>(
+  request: (client: WikiClient, values: Values) => Promise<Session>,
+  onRefusal: (error: unknown) => boolean,
+): Entrance<Values> {
+  const address = addressOf(useServerChoice());
+  const [deadAddress, setDeadAddress] = useState<string | null>(null);
+  const { run, pending } = useAction(
+    async (attempt: { address: string; values: Values }) => {
+      setDeadAddress(null);
+      const { origin } = await findServer(attempt.address);
+      const session = await request(createWikiClient({ server: origin }), attempt.values);
+      await startSession(origin, session);
+      chooseServer(null);
+    },
+    {
+      refresh: false,
+      onError(error, attempt) {
+        if (failureCode(error) !== "unreachable") return onRefusal(error);
+        setDeadAddress(attempt.address);
+        return true;
+      },
+    },
+  );
+  return {
+    enter: (values) => run({ address, values }),
+    pending,
+    unreachable: deadAddress === address,
+  };
+}

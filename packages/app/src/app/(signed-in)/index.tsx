@@ -1,0 +1,1 @@
+export { WikiListScreen as default } from "../../wikis/wiki-list-screen";

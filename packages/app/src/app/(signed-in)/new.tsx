@@ -1,0 +1,1 @@
+export { CreateWikiScreen as default } from "../../wikis/create-wiki-screen";

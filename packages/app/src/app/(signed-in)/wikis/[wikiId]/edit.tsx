@@ -1,0 +1,1 @@
+export { EditWikiScreen as default } from "../../../../wikis/edit-wiki-screen";

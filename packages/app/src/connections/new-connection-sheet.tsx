@@ -1,0 +1,73 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { LIMITS } from "@aiwiki/protocol/limits";
+import { type ConnectionSettings, connectionSettingsSchema } from "@aiwiki/protocol/wikis";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Button } from "../components/ui/button";
+import { Choices } from "../components/ui/choices";
+import { FormField } from "../components/ui/form-field";
+import { Sheet } from "../components/ui/sheet";
+import { useWiki } from "../data/current-wiki";
+import { api } from "../data/session";
+import { useAction } from "../data/use-action";
+
+export interface NewConnection {
+  id: string;
+  name: string;
+  token: string;
+}
+
+interface Props {
+  onCreated: (connection: NewConnection) => void;
+  onClose: () => void;
+}
+
+export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
+  const { t } = useTranslation(["connections", "common"]);
+  const { wiki } = useWiki();
+  const form = useForm({
+    resolver: zodResolver(connectionSettingsSchema),
+    defaultValues: { name: "", scope: "read_write" },
+  });
+  const scope = useWatch({ control: form.control, name: "scope" });
+  const creation = useAction(
+    (settings: ConnectionSettings) =>
+      api().call(endpoints.createConnection, { wiki_id: wiki.id, ...settings }),
+    { onSuccess: onCreated },
+  );
+  const submit = (): void => void form.handleSubmit(creation.run)();
+  return (
+    <Sheet
+      title={t("new")}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t("common:cancel")} onPress={onClose} />
+          <Button kind="primary" label={t("create")} pending={creation.pending} onPress={submit} />
+        </>
+      }
+    >
+      <FormField
+        autoFocus
+        autoComplete="off"
+        control={form.control}
+        name="name"
+        label={t("name")}
+        hint={t("nameHint")}
+        rule={t("nameRule", { max: LIMITS.nameCharacters })}
+        onSubmitEditing={submit}
+      />
+      <Choices
+        label={t("scopeLabel")}
+        options={[
+          { value: "read_write", title: t("scope.read_write"), detail: t("writeDetail") },
+          { value: "read", title: t("scope.read"), detail: t("readDetail") },
+        ]}
+        value={scope}
+        onChange={(value) => form.setValue("scope", value)}
+      />
+    </Sheet>
+  );
+}
