@@ -27,7 +27,8 @@ const OVERSIZED = {
   operations: [/500/, times(LIMITS.operationsPerChange + 1, () => add())],
   "operations by the 100,000": [/500/, times(100_000, () => ({ op: "?" }))],
   "nodes added": [/5,?000/, [split("# a\n".repeat(LIMITS.nodesAddedPerChange + 1))]],
-  "nodes added by the million": [/5,?000/, times(2, () => split("# a\n".repeat(500_000)))],
+  "a million headings": [/100,?000/, times(2, () => split("# a\n".repeat(500_000)))],
+  "a million table cells": [/100,?000/, [split(`a|a\n-|-\n${"a|a\n".repeat(500_000)}`)]],
   request: [/8 MB|8,?388,?608/, times(90, () => add({ body_md: "x".repeat(100_000) }))],
 };
 

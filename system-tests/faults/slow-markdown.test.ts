@@ -31,7 +31,7 @@ const BODIES = {
 const DOCUMENTS = {
   "5,000 links": links(5000),
   "2 MB of brackets": fill("[", LIMITS.documentBytes),
-  "2 MB of short paragraphs": fill("a\n\n", LIMITS.documentBytes),
+  "the most paragraphs allowed": "a\n\n".repeat(LIMITS.documentBlocks),
 };
 
 /** The longest that another request waited while the job ran. */

@@ -2,6 +2,7 @@ export const LIMITS = {
   titleCharacters: 200,
   bodyBytes: 102_400,
   documentBytes: 2 * 1024 * 1024,
+  documentBlocks: 100_000,
   requestBytes: 8 * 1024 * 1024,
   treeDepth: 64,
   operationsPerChange: 500,

@@ -1,4 +1,5 @@
-import markdownIt, { type MarkdownIt } from "markdown-it";
+import markdownIt, { type Env, type MarkdownIt, type Token } from "markdown-it";
+import { WikiError } from "../errors";
 import { htmlRules } from "./html-rules";
 import { nodeLinkRules } from "./node-link-rules";
 import { taskRules } from "./task-rules";
@@ -23,3 +24,23 @@ export const blockParser = createMarkdownParser().disable([
   "linkify",
   "text_join",
 ]);
+
+/** Stops at the block past `maxBlocks`: 2 MB can hold a million, which take seconds to parse. */
+export function parseBlocks(markdown: string, env: Env, maxBlocks: number): Token[] {
+  const parse = new blockParser.core.State(markdown, blockParser, env);
+  let blocks = 0;
+  // A table adds all its cells within one rule, so only the list of tokens sees every block.
+  Object.defineProperty(parse.tokens, "push", {
+    value(token: Token): number {
+      if (token.nesting >= 0 && token.type !== "inline" && ++blocks > maxBlocks) {
+        throw new WikiError(
+          "limit_exceeded",
+          `A document may hold at most ${maxBlocks} paragraphs, list items, table cells and other blocks. Send it in parts.`,
+        );
+      }
+      return Array.prototype.push.call(parse.tokens, token);
+    },
+  });
+  blockParser.core.process(parse);
+  return parse.tokens;
+}

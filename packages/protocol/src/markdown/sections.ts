@@ -1,7 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
 import { byteLength, firstCharacters, fitsInBytes, foldText } from "../text";
-import { blockParser, markdownParser } from "./parser";
+import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
 import { inlineText } from "./plain-text";
 import { liftDefinitions } from "./reference-definitions";
@@ -93,13 +93,17 @@ function continuationTitle(title: string, part: number): string {
  * text. A first heading that repeats `title` is the document's own. A section over the body limit
  * goes on in its first children.
  */
-export function splitDocument(title: string, markdown: string): DocumentSection[] {
+export function splitDocument(
+  title: string,
+  markdown: string,
+  maxBlocks = Infinity,
+): DocumentSection[] {
   // Front matter would otherwise read as a rule and an underlined heading.
   const source = markdown
     .replace(/^\uFEFF/, "")
     .replace(FRONT_MATTER, (_, fields: string) => `~~~~yaml\n${fields}~~~~\n`);
   const env: Env = {};
-  const tokens = blockParser.parse(source, env);
+  const tokens = parseBlocks(source, env, maxBlocks);
   const headings = findHeadings(tokens);
   const { lines, definitionsFor } = liftDefinitions(source, tokens, env);
   const sections: DocumentSection[] = [];

@@ -20,7 +20,7 @@ export async function planNewNodes(operations: readonly Operation[]): Promise<Ne
     if (operation.op === "add") {
       const { title, body_md: body = "" } = operation;
       sections = operation.split_headings
-        ? splitDocument(title, body)
+        ? splitDocument(title, body, LIMITS.documentBlocks)
         : [{ title, body, parent: null }];
     }
     count += sections.length;
