@@ -27,7 +27,7 @@ test("runs open to changes and versions, and filter by who made them", async ({
   await page.goto(`/wikis/${wiki.id}`);
   await button(page, "Recent changes").click();
   await expect(runs(page)).toHaveText([
-    /Claude.*2 changes.*Prices rose.*Budget, Minutes/,
+    /Claude.*2 changes.*Prices rose.*Budget · Minutes/,
     /person-/,
   ]);
   await page.getByRole("radio", { name: "People" }).click();

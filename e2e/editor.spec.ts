@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, loseNextReply, sheet, shown } from "./steps";
+import { button, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
 function source(page) {
   return page.getByRole("textbox", { name: "Markdown" });
@@ -154,7 +154,7 @@ test("leaving during a slow save doesn't go back twice", async ({ page, wiki }) 
   await page.getByRole("link", { name: "B", exact: true }).click();
   await button(page, "Edit source").click();
   await source(page).fill("Slow");
-  const held = new Promise((resolve) => void page.route(/\/changes$/, resolve));
+  const held = holdRequest(page, /\/changes$/);
   await button(page, "Save").click();
   const request = await held;
   await button(page, "Back").click();

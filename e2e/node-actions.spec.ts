@@ -1,7 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, chooseFromMenu, loseNextReply, sheet, shown } from "./steps";
+import { button, chooseFromMenu, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
 /** The tree in reading order, with a dash for each level below the first. */
 async function outline(wiki) {
@@ -95,6 +95,21 @@ test("Add page adds once however it is retried, and leads to writing it", async 
   await expect(page.getByRole("heading", { name: "Ideas" })).toBeVisible();
   await expect(shown(page, "The first idea")).toBeVisible();
   expect(await outline(wiki)).toBe("Ideas");
+});
+
+test("a slow write leaves alone the sheet that was opened after it", async ({ page, wiki }) => {
+  await page.goto(`/wikis/${wiki.id}`);
+  const held = holdRequest(page, /\/changes$/);
+  await chooseFromMenu(page, "Field Notes", "Add page");
+  await page.getByRole("textbox", { name: "Title" }).fill("Slow");
+  await button(sheet(page), "Add").click();
+  const request = await held;
+  await button(sheet(page), "Cancel").click();
+  await chooseFromMenu(page, "Field Notes", "Rename");
+  await request.continue();
+  await expect(shown(page, "Slow")).toBeVisible();
+  await expect(sheet(page)).toContainText("Rename page");
+  await expect(page).toHaveURL(`/wikis/${wiki.id}`);
 });
 
 test("an owner can undo a delete at once", async ({ page, wiki }) => {

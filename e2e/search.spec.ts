@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, shown } from "./steps";
+import { button, holdRequest, shown } from "./steps";
 
 function results(page) {
   return page.getByRole("main").getByRole("link");
@@ -58,7 +58,7 @@ test("only submitted or opened queries are remembered, until cleared", async ({
 test("a late reply never replaces a newer one", async ({ page, wiki }) => {
   await wiki.add("Apples");
   await wiki.add("Pears");
-  const held = new Promise((resolve) => void page.route(/q=apples/, resolve));
+  const held = holdRequest(page, /q=apples/);
   await page.goto(`/wikis/${wiki.id}/search`);
   await page.getByRole("searchbox").fill("apples");
   const late = await held;

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Locator, Page, Route } from "@playwright/test";
 
 export function button(within: Page | Locator, name: string): Locator {
   return within.getByRole("button", { name, exact: true });
@@ -31,4 +31,9 @@ export async function loseNextReply(page: Page, path: RegExp): Promise<void> {
     lost = response.ok();
     return lost ? route.abort() : route.fulfill({ response });
   });
+}
+
+/** Resolves to the next matching request, which waits until the test lets it go on. */
+export function holdRequest(page: Page, url: RegExp): Promise<Route> {
+  return new Promise((resolve) => void page.route(url, resolve, { times: 1 }));
 }

@@ -11,6 +11,7 @@ import { useAction } from "../data/use-action";
 import { errorText } from "../i18n/error-text";
 import { useAnnounce } from "../node-actions/use-announce";
 import { conflictOf, writeNode } from "../node-actions/write-node";
+import { useWhileOpen } from "../node-actions/use-while-open";
 
 export interface Restoration {
   /** The node as it stood when Restore was pressed. If it changes after that, nothing is restored. */
@@ -39,6 +40,7 @@ export function RestoreConfirmation({
 }: Props): ReactNode {
   const { t } = useTranslation("history");
   const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
   const announce = useAnnounce();
   const restore = useAction(
     (_: void, requestId) =>
@@ -50,13 +52,15 @@ export function RestoreConfirmation({
       }),
     {
       onSuccess(changeId) {
-        onClose();
-        onRestored?.();
+        whileOpen(() => {
+          onClose();
+          onRestored?.();
+        });
         announce(t("restored", { title: node.title }), changeId);
       },
       onError(error) {
         if (!conflictOf(error)) return false;
-        onClose();
+        whileOpen(onClose);
         showToast({ text: errorText(error), failed: true });
         void refreshQueries(wiki.id);
         return true;

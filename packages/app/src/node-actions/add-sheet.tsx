@@ -8,11 +8,13 @@ import { useAction } from "../data/use-action";
 import { links } from "../shell/links";
 import type { NodeSheetProps } from "./target";
 import { TitleSheet } from "./title-sheet";
+import { useWhileOpen } from "./use-while-open";
 
 /** Adds a subpage, and opens Edit source on it. */
 export function AddSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation("nodeActions");
   const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
   const add = useAction(
     (title: string, requestId) =>
       api().call(endpoints.applyChange, {
@@ -22,11 +24,13 @@ export function AddSheet({ node, onClose }: NodeSheetProps): ReactNode {
       }),
     {
       onSuccess({ nodes: [added] }) {
-        onClose();
-        if (!added) return;
-        // The page lies under the editor, so that saving or leaving ends on it.
-        router.push(links.page(wiki.id, added.id));
-        router.push(links.editSource(wiki.id, added.id));
+        whileOpen(() => {
+          onClose();
+          if (!added) return;
+          // The page lies under the editor, so that saving or leaving ends on it.
+          router.push(links.page(wiki.id, added.id));
+          router.push(links.editSource(wiki.id, added.id));
+        });
       },
     },
   );

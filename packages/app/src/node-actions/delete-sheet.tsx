@@ -14,10 +14,12 @@ import { goBack, links } from "../shell/links";
 import type { NodeSheetProps } from "./target";
 import { useAnnounce } from "./use-announce";
 import { conflictOf, writeNode } from "./write-node";
+import { useWhileOpen } from "./use-while-open";
 
 export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation("nodeActions");
   const { wiki, isOwner } = useWiki();
+  const whileOpen = useWhileOpen();
   const online = useOnline();
   const announce = useAnnounce();
   const { nodeId: openId } = useGlobalSearchParams<{ nodeId?: string }>();
@@ -41,8 +43,10 @@ export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
       }),
     {
       onSuccess(changeId) {
-        onClose();
-        if (openId === node.id) goBack(links.page(wiki.id, node.parent_id ?? wiki.root_node_id));
+        whileOpen(() => {
+          onClose();
+          if (openId === node.id) goBack(links.page(wiki.id, node.parent_id ?? wiki.root_node_id));
+        });
         announce(t("deleted", { title: node.title }), changeId);
       },
       onError(error) {

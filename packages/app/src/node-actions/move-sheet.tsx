@@ -24,6 +24,7 @@ import { isOutside, type Place, placesAmong } from "./places";
 import type { NodeSheetProps } from "./target";
 import { useAnnounce } from "./use-announce";
 import { writeNode } from "./write-node";
+import { useWhileOpen } from "./use-while-open";
 
 interface Destination {
   parent: NodeLabel;
@@ -34,6 +35,7 @@ interface Destination {
 export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation(["nodeActions", "common"]);
   const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
   const online = useOnline();
   const announce = useAnnounce();
   const [to, setTo] = useState<Destination | null>(null);
@@ -54,7 +56,7 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
       }),
     {
       onSuccess(changeId, { parent }) {
-        onClose();
+        whileOpen(onClose);
         announce(t("moved", { title: parent.title }), changeId);
       },
     },

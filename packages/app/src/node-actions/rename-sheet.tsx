@@ -6,10 +6,12 @@ import { useAction } from "../data/use-action";
 import type { NodeSheetProps } from "./target";
 import { TitleSheet } from "./title-sheet";
 import { conflictOf, writeNode } from "./write-node";
+import { useWhileOpen } from "./use-while-open";
 
 export function RenameSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation("nodeActions");
   const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
   const [seen, setSeen] = useState<{ title: string; version: number }>(node);
   const rename = useAction(
     (title: string, requestId) =>
@@ -20,7 +22,7 @@ export function RenameSheet({ node, onClose }: NodeSheetProps): ReactNode {
         holdsOn: (current) => current.title === seen.title,
       }),
     {
-      onSuccess: onClose,
+      onSuccess: () => whileOpen(onClose),
       onError(error) {
         const current = conflictOf(error);
         if (current) setSeen(current);

@@ -17,6 +17,7 @@ import { useAction } from "../../data/use-action";
 import { callUndo, undoReport, useAnnounce } from "../../node-actions/use-announce";
 import { space } from "../../styles/theme";
 import { type Preview, previewOf, type PreviewRow } from "./undo-preview";
+import { useWhileOpen } from "../../node-actions/use-while-open";
 
 export type UndoTarget = Pick<UndoRequest, "change_ids" | "run_id">;
 
@@ -33,13 +34,14 @@ export function UndoSheet({
 }): ReactNode {
   const { t } = useTranslation(["feed", "nodeActions", "common"]);
   const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
   const online = useOnline();
   const announce = useAnnounce();
   // An earlier toast may offer an Undo of its own, of something else.
   useEffect(dismissToast, []);
   const undo = useAction((_: void, request_id) => callUndo(wiki.id, { ...target, request_id }), {
     onSuccess(result) {
-      onClose();
+      whileOpen(onClose);
       announce(undoReport(result), result.change_id);
     },
   });
