@@ -5,6 +5,7 @@ import {
   findFirstHeading,
   splitDocument,
 } from "@aiwiki/protocol/markdown/sections";
+import { titleSchema } from "@aiwiki/protocol/nodes";
 import { firstCharacters, foldText } from "@aiwiki/protocol/text";
 import { type FrontMatter, readFrontMatter } from "./front-matter";
 import { MARKDOWN_EXTENSION, type SourceFile } from "./source";
@@ -86,7 +87,8 @@ export function readDocument(
 ): Document {
   const { title, rest, body, ...fields } = readFrontMatter(text);
   if (fields.exported) {
-    const sections = [{ title: asTitle(title ?? ""), body: rest + body, parent: null }];
+    const exact = titleSchema.safeParse(title).data ?? asTitle(title ?? "");
+    const sections = [{ title: exact, body: rest + body, parent: null }];
     return { ...fields, path, place: withoutExtension(path), sections, anchors: new Map() };
   }
   const folder = folderOfPage(withoutExtension(path));

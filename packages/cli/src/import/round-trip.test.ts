@@ -144,7 +144,7 @@ test("so does any mix of awkward titles and markdown", async () => {
       );
       await expectRoundTrip(wiki);
     }),
-    { seed: 7, numRuns: Number(process.env.RUNS ?? 25) },
+    { seed: 7, numRuns: 25 },
   );
 });
 

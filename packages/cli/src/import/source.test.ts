@@ -112,7 +112,7 @@ test.each([folderOf, zipOf])("names each file that it skips, and why (%#)", asyn
     "latin.md: not UTF-8 text; save it as UTF-8",
     "node_modules/: made by a tool",
     "photo.png: not a markdown file",
-    "wide.md: not UTF-8 text; save it as UTF-8",
+    "wide.md: holds NUL bytes; save it as UTF-8 without them",
   ]);
 });
 

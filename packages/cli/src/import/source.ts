@@ -64,9 +64,9 @@ async function readEntry(entry: SourceEntry): Promise<SourceFile | FileNotice> {
   try {
     const bytes = await entry.read(LIMITS.documentBytes);
     if (!bytes) return { path, reason: `over ${LIMITS.documentBytes} bytes; split it` };
-    if (!isUtf8(bytes) || bytes.includes(0)) {
-      return { path, reason: "not UTF-8 text; save it as UTF-8" };
-    }
+    if (!isUtf8(bytes)) return { path, reason: "not UTF-8 text; save it as UTF-8" };
+    if (bytes.includes(0))
+      return { path, reason: "holds NUL bytes; save it as UTF-8 without them" };
     return { path, text: decoder.decode(bytes).replace(/\r\n?/g, "\n") };
   } catch (error) {
     return { path, reason: `cannot be read (${messageOf(error)})` };
