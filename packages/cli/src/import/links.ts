@@ -71,7 +71,8 @@ function markdownLink(match: RegExpExecArray, reading: Reading): PlannedLink | n
   const { normalizeReference, unescapeAll } = markdownParser.utils;
   const inline = bracketed ?? bare;
   const isDefinition = match[0] === `[${text}]` && body[match.index + match[0].length] === ":";
-  if (isDefinition || /!\[|\n\s*\n/.test(text)) return null;
+  // A label has no room for an image or a comment, and no link spans paragraphs.
+  if (isDefinition || /!\[|<!--|\n\s*\n/.test(text)) return null;
   const destination =
     inline === undefined
       ? env.references?.[normalizeReference(reference || text)]?.href

@@ -40,6 +40,16 @@ describe("the tree", () => {
     },
   );
 
+  test("a comment in a heading moves to its body, unless it is code", () => {
+    expect(
+      plan({ "a.md": "## Contents <!-- omit in toc -->\n\n## The `<!-- x -->` form" }),
+    ).toEqual([
+      ["a", ""],
+      ["  Contents", "<!-- omit in toc -->"],
+      ["  The <!-- x --> form", ""],
+    ]);
+  });
+
   test("a second page for a folder stays a child of it", () => {
     expect(plan({ "a/README.md": "One", "a/index.md": "Two" })).toEqual([
       ["a", "One"],
@@ -149,6 +159,7 @@ describe("links", () => {
     "<!-- [a](api) -->",
     "\\[a](api)",
     "![a](api)",
+    "[a <!-- note -->](api)",
     "[![badge](b.svg)](api)",
     "[a](https://example.com/api) [b](missing.md) [[Nowhere]] [c](#nowhere)",
     "[api][web]\n\n[api]: api\n[web]: https://example.com",

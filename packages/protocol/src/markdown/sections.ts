@@ -25,6 +25,8 @@ interface Heading {
 
 const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:[\w-]+:|[ #-]).*\n|\n)*?)---(?:\n|$)/;
 
+const COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
+
 // Leaves room for short ids in links, which grow when they are saved.
 const PART_BYTES = LIMITS.bodyBytes * 0.75;
 
@@ -45,7 +47,8 @@ function readHeading(source: string, env: Env): { title: string; kept: string } 
   const title = firstCharacters(text, LIMITS.titleCharacters).trim();
   const holdsMore =
     title !== text || tokens.some(({ type }) => ["link_open", "image", "node_link"].includes(type));
-  return { title: title || "…", kept: holdsMore ? source : "" };
+  const comments = source.match(COMMENT)?.filter((comment) => !text.includes(comment)) ?? [];
+  return { title: title || "…", kept: holdsMore ? source : comments.join(" ") };
 }
 
 interface FirstHeading {
