@@ -6,12 +6,12 @@ import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../components/ui/button";
-import { Choices } from "../components/ui/choices";
 import { FormField } from "../components/ui/form-field";
 import { Sheet } from "../components/ui/sheet";
 import { useWiki } from "../data/current-wiki";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
+import { ScopeChoices } from "./scope-choices";
 
 export interface NewConnection {
   id: string;
@@ -27,7 +27,7 @@ interface Props {
 export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
   const { t } = useTranslation(["connections", "common"]);
   const { wiki } = useWiki();
-  const form = useForm({
+  const form = useForm<ConnectionSettings>({
     resolver: zodResolver(connectionSettingsSchema),
     defaultValues: { name: "", scope: "read_write" },
   });
@@ -59,15 +59,7 @@ export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
         rule={t("nameRule", { max: LIMITS.nameCharacters })}
         onSubmitEditing={submit}
       />
-      <Choices
-        label={t("scopeLabel")}
-        options={[
-          { value: "read_write", title: t("scope.read_write"), detail: t("writeDetail") },
-          { value: "read", title: t("scope.read"), detail: t("readDetail") },
-        ]}
-        value={scope}
-        onChange={(value) => form.setValue("scope", value)}
-      />
+      <ScopeChoices value={scope} onChange={(value) => form.setValue("scope", value)} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../components/ui/button";
@@ -23,7 +23,6 @@ export function ConsentScreen(): ReactNode {
 
 function Request({ request }: { request: string }): ReactNode {
   const { t } = useTranslation("consent");
-  const isFocused = useIsFocused();
   const consentQuery = useRead(endpoints.readConsent, { request });
   const wikisQuery = useRead(endpoints.listWikis, {});
   const [stage, setStage] = useState<"asking" | "put-aside" | "answered">("asking");
@@ -41,13 +40,12 @@ function Request({ request }: { request: string }): ReactNode {
   }
 
   // Closing the sheet is no answer, so that a stray tap sends nobody to a stranger's address.
-  return stage === "asking" && isFocused ? (
+  return stage === "asking" ? (
     <ConsentSheet
       request={request}
       consent={consent}
       wikis={wikisQuery.data.wikis.filter(({ role }) => role === "owner")}
       onAnswer={answer}
-      onCreateWiki={() => router.push(links.newWiki())}
       onClose={() => setStage("put-aside")}
     />
   ) : (

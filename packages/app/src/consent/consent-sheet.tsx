@@ -1,17 +1,18 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { type Consent, type Scope, scopeSchema, type Wiki } from "@aiwiki/protocol/wikis";
+import type { Consent, Scope, Wiki } from "@aiwiki/protocol/wikis";
 import Globe from "lucide-react-native/icons/globe";
 import Monitor from "lucide-react-native/icons/monitor";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../components/ui/banner";
 import { Button } from "../components/ui/button";
-import { Card } from "../components/ui/card";
-import { Row } from "../components/ui/row";
+import { Choices } from "../components/ui/choices";
 import { Sheet } from "../components/ui/sheet";
 import { Text } from "../components/ui/text";
+import { ScopeChoices } from "../connections/scope-choices";
 import { api, useSession } from "../data/session";
 import { useAction } from "../data/use-action";
+import { WikiForm } from "../wikis/wiki-form";
 
 interface Props {
   request: string;
@@ -20,11 +21,10 @@ interface Props {
   wikis: Wiki[];
   /** Takes the address that carries the answer to the client. */
   onAnswer: (url: string) => void;
-  onCreateWiki: () => void;
   onClose: () => void;
 }
 
-export function ConsentSheet({ request, consent, wikis, onAnswer, ...props }: Props): ReactNode {
+export function ConsentSheet({ request, consent, wikis, onAnswer, onClose }: Props): ReactNode {
   const { t } = useTranslation("consent");
   const handle = useSession((state) => state.account?.user.handle ?? "");
   const [chosenId, setChosenId] = useState<string>();
@@ -39,7 +39,7 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, ...props }: Pr
   return (
     <Sheet
       title={t("question", { name: consent.client_name })}
-      onClose={props.onClose}
+      onClose={onClose}
       footer={
         <>
           <Button
@@ -47,9 +47,7 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, ...props }: Pr
             disabled={allow.pending}
             onPress={() => onAnswer(consent.decline_url)}
           />
-          {wikis.length === 0 ? (
-            <Button kind="primary" label={t("createWiki")} onPress={props.onCreateWiki} />
-          ) : (
+          {wikis.length > 0 && (
             <Button
               kind="primary"
               label={t("allow")}
@@ -67,34 +65,30 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, ...props }: Pr
         detail={t(consent.returns_to_device ? "checkDevice" : "checkHost")}
       />
       {wikis.length === 0 ? (
-        <Text kind="small" tone="quiet">
-          {t("noWikis", { handle })}
-        </Text>
+        <>
+          <Text kind="small" tone="quiet">
+            {t("noWikis", { handle })}
+          </Text>
+          <WikiForm
+            save={(settings) => api().call(endpoints.createWiki, settings)}
+            onSaved={({ id }) => setChosenId(id)}
+          />
+        </>
       ) : (
         <>
           {/* First, so that a long list of wikis cannot push it out of sight. */}
-          <Card label={t("access")} choices>
-            {scopeSchema.options.map((option) => (
-              <Row
-                key={option}
-                title={t(option)}
-                detail={t(`${option}Detail`)}
-                checked={option === scope}
-                onPress={() => setScope(option)}
-              />
-            ))}
-          </Card>
-          <Card label={t("wikisOf", { handle })} footer={t("revocable")} choices>
-            {wikis.map(({ id, title, slug, visibility }) => (
-              <Row
-                key={id}
-                title={title}
-                detail={visibility === "public" ? t("publicWiki", { slug }) : slug}
-                checked={id === wiki?.id}
-                onPress={() => setChosenId(id)}
-              />
-            ))}
-          </Card>
+          <ScopeChoices value={scope} onChange={setScope} />
+          <Choices
+            label={t("wikisOf", { handle })}
+            footer={t("revocable")}
+            options={wikis.map(({ id, title, slug, visibility }) => ({
+              value: id,
+              title,
+              detail: visibility === "public" ? t("publicWiki", { slug }) : slug,
+            }))}
+            value={wiki?.id ?? ""}
+            onChange={setChosenId}
+          />
         </>
       )}
     </Sheet>

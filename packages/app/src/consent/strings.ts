@@ -2,23 +2,17 @@ import { defineStrings } from "../i18n/define-strings";
 
 export const consentStrings = defineStrings({
   en: {
-    access: "Access",
     allow: "Allow",
     checkDevice:
       "That is a program on this device, and it chose its own name. Allow it only if you just started connecting it.",
     checkHost:
       "An agent chooses its own name. Allow it only if you know this address and just started connecting there.",
-    createWiki: "Create wiki",
     decline: "Decline",
     invalid: "This request is no longer valid. Start connecting again from your assistant.",
     noWikis:
-      "Only a wiki’s owner can connect an agent, and {{handle}} owns none. Create a wiki, then go back to this screen.",
+      "Only a wiki’s owner can connect an agent, and {{handle}} owns none. Create one to go on.",
     publicWiki: "{{slug}} · Public",
     question: "Connect {{name}}?",
-    read: "Read",
-    readDetail: "Search and read pages and their history",
-    read_write: "Read-write",
-    read_writeDetail: "Also add, edit, move and delete pages",
     returning: "Returning to {{name}}…",
     returnsTo: "Returns to {{host}}",
     review: "Review the request",
@@ -28,23 +22,17 @@ export const consentStrings = defineStrings({
     wikisOf: "Choose a wiki owned by {{handle}}",
   },
   es: {
-    access: "Acceso",
     allow: "Permitir",
     checkDevice:
       "Es un programa de este dispositivo y eligió su propio nombre. Permítelo solo si acabas de empezar a conectarlo.",
     checkHost:
       "Cada agente elige su propio nombre. Permítelo solo si conoces esta dirección y acabas de iniciar allí la conexión.",
-    createWiki: "Crear wiki",
     decline: "Rechazar",
     invalid: "Esta solicitud ya no es válida. Vuelve a iniciar la conexión desde tu asistente.",
     noWikis:
-      "Solo el propietario de una wiki puede conectar un agente, y {{handle}} no tiene ninguna. Crea una wiki y vuelve a esta pantalla.",
+      "Solo el propietario de una wiki puede conectar un agente, y {{handle}} no tiene ninguna. Crea una para continuar.",
     publicWiki: "{{slug}} · Pública",
     question: "¿Conectar {{name}}?",
-    read: "Lectura",
-    readDetail: "Buscar y leer páginas y su historial",
-    read_write: "Lectura y escritura",
-    read_writeDetail: "También añadir, editar, mover y eliminar páginas",
     returning: "Volviendo a {{name}}…",
     returnsTo: "Vuelve a {{host}}",
     review: "Revisar la solicitud",
@@ -54,23 +42,17 @@ export const consentStrings = defineStrings({
     wikisOf: "Elige una wiki de {{handle}}",
   },
   "pt-BR": {
-    access: "Acesso",
     allow: "Permitir",
     checkDevice:
       "É um programa deste dispositivo, e ele escolheu o próprio nome. Permita só se você acabou de começar a conectá-lo.",
     checkHost:
       "Cada agente escolhe o próprio nome. Permita só se você conhece este endereço e acabou de iniciar a conexão por lá.",
-    createWiki: "Criar wiki",
     decline: "Recusar",
     invalid: "Esta solicitação não é mais válida. Inicie a conexão de novo no seu assistente.",
     noWikis:
-      "Só o proprietário de uma wiki pode conectar um agente, e {{handle}} não tem nenhuma. Crie uma wiki e volte a esta tela.",
+      "Só o proprietário de uma wiki pode conectar um agente, e {{handle}} não tem nenhuma. Crie uma para continuar.",
     publicWiki: "{{slug}} · Pública",
     question: "Conectar {{name}}?",
-    read: "Leitura",
-    readDetail: "Buscar e ler páginas e seu histórico",
-    read_write: "Leitura e escrita",
-    read_writeDetail: "Também adicionar, editar, mover e excluir páginas",
     returning: "Voltando para {{name}}…",
     returnsTo: "Volta para {{host}}",
     review: "Revisar a solicitação",
