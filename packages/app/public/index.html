@@ -27,6 +27,31 @@
         scrollbar-width: thin;
         scrollbar-color: #8886 transparent;
       }
+      /* What a view, a text and a sideways scroll view start from, for those drawn as bare elements. */
+      .box {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        min-width: 0;
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      .words {
+        color: inherit;
+        text-decoration: none;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .line {
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
+      .sideways {
+        display: flex;
+        overflow-x: auto;
+        outline-offset: -2px;
+      }
       /* Beside a pointer, a row shows its menu button only while it is pointed at or focused. */
       @media (hover: hover) and (min-width: 720px) {
         .reveals:not(:hover, :focus-within) .revealed {

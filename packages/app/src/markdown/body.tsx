@@ -1,14 +1,23 @@
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { AstRenderer, tokensToAST } from "react-native-markdown-display";
+import { Box } from "../components/ui/bare";
 import { useGradual } from "../components/ui/gradual";
 import { type Block, blockText, splitIntoBlocks } from "./blocks";
 import { bestMatch } from "./find";
 import { prose } from "./prose";
 import { rules } from "./rules";
 
-/** A little over a screenful of ordinary prose. */
-const WEIGHT_PER_STEP = 120;
+/** About a screenful of ordinary prose. */
+const WEIGHT_PER_STEP = 80;
+
+const OPENING_CHARACTERS = 4000;
+
+/** Enough of a long body for its first screen, which then needn't wait until the rest is parsed. */
+function opening(source: string): string {
+  const end = source.indexOf("\n", OPENING_CHARACTERS);
+  return end === -1 ? source : source.slice(0, end);
+}
 
 const renderer = new AstRenderer(rules, {});
 
@@ -20,8 +29,10 @@ interface Props {
 
 /** A body's blocks, with no view around them, so that a scroll view can hold its place by them. */
 export function Body({ source, target }: Props): ReactNode {
-  const blocks = useMemo(() => splitIntoBlocks(source), [source]);
   const terms = target?.terms;
+  // The best match may be anywhere, so a search waits for the whole text.
+  const parsed = useDeferredValue(source, terms?.length ? source : opening(source));
+  const blocks = useMemo(() => splitIntoBlocks(parsed), [parsed]);
   const match = useMemo(
     () => (terms?.length ? bestMatch(blocks.map(blockText), terms) : -1),
     [blocks, terms],
@@ -39,11 +50,13 @@ interface BlockProps {
 const BlockView = memo(
   function BlockView({ block, matchRef }: BlockProps): ReactNode {
     const heading = block.tokens[0]?.type === "heading_open";
-    return (
-      <View ref={matchRef} collapsable={false} style={heading ? prose.headingBlock : prose.block}>
-        {tokensToAST(block.tokens).map((node) => renderer.renderNode(node, []))}
-      </View>
-    );
+    const props = {
+      collapsable: false,
+      style: heading ? prose.headingBlock : prose.block,
+      children: tokensToAST(block.tokens).map((node) => renderer.renderNode(node, [])),
+    };
+    // Only a real view can be measured.
+    return matchRef ? <View ref={matchRef} {...props} /> : <Box {...props} />;
   },
   // A block under the same key reads the same.
   (before, after) => before.matchRef === after.matchRef,

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use } from "react";
-import { Text, type TextProps, View } from "react-native";
 import type { ASTNode } from "react-native-markdown-display";
+import { Box, Words, type WordsProps } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
 import { prose } from "./prose";
 
@@ -16,10 +16,7 @@ interface Props {
   children: ReactNode[];
 }
 
-function textProps(
-  parent: ASTNode | undefined,
-  under: number,
-): TextProps & { "aria-level"?: number } {
+function textProps(parent: ASTNode | undefined, under: number): WordsProps {
   if (parent?.type.startsWith("heading")) {
     const written = Number(parent.type.at(-1));
     const level = Math.min(6, under + Math.max(1, written - 1));
@@ -43,9 +40,9 @@ export function Inline({ node, parent, children }: Props): ReactNode {
       .every(({ type, content }) => type === "softbreak" || (type === "text" && !content.trim()));
     if (blank) return;
     parts.push(
-      <Text key={`run ${from}`} selectable {...props}>
+      <Words key={`run ${from}`} selectable {...props}>
         {spans.length > SPANS_PER_STEP ? <Gradual step={SPANS_PER_STEP}>{spans}</Gradual> : spans}
-      </Text>,
+      </Words>,
     );
   }
   node.children.forEach((child, index) => {
@@ -55,5 +52,5 @@ export function Inline({ node, parent, children }: Props): ReactNode {
     from = index + 1;
   });
   endRun(children.length);
-  return parts.length > 1 ? <View style={prose.stack}>{parts}</View> : parts;
+  return parts.length > 1 ? <Box style={prose.stack}>{parts}</Box> : parts;
 }

@@ -1,8 +1,8 @@
 import { isUuid, readNodeId } from "@aiwiki/protocol/addresses";
 import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
-import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Words } from "../components/ui/bare";
 import { TextLink } from "../components/ui/text-link";
 import { useWiki } from "../data/current-wiki";
 import { links } from "../shell/links";
@@ -25,10 +25,10 @@ export function NodeLink({ target, label }: { target: string; label: string }): 
 function MissingLink({ label }: { label: string }): ReactNode {
   const { t } = useTranslation("markdown");
   return (
-    <Text style={styles.quiet}>
-      <Text style={styles.struck}>{label || t("missing")}</Text>
-      {label !== "" && <Text style={styles.note}> ({t("missing")})</Text>}
-    </Text>
+    <Words style={styles.quiet}>
+      <Words style={styles.struck}>{label || t("missing")}</Words>
+      {label !== "" && <Words style={styles.note}> ({t("missing")})</Words>}
+    </Words>
   );
 }
 

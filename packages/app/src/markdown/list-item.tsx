@@ -2,8 +2,8 @@ import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
 import type { ASTNode } from "react-native-markdown-display";
+import { Box, Words } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { prose } from "./prose";
 
@@ -18,23 +18,23 @@ export function ListItem({ node, list, children }: Props): ReactNode {
   const task = first?.type === "task_box";
   const ordered = list?.type === "ordered_list";
   return (
-    <View role="listitem" style={prose.item}>
+    <Box role="listitem" style={prose.item}>
       {(ordered || !task) && (
-        <Text aria-hidden={!ordered} style={prose.marker}>
+        <Words aria-hidden={!ordered} style={prose.marker}>
           {ordered ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•"}
-        </Text>
+        </Words>
       )}
       {task && <TaskBox done={first.attributes.state === "done"} />}
-      <View style={prose.itemBody}>{children}</View>
-    </View>
+      <Box style={prose.itemBody}>{children}</Box>
+    </Box>
   );
 }
 
 function TaskBox({ done }: { done: boolean }): ReactNode {
   const { t } = useTranslation("markdown");
   return (
-    <View accessible role="img" aria-label={t(done ? "done" : "toDo")} style={prose.taskBox}>
+    <Box accessible role="img" aria-label={t(done ? "done" : "toDo")} style={prose.taskBox}>
       <Icon icon={done ? SquareCheck : Square} tone={done ? "link" : "quiet"} />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from "react";
-import { Text, View } from "react-native";
 import type { ASTNode, RenderRules } from "react-native-markdown-display";
+import { Box, Words } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
 import { Highlighted } from "./highlight";
 import { Inline } from "./inline";
@@ -27,9 +27,9 @@ function rows(node: ASTNode, children: ReactNode[]): ReactNode {
 
 function list(node: ASTNode, children: ReactNode[]): ReactNode {
   return (
-    <View key={node.index} role="list" style={prose.stack}>
+    <Box key={node.index} role="list" style={prose.stack}>
       {rows(node, children)}
-    </View>
+    </Box>
   );
 }
 
@@ -43,13 +43,13 @@ function cell(node: ASTNode, children: ReactNode[]): ReactNode {
 
 function codeBlock(node: ASTNode): ReactNode {
   return (
-    <View key={node.index} style={prose.codeBlock}>
+    <Box key={node.index} style={prose.codeBlock}>
       <Sideways>
-        <Text selectable style={prose.code}>
+        <Words selectable style={prose.code}>
           <Highlighted text={node.content.replace(/\n$/, "")} />
-        </Text>
+        </Words>
       </Sideways>
-    </View>
+    </Box>
   );
 }
 
@@ -59,9 +59,9 @@ function emphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]): Rea
   const strong = types.some((type) => /^(?:strong|th|heading\d)$/.test(type));
   const slanted = strong ? prose.strongItalic : prose.italic;
   return (
-    <Text key={node.index} style={types.includes("em") ? slanted : prose.strong}>
+    <Words key={node.index} style={types.includes("em") ? slanted : prose.strong}>
       {children}
-    </Text>
+    </Words>
   );
 }
 
@@ -88,11 +88,11 @@ export const rules: RenderRules = {
     </Inline>
   ),
   blockquote: (node, children) => (
-    <View key={node.index} style={prose.quote}>
+    <Box key={node.index} style={prose.quote}>
       {rows(node, children)}
-    </View>
+    </Box>
   ),
-  hr: (node) => <View key={node.index} role="separator" style={prose.rule} />,
+  hr: (node) => <Box key={node.index} role="separator" style={prose.rule} />,
   fence: codeBlock,
   code_block: codeBlock,
 
@@ -129,14 +129,14 @@ export const rules: RenderRules = {
   strong: emphasis,
   em: emphasis,
   s: (node, children) => (
-    <Text key={node.index} style={prose.struck}>
+    <Words key={node.index} style={prose.struck}>
       {children}
-    </Text>
+    </Words>
   ),
   code_inline: (node) => (
-    <Text key={node.index} style={prose.inlineCode}>
+    <Words key={node.index} style={prose.inlineCode}>
       <Highlighted text={node.content} />
-    </Text>
+    </Words>
   ),
   link: (node, children) => (
     <WebLink key={node.index} href={String(node.attributes.href)}>

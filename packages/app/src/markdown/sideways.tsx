@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-/** Scrolls what is wider than the page, by touch or by the arrow keys. */
+/** Scrolls what is wider than the page. */
 export function Sideways({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView
       horizontal
-      tabIndex={0}
+
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
@@ -17,6 +17,6 @@ export function Sideways({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, _web: { outlineOffset: -2 } },
+  scroll: { flexGrow: 0 },
   content: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use } from "react";
-import { View } from "react-native";
 import type { ASTNode } from "react-native-markdown-display";
 import { StyleSheet } from "react-native-unistyles";
+import { Box } from "../components/ui/bare";
 import { size, space } from "../styles/theme";
 import { Sideways } from "./sideways";
 
@@ -35,30 +35,30 @@ function columnWidths(table: ASTNode): number[] {
 
 export function Table({ node, children }: { node: ASTNode; children: ReactNode }): ReactNode {
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Sideways>
-        <View role="table" style={styles.table}>
+        <Box role="table" style={styles.table}>
           <Widths value={columnWidths(node)}>{children}</Widths>
-        </View>
+        </Box>
       </Sideways>
-    </View>
+    </Box>
   );
 }
 
 export function TableRow({ head, children }: { head: boolean; children: ReactNode }): ReactNode {
   return (
-    <View role="row" style={head ? styles.headRow : styles.row}>
+    <Box role="row" style={head ? styles.headRow : styles.row}>
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function TableCell({ node, children }: { node: ASTNode; children: ReactNode }): ReactNode {
   const width = use(Widths)[node.index] ?? WIDTH_STEP;
   return (
-    <View role={node.type === "th" ? "columnheader" : "cell"} style={styles.cell(width)}>
+    <Box role={node.type === "th" ? "columnheader" : "cell"} style={styles.cell(width)}>
       {children}
-    </View>
+    </Box>
   );
 }
 

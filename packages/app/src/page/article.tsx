@@ -19,7 +19,7 @@ import { ReadingScroll, useNearEnd, useScrollToMatch } from "./reading-scroll";
 import { SectionView } from "./section-view";
 
 /** Sections are weighed in characters, which needs no parsing. */
-const CHARACTERS_PER_STEP = 2500;
+const CHARACTERS_PER_STEP = 1500;
 
 function weigh(section: Section): number {
   return 300 + section.body_md.length + 100 * section.children.length;

@@ -1,7 +1,7 @@
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import type { ReactNode } from "react";
-import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Words } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
 import { linkProps } from "../components/ui/text-link";
 import { useWiki } from "../data/current-wiki";
@@ -14,9 +14,9 @@ export function PageLinks({ nodes }: { nodes: readonly NodeLabel[] }): ReactNode
   return (
     <Gradual step={25}>
       {nodes.map(({ id, title }) => (
-        <Text key={id} {...linkProps(links.page(wiki.id, id))} style={styles.link}>
+        <Words key={id} {...linkProps(links.page(wiki.id, id))} style={styles.link}>
           {title}
-        </Text>
+        </Words>
       ))}
     </Gradual>
   );

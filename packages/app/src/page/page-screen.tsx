@@ -5,7 +5,7 @@ import History from "lucide-react-native/icons/history";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/ui/icon-button";
-import { type Menu, MenuButton } from "../components/ui/menu";
+import { type Menu, MenuButton, type MenuItem } from "../components/ui/menu";
 import { Screen } from "../components/ui/screen";
 import { QueryState } from "../components/ui/states";
 import { useWiki } from "../data/current-wiki";
@@ -47,15 +47,21 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
   const ancestors = node?.path.map((ancestor) => ancestor.id).join(" ");
   const id = node?.id;
   useEffect(() => {
-    if (focused && id) void revealInTree(wiki.id, id, ancestors ? ancestors.split(" ") : []);
+    if (!focused || !id) return undefined;
+    const path = ancestors ? ancestors.split(" ") : [];
+    // The page is painted first.
+    const timer = setTimeout(() => void revealInTree(wiki.id, id, path), 50);
+    return () => clearTimeout(timer);
   }, [focused, id, ancestors, wiki.id]);
 
   const pageActions = usePageActions();
   const { itemsFor, sheets } = useNodeActions();
   const sectionMenu = useCallback(
     (section: Section): Menu => {
-      const first = pageActions(section);
-      const items = [...first, ...itemsBeyond(first, itemsFor(section))];
+      function items(): MenuItem[] {
+        const first = pageActions(section);
+        return [...first, ...itemsBeyond(first, itemsFor(section))];
+      }
       return { label: t("actionsFor", { name: section.title }), items };
     },
     [t, pageActions, itemsFor],

@@ -1,8 +1,8 @@
 import type { Section } from "@aiwiki/protocol/nodes";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Box, Words } from "../components/ui/bare";
 import { type Menu, MenuButton } from "../components/ui/menu";
 import { linkProps } from "../components/ui/text-link";
 import { useWiki } from "../data/current-wiki";
@@ -24,14 +24,14 @@ export const SectionView = memo(function SectionView({ section, menuFor }: Props
   const level = Math.min(6, section.depth + 1);
   return (
     <HeadingLevel value={level}>
-      <View collapsable={false} style={styles.head(level === 2)}>
-        <Text role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
-          <Text {...linkProps(links.page(wiki.id, section.id))} style={styles.titleLink}>
+      <Box collapsable={false} style={styles.head(level === 2)}>
+        <Words role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
+          <Words {...linkProps(links.page(wiki.id, section.id))} style={styles.titleLink}>
             {section.title}
-          </Text>
-        </Text>
+          </Words>
+        </Words>
         <MenuButton menu={menuFor(section)} />
-      </View>
+      </Box>
       <Body source={section.body_md} />
       {section.children.length > 0 && <Subpages section={section} />}
     </HeadingLevel>
@@ -43,9 +43,9 @@ function Subpages({ section }: { section: Section }): ReactNode {
   const count = section.child_count - section.children.length;
   const rest = count > 0 ? [{ id: section.id, title: t("moreSubpages", { count }) }] : [];
   return (
-    <View style={styles.subpages}>
+    <Box style={styles.subpages}>
       <PageLinks nodes={[...section.children, ...rest]} />
-    </View>
+    </Box>
   );
 }
 
@@ -57,7 +57,7 @@ const styles = StyleSheet.create((theme) => ({
     marginRight: -space.sm,
     marginBottom: -space.sm,
   }),
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   titleLink: { _web: { _hover: { color: theme.colors.link } } },
   subpages: {
     marginTop: space.lg,

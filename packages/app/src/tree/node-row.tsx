@@ -3,13 +3,14 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, Text, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Box, Words } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { MenuButton, type MenuItem, useMenuGestures } from "../components/ui/menu";
 import { Spinner } from "../components/ui/spinner";
 import { linkProps } from "../components/ui/text-link";
-import { Touchable } from "../components/ui/touchable";
+import { showsPress, Touchable } from "../components/ui/touchable";
 import { links } from "../shell/links";
 import { font, size, space } from "../styles/theme";
 import type { TreeRow } from "./rows";
@@ -29,13 +30,16 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
   const { node, depth, state, selected } = props;
   const { t } = useTranslation(["tree", "common"]);
   const { title, child_count: count } = node;
-  const menu = { label: t("common:actionsFor", { name: title }), items: props.itemsFor(node) };
+  const menu = {
+    label: t("common:actionsFor", { name: title }),
+    items: () => props.itemsFor(node),
+  };
   const { ref, onLongPress } = useMenuGestures(menu);
   return (
     <View ref={ref} style={[styles.row, selected && styles.selected]}>
-      <View style={styles.indent(Math.min(depth, DEEPEST_INDENT))} />
+      <Box style={styles.indent(Math.min(depth, DEEPEST_INDENT))} />
       {state === "leaf" ? (
-        <View style={styles.toggle} />
+        <Box style={styles.toggle} />
       ) : (
         <Touchable
           aria-label={t(state === "closed" ? "expand" : "collapse", { title })}
@@ -55,16 +59,16 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
         aria-label={count > 0 ? t("row", { title, count }) : title}
         aria-current={selected ? "page" : undefined}
         onLongPress={onLongPress}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.link, showsPress(pressed) && styles.pressed]}
       >
-        <Text numberOfLines={1} style={[styles.title, depth === 0 && styles.rootTitle]}>
+        <Words numberOfLines={1} style={[styles.title, depth === 0 && styles.rootTitle]}>
           {title}
-        </Text>
-        {count > 0 && <Text style={styles.count}>{count}</Text>}
+        </Words>
+        {count > 0 && <Words style={styles.count}>{count}</Words>}
       </Pressable>
-      <View style={styles.menu}>
+      <Box style={styles.menu}>
         <MenuButton menu={menu} />
-      </View>
+      </Box>
     </View>
   );
 });
@@ -92,7 +96,12 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     gap: space.sm,
     borderRadius: size.radius,
-    _web: { outlineOffset: -2, userSelect: "none", WebkitTouchCallout: "none" },
+    _web: {
+      outlineOffset: -2,
+      userSelect: "none",
+      WebkitTouchCallout: "none",
+      _active: { opacity: 0.6 },
+    },
   },
   pressed: { opacity: 0.6 },
   title: {

@@ -1,6 +1,7 @@
+import { palette } from "@aiwiki/protocol/palette";
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
-import { useUnistyles } from "react-native-unistyles";
+import { memo, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
 import type { Tone } from "./text";
 
 interface Props {
@@ -10,7 +11,11 @@ interface Props {
   tone?: Tone;
 }
 
-export function Icon({ icon: Glyph, size = 18, tone = "quiet" }: Props): ReactNode {
-  const { theme } = useUnistyles();
-  return <Glyph aria-hidden size={size} color={theme.colors[tone]} strokeWidth={1.75} />;
-}
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 18,
+  tone = "quiet",
+}: Props): ReactNode {
+  const colors = useColorScheme() === "dark" ? palette.dark : palette.light;
+  return <Glyph aria-hidden size={size} color={colors[tone]} strokeWidth={1.75} />;
+});

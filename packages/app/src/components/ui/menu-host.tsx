@@ -49,7 +49,7 @@ function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
       onLayout={update}
       style={[surface.floating, styles.menu, styles.at(x, y)]}
     >
-      {menu.items.map((item) => (
+      {(Array.isArray(menu.items) ? menu.items : menu.items()).map((item) => (
         <Touchable
           key={item.label}
           role="menuitem"

@@ -17,7 +17,8 @@ export interface MenuItem {
 export interface Menu {
   /** Names the menu and its button, such as "Actions for Roadmap". */
   label: string;
-  items: MenuItem[];
+  /** A row of a long list gives a function, and so words its items only when they are wanted. */
+  items: MenuItem[] | (() => MenuItem[]);
 }
 
 export interface OpenMenu {

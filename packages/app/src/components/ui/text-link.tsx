@@ -2,15 +2,16 @@ import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { t } from "i18next";
 import type { ReactNode } from "react";
-import { type GestureResponderEvent, Platform, Text, type TextProps } from "react-native";
+import { Platform } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { type PressEvent, Words } from "./bare";
 import { showToast } from "./toast-store";
 
 /** Props that make a text or pressable a real link in a browser, where it can open in a new tab. */
 export function linkProps(
   href: string,
   go: (href: string) => void = router.push,
-): { role: "link"; href: string; onPress: (event?: GestureResponderEvent) => void } {
+): { role: "link"; href: string; onPress: (event?: PressEvent) => void } {
   return {
     role: "link",
     href,
@@ -31,23 +32,22 @@ function openOutside(url: string): void {
 
 const NEW_TAB = { target: "_blank", rel: "noopener noreferrer" };
 
-interface Props extends TextProps {
+interface Props {
+  children: ReactNode;
   /** A screen of this app, or an address outside it. */
   href: string;
 }
 
 /** A link within a run of text. */
-export function TextLink({ href, style, ...rest }: Props): ReactNode {
+export function TextLink({ href, children }: Props): ReactNode {
   const outside = Platform.select<object>({
     web: { role: "link", href, hrefAttrs: NEW_TAB },
     default: linkProps(href, openOutside),
   });
   return (
-    <Text
-      {...rest}
-      {...(href.startsWith("/") ? linkProps(href) : outside)}
-      style={[styles.link, style]}
-    />
+    <Words {...(href.startsWith("/") ? linkProps(href) : outside)} style={styles.link}>
+      {children}
+    </Words>
   );
 }
 

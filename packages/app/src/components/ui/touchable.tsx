@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { Pressable, type PressableProps, type View, type ViewProps } from "react-native";
+import { Platform, Pressable, type PressableProps, type View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { size } from "../../styles/theme";
 
@@ -9,17 +9,22 @@ interface Props extends Omit<PressableProps, "style"> {
   selected?: boolean;
 }
 
+/** A browser shows a press through `_active`: a change of style there restyles the whole document. */
+export function showsPress(pressed: boolean): boolean {
+  return pressed && Platform.OS !== "web";
+}
+
 /** A rounded target that fills when hovered, pressed or selected. A button unless told otherwise. */
 export function Touchable({ style, selected, role = "button", ...rest }: Props): ReactNode {
   return (
     <Pressable
       {...rest}
       role={role}
-      style={({ pressed, hovered }) => [
+      style={({ pressed }) => [
         styles.target,
         style,
-        (pressed || hovered || selected) && !rest.disabled && styles.filled,
-        rest.disabled && styles.disabled,
+        (showsPress(pressed) || selected) && styles.filled,
+        rest.disabled ? styles.disabled : styles.enabled,
       ]}
     />
   );
@@ -27,6 +32,12 @@ export function Touchable({ style, selected, role = "button", ...rest }: Props):
 
 const styles = StyleSheet.create((theme) => ({
   target: { borderRadius: size.radius, _web: { outlineOffset: -2 } },
+  enabled: {
+    _web: {
+      _hover: { backgroundColor: theme.colors.selected },
+      _active: { backgroundColor: theme.colors.selected },
+    },
+  },
   filled: { backgroundColor: theme.colors.selected },
   disabled: { opacity: 0.5 },
 }));

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { getWebProps } from "react-native-unistyles/web";
+import type { BoxProps, WordsProps } from "./bare";
+
+const classes = new Map<string, string>();
+const keys = new WeakMap<object, string>();
+
+function keyOf(style: unknown): string {
+  if (Array.isArray(style)) return style.map(keyOf).join();
+  if (typeof style !== "object" || style === null) return "";
+  let key = keys.get(style);
+  if (key === undefined) {
+    // A style's own values are the properties that Unistyles has made not enumerable.
+    const properties = Object.entries(Object.getOwnPropertyDescriptors(style));
+    key = JSON.stringify(
+      properties.flatMap(([name, it]) => (it.enumerable ? [] : [name, it.value])),
+    );
+    keys.set(style, key);
+  }
+  return key;
+}
+
+/**
+ * The class of a style from a style sheet. Unistyles would work it out again for every element, and
+ * drop it with its last user, which has the browser restyle the whole document. Here each is worked
+ * out once, and the document itself is registered as a user that stays.
+ */
+function classOf(style: BoxProps["style"]): string {
+  const key = keyOf(style);
+  let name = classes.get(key);
+  if (name === undefined) {
+    const { className, ref } = getWebProps<HTMLElement>(style);
+    ref?.(document.documentElement);
+    name = className;
+    classes.set(key, name);
+  }
+  return name;
+}
+
+export function Box(props: BoxProps): ReactNode {
+  return (
+    <div
+      role={props.role}
+      aria-label={props["aria-label"]}
+      className={`box ${classOf(props.style)}`}
+    >
+      {props.children}
+    </div>
+  );
+}
+
+export function Words(props: WordsProps): ReactNode {
+  const { href, children } = props;
+  const className = `${props.numberOfLines ? "line" : "words"} ${classOf(props.style)}`;
+  if (href !== undefined) {
+    return (
+      <a href={href} {...props.hrefAttrs} onClick={props.onPress} className={className}>
+        {children}
+      </a>
+    );
+  }
+  return (
+    <span
+      role={props.role}
+      aria-level={props["aria-level"]}
+      aria-hidden={props["aria-hidden"]}
+      data-testid={props.testID}
+      className={className}
+    >
+      {children}
+    </span>
+  );
+}
