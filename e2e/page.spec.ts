@@ -105,6 +105,11 @@ for (const [size, viewport] of Object.entries({ phone: SMALL_PHONE, desktop: DES
     await page.goto(pageOf(wiki, next));
     const link = page.getByRole("link", { name: "Next" });
     for (let step = 1; step <= 7; step += 1) {
+      await expect(page.getByText("After 29 of").filter({ visible: true })).toBeAttached();
+      await link.scrollIntoViewIfNeeded();
+      // The header repeats the title once the page has seen the scroll.
+      const titles = page.getByRole("main").getByText(`Step ${step - 1}`, { exact: true });
+      await expect(titles).toHaveCount(2);
       await link.click();
       await expect(title(page, `Step ${step}`)).toBeInViewport();
     }

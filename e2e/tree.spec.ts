@@ -58,6 +58,7 @@ test("the three dots, a long press and a right click open one menu", async ({ pa
   ]) {
     await open();
     await expect(menuItems(page)).toHaveText(["Add page", "Rename", "Move", "Delete", "History"]);
+    await expect(page.getByRole("menu")).toHaveCSS("opacity", "1");
     await page.keyboard.press("Escape");
     await expect(menuItems(page)).toHaveCount(0);
   }

@@ -1,5 +1,6 @@
 import type { JSXElementConstructor, ReactNode } from "react";
 import {
+  type ImageStyle,
   type StyleProp,
   Text,
   type TextStyle,
@@ -12,7 +13,7 @@ import {
 // are React Native's own. The web twin draws them several times faster, as bare elements.
 
 export interface BoxProps extends Pick<ViewProps, "role" | "accessible" | "collapsable"> {
-  style?: StyleProp<Omit<TextStyle, keyof ViewStyle> & ViewStyle>;
+  style?: StyleProp<ViewStyle & TextStyle & ImageStyle>;
   "aria-label"?: string;
   children?: ReactNode;
 }

@@ -11,8 +11,6 @@ import { surface } from "./surface";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-type Measured = (x: number, y: number, width: number, height: number) => void;
-
 /** Draws the one open menu, so that a row pays nothing for having one. */
 export function MenuHost(): ReactNode {
   const open = useOpenMenu((state) => state.open);
@@ -36,7 +34,14 @@ function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
   useLayoutEffect(() => {
     setReference(
       anchor && "pageX" in anchor
-        ? { measureInWindow: (report: Measured) => report(anchor.pageX, anchor.pageY, 0, 0) }
+        ? {
+            getBoundingClientRect: () => ({
+              x: anchor.pageX,
+              y: anchor.pageY,
+              width: 0,
+              height: 0,
+            }),
+          }
         : anchor,
     );
   }, [anchor, setReference]);
