@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { connectAgent } from "@aiwiki/server/testing/test-agent";
+import { TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
+import { expect } from "@playwright/test";
+import { expectAccessible, test } from "./fixtures";
+import { button } from "./steps";
+
+test.use({ permissions: ["clipboard-read", "clipboard-write"] });
+
+async function copied(page, label) {
+  await button(page, label).click();
+  await expect(page.getByRole("status")).toContainText("Copied");
+  await button(page, "Dismiss").click();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+test.describe("a newcomer", () => {
+  test.use({ signedIn: false });
+
+  test("gets from the sign-up link to an agent's first page", async ({ page, server }) => {
+    const name = randomUUID().slice(0, 8);
+    await page.goto(`/sign-up?code=${server.signUpCode}`);
+    await page.getByLabel("Handle").fill(name);
+    await page.getByLabel("Password").fill(TEST_PASSWORD);
+    await page.keyboard.press("Enter");
+    await button(page, "Create your first wiki").click();
+    await page.getByLabel("Title").fill(`Notes ${name}`);
+    await button(page, "Save").click();
+    await button(page, "Connect an agent").click();
+    await button(page, "New connection").click();
+    await page.getByLabel("Name").fill("Claude");
+    await button(page, "Create").click();
+
+    const token = await copied(page, "Copy token");
+    expect(await copied(page, "Copy command")).toBe(
+      `claude mcp add --transport http wiki-notes-${name} "${server.url}/mcp" --header "Authorization: Bearer ${token}"`,
+    );
+    await expect(page.getByText("Read-write · Never used")).toBeVisible();
+    await expectAccessible(page);
+    const agent = await connectAgent(server.url, token);
+    await agent.add("Retention policy");
+    await agent.client.close();
+    await expect(page.getByText(/Read-write · Last used/)).toBeVisible();
+
+    await button(page, "Done").click();
+    await expect(page.getByText(token)).toHaveCount(0);
+    await button(page, "Back").click();
+    await expect(
+      page.getByTestId("tree").getByRole("link", { name: "Retention policy" }),
+    ).toBeVisible();
+  });
+});
+
+test("a read connection can't write, and a revoked one can't read", async ({
+  page,
+  server,
+  wiki,
+}) => {
+  await page.goto(`/wikis/${wiki.id}/connections`);
+  await button(page, "New connection").click();
+  await button(page, "Create").click();
+  await expect(page.getByRole("alert")).toHaveText("Use 1 to 80 characters.");
+  await page.getByLabel("Name").fill("Cursor");
+  await page.getByRole("radio", { name: /changes nothing/ }).click();
+  await button(page, "Create").click();
+  const agent = await connectAgent(server.url, await copied(page, "Copy token"));
+  expect(await agent.call("read_outline")).toContain("Field Notes");
+  await expect(agent.add("Note")).rejects.toThrow(/scope|403/i);
+
+  await button(page, "Revoke Cursor").click();
+  await button(page, "Revoke").click();
+  await expect(page.getByText("Revoked just now")).toBeVisible();
+  await expect(agent.call("read_outline")).rejects.toThrow(/unauthorized|401/i);
+  await agent.client.close();
+});
+
+test("a chat assistant gets the address, and word that it must be public", async ({
+  page,
+  server,
+  wiki,
+}) => {
+  await page.goto(`/wikis/${wiki.id}/connections`);
+  await page.getByRole("radio", { name: "ChatGPT" }).click();
+  await expect(page.getByText("ChatGPT needs a public HTTPS address.")).toBeVisible();
+  await button(page, "Copy MCP address").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${server.url}/mcp`);
+});

@@ -1,0 +1,145 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { startTestServer } from "@aiwiki/server/testing/test-server";
+import { createTestWiki, TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
+import { expect } from "@playwright/test";
+import { expectAccessible, pageOf, test } from "./fixtures";
+import { button } from "./steps";
+
+async function submit(page, action, handle, password = TEST_PASSWORD) {
+  await page.getByLabel("Handle").fill(handle);
+  await page.getByLabel("Password").fill(password);
+  await button(page, action).click();
+}
+
+/** A button is faint for a moment after it is pressed. */
+async function expectAccessibleAtRest(page) {
+  await expect(() => expectAccessible(page)).toPass({ timeout: 60_000 });
+}
+
+async function chooseCustom(page, address) {
+  await page.getByRole("radio", { name: "Custom URL" }).click();
+  await page.getByLabel("Server URL").fill(address);
+}
+
+test.describe("signed out", () => {
+  test.use({ signedIn: false });
+
+  test("a wrong password is reported, and the right one outlasts a reload", async ({
+    page,
+    owner,
+  }) => {
+    await page.goto("/");
+    await submit(page, "Sign in", owner.user.handle, "not the password");
+    await expect(page.getByRole("alert")).toHaveText("The handle or password is wrong.");
+    await expectAccessibleAtRest(page);
+
+    await submit(page, "Sign in", ` @${owner.user.handle.toUpperCase()} `);
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+    await page.reload();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("an address that is not our server is not reachable, and gets no password", async ({
+    page,
+  }) => {
+    const asked = [];
+    const stranger = createServer((request, response) => {
+      asked.push(`${request.method} ${request.url}`);
+      response.setHeader("Access-Control-Allow-Origin", "*").end('{"status":"ok"}');
+    }).listen(0, "127.0.0.1");
+    await once(stranger, "listening");
+    const address = `127.0.0.1:${stranger.address().port}`;
+    await page.goto("/sign-in");
+    await chooseCustom(page, address);
+    await submit(page, "Sign in", "ana");
+    await expect(page.getByRole("alert")).toHaveText("Server not reachable");
+    expect(asked).toEqual(["GET /health"]);
+
+    stranger.close().closeAllConnections();
+    await page.getByLabel("Server URL").fill(`http://${address}`);
+    await expect(page.getByRole("alert")).toBeHidden();
+    await button(page, "Sign in").click();
+    await expect(page.getByRole("alert")).toHaveText("Server not reachable");
+  });
+
+  test("a custom address works as people type it, and alone gets the token", async ({ page }) => {
+    const other = await startTestServer();
+    const tokenOrigins = new Set();
+    page.on("request", (request) => {
+      if (request.headers().authorization) tokenOrigins.add(new URL(request.url()).origin);
+    });
+    try {
+      const { owner } = await createTestWiki(other, { title: "Elsewhere" });
+      await page.goto("/sign-in");
+      await chooseCustom(page, ` 127.0.0.1:${other.port}/ `);
+      await submit(page, "Sign in", owner.user.handle);
+      await expect(page.getByText("Elsewhere")).toBeVisible();
+      await page.reload();
+      await expect(page.getByText("Elsewhere")).toBeVisible();
+      expect([...tokenOrigins]).toEqual([other.url]);
+    } finally {
+      await other.close();
+    }
+  });
+
+  test("Create account explains each refusal, and takes a pasted link", async ({
+    page,
+    server,
+    owner,
+  }) => {
+    await page.goto("/sign-in");
+    await button(page, "Create an account").click();
+    await submit(page, "Create account", "a", "short");
+    await expect(page.getByRole("alert")).toHaveText([
+      "Use 2 to 64 characters.",
+      "Use 8 to 200 characters.",
+    ]);
+    await expectAccessibleAtRest(page);
+
+    await submit(page, "Create account", owner.user.handle);
+    await expect(page.getByRole("alert")).toContainText("The sign-up code is wrong");
+    await page
+      .getByLabel("Sign-up link or code")
+      .fill(`${server.url}/sign-up?code=${server.signUpCode}`);
+    await button(page, "Create account").click();
+    await expect(page.getByRole("alert")).toContainText("That handle is taken");
+    await submit(page, "Create account", `${owner.user.handle}-2`);
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("a link with an outdated code asks for the present one", async ({ page, server, owner }) => {
+    await page.goto("/sign-up?code=outdated");
+    await submit(page, "Create account", `${owner.user.handle}-2`);
+    await expect(page.getByRole("alert")).toContainText("The sign-up code is wrong");
+    await page.getByLabel("Sign-up link or code").fill(server.signUpCode);
+    await button(page, "Create account").click();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("a call that times out shows a spinner, then a toast with Retry", async ({
+    page,
+    server,
+  }) => {
+    Object.assign(server.switches, { anyHandleSignsIn: true, timeout: true });
+    await page.goto("/sign-in");
+    await submit(page, "Sign in", "anyone", "anything");
+    await expect(button(page, "Sign in")).toHaveAttribute("aria-busy", "true");
+    await expect(page.getByRole("alert")).toContainText("took too long", { timeout: 60_000 });
+    server.switches.timeout = false;
+    await button(page, "Retry").click();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+});
+
+test("a 401 clears the token and leads to Sign in, then back", async ({ page, server, wiki }) => {
+  await page.goto(pageOf(wiki, await wiki.add("Roadmap", { body_md: "Ship in March." })));
+  await expect(page.getByText("Ship in March.")).toBeVisible();
+  server.switches.unauthorized = true;
+  await expect(page.getByText("Your session has ended. Sign in again.")).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(wiki.owner.token);
+
+  server.switches.unauthorized = false;
+  await submit(page, "Sign in", wiki.owner.user.handle);
+  await expect(page.getByText("Ship in March.")).toBeVisible();
+});
