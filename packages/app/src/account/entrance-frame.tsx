@@ -71,7 +71,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     alignSelf: "center",
     gap: space.xl,
     paddingHorizontal: space.xl,
-    paddingTop: { phone: space.huge, wide: space.huge + space.xl },
+    paddingTop: space.huge,
     paddingBottom: space.xl + runtime.insets.bottom,
   },
   brand: { flexDirection: "row", alignItems: "center", gap: space.md },

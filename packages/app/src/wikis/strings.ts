@@ -15,7 +15,7 @@ export const wikiStrings = defineStrings({
     empty: "A wiki is a tree of pages that your agent writes and you read.",
     listTitle: "Wikis",
     ownersOnly: "Only an owner of this wiki can open this.",
-    privateDetail: "Only members and connected agents can read it",
+    privateDetail: "Only members and their agents",
     publicConfirm: "Make public",
     publicDetail: "Anyone on the web can read it",
     publicMessage:
@@ -43,7 +43,7 @@ export const wikiStrings = defineStrings({
     empty: "Una wiki es un árbol de páginas que tu agente escribe y tú lees.",
     listTitle: "Tus wikis",
     ownersOnly: "Solo un propietario de esta wiki puede abrir esto.",
-    privateDetail: "Solo la leen los miembros y los agentes conectados",
+    privateDetail: "Solo los miembros y sus agentes",
     publicConfirm: "Hacer pública",
     publicDetail: "Cualquiera puede leerla en la web",
     publicMessage:
@@ -71,7 +71,7 @@ export const wikiStrings = defineStrings({
     empty: "Uma wiki é uma árvore de páginas que seu agente escreve e você lê.",
     listTitle: "Suas wikis",
     ownersOnly: "Só um proprietário desta wiki pode abrir isto.",
-    privateDetail: "Só os membros e os agentes conectados podem ler",
+    privateDetail: "Só os membros e seus agentes",
     publicConfirm: "Tornar pública",
     publicDetail: "Qualquer pessoa pode ler na web",
     publicMessage:
