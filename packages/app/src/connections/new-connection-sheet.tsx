@@ -5,9 +5,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button } from "../components/ui/button";
 import { FormField } from "../components/ui/form-field";
-import { Sheet } from "../components/ui/sheet";
+import { FormSheet } from "../components/ui/form-sheet";
 import { useWiki } from "../data/current-wiki";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
@@ -25,7 +24,7 @@ interface Props {
 }
 
 export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
-  const { t } = useTranslation(["connections", "common"]);
+  const { t } = useTranslation("connections");
   const { wiki } = useWiki();
   const form = useForm<ConnectionSettings>({
     resolver: zodResolver(connectionSettingsSchema),
@@ -39,15 +38,12 @@ export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
   );
   const submit = (): void => void form.handleSubmit(creation.run)();
   return (
-    <Sheet
+    <FormSheet
       title={t("new")}
+      submitLabel={t("create")}
+      pending={creation.pending}
+      onSubmit={submit}
       onClose={onClose}
-      footer={
-        <>
-          <Button label={t("common:cancel")} onPress={onClose} />
-          <Button kind="primary" label={t("create")} pending={creation.pending} onPress={submit} />
-        </>
-      }
     >
       <FormField
         autoFocus
@@ -60,6 +56,6 @@ export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
         onSubmitEditing={submit}
       />
       <ScopeChoices value={scope} onChange={(value) => form.setValue("scope", value)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,10 @@
 import type { Endpoint } from "@aiwiki/protocol/endpoints";
-import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
+import { reportError } from "../crash/reports";
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: reportError }),
+  mutationCache: new MutationCache({ onError: reportError }),
   defaultOptions: {
     // A server on this machine needs no network, so React Query must not pause for one.
     queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },

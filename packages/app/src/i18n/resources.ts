@@ -1,3 +1,6 @@
+import { crashStrings } from "../crash/strings";
+import { exportStrings } from "../export/strings";
+import { settingsStrings } from "../settings/strings";
 import { editorStrings } from "../editor/strings";
 import { feedStrings } from "../history/feed/strings";
 import { historyStrings } from "../history/strings";
@@ -17,6 +20,9 @@ import { errorStrings } from "./error-strings";
 
 /** Every feature's strings, by namespace. */
 export const namespaces = {
+  crash: crashStrings,
+  export: exportStrings,
+  settings: settingsStrings,
   account: accountStrings,
   connections: connectionStrings,
   members: memberStrings,

@@ -95,7 +95,7 @@ test("an operation that changes nothing makes no version and no revision", async
   expect(result).toMatchObject({
     change_id: null,
     revision: 2,
-    nodes: Array(3).fill({ version: 1, changed: false }),
+    nodes: Array.from({ length: 3 }, () => ({ version: 1, changed: false })),
   });
   expect((await call(endpoints.readWiki)).revision).toBe(2);
 });

@@ -88,7 +88,7 @@ const styles = StyleSheet.create((theme) => ({
   outline: { borderWidth: 1, borderColor: theme.colors.outline },
   ghost: { backgroundColor: "transparent" },
   danger: { backgroundColor: theme.colors.dangerFill },
-  hovered: { opacity: 0.92 },
+  hovered: { filter: "brightness(0.94)" },
   pressed: { opacity: 0.75 },
   disabled: { opacity: 0.5 },
   content: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },

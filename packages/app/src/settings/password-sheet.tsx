@@ -1,0 +1,63 @@
+import { passwordChangeSchema } from "@aiwiki/protocol/accounts";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { LIMITS } from "@aiwiki/protocol/limits";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { FormField, showRefusal, VERBATIM } from "../components/ui/form-field";
+import { FormSheet } from "../components/ui/form-sheet";
+import { showToast } from "../components/ui/toast-store";
+import { api } from "../data/session";
+import { useAction } from "../data/use-action";
+
+export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(["settings", "account", "common", "errors"]);
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { password: "", new_password: "" },
+  });
+  const saving = useAction(
+    (values: z.output<typeof passwordChangeSchema>) => api().call(endpoints.changePassword, values),
+    {
+      refresh: false,
+      onSuccess() {
+        onClose();
+        showToast({ text: t("passwordChanged") });
+      },
+      onError: (error) => showRefusal(form, error, { wrong_password: "password" }),
+    },
+  );
+  const submit = (): void => void form.handleSubmit(saving.run)();
+  const secret = { ...VERBATIM, secureTextEntry: true, control: form.control };
+  return (
+    <FormSheet
+      title={t("changePassword")}
+      submitLabel={t("common:save")}
+      pending={saving.pending}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormField
+        {...secret}
+        autoFocus
+        name="password"
+        label={t("currentPassword")}
+        rule={t("errors:wrong_password")}
+        autoComplete="current-password"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("new_password")}
+      />
+      <FormField
+        {...secret}
+        name="new_password"
+        label={t("newPassword")}
+        hint={t("newPasswordHint", LIMITS.passwordCharacters)}
+        rule={t("account:passwordRule", LIMITS.passwordCharacters)}
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+    </FormSheet>
+  );
+}
