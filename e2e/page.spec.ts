@@ -126,6 +126,7 @@ test("opened from a search, a page scrolls to the match and marks it", async ({ 
   await page.goto(`${pageOf(wiki, await wiki.add("Log", { body_md }))}?find=joao%20retenti`);
   await expect(page.getByTestId("match")).toHaveText(["João", "retention"]);
   await expect(page.getByTestId("match").first()).toBeInViewport();
+  await expect(page.getByTestId("match").first()).toHaveCSS("font-size", "16px");
 });
 
 test("a page that is deleted while it is open says so", async ({ page, wiki, agent }) => {

@@ -1,7 +1,6 @@
 import type { MatchRanges } from "@aiwiki/protocol/search";
 import { createContext, type ReactNode, use } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import {} from "../components/ui/bare";
 import { Marked } from "../components/ui/marked";
 import { matchRanges } from "./find";
 

@@ -10,10 +10,10 @@ function keyOf(style: unknown): string {
   if (typeof style !== "object" || style === null) return "";
   let key = keys.get(style);
   if (key === undefined) {
-    // A style's own values are the properties that Unistyles has made not enumerable.
+    // Unistyles makes a style's values not enumerable, and adds a property with a random name.
     const properties = Object.entries(Object.getOwnPropertyDescriptors(style));
     key = JSON.stringify(
-      properties.flatMap(([name, it]) => (it.enumerable ? [] : [name, it.value])),
+      properties.flatMap(([name, it]) => (name.startsWith("unistyles_") ? [] : [name, it.value])),
     );
     keys.set(style, key);
   }

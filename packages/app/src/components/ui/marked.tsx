@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { Words, type WordsProps } from "./bare";
 
 interface Props {
   text: string;
   /** Start and end offsets, in order. */
   ranges: readonly (readonly [number, number])[];
-  style: TextProps["style"];
+  style: WordsProps["style"];
   testID?: string;
 }
 
@@ -16,9 +16,9 @@ export function Marked({ text, ranges, style, testID }: Props): ReactNode {
   for (const [start, end] of ranges) {
     parts.push(
       text.slice(from, start),
-      <Text key={start} testID={testID} style={style}>
+      <Words key={start} testID={testID} style={style}>
         {text.slice(start, end)}
-      </Text>,
+      </Words>,
     );
     from = end;
   }
