@@ -32,12 +32,12 @@ describe("a refresh token", () => {
     expect(await client.isAdmitted(second)).toBe(false);
   });
 
-  it("is refused, and ends the connection, when reused after the new access token was", async () => {
+  it("is refused, and ends the connection, when reused half a minute after an expiry", async () => {
     const first = await client.connect(wiki);
-    await client.isAdmitted(first);
+    await passTime(server.db, "61 minutes");
     const second = await client.refresh(first);
     expect(await client.isAdmitted(second)).toBe(true);
-    await passTime(server.db, "121 seconds");
+    await passTime(server.db, "31 seconds");
 
     expect(await client.refresh(first)).toMatchObject(REFUSED);
     expect(await client.isAdmitted(second)).toBe(false);
@@ -47,30 +47,28 @@ describe("a refresh token", () => {
   it("is refused, and ends the connection, when reused after the new refresh token was", async () => {
     const first = await client.connect(wiki);
     const second = await client.refresh(first);
-    await passTime(server.db, "121 seconds");
+    await passTime(server.db, "31 seconds");
     const third = await client.refresh(second);
 
     expect(await client.refresh(first)).toMatchObject(REFUSED);
     expect(await client.isAdmitted(third)).toBe(false);
   });
 
-  it("gives the same pair again, days later, where its reply was lost", async () => {
+  it("is refused, and ends the connection, when reused at once with no expiry to explain it", async () => {
     const first = await client.connect(wiki);
-    await client.isAdmitted(first);
-    const lost = await client.refresh(first);
-    await passTime(server.db, "3 days");
-
-    const again = await client.refresh(first);
-    expect(pairOf(again)).toEqual(pairOf(lost));
-    expect(await client.isAdmitted(again)).toBe(true);
+    const second = await client.refresh(first);
     expect(await client.refresh(first)).toMatchObject(REFUSED);
+    expect(await client.isAdmitted(second)).toBe(false);
   });
 
-  it("gives one pair to simultaneous calls, on two servers", async ({ onTestFinished }) => {
+  it("gives one pair to simultaneous calls after an expiry, on two servers", async ({
+    onTestFinished,
+  }) => {
     const second = await startTestServer({ databaseUrl: server.databaseUrl });
     onTestFinished(() => second.close());
     const callers = [client, new ManualClient(second.url, client.id)];
     const first = await client.connect(wiki);
+    await passTime(server.db, "61 minutes");
 
     const replies = await Promise.all(
       callers.flatMap((caller) => Array.from({ length: 8 }, () => caller.refresh(first))),
@@ -81,6 +79,7 @@ describe("a refresh token", () => {
 
   it("gives a straggler the live pair, even two rotations on", async () => {
     const first = await client.connect(wiki);
+    await passTime(server.db, "61 minutes");
     const third = await client.refresh(await client.refresh(first));
     await client.isAdmitted(third);
     expect(pairOf(await client.refresh(first))).toEqual(pairOf(third));

@@ -9,7 +9,7 @@ import { refusal } from "./refusal";
 export const ACCESS_TOKEN_SECONDS = 3600;
 
 // Assistants run tool calls side by side, and each one that finds the token expired refreshes it.
-const RACE_WINDOW = sql`interval '2 minutes'`;
+const RACE_WINDOW = sql`interval '30 seconds'`;
 
 export interface TokenPair {
   accessToken: string;
@@ -27,8 +27,8 @@ export interface RefreshToken extends Holder {
   is_spent: boolean;
   /** With the spent token, gives the pair that replaced it. */
   salt: string | null;
-  /** Whether it was spent just now, or no agent call has shown that its reply arrived. */
-  may_repeat: boolean;
+  /** Whether it was spent just now, in the flurry of refreshes that follows an expiry. */
+  is_racing: boolean;
 }
 
 /** A pair is derived from the token that it replaces, so it can be given again without being stored. */
@@ -71,7 +71,7 @@ export async function findRefreshToken(
     db,
     sql<RefreshToken>`
     select connection_id, client_id, wiki_id, scope, salt, spent_at is not null as is_spent,
-      coalesce(spent_at > now() - ${RACE_WINDOW} or last_used_at < spent_at, true) as may_repeat
+      coalesce(spent_at > now() - ${RACE_WINDOW} and replaced_expired, false) as is_racing
     from oauth_refresh_tokens join agent_connections c on c.id = connection_id
     where oauth_refresh_tokens.token_hash = ${hashToken(token)} and expires_at > now() and revoked_at is null`,
   );
@@ -80,18 +80,17 @@ export async function findRefreshToken(
 
 async function spend(db: Database, token: string, connectionId: string): Promise<TokenPair> {
   const salt = randomBytes(16).toString("base64url");
-  // This token's arrival shows that earlier replies were not lost.
   await sql`
     update oauth_refresh_tokens set salt = null
     where connection_id = ${connectionId} and salt is not null and spent_at < now() - ${RACE_WINDOW}
   `.execute(db);
   await sql`
-    update oauth_refresh_tokens set spent_at = now(), salt = ${salt} where token_hash = ${hashToken(token)}
+    update oauth_refresh_tokens set spent_at = now(), salt = ${salt},
+      replaced_expired = (select token_expires_at <= now() from agent_connections where id = ${connectionId})
+        or exists (select from oauth_refresh_tokens
+          where connection_id = ${connectionId} and replaced_expired and spent_at > now() - ${RACE_WINDOW})
+    where token_hash = ${hashToken(token)}
   `.execute(db);
-  // A call is stamped only once a minute. The first one with the new token must be.
-  await sql`
-    update agent_connections set last_used_at = now() - interval '1 minute'
-    where id = ${connectionId} and last_used_at > now() - interval '1 minute'`.execute(db);
   return derivePair(token, salt);
 }
 
@@ -103,8 +102,8 @@ async function latestPair(db: Database, token: string, salt: string): Promise<To
 }
 
 /**
- * A refresh token makes one new pair, ever. A racing call, or one whose reply was lost, gets the
- * live pair again. Any other reuse means that two parties hold the token, and ends the connection.
+ * A refresh token makes one new pair, ever. Calls that raced it on finding the access token expired
+ * get the live pair. Any other reuse means that two parties hold the token, and ends the connection.
  */
 export async function rotateTokens(
   db: Database,
@@ -117,7 +116,7 @@ export async function rotateTokens(
     const found = await findRefreshToken(tx, token);
     if (!found) return undefined;
     if (!found.is_spent) return storePair(tx, holder, await spend(tx, token, id));
-    if (found.salt !== null && found.may_repeat)
+    if (found.salt !== null && found.is_racing)
       return storePair(tx, holder, await latestPair(tx, token, found.salt));
     await revokeConnection(tx, found.wiki_id, id);
     return undefined;

@@ -26,6 +26,7 @@ const STATEMENTS = [
     connection_id uuid not null references agent_connections on delete cascade,
     expires_at timestamptz not null,
     spent_at timestamptz,
+    replaced_expired boolean,
     salt text)`,
   `create index on oauth_refresh_tokens (client_id)`,
   `create index on oauth_refresh_tokens (connection_id)`,
