@@ -81,16 +81,15 @@ test("changing server signs out, there too, and opens on the custom address", as
 });
 
 test("a screen that fails to draw offers ways to recover", async ({ page, wiki }) => {
-  // The wiki list draws no markdown, so only the page fails.
+  // The fault has to come from outside the app's code: a page reads a date while it is drawn.
   await page.addInitScript(() => {
-    const { replace } = String.prototype;
-    // oxlint-disable-next-line no-extend-native -- The fault has to come from outside the app's code.
-    String.prototype.replace = function (...rest) {
-      if (!globalThis.isMended && String(this) === "poison") throw new Error("Can't draw");
-      return replace.apply(this, rest);
+    const { parse } = Date;
+    Date.parse = (text) => {
+      if (location.pathname.includes("/pages/") && !globalThis.isMended) throw new Error("Broken");
+      return parse(text);
     };
   });
-  const address = pageOf(wiki, await wiki.add("Note", { body_md: "poison" }));
+  const address = pageOf(wiki, await wiki.add("Note", { body_md: "Drawn at last" }));
   await page.goto(address);
   await page.getByRole("button", { name: "All wikis" }).click();
   await expect(page.getByRole("heading", { name: "Wikis" })).toBeVisible();
@@ -98,5 +97,5 @@ test("a screen that fails to draw offers ways to recover", async ({ page, wiki }
   await expect(page.getByText("Something went wrong")).toBeVisible();
   await page.evaluate(() => (globalThis.isMended = true));
   await page.getByRole("button", { name: "Retry" }).click();
-  await expect(page.getByText("poison")).toBeVisible();
+  await expect(page.getByText("Drawn at last")).toBeVisible();
 });
