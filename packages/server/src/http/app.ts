@@ -29,10 +29,11 @@ export function createApp(context: ServerContext, { webDir }: AppOptions): Expre
     response.setHeader("X-Content-Type-Options", "nosniff");
     next();
   });
+  // First, so that the busiest route is not matched against all the others.
+  app.use(siteRouter(context));
   app.use(mcpRouter(context));
   app.use(apiRouter(context));
   app.use(oauthRouter(context));
-  app.use(siteRouter(context));
   app.use(SERVER_PATHS, noSuchRoute);
   if (webDir !== undefined) app.use(webApp(webDir));
   app.use(noSuchRoute);
