@@ -99,3 +99,17 @@ test("a page that fails to load offers Retry in a toast", async ({ page, wiki })
   await page.getByRole("button", { name: "Retry" }).click();
   await expect(page.getByText(BODY)).toBeVisible();
 });
+
+for (const [how, fail] of Object.entries({
+  "is cut off": (route) => route.abort(),
+  "is refused": (route) =>
+    route.fulfill({ status: 500, json: { error: { code: "internal", message: "Broken." } } }),
+})) {
+  test(`an edit still shows when its refresh ${how}`, async ({ page, wiki }) => {
+    const node_id = await readB(page, wiki);
+    await page.route("**/page", fail, { times: 2 });
+    await wiki.change({ op: "append", node_id, text: "Written once." });
+    await expect(page.getByText("Written once.")).toBeVisible();
+    await expect(page.getByRole("alert")).toHaveCount(0);
+  });
+}

@@ -1,7 +1,13 @@
 import { create } from "zustand";
 
-/** Written by the connection check alone. */
-export const useConnection = create<{ online: boolean }>(() => ({ online: true }));
+interface Connection {
+  /** Written by the connection check alone. */
+  online: boolean;
+  /** A stored reply stood in for a read, so the next check that gets through refreshes everything. */
+  behind: boolean;
+}
+
+export const useConnection = create<Connection>(() => ({ online: true, behind: false }));
 
 /** False while the server can't be reached, whatever the device says about its network. */
 export function useOnline(): boolean {

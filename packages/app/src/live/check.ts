@@ -22,20 +22,28 @@ export async function check(account: Account, wikiId: string | null): Promise<vo
     failure = error;
   }
   if (useSession.getState().account !== account) return;
-  setOnline(!isConnectionFailure(failure));
+  if (isConnectionFailure(failure)) return goOffline();
+  catchUp();
   if (wiki) noteRevision(wiki);
   else if (wikiId !== null && isGone(failure)) await dropWiki(account, wikiId);
 }
 
-function setOnline(online: boolean): void {
-  if (online === useConnection.getState().online) return;
-  useConnection.setState({ online });
-  if (online) void refreshQueries();
-  else void readWaitingFromStorage();
+/** Makes up for the time offline, and for any single refresh that failed. */
+function catchUp(): void {
+  const { online, behind } = useConnection.getState();
+  useConnection.setState({ online: true, behind: false });
+  if (!online || behind) void refreshQueries();
+  void queryClient.refetchQueries({
+    type: "active",
+    fetchStatus: "idle",
+    predicate: ({ state }) => state.data !== undefined && !!state.error && !isGone(state.error),
+  });
 }
 
 /** Screens that still wait for a first reply can have the stored one now. */
-async function readWaitingFromStorage(): Promise<void> {
+async function goOffline(): Promise<void> {
+  if (!useConnection.getState().online) return;
+  useConnection.setState({ online: false });
   await queryClient.cancelQueries();
   await queryClient.refetchQueries({
     type: "active",

@@ -37,8 +37,9 @@ export async function readThrough<Input extends z.ZodObject, Output extends z.Zo
     if (isGone(error)) void cache.forget((_, other) => other === name);
     if (!isConnectionFailure(error)) throw error;
     const stored = endpoint.output.safeParse(await cache.read(scope, name));
-    if (stored.success) return stored.data;
-    throw error;
+    if (!stored.success) throw error;
+    useConnection.setState({ behind: true });
+    return stored.data;
   }
 }
 
