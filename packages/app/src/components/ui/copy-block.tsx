@@ -40,6 +40,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   text: {
     flex: 1,
+    minWidth: 0,
     paddingVertical: { phone: space.md, wide: 6 },
     _web: { fontVariantLigatures: "none" },
   },
