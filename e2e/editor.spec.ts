@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
 import { expectAccessible, pageOf, test } from "./fixtures";
@@ -184,16 +185,14 @@ test("a draft survives going offline and closing the app", async ({ page, contex
   expect(await reopened.evaluate(() => Object.keys(localStorage).join())).not.toContain("draft");
 });
 
-test("a draft survives a 401", async ({ page, wiki, server }) => {
+test("a draft survives a 401", async ({ page, wiki, server, owner }) => {
   const b = await wiki.add("B");
   await edit(page, wiki, b, "Typed before the session ended");
-  const session = await page.evaluate(() => localStorage.session);
   server.switches.unauthorized = true;
-  await expect(page).toHaveURL(/sign-in/);
-  await expect.poll(() => page.evaluate(() => localStorage.session)).toBeUndefined();
+  await page.getByRole("textbox", { name: "Handle" }).fill(owner.user.handle);
   server.switches.unauthorized = false;
-  await page.evaluate((stored) => localStorage.setItem("session", stored), session);
-  await page.goto(new URL(page.url()).searchParams.get("next") ?? "/");
+  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
+  await button(page, "Sign in").click();
   await expect(source(page)).toHaveValue("Typed before the session ended");
   await save(page);
 });
