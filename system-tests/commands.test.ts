@@ -3,6 +3,7 @@ import path from "node:path";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { emptyDatabase } from "@aiwiki/server/testing/empty-database";
 import { temporaryFolder } from "@aiwiki/server/testing/temporary-folder";
+import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";
 import { expect, test, vi } from "vitest";
 import { newDataDir, privateDatabaseUrl, runAiwiki, serve } from "./support/aiwiki-process";
 import { PATIENTLY } from "./support/form";
@@ -80,6 +81,12 @@ test("each mistake in setting up ends in one line that says what to do", async (
   const away = await startRelay(DATABASE_URL);
   away.cut();
   const wrongPassword = Object.assign(new URL(DATABASE_URL), { password: "wrong" }).href;
+  const own = await privateDatabaseUrl(AIWIKI_DATA_DIR);
+  await queryOnce(own, "create role guest login password 'guest'");
+  await queryOnce(own, "create database latin encoding 'LATIN1' template template0");
+  await queryOnce(own, "create database theirs");
+  const guest = { username: "guest", password: "guest", pathname: "/theirs" };
+  const ownWith = (parts) => ({ DATABASE_URL: Object.assign(new URL(own), parts).href });
   await writeFile(path.join(cwd, "notes.md"), "# Notes");
 
   const mistakes = [
@@ -90,6 +97,8 @@ test("each mistake in setting up ends in one line that says what to do", async (
     ["serve --port 0", { DATABASE_URL: wrongPassword }, "DATABASE_URL"],
     ["serve --port 0", { DATABASE_URL: "localhost/wiki" }, "postgres://"],
     ["serve --port 0", { DATABASE_URL: "postgres://me:pass#word@127.0.0.1/wiki" }, "%23"],
+    ["serve --port 0", ownWith({ pathname: "/latin" }), "UTF8"],
+    ["serve --port 0", ownWith(guest), "owner"],
     ["serve --port 0 --data-dir notes.md/data", {}, "--data-dir"],
     ["serve --port 0", { AIWIKI_DATA_DIR: unused, AIWIKI_POSTGRES: cwd }, "AIWIKI_POSTGRES"],
     ["backup notes.md", { AIWIKI_DATA_DIR }, "--force"],

@@ -1,5 +1,6 @@
 import { type Migration, Migrator, sql } from "kysely";
 import { SetupError } from "../setup-error";
+import { errorCode } from "./cluster/system-error";
 import { type Database, pingDatabase, rowsOf } from "./connect";
 import { DatabaseAwayError } from "./driver";
 import * as core from "./migrations/0001-core";
@@ -13,6 +14,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0003-oauth": oauth,
 };
 
+const INSUFFICIENT_PRIVILEGE = "42501";
+
 async function requireReachable(db: Database): Promise<void> {
   try {
     await pingDatabase(db);
@@ -23,6 +26,14 @@ async function requireReachable(db: Database): Promise<void> {
       `Can't reach the database (${reason}). Check DATABASE_URL and that Postgres is running, or unset it to use a private one.`,
     );
   }
+}
+
+async function requireUtf8(db: Database): Promise<void> {
+  const [found] = await rowsOf(db, sql<{ server_encoding: string }>`show server_encoding`);
+  if (found?.server_encoding === "UTF8") return;
+  throw new SetupError(
+    `The database's encoding is ${found?.server_encoding}. Give DATABASE_URL one made with "createdb -E UTF8 -T template0".`,
+  );
 }
 
 async function refuseNewerDatabase(db: Database): Promise<void> {
@@ -42,10 +53,16 @@ async function refuseNewerDatabase(db: Database): Promise<void> {
 /** Brings the schema up to date, or up to `last`, in one transaction and under a lock that other servers wait for. */
 export async function migrate(db: Database, last?: string): Promise<void> {
   await requireReachable(db);
+  await requireUtf8(db);
   await refuseNewerDatabase(db);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await (last === undefined
     ? migrator.migrateToLatest()
     : migrator.migrateTo(last));
+  if (errorCode(error) === INSUFFICIENT_PRIVILEGE) {
+    throw new SetupError(
+      "The role in DATABASE_URL may not create or change tables. Make it the database's owner.",
+    );
+  }
   if (error) throw error;
 }
