@@ -37,7 +37,7 @@ export function signUpPath(code: string): string {
 }
 
 /** The readable end of a public address. It is empty for a title with no letter or digit. */
-export function titleSlug(title: string): string {
+function titleSlug(title: string): string {
   const words = slugOf(title).replace(/[\uFE00-\uFE0F]/g, "");
   return firstCharacters(words.replace(/-+/g, "-"), 60).replace(/^-|-$/g, "");
 }

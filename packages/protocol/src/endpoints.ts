@@ -57,7 +57,7 @@ export interface Endpoint<
   output: Output;
 }
 
-export function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
+function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
   method: Method,
   path: string,
   input: Shape,

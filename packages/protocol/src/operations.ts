@@ -110,7 +110,7 @@ export const operationSchema = anyOperationSchema.superRefine((operation, contex
 
 export const requestIdSchema = lineOfText(200);
 
-export const noteSchema = storableText
+const noteSchema = storableText
   .overwrite((note) => note.replace(/\s+/g, " "))
   .trim()
   .max(LIMITS.noteCharacters, `must be at most ${LIMITS.noteCharacters} characters`);

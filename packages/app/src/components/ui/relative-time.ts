@@ -1,7 +1,6 @@
-import { type ReactNode, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { relativeTime } from "../../i18n/time";
-import { Text } from "./text";
 
 const TICK_MS = 20_000;
 
@@ -14,12 +13,4 @@ function subscribe(onTick: () => void): () => void {
 export function useRelativeTime(at: string): string {
   const { i18n } = useTranslation();
   return useSyncExternalStore(subscribe, () => relativeTime(at, Date.now(), i18n.language));
-}
-
-export function RelativeTime({ at }: { at: string }): ReactNode {
-  return (
-    <Text kind="small" tone="quiet">
-      {useRelativeTime(at)}
-    </Text>
-  );
 }
