@@ -23,9 +23,24 @@ export function firstCharacters(text: string, count: number): string {
         .join("");
 }
 
+// Letters that are more than a plain one with an accent, and so don't decompose.
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  đ: "d",
+  ł: "l",
+  ı: "i",
+  ς: "σ",
+};
+
 /** The form in which text compares equal whatever its case and accents. */
 export function foldText(text: string): string {
-  return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\p{M}ßæœøđłıς]/gu, (odd) => PLAIN_LETTERS[odd] ?? "");
 }
 
 export const storableText = z

@@ -28,24 +28,11 @@ const PART = /(?:\p{Lu}\p{M}*){2,}s?(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{M}]+|\p{L
 // Most words need only lower case, which is many times quicker than folding and splitting.
 const SIMPLE = /^(?:[A-Z]?[a-z]+|[A-Z]+|\d+|[\u4E00-\u9FFF]+)$/;
 const MAY_HAVE_PARTS = /.[\p{Lu}\p{N}+#]|\p{N}./u;
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  đ: "d",
-  ł: "l",
-  ı: "i",
-  ς: "σ",
-};
 
 function foldWord(written: string): string {
   if (SIMPLE.test(written)) return written.toLowerCase();
   return foldText(written)
-    .replace(
-      /[^\p{L}\p{N}\p{Extended_Pictographic}+#]|[ßæœøđłıς]/gu,
-      (odd) => PLAIN_LETTERS[odd] ?? "",
-    )
+    .replace(/[^\p{L}\p{N}\p{Extended_Pictographic}+#]/gu, "")
     .normalize("NFC");
 }
 
