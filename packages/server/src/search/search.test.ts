@@ -219,3 +219,14 @@ test.each([2, 1600])("under_id keeps to a subtree of %i sections", async (size) 
   await wiki.change({ op: "delete", node_id: under_id, expected_version: 1, recursive: true });
   await expect(searchIn(wiki, "heron", { under_id })).rejects.toMatchObject({ status: 410 });
 });
+
+test("acceptance check 7: search", async () => {
+  const wiki = await wikiWith({ Logs: "Retention, retention and more retention." });
+  const parent_id = await wiki.add("Handbook");
+  const id = await wiki.add("Retention policy", { parent_id });
+  const { results } = await searchIn(wiki, "retention");
+  expect(results).toMatchObject([
+    { id, match: "title", path: [{ title: "Field Notes" }, { title: "Handbook" }] },
+    { title: "Logs", match: "body" },
+  ]);
+});
