@@ -80,3 +80,8 @@ test("no word is lost or reordered, whatever the document", () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test("what starts like front matter and never closes is ordinary text", () => {
+  const markdown = `---\nFlags: all\n${"--verbose: says more\n".repeat(100)}The end`;
+  expect(split(markdown)).toEqual([[null, "Doc", markdown]]);
+});

@@ -23,7 +23,8 @@ interface Heading {
   end: number;
 }
 
-const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:[\w-]+:|[ #-]).*\n|\n)*?)---(?:\n|$)/;
+// No line may fit two branches, or front matter that never closes takes exponential time.
+const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:\w[\w-]*:|[ #-]).*\n|\n)*?)---(?:\n|$)/;
 
 const COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
 
