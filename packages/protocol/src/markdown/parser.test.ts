@@ -46,3 +46,14 @@ test("links are found with their places, outside code only", () => {
     ["c", null, "[[node:c]]"],
   ]);
 });
+
+test("wide tables of short rows keep their text, and make no more tokens than it warrants", () => {
+  const markdown = `${"|h".repeat(250)}\n${"|-".repeat(250)}\n${"x\n".repeat(250)}\n`.repeat(10);
+  expect(parser.parse(markdown, {}).length).toBeLessThan(markdown.length * 5);
+  expect(html(markdown).match(/x/g)).toHaveLength(2500);
+});
+
+test("a long table of empty cells is whole", () => {
+  const markdown = `${"|h".repeat(20)}\n${"|-".repeat(20)}\n${`${"|".repeat(21)}\n`.repeat(1000)}`;
+  expect(html(markdown).match(/<td>/g)).toHaveLength(20_000);
+});

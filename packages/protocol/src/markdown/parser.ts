@@ -2,6 +2,7 @@ import markdownIt, { type Env, type MarkdownIt, type Token } from "markdown-it";
 import { WikiError } from "../errors";
 import { htmlRules } from "./html-rules";
 import { nodeLinkRules } from "./node-link-rules";
+import { tableRules } from "./table-rules";
 import { taskRules } from "./task-rules";
 
 const ANY_SCHEME = /^[a-z][a-z0-9+.-]*:/i;
@@ -9,7 +10,11 @@ const SAFE_SCHEME = /^(?:https?:|mailto:|tel:|data:image\/(?:gif|png|jpeg|webp);
 
 /** A parser of the wiki's dialect. Make one of your own only to give it renderer rules. */
 export function createMarkdownParser(): MarkdownIt {
-  const parser = markdownIt({ linkify: true }).use(nodeLinkRules).use(htmlRules).use(taskRules);
+  const parser = markdownIt({ linkify: true })
+    .use(nodeLinkRules)
+    .use(htmlRules)
+    .use(tableRules)
+    .use(taskRules);
   parser.validateLink = (url) => SAFE_SCHEME.test(url.trim()) || !ANY_SCHEME.test(url.trim());
   return parser;
 }
