@@ -35,6 +35,14 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: "σ",
 };
 
+/**
+ * The text in NFC, but only a start of it where it is far over `max` characters: composing a long
+ * run of accents takes quadratic time. What is cut is still over `max`.
+ */
+export function composeUpTo(text: string, max: number): string {
+  return firstCharacters(text, max * 8).normalize("NFC");
+}
+
 /** The form in which text compares equal whatever its case and accents. */
 export function foldText(text: string): string {
   return text
@@ -51,7 +59,7 @@ export const storableText = z
 export function lineOfText(max: number, min = 1): z.ZodString {
   return storableText
     .trim()
-    .normalize("NFC")
+    .overwrite((text) => composeUpTo(text, max))
     .refine((text) => !/[\n\r]/.test(text), "must be on one line")
     .refine(
       (text) => firstCharacters(text, max) === text && firstCharacters(text, min - 1) !== text,

@@ -1,6 +1,6 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
-import { byteLength, firstCharacters, fitsInBytes, foldText } from "../text";
+import { byteLength, composeUpTo, firstCharacters, fitsInBytes, foldText } from "../text";
 import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
 import { inlineText } from "./plain-text";
@@ -44,7 +44,7 @@ function findHeadings(tokens: readonly Token[]): Heading[] {
 /** A title is plain text, so a heading that holds more than that also stays in the body. */
 function readHeading(source: string, env: Env): { title: string; kept: string } {
   const tokens = markdownParser.parseInline(source, env)[0]?.children ?? [];
-  const text = inlineText(tokens).replace(/\s+/g, " ").trim().normalize("NFC");
+  const text = composeUpTo(inlineText(tokens).replace(/\s+/g, " ").trim(), LIMITS.titleCharacters);
   const title = firstCharacters(text, LIMITS.titleCharacters).trim();
   const holdsMore =
     title !== text || tokens.some(({ type }) => ["link_open", "image", "node_link"].includes(type));
