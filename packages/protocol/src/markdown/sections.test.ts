@@ -85,3 +85,11 @@ test("what starts like front matter and never closes is ordinary text", () => {
   const markdown = `---\nFlags: all\n${"--verbose: says more\n".repeat(100)}The end`;
   expect(split(markdown)).toEqual([[null, "Doc", markdown]]);
 });
+
+test("a URL in a heading puts no NUL in the title", () => {
+  expect(split("# https://example.com/%00a")[1]).toEqual([
+    0,
+    "https://example.com/ a",
+    "https://example.com/%00a",
+  ]);
+});

@@ -44,7 +44,13 @@ function findHeadings(tokens: readonly Token[]): Heading[] {
 /** A title is plain text, so a heading that holds more than that also stays in the body. */
 function readHeading(source: string, env: Env): { title: string; kept: string } {
   const tokens = markdownParser.parseInline(source, env)[0]?.children ?? [];
-  const text = composeUpTo(inlineText(tokens).replace(/\s+/g, " ").trim(), LIMITS.titleCharacters);
+  // A URL is shown decoded, which makes a NUL of "%00".
+  const text = composeUpTo(
+    inlineText(tokens)
+      .replace(/[\s\0]+/g, " ")
+      .trim(),
+    LIMITS.titleCharacters,
+  );
   const title = firstCharacters(text, LIMITS.titleCharacters).trim();
   const holdsMore =
     title !== text || tokens.some(({ type }) => ["link_open", "image", "node_link"].includes(type));
