@@ -1,7 +1,8 @@
 import type { Env, Token } from "markdown-it";
 import { markdownParser } from "./parser";
 
-const BRACKETED = /\[((?:[^[\]\\]|\\.){1,999})\]/g;
+// Escapes are passed over, so that no scan starts at an escaped bracket.
+const BRACKETED = /\\.|\[((?:[^[\]\\]|\\.){1,999})\]/g;
 
 interface LiftedDefinitions {
   /** The document's lines, with null in place of each definition that moves to its users. */
@@ -12,8 +13,8 @@ interface LiftedDefinitions {
 
 function labelsIn(text: string): Set<string> {
   const labels = new Set<string>();
-  for (const [, label = ""] of text.matchAll(BRACKETED)) {
-    labels.add(markdownParser.utils.normalizeReference(label));
+  for (const [, label] of text.matchAll(BRACKETED)) {
+    if (label) labels.add(markdownParser.utils.normalizeReference(label));
   }
   return labels;
 }

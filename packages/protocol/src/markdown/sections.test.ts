@@ -93,3 +93,10 @@ test("a URL in a heading puts no NUL in the title", () => {
     "https://example.com/%00a",
   ]);
 });
+
+test("an escaped bracket uses no definition", () => {
+  expect(split("# A\n\n\\[a] \\\\[b]\n\n# B\n\n[a]: /a\n[b]: /b").slice(1)).toEqual([
+    [0, "A", "\\[a] \\\\[b]\n\n[b]: /b"],
+    [0, "B", "[a]: /a"],
+  ]);
+});
