@@ -51,7 +51,7 @@ export function liftDefinitions(
   const used = labelsIn(lines.join("\n"));
   for (const [label, { start, original }] of found) {
     if (used.has(label)) continue;
-    lines.splice(start, original.length, ...original);
+    for (const [offset, line] of original.entries()) lines[start + offset] = line;
     found.delete(label);
   }
   return {

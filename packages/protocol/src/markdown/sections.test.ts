@@ -100,3 +100,8 @@ test("an escaped bracket uses no definition", () => {
     [0, "B", "[a]: /a"],
   ]);
 });
+
+test("an unused definition of very many lines is kept", () => {
+  const sections = splitDocument("Doc", `[a]: /a '${"x\n".repeat(150_000)}'`);
+  expect(sections.flatMap(({ body }) => body.match(/x/g) ?? [])).toHaveLength(150_000);
+});
