@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { json, type Request, type Response } from "express";
@@ -5,9 +6,14 @@ import { isRecord } from "../read-input";
 
 type BodyReader = (request: Request, response: Response) => Promise<unknown>;
 
+/** The parser alone would put U+FFFD in place of each byte that it can't read. */
+function requireUtf8(_request: unknown, _response: unknown, bytes: Buffer): void {
+  if (!isUtf8(bytes)) throw new Error("The body is not UTF-8");
+}
+
 function bodyReader(limit: number): BodyReader {
   // No cookie carries authority here, so a body is JSON whatever its Content-Type says.
-  const parse = json({ limit, type: () => true });
+  const parse = json({ limit, type: () => true, verify: requireUtf8 });
   function tooLarge(): WikiError {
     return new WikiError(
       "request_too_large",
