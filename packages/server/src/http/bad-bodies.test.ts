@@ -27,3 +27,10 @@ test("a body that is not UTF-8 is refused, not garbled", async () => {
   });
   expect((await wiki.read(wiki.rootId)).child_count).toBe(0);
 });
+
+test("MCP answers a tool name that is an object with a protocol error", async () => {
+  const call = { jsonrpc: "2.0", id: 1, method: "tools/call", params: { name: { toString: 1 } } };
+  const { status, error } = await post("/mcp", JSON.stringify(call));
+  expect(status).toBeLessThan(500);
+  expect(error.code).toBeLessThan(0);
+});

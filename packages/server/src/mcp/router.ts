@@ -24,10 +24,10 @@ function requireOwnOrigin(
 }
 
 function callsWritingTool(message: unknown): boolean {
-  if (Array.isArray(message)) return message.some(callsWritingTool);
   if (!isRecord(message) || message["method"] !== "tools/call" || !isRecord(message["params"]))
     return false;
-  return TOOLS.get(String(message["params"]["name"]))?.writes ?? false;
+  const { name } = message["params"];
+  return typeof name === "string" && (TOOLS.get(name)?.writes ?? false);
 }
 
 async function admit(
@@ -39,7 +39,7 @@ async function admit(
     requireOwnOrigin(context, request);
     const access = await authenticateAgent(context.db, bearerToken(request));
     const message = await readJsonBody(request, response);
-    if (callsWritingTool(message)) requirePermission(access, "write");
+    if ([message].flat().some(callsWritingTool)) requirePermission(access, "write");
     return { access, message };
   } catch (error) {
     const challenge =
