@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LIMITS } from "./limits";
 import { actorSchema, nextCursorSchema, nodeLabelSchema, pathSchema } from "./nodes";
 import { requestIdSchema } from "./operations";
 
@@ -109,8 +110,11 @@ export const deletedListSchema = z.object({
 });
 export type DeletedList = z.infer<typeof deletedListSchema>;
 
+// A longer list holds something else, and is refused before each item is checked.
+const MOST_IDS_IN_A_REQUEST = Math.floor(LIMITS.requestBytes / 36);
+
 export const undoRequestSchema = z.strictObject({
-  change_ids: z.array(z.guid().toLowerCase()).min(1).optional(),
+  change_ids: z.array(z.guid().toLowerCase()).min(1).max(MOST_IDS_IN_A_REQUEST).optional(),
   run_id: z.guid().optional(),
   dry_run: z.boolean().optional(),
   request_id: requestIdSchema.optional(),
