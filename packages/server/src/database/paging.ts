@@ -3,7 +3,7 @@ import { WikiError } from "@aiwiki/protocol/errors";
 export function invalidCursor(): WikiError {
   return new WikiError(
     "invalid_cursor",
-    "That cursor doesn't fit this list, or the list has changed. Start again without it.",
+    "That cursor doesn't fit this list, or the list has changed. Send it with the same arguments as before, or start again without it.",
     { field: "cursor" },
   );
 }

@@ -180,6 +180,19 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     );
   });
 
+  test("a cursor sent without its depth is refused, and does not pass for the end", async () => {
+    const node_id = await agent.add("Book");
+    await agent.add("Chapter", { parent_id: node_id, body_md: "word ".repeat(1000) });
+    await agent.add("Appendix", { parent_id: node_id, body_md: longBody });
+    const replies = await allReplies(agent, "read_node", { node_id, depth: 1 });
+    for (const reply of replies.slice(0, 2)) {
+      const [, cursor] = /cursor "(.*?)"/.exec(reply);
+      await expect(agent.call("read_node", { node_id, cursor })).rejects.toThrow(
+        /^400 invalid_cursor: .*same arguments/,
+      );
+    }
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);

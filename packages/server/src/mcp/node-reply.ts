@@ -135,7 +135,8 @@ async function continuedReply(
     return backlinkLines(more).join("\n") || "No more backlinks.";
   }
   const [, id, version, start] = BODY_CURSOR.exec(cursor) ?? [];
-  if (id === undefined) throw invalidCursor();
+  if (id === undefined || (request.depth === 0 && id !== shortId(request.node_id)))
+    throw invalidCursor();
   const node = await readNode(db, access.wiki.id, id);
   if (node.version !== Number(version)) {
     throw new WikiError(

@@ -51,7 +51,7 @@ export async function walkOutline(
       select n.parent_id, n.position || climb.place
       from climb, lateral (select * from nodes where id = climb.parent_id offset 0) n
       where climb.parent_id <> (select id from top)),
-    resume as (select place from climb where parent_id = (select id from top)),
+    resume as (select place from climb where parent_id = (select id from top) and cardinality(place) <= ${depth}),
     walk as (
       select *, 0 as depth, '{}'::bigint[] as place from top
       union all
