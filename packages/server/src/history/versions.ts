@@ -18,7 +18,7 @@ export interface VersionQuery {
 }
 
 /** Deleted nodes have a history too. */
-async function readState(
+export async function readState(
   db: Database,
   wikiId: string,
   nodeId: string,

@@ -193,6 +193,18 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     }
   });
 
+  test("history gives the text at the version that a node is at, deleted or not", async () => {
+    const node_id = await agent.add("Brief", { body_md: "kept" });
+    expect(await agent.call("read_history", { node_id, version: 1 })).toBe(
+      `Brief [${node_id} v1], the current version\nBody:\nkept`,
+    );
+    await agent.call("delete_node", { node_id, expected_version: 1 });
+    expect(await agent.call("read_history", { node_id, version: 2 })).toMatch(
+      /\(deleted\)\nBody:\nkept$/,
+    );
+    await expect(agent.call("read_history", { node_id, version: 3 })).rejects.toThrow(/^404/);
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);

@@ -2,7 +2,7 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import type { Change, Version } from "@aiwiki/protocol/history";
 import { numberCursor } from "../database/paging";
 import { listChanges } from "../history/feed";
-import { listVersions, readVersion } from "../history/versions";
+import { listVersions, readState, readVersion } from "../history/versions";
 import {
   goOn,
   listReply,
@@ -41,27 +41,37 @@ function changeLines(change: Change): string {
   ].join("\n");
 }
 
+function bodyLines(body: string, cursor: string | undefined): string[] {
+  const start = numberCursor(cursor, 0);
+  const end = pieceEnd(body, start, REPLY_CHARACTERS);
+  return [
+    start === 0 && end === body.length
+      ? "Body:"
+      : `Body, characters ${start} to ${end} of ${body.length} (partial: patch, don't rewrite). ${end < body.length ? goOn(String(end)) : ""}`,
+    body.slice(start, end),
+  ];
+}
+
 async function snapshotReply(
   { db, access }: ToolContext,
   nodeId: string,
   version: number,
   cursor: string | undefined,
 ): Promise<string> {
+  const node = await readState(db, access.wiki.id, nodeId);
+  if (version === node.version) {
+    const heading = `${nodeLine(node)}, the current version${node.deleted ? " (deleted)" : ""}`;
+    return [heading, ...bodyLines(node.body_md, cursor)].join("\n");
+  }
   const detail = await readVersion(db, access.wiki.id, nodeId, version);
   if (detail.op === "create") return `At version 0 it did not exist yet. Added ${byline(detail)}`;
-  const body = detail.snapshot_body;
-  const start = numberCursor(cursor, 0);
-  const end = pieceEnd(body, start, REPLY_CHARACTERS);
   return [
     `${nodeLine({ id: detail.current.id, title: detail.snapshot_title, version })}, an old version; now v${detail.current.version}`,
     ...(detail.snapshot_path.length > 0
       ? [`Path: ${detail.snapshot_path.map(mention).join(" > ")}`]
       : []),
     `Then came: ${detail.op}, ${byline(detail)}`,
-    start === 0 && end === body.length
-      ? "Body:"
-      : `Body, characters ${start} to ${end} of ${body.length}. ${end < body.length ? goOn(String(end)) : ""}`,
-    body.slice(start, end),
+    ...bodyLines(detail.snapshot_body, cursor),
   ].join("\n");
 }
 
