@@ -205,6 +205,14 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     await expect(agent.call("read_history", { node_id, version: 3 })).rejects.toThrow(/^404/);
   });
 
+  test("a conflict asks for the other edit to be kept", async () => {
+    const node_id = await agent.add("Shared");
+    await agent.call("append_to_node", { node_id, text: "theirs" });
+    await expect(
+      agent.call("rewrite_node", { node_id, expected_version: 1, body_md: "mine" }),
+    ).rejects.toThrow(/keeping what has changed.*expected_version 2.\n.*\ntheirs$/);
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);

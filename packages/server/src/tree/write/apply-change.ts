@@ -105,7 +105,7 @@ async function applyToNode(draft: Draft, operation: NodeOperation): Promise<Appl
     if (expected !== undefined && expected !== startVersion && !isRef(given)) {
       throw new WikiError(
         "version_conflict",
-        `${nameOf(node)} is at version ${startVersion}, not ${expected}. Look at its current text, then send your edit again with expected_version ${startVersion}.`,
+        `${nameOf(node)} is at version ${startVersion}, not ${expected}. Redo your edit on its current text, keeping what has changed, and send it with expected_version ${startVersion}.`,
       );
     }
     return { ...(await runOn(draft, node, operation)), node, startVersion };
