@@ -213,6 +213,19 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     ).rejects.toThrow(/keeping what has changed.*expected_version 2.\n.*\ntheirs$/);
   });
 
+  test("a batch that deletes a node and then uses it is told so", async () => {
+    const parent = await agent.add("Old");
+    const child = await agent.add("Kept", { parent_id: parent });
+    const operations = [
+      { op: "delete", node_id: parent, expected_version: 1, recursive: true },
+      { op: "move", node_id: child, expected_version: 1, parent_id: wiki.rootId },
+    ];
+    await expect(agent.call("apply_changes", { operations })).rejects.toThrow(
+      /^410 .*An earlier operation of this change deletes "Kept"/,
+    );
+    await agent.call("apply_changes", { operations: operations.toReversed() });
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);

@@ -5,7 +5,7 @@ import { isRef } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
 import { ancestorIds, idRange } from "../fragments";
-import { nodeNotFound, requireLive } from "../refusals";
+import { nameOf, nodeNotFound, requireLive } from "../refusals";
 import type { LockedWiki, Step } from "./step";
 import { StepLog } from "./step-log";
 
@@ -104,7 +104,16 @@ export class Draft {
   }
 
   async node(given: string): Promise<DraftNode> {
-    return requireLive(await this.anyNode(given), given);
+    const node = await this.anyNode(given);
+    // The failure takes that deletion back, so the node must not be reported as gone.
+    if (node.deleted && this.log.stepsOf(node.id) > 0) {
+      throw new WikiError(
+        "node_deleted",
+        `An earlier operation of this change deletes ${nameOf(node)}, or a node above it. Put this operation before that one.`,
+        { node_id: node.id },
+      );
+    }
+    return requireLive(node, given);
   }
 
   async create(node: DraftNode, step: Step): Promise<void> {
