@@ -1,6 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
 import { byteLength, composeUpTo, firstCharacters, fitsInBytes, foldText } from "../text";
+import { NODE_LINK_PATTERN } from "./node-link-rules";
 import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
 import { inlineText } from "./plain-text";
@@ -28,8 +29,18 @@ const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:\w[\w-]*:|[ #-]).*\n|\n)*?)---
 
 const COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
 
-// Leaves room for short ids in links, which grow when they are saved.
+// Leaves room for link definitions, and for short ids to be written out.
 const PART_BYTES = LIMITS.bodyBytes * 0.75;
+const UUID_LENGTH = 36;
+
+/** Whether a body fits once each of its links holds a whole uuid, as saving may make it. */
+function fitsWhenSaved(body: string): boolean {
+  let growth = 0;
+  for (const [, target = ""] of body.matchAll(NODE_LINK_PATTERN)) {
+    growth += Math.max(0, UUID_LENGTH - target.length);
+  }
+  return fitsInBytes(body, LIMITS.bodyBytes - growth);
+}
 
 function findHeadings(tokens: readonly Token[]): Heading[] {
   return tokens.flatMap((token, index) => {
@@ -133,7 +144,7 @@ export function splitDocument(
 
   function fit(text: string, partBytes: number): string[] {
     const body = withDefinitions(text);
-    if (fitsInBytes(body, LIMITS.bodyBytes) || partBytes < 1024) return [body];
+    if (fitsWhenSaved(body) || partBytes < 1024) return [body];
     return splitIntoParts(text, partBytes).flatMap((part) => fit(part, partBytes / 2));
   }
 

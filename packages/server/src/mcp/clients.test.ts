@@ -226,6 +226,14 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     await agent.call("apply_changes", { operations: operations.toReversed() });
   });
 
+  test("a section that outgrows the limit as its short ids are written out goes on", async () => {
+    const target = await agent.add("Target");
+    const body_md = `- [[node:${target}]]\n`.repeat(3000);
+    expect(await agent.call("add_node", { title: "Index", body_md, split_headings: true })).toMatch(
+      /added with 1 below/,
+    );
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);
