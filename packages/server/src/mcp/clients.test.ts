@@ -234,6 +234,19 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     );
   });
 
+  test("a batch that counts its own versions is told not to", async () => {
+    const node_id = await agent.add("Twice");
+    const operations = [1, 2].map((expected_version) => ({
+      op: "append",
+      node_id,
+      expected_version,
+      text: "x",
+    }));
+    await expect(agent.call("apply_changes", { operations })).rejects.toThrow(
+      /^409 .*same change don't count, so send it with expected_version 1/,
+    );
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);

@@ -94,6 +94,17 @@ function runOn(draft: Draft, node: DraftNode, operation: NodeOperation): Promise
   }
 }
 
+function versionConflict(node: DraftNode, startVersion: number, expected: number): WikiError {
+  const countsOwnSteps = expected > startVersion && expected <= node.version;
+  const advice = countsOwnSteps
+    ? "Earlier operations of the same change don't count, so"
+    : "Redo your edit on its current text, keeping what has changed, and";
+  return new WikiError(
+    "version_conflict",
+    `${nameOf(node)} is at version ${startVersion}, not ${expected}. ${advice} send it with expected_version ${startVersion}.`,
+  );
+}
+
 // The refusals that a caller mends by looking at the text as it now stands.
 const SHOWS_CURRENT_TEXT = ["version_conflict", "patch_not_found", "patch_ambiguous"];
 
@@ -103,10 +114,7 @@ async function applyToNode(draft: Draft, operation: NodeOperation): Promise<Appl
   const startVersion = node.version - draft.log.stepsOf(node.id);
   try {
     if (expected !== undefined && expected !== startVersion && !isRef(given)) {
-      throw new WikiError(
-        "version_conflict",
-        `${nameOf(node)} is at version ${startVersion}, not ${expected}. Redo your edit on its current text, keeping what has changed, and send it with expected_version ${startVersion}.`,
-      );
+      throw versionConflict(node, startVersion, expected);
     }
     return { ...(await runOn(draft, node, operation)), node, startVersion };
   } catch (error) {
