@@ -247,6 +247,19 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     );
   });
 
+  test("a link with spaces around its pipe is a link", async () => {
+    const target = await agent.add("Boss");
+    const link = `[[node:${target} | the boss]]`;
+    const node_id = await agent.add("Staff", { body_md: link });
+    expect((await wiki.read(target)).backlinks).toMatchObject([{ title: "Staff" }]);
+    await agent.call("patch_node", {
+      node_id,
+      expected_version: 1,
+      edits: [{ find: link, replace: "" }],
+    });
+    expect((await wiki.read(target)).backlinks).toEqual([]);
+  });
+
   test("a revoked token is refused on the next call", async () => {
     const connection = await wiki.createToken();
     const doomed = await connect(server.url, connection.token);
