@@ -1,0 +1,74 @@
+import { expect, test } from "vitest";
+import { serverForFile } from "../testing/server-for-file";
+import { createTestWiki } from "../testing/test-wiki";
+
+// What a model that is new to the wiki is likely to send, and what it is then told.
+const wiki = await createTestWiki(await serverForFile());
+const agent = await wiki.connectAgent();
+
+test("history gives the text at the version that a node is at, deleted or not", async () => {
+  const node_id = await agent.add("Brief", { body_md: "kept" });
+  expect(await agent.call("read_history", { node_id, version: 1 })).toBe(
+    `Brief [${node_id} v1], the current version\nBody:\nkept`,
+  );
+  await agent.call("delete_node", { node_id, expected_version: 1 });
+  expect(await agent.call("read_history", { node_id, version: 2 })).toMatch(
+    /\(deleted\)\nBody:\nkept$/,
+  );
+  await expect(agent.call("read_history", { node_id, version: 3 })).rejects.toThrow(/^404/);
+});
+
+test("a conflict asks for the other edit to be kept", async () => {
+  const node_id = await agent.add("Shared");
+  await agent.call("append_to_node", { node_id, text: "theirs" });
+  await expect(
+    agent.call("rewrite_node", { node_id, expected_version: 1, body_md: "mine" }),
+  ).rejects.toThrow(/keeping what has changed.*expected_version 2.\n.*\ntheirs$/);
+});
+
+test("a batch that deletes a node and then uses it is told so", async () => {
+  const parent = await agent.add("Old");
+  const child = await agent.add("Kept", { parent_id: parent });
+  const operations = [
+    { op: "delete", node_id: parent, expected_version: 1, recursive: true },
+    { op: "move", node_id: child, expected_version: 1, parent_id: wiki.rootId },
+  ];
+  await expect(agent.call("apply_changes", { operations })).rejects.toThrow(
+    /^410 .*An earlier operation of this change deletes "Kept"/,
+  );
+  await agent.call("apply_changes", { operations: operations.toReversed() });
+});
+
+test("a section that outgrows the limit as its short ids are written out goes on", async () => {
+  const target = await agent.add("Target");
+  const body_md = `- [[node:${target}]]\n`.repeat(3000);
+  expect(await agent.call("add_node", { title: "Index", body_md, split_headings: true })).toMatch(
+    /added with 1 below/,
+  );
+});
+
+test("a batch that counts its own versions is told not to", async () => {
+  const node_id = await agent.add("Twice");
+  const operations = [1, 2].map((expected_version) => ({
+    op: "append",
+    node_id,
+    expected_version,
+    text: "x",
+  }));
+  await expect(agent.call("apply_changes", { operations })).rejects.toThrow(
+    /^409 .*same change don't count, so send it with expected_version 1/,
+  );
+});
+
+test("a link with spaces around its pipe is a link", async () => {
+  const target = await agent.add("Boss");
+  const link = `[[node:${target} | the boss]]`;
+  const node_id = await agent.add("Staff", { body_md: link });
+  expect((await wiki.read(target)).backlinks).toMatchObject([{ title: "Staff" }]);
+  await agent.call("patch_node", {
+    node_id,
+    expected_version: 1,
+    edits: [{ find: link, replace: "" }],
+  });
+  expect((await wiki.read(target)).backlinks).toEqual([]);
+});
