@@ -131,7 +131,7 @@ export const writeTools: WikiTool[] = [
   defineTool({
     name: "apply_changes",
     description:
-      'Up to 500 operations in order, all or none. Each takes the fields of its own tool. expected_version is the version before this call. An add with ref: "x" can be used as "@x" (no version needed) in later ids, and as [[node:@x]] in any body.',
+      'Up to 500 operations in order, all or none. Each takes the fields of its own tool, except note and request_id. expected_version is the version before this call. An add with ref: "x" can be used as "@x" (no version needed) in later ids, and as [[node:@x]] in any body.',
     effect: "changes",
     input: changeRequestSchema.shape,
     reply: write,

@@ -61,9 +61,11 @@ export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
   WORD.lastIndex = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    const written = match[2] === undefined ? match[0] : match[0] + match[2];
+    const whole = match[2] === undefined ? match[0] : match[0] + match[2];
     const start = match.index;
-    const end = start + written.length;
+    const end = start + whole.length;
+    // Folding takes quadratic time on a run of accents, and only a word's start is kept.
+    const written = whole.slice(0, MAX_WORD_LENGTH * 4);
     const isSimple = SIMPLE.test(written);
     const folded = isSimple ? written.toLowerCase() : foldWord(written);
     if (folded.length > MAX_WORD_LENGTH) {
