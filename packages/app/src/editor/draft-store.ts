@@ -1,5 +1,5 @@
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
-import type { KeyValueStorage } from "../offline/reply-cache";
+import type { TextStorage } from "../offline/reply-cache";
 import { type Draft, draftSchema } from "./draft";
 
 /** By key, the latest text that waits for its turn. Typing can outrun a phone's storage. */
@@ -14,10 +14,10 @@ function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
 
 /** One account's unsaved text in one wiki. Unlike the offline cache, it outlasts a session. */
 export class DraftStore {
-  private readonly storage: KeyValueStorage;
+  private readonly storage: TextStorage;
   private readonly prefix: string;
 
-  constructor(storage: KeyValueStorage, server: string, userId: string, wikiId: string) {
+  constructor(storage: TextStorage, server: string, userId: string, wikiId: string) {
     this.storage = storage;
     this.prefix = `draft ${server} ${userId} ${wikiId} `;
   }

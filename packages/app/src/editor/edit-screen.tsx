@@ -10,7 +10,7 @@ import { useRead } from "../data/queries";
 import { links } from "../shell/links";
 import { type Draft, startDraft } from "./draft";
 import { Editor } from "./editor";
-import { useDraftStore } from "./use-drafts";
+import { useStoredDrafts } from "./use-drafts";
 
 export function EditScreen(): ReactNode {
   const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
@@ -25,7 +25,7 @@ export function EditScreen(): ReactNode {
 function Opening({ nodeId }: { nodeId: string }): ReactNode {
   const { t } = useTranslation(["editor", "page"]);
   const { wiki, canEdit } = useWiki();
-  const store = useDraftStore();
+  const store = useStoredDrafts();
   const query = useRead(endpoints.readNode, { wiki_id: wiki.id, node_id: nodeId });
   const [initial, setInitial] = useState<Draft | null>();
   useEffect(() => void store.read(nodeId).then(setInitial), [store, nodeId]);

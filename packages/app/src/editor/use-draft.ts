@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { useCallback, useRef, useState } from "react";
 import { showToast } from "../components/ui/toast-store";
 import { type Draft, isEdited, type PageText } from "./draft";
-import { refreshDraftList, useDraftStore } from "./use-drafts";
+import { refreshDraftList, useStoredDrafts } from "./use-drafts";
 
 export interface Editing {
   draft: Draft;
@@ -20,7 +20,7 @@ export interface Editing {
 
 /** The text being edited. Every key is stored at once, as an app can be closed with no warning. */
 export function useDraft(nodeId: string, initial: Draft): Editing {
-  const store = useDraftStore();
+  const store = useStoredDrafts();
   const [draft, setDraft] = useState(initial);
   const [unstored, setUnstored] = useState(false);
   const kept = useRef(isEdited(initial) ? initial : null);

@@ -7,7 +7,7 @@ import { queryClient } from "../data/query-client";
 import { currentAccount } from "../data/session";
 import { DraftStore } from "./draft-store";
 
-export function useDraftStore(): DraftStore {
+export function useStoredDrafts(): DraftStore {
   const { wiki } = useWiki();
   const [store] = useState(() => {
     const { server, user } = currentAccount();
@@ -18,7 +18,7 @@ export function useDraftStore(): DraftStore {
 
 export function useDraftList(): NodeLabel[] {
   const { wiki, canEdit } = useWiki();
-  const store = useDraftStore();
+  const store = useStoredDrafts();
   const { data } = useQuery({ queryKey: ["drafts", wiki.id], queryFn: () => store.list() });
   return canEdit && data ? data : [];
 }

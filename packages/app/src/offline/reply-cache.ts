@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export interface KeyValueStorage {
+export interface TextStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
@@ -17,12 +17,12 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
  * first. A full or broken storage costs only the cache, so no method rejects.
  */
 export class ReplyCache {
-  private readonly storage: KeyValueStorage;
+  private readonly storage: TextStorage;
   private readonly prefix: string;
   private queue: Promise<unknown> = Promise.resolve();
   private closed = false;
 
-  constructor(storage: KeyValueStorage, owner: string) {
+  constructor(storage: TextStorage, owner: string) {
     this.storage = storage;
     this.prefix = `offline ${owner} `;
   }

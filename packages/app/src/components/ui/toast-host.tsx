@@ -11,7 +11,7 @@ import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { surface } from "./surface";
 import { Text } from "./text";
-import { dismissToast, type Toast, useToast } from "./toast-store";
+import { dismissToast, type Toast, useShownToast } from "./toast-store";
 
 const NOTICE_MS = 4000;
 const ACTION_MS = 15_000;
@@ -22,7 +22,7 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 export function ToastHost(): ReactNode {
   const id = useId();
   const topmost = useHosts(({ ids }) => ids.at(-1) === id);
-  const toast = useToast((state) => state.toast);
+  const toast = useShownToast((state) => state.toast);
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));

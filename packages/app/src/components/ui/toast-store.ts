@@ -8,15 +8,15 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useShownToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Shows a toast in place of the current one. */
 export function showToast(toast: Toast): void {
-  useToast.setState({ toast });
+  useShownToast.setState({ toast });
 }
 
 export function dismissToast(): void {
-  useToast.setState({ toast: null });
+  useShownToast.setState({ toast: null });
 }
 
 /** Shows what went wrong, with Retry. Returns a way to take that toast down if it is still up. */
@@ -28,6 +28,6 @@ export function showFailure(error: unknown, retry: () => void): () => void {
   };
   showToast(toast);
   return () => {
-    if (useToast.getState().toast === toast) dismissToast();
+    if (useShownToast.getState().toast === toast) dismissToast();
   };
 }

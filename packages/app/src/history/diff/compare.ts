@@ -2,7 +2,7 @@ import { changedSpans, type Span } from "./changed-spans";
 
 type Range = [start: number, end: number];
 
-export interface DiffLine {
+export interface ComparedLine {
   kind: "same" | "removed" | "added";
   text: string;
   /** The words that changed. */
@@ -12,7 +12,7 @@ export interface DiffLine {
 }
 
 export interface Comparison {
-  lines: DiffLine[];
+  lines: ComparedLine[];
   added: number;
   removed: number;
 }
@@ -63,8 +63,12 @@ function pieceEnd(line: string, start: number): number {
 }
 
 /** Shares out among the lines the marks that were found in their joined text. */
-function toDiffLines(kind: DiffLine["kind"], lines: readonly string[], all: Range[]): DiffLine[] {
-  const pieces: DiffLine[] = [];
+function toDiffLines(
+  kind: ComparedLine["kind"],
+  lines: readonly string[],
+  all: Range[],
+): ComparedLine[] {
+  const pieces: ComparedLine[] = [];
   let offset = 0;
   let next = 0;
   for (const line of lines) {
@@ -91,7 +95,7 @@ export function* comparisonSteps(before: string, after: string): Generator<void,
   const old = linesOf(before);
   const now = linesOf(after);
   const spans = yield* changedSpans(old, now);
-  const groups: DiffLine[][] = [];
+  const groups: ComparedLine[][] = [];
   let done = 0;
   for (const { from, to } of spans) {
     const removed = old.slice(...from);

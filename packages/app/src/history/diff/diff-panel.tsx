@@ -10,7 +10,7 @@ import { Loading } from "../../components/ui/states";
 import { Text } from "../../components/ui/text";
 import { Touchable } from "../../components/ui/touchable";
 import { font, size, space } from "../../styles/theme";
-import type { Comparison, DiffLine } from "./compare";
+import type { Comparison, ComparedLine } from "./compare";
 import { type DiffRow, foldLines } from "./folds";
 
 const WEIGHT_PER_STEP = 150;
@@ -88,7 +88,7 @@ function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "with
   );
 }
 
-const Line = memo(function Line({ line }: { line: DiffLine }): ReactNode {
+const Line = memo(function Line({ line }: { line: ComparedLine }): ReactNode {
   const { kind, text, marks } = line;
   const mark = kind === "added" ? styles.addedMark : styles.removedMark;
   return (

@@ -1,14 +1,14 @@
-import type { DiffLine } from "./compare";
+import type { ComparedLine } from "./compare";
 
 const CONTEXT = 2;
 /** Fewer lines than this take less room than the button that would hide them. */
 const LEAST_FOLDED = 4;
 
 /** `index` is the line's own, or that of the first line in the fold. */
-export type DiffRow = { index: number; line: DiffLine } | { index: number; folded: number };
+export type DiffRow = { index: number; line: ComparedLine } | { index: number; folded: number };
 
 /** Folds the unchanged lines that are not near a change, unless their fold is among `opened`. */
-export function foldLines(lines: readonly DiffLine[], opened: ReadonlySet<number>): DiffRow[] {
+export function foldLines(lines: readonly ComparedLine[], opened: ReadonlySet<number>): DiffRow[] {
   const rows: DiffRow[] = [];
   function show(from: number, to: number): void {
     lines.slice(from, to).forEach((line, offset) => rows.push({ index: from + offset, line }));
