@@ -27,30 +27,77 @@
         scrollbar-width: thin;
         scrollbar-color: #8886 transparent;
       }
-      /* What a view, a text and a sideways scroll view start from, for those drawn as bare elements. */
+      /* What views, pressables and texts start from, for those drawn as bare elements. */
       .box {
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
         min-width: 0;
+        min-height: 0;
         box-sizing: border-box;
         border: 0 solid;
       }
-      .words {
+      .target {
+        margin: 0;
+        padding: 0;
+        align-items: stretch;
+        background: none;
         color: inherit;
+        font: inherit;
+        text-align: inherit;
+        text-decoration: none;
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .target:disabled {
+        cursor: default;
+      }
+      .words {
+        margin: 0;
+        color: inherit;
+        font: inherit;
         text-decoration: none;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      /* A paragraph runs the way of its own script. */
+      :not(.words) > .words {
+        unicode-bidi: plaintext;
+      }
       .line {
+        max-width: 100%;
         overflow: hidden;
         white-space: nowrap;
         text-overflow: ellipsis;
+      }
+      .lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: hidden;
       }
       .sideways {
         display: flex;
         overflow-x: auto;
         outline-offset: -2px;
+      }
+      .stack {
+        position: relative;
+        flex: 1;
+      }
+      .screen {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      /* A covered screen keeps its layout where the browser can, so that Back needs none. */
+      .screen[aria-hidden="true"] {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .screen[aria-hidden="true"] {
+          display: none;
+        }
       }
       /* Beside a pointer, a row shows its menu button only while it is pointed at or focused. */
       @media (hover: hover) and (min-width: 720px) {

@@ -2,8 +2,6 @@ import type { View } from "react-native";
 
 // A phone has no pointer; the web twin does the work.
 
-export function setTooltip(_view: View | null, _text: string): void {}
-
 export function onRightClick(
   _view: View | null,
   _handler: (point: { pageX: number; pageY: number }) => void,

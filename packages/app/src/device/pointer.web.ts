@@ -1,9 +1,5 @@
 import type { View } from "react-native";
 
-export function setTooltip(view: View | null, text: string): void {
-  if (view instanceof HTMLElement) view.title = text;
-}
-
 export function onRightClick(
   view: View | null,
   handler: (point: { pageX: number; pageY: number }) => void,

@@ -1,8 +1,8 @@
 import type { Page, Section, WikiNode } from "@aiwiki/protocol/nodes";
-import { type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Box } from "../components/ui/bare";
 import { useGradual } from "../components/ui/gradual";
 import type { Menu } from "../components/ui/menu";
 import { Text } from "../components/ui/text";
@@ -35,13 +35,12 @@ interface Props {
   node: WikiNode;
   batches: Page[];
   find: string;
-  focused: boolean;
   paging: Paging;
   sectionMenu: (section: Section) => Menu;
   onPastTitle: (past: boolean) => void;
 }
 
-export function Article(props: Props): ReactNode {
+export const Article = memo(function Article(props: Props): ReactNode {
   const { node, batches, paging } = props;
   const titles = useMemo(
     () => Object.fromEntries(batches.flatMap((batch) => Object.entries(batch.link_titles))),
@@ -49,13 +48,13 @@ export function Article(props: Props): ReactNode {
   );
   return (
     <LinkTitles value={titles}>
-      <ReadingScroll focused={props.focused} onPastTitle={props.onPastTitle}>
+      <ReadingScroll onPastTitle={props.onPastTitle}>
         <Opening node={node} find={props.find} />
         <Sections node={node} batches={batches} paging={paging} menuFor={props.sectionMenu} />
       </ReadingScroll>
     </LinkTitles>
   );
-}
+});
 
 /** The node itself, which is where a search found its words. */
 function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
@@ -73,9 +72,9 @@ function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
         </Text>
       )}
       {node.parent_id === null && node.child_count === 0 && (
-        <View style={styles.note}>
+        <Box style={styles.note}>
           <FirstSteps />
-        </View>
+        </Box>
       )}
     </Terms>
   );

@@ -2,9 +2,9 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../components/ui/button";
+import { Box } from "../components/ui/bare";
 import { QueryState } from "../components/ui/states";
 import { Text } from "../components/ui/text";
 import { useWiki } from "../data/current-wiki";
@@ -18,7 +18,7 @@ export function Backlinks({ node }: { node: WikiNode }): ReactNode {
   const [expanded, setExpanded] = useState(false);
   const cursor = node.backlinks_cursor;
   return (
-    <View role="region" aria-label={t("linkedFrom")} style={styles.backlinks}>
+    <Box role="region" aria-label={t("linkedFrom")} style={styles.backlinks}>
       <Text kind="label" tone="quiet" role="heading" aria-level={2} style={styles.label}>
         {t("linkedFrom")}
       </Text>
@@ -32,7 +32,7 @@ export function Backlinks({ node }: { node: WikiNode }): ReactNode {
       {cursor !== null && !expanded && (
         <Button kind="ghost" label={t("showMore")} onPress={() => setExpanded(true)} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -3,8 +3,8 @@ import Bot from "lucide-react-native/icons/bot";
 import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Box } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { useRelativeTime } from "../components/ui/relative-time";
 import { Text } from "../components/ui/text";
@@ -20,11 +20,11 @@ export function PageHead({ node }: { node: WikiNode }): ReactNode {
   const { wiki } = useWiki();
   const time = useRelativeTime(node.updated_at);
   return (
-    <View style={node.path.length > 0 ? styles.underPath : styles.head}>
+    <Box style={node.path.length > 0 ? styles.underPath : styles.head}>
       {node.path.length > 0 && (
-        <View role="navigation" aria-label={t("path")} style={styles.path}>
+        <Box role="navigation" aria-label={t("path")} style={styles.path}>
           {node.path.map(({ id, title }) => (
-            <View key={id} style={styles.step}>
+            <Box key={id} style={styles.step}>
               <Touchable {...linkProps(links.page(wiki.id, id))} style={styles.crumb}>
                 <Text kind="small" tone="quiet" numberOfLines={1}>
                   {title}
@@ -33,20 +33,20 @@ export function PageHead({ node }: { node: WikiNode }): ReactNode {
               <Text kind="small" tone="quiet" aria-hidden>
                 /
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
       <Text kind="title" role="heading" selectable>
         <Highlighted text={node.title} />
       </Text>
-      <View style={styles.byline}>
+      <Box style={styles.byline}>
         <Icon icon={node.updated_by.kind === "agent" ? Bot : User} size={14} />
         <Text kind="small" tone="quiet" style={styles.bylineText}>
           {t("changedBy", { name: node.updated_by.name, time })}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

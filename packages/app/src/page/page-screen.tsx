@@ -1,11 +1,9 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Section } from "@aiwiki/protocol/nodes";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
-import History from "lucide-react-native/icons/history";
-import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../components/ui/icon-button";
-import { type Menu, MenuButton, type MenuItem } from "../components/ui/menu";
+import type { Menu, MenuItem } from "../components/ui/menu";
 import { Screen } from "../components/ui/screen";
 import { QueryState } from "../components/ui/states";
 import { useWiki } from "../data/current-wiki";
@@ -16,6 +14,7 @@ import { links } from "../shell/links";
 import { useWide } from "../styles/use-wide";
 import { revealInTree } from "../tree/tree-state";
 import { Article } from "./article";
+import { DeletedToolbar, PageToolbar } from "./page-toolbar";
 import { itemsBeyond, usePageActions } from "./use-page-actions";
 
 export function PageScreen(): ReactNode {
@@ -66,8 +65,12 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
     },
     [t, pageActions, itemsFor],
   );
-  const toolbar = node ? pageActions(node) : [];
-  const more = node ? itemsBeyond(toolbar, itemsFor(node)) : [];
+  // The query's own object is new at each render, which would draw the whole article again.
+  const { hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
+  const paging = useMemo(
+    () => ({ hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage }),
+    [hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage],
+  );
 
   return (
     <Screen
@@ -75,19 +78,11 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
       echoTitle={node ? pastTitle : query.isError}
       back={home && wide ? undefined : links.tree(wiki.id)}
       actions={
-        <>
-          {toolbar.map((action) => (
-            <IconButton key={action.label} {...action} />
-          ))}
-          {failureCode(query.error) === "node_deleted" && (
-            <IconButton
-              icon={History}
-              label={t("page:history")}
-              onPress={() => router.push(links.history(wiki.id, nodeId))}
-            />
-          )}
-          {more.length > 0 && <MenuButton menu={{ label: t("moreActions"), items: more }} />}
-        </>
+        node ? (
+          <PageToolbar node={node} pageActions={pageActions} itemsFor={itemsFor} />
+        ) : (
+          failureCode(query.error) === "node_deleted" && <DeletedToolbar nodeId={nodeId} />
+        )
       }
     >
       {batches && node ? (
@@ -95,8 +90,7 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
           node={node}
           batches={batches}
           find={find}
-          focused={focused}
-          paging={query}
+          paging={paging}
           sectionMenu={sectionMenu}
           onPastTitle={setPastTitle}
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect, useId, useRef, useState } from "react";
 import { ScrollView, type View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -15,7 +16,8 @@ const Position = createContext<ReadingPosition | null>(null);
 const useRecentPages = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Every page that was read stays in the stack, but only the last few keep their text drawn. */
-function useKeptDrawn(focused: boolean): boolean {
+function useKeptDrawn(): boolean {
+  const focused = useIsFocused();
   const id = useId();
   useEffect(() => {
     if (!focused) return;
@@ -27,14 +29,13 @@ function useKeptDrawn(focused: boolean): boolean {
 }
 
 interface Props {
-  focused: boolean;
   onPastTitle: (past: boolean) => void;
   children: ReactNode;
 }
 
-export function ReadingScroll({ focused, onPastTitle, children }: Props): ReactNode {
+export function ReadingScroll({ onPastTitle, children }: Props): ReactNode {
   const [position] = useState(() => new ReadingPosition());
-  const drawn = useKeptDrawn(focused);
+  const drawn = useKeptDrawn();
   const scroll = useRef<ScrollView>(null);
   useEffect(() => (drawn ? position.attach(scroll.current) : undefined), [drawn, position]);
   if (!drawn) return null;

@@ -15,7 +15,7 @@ import { copyText } from "../device/clipboard";
 import { shareLink } from "../device/share";
 import { links } from "../shell/links";
 
-type PageAction = MenuItem & { icon: LucideIcon };
+export type PageAction = MenuItem & { icon: LucideIcon };
 
 /** What the toolbar offers for a page, and a section's menu for its node. */
 export function usePageActions(): (node: NodeLabel) => PageAction[] {

@@ -2,7 +2,7 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -45,7 +45,8 @@ export function WikiLayout(): ReactNode {
   );
 }
 
-function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
+// The layout renders again at each step within the wiki, which the sidebar need not.
+const WikiFrame = memo(function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
   const wide = useWide();
   useWatchedWiki(wiki.id);
   useSearchShortcut(wiki.id);
@@ -59,7 +60,7 @@ function WikiFrame({ wiki }: { wiki: CurrentWiki }): ReactNode {
       </View>
     </WikiContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: "row" },

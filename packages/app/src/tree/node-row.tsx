@@ -3,14 +3,13 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Box, Words } from "../components/ui/bare";
+import { Box, Target, Words } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { MenuButton, type MenuItem, useMenuGestures } from "../components/ui/menu";
 import { Spinner } from "../components/ui/spinner";
 import { linkProps } from "../components/ui/text-link";
-import { showsPress, Touchable } from "../components/ui/touchable";
+import { Touchable } from "../components/ui/touchable";
 import { links } from "../shell/links";
 import { font, size, space } from "../styles/theme";
 import type { TreeRow } from "./rows";
@@ -36,7 +35,7 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
   };
   const { ref, onLongPress } = useMenuGestures(menu);
   return (
-    <View ref={ref} style={[styles.row, selected && styles.selected]}>
+    <Box ref={ref} style={[styles.row, selected && styles.selected]}>
       <Box style={styles.indent(Math.min(depth, DEEPEST_INDENT))} />
       {state === "leaf" ? (
         <Box style={styles.toggle} />
@@ -54,22 +53,23 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
           )}
         </Touchable>
       )}
-      <Pressable
+      <Target
         {...linkProps(links.page(props.wikiId, node.id), props.onOpen)}
         aria-label={count > 0 ? t("row", { title, count }) : title}
         aria-current={selected ? "page" : undefined}
         onLongPress={onLongPress}
-        style={({ pressed }) => [styles.link, showsPress(pressed) && styles.pressed]}
+        style={styles.link}
+        pressedStyle={styles.pressed}
       >
         <Words numberOfLines={1} style={[styles.title, depth === 0 && styles.rootTitle]}>
           {title}
         </Words>
         {count > 0 && <Words style={styles.count}>{count}</Words>}
-      </Pressable>
+      </Target>
       <Box style={styles.menu}>
         <MenuButton menu={menu} />
       </Box>
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
-import type { JSXElementConstructor, ReactNode } from "react";
+import type { JSXElementConstructor, ReactNode, Ref } from "react";
 import {
   type ImageStyle,
+  Pressable,
   type StyleProp,
   Text,
   type TextStyle,
@@ -9,10 +10,11 @@ import {
   type ViewStyle,
 } from "react-native";
 
-// A view and a text for what is drawn by the hundred: markdown and the tree's rows. On a phone they
-// are React Native's own. The web twin draws them several times faster, as bare elements.
+// A view, a text and a pressable with only the props that the app needs. On a phone they are React
+// Native's own. The web twin draws them several times faster, as bare elements.
 
 export interface BoxProps extends Pick<ViewProps, "role" | "accessible" | "collapsable"> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle & TextStyle & ImageStyle>;
   "aria-label"?: string;
   children?: ReactNode;
@@ -28,11 +30,29 @@ export interface WordsProps extends Pick<BoxProps, "role" | "style" | "children"
   "aria-hidden"?: boolean;
   testID?: string;
   selectable?: boolean;
-  numberOfLines?: 1;
+  numberOfLines?: number;
   href?: string;
   hrefAttrs?: { target: string; rel: string };
   onPress?: (event?: PressEvent) => void;
 }
 
+export interface TargetProps extends Omit<BoxProps, "accessible" | "collapsable"> {
+  "aria-checked"?: boolean;
+  "aria-current"?: true | "page";
+  "aria-expanded"?: boolean;
+  href?: string;
+  disabled?: boolean;
+  /** Shown under a resting pointer. */
+  tooltip?: string;
+  /** On a phone. A browser shows a press through `_active` in `style`. */
+  pressedStyle: BoxProps["style"];
+  onPress: (event?: PressEvent) => void;
+  onLongPress?: () => void;
+}
+
 export const Box: JSXElementConstructor<BoxProps> = View;
 export const Words: JSXElementConstructor<WordsProps> = Text;
+
+export function Target({ style, pressedStyle, tooltip: _, ...rest }: TargetProps): ReactNode {
+  return <Pressable {...rest} style={({ pressed }) => [style, pressed && pressedStyle]} />;
+}

@@ -1,57 +1,27 @@
-import type { ReactNode } from "react";
-import { getWebProps } from "react-native-unistyles/web";
-import type { BoxProps, WordsProps } from "./bare";
+import { createElement, type ReactNode } from "react";
+import type { BoxProps, TargetProps, WordsProps } from "./bare";
+import { classOf } from "./style-class";
+import { usePress } from "./use-press";
 
-const classes = new Map<string, string>();
-const keys = new WeakMap<object, string>();
-
-function keyOf(style: unknown): string {
-  if (Array.isArray(style)) return style.map(keyOf).join();
-  if (typeof style !== "object" || style === null) return "";
-  let key = keys.get(style);
-  if (key === undefined) {
-    // Unistyles makes a style's values not enumerable, and adds a property with a random name.
-    const properties = Object.entries(Object.getOwnPropertyDescriptors(style));
-    key = JSON.stringify(
-      properties.flatMap(([name, it]) => (name.startsWith("unistyles_") ? [] : [name, it.value])),
-    );
-    keys.set(style, key);
-  }
-  return key;
-}
-
-/**
- * The class of a style from a style sheet. Unistyles would work it out again for every element, and
- * drop it with its last user, which has the browser restyle the whole document. Here each is worked
- * out once, and the document itself is registered as a user that stays.
- */
-function classOf(style: BoxProps["style"]): string {
-  const key = keyOf(style);
-  let name = classes.get(key);
-  if (name === undefined) {
-    const { className, ref } = getWebProps<HTMLElement>(style);
-    ref?.(document.documentElement);
-    name = className;
-    classes.set(key, name);
-  }
-  return name;
-}
+// The elements' own classes (box, words and so on) are in public/index.html.
 
 export function Box(props: BoxProps): ReactNode {
-  return (
-    <div
-      role={props.role}
-      aria-label={props["aria-label"]}
-      className={`box ${classOf(props.style)}`}
-    >
-      {props.children}
-    </div>
+  return createElement(
+    "div",
+    {
+      ref: props.ref,
+      role: props.role,
+      "aria-label": props["aria-label"],
+      className: `box ${classOf(props.style)}`,
+    },
+    props.children,
   );
 }
 
 export function Words(props: WordsProps): ReactNode {
-  const { href, children } = props;
-  const className = `${props.numberOfLines ? "line" : "words"} ${classOf(props.style)}`;
+  const { href, numberOfLines: lines, children } = props;
+  const cut = lines === 1 ? " line" : " lines";
+  const className = `words${lines ? cut : ""} ${classOf(props.style)}`;
   if (href !== undefined) {
     return (
       <a href={href} {...props.hrefAttrs} onClick={props.onPress} className={className}>
@@ -59,15 +29,38 @@ export function Words(props: WordsProps): ReactNode {
       </a>
     );
   }
-  return (
-    <span
-      role={props.role}
-      aria-level={props["aria-level"]}
-      aria-hidden={props["aria-hidden"]}
-      data-testid={props.testID}
-      className={className}
-    >
-      {children}
-    </span>
+  const heading = props.role === "heading";
+  return createElement(
+    heading ? `h${props["aria-level"] ?? 1}` : "span",
+    {
+      role: heading ? undefined : props.role,
+      "aria-hidden": props["aria-hidden"],
+      "data-testid": props.testID,
+      className,
+      style: lines && lines > 1 ? { WebkitLineClamp: lines } : undefined,
+    },
+    children,
+  );
+}
+
+export function Target(props: TargetProps): ReactNode {
+  const { href } = props;
+  return createElement(
+    href === undefined ? "button" : "a",
+    {
+      ...usePress(props),
+      ref: props.ref,
+      href,
+      type: href === undefined ? "button" : undefined,
+      role: props.role,
+      title: props.tooltip,
+      disabled: props.disabled,
+      "aria-label": props["aria-label"],
+      "aria-checked": props["aria-checked"],
+      "aria-current": props["aria-current"],
+      "aria-expanded": props["aria-expanded"],
+      className: `box target ${classOf(props.style)}`,
+    },
+    props.children,
   );
 }

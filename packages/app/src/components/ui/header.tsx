@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { space } from "../../styles/theme";
+import { Box } from "./bare";
 
 /** The bar on top of a screen or the sidebar, clear of the status bar. */
 export function Header({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.frame}>
-      <View style={styles.bar}>{children}</View>
-    </View>
+    <Box style={styles.frame}>
+      <Box style={styles.bar}>{children}</Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
-import { type ReactNode, type RefObject, useEffect, useRef } from "react";
+import type { ReactNode, Ref } from "react";
 import type { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { setTooltip } from "../../device/pointer";
 import { size } from "../../styles/theme";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
@@ -13,17 +12,15 @@ interface Props {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  ref?: RefObject<View | null>;
+  ref?: Ref<View>;
 }
 
 export function IconButton({ icon, label, onPress, disabled, ref }: Props): ReactNode {
-  const ownRef = useRef<View>(null);
-  const target = ref ?? ownRef;
-  useEffect(() => setTooltip(target.current, label), [target, label]);
   return (
     <Touchable
-      ref={target}
+      ref={ref}
       aria-label={label}
+      tooltip={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.button}

@@ -8,7 +8,7 @@ function moveFocus(event: KeyboardEvent): void {
   const step = STEPS[event.key];
   if (!step) return;
   event.preventDefault();
-  const items = [...document.querySelectorAll<HTMLElement>("[role=menuitem]:not([aria-disabled])")];
+  const items = [...document.querySelectorAll<HTMLElement>("[role=menuitem]:enabled")];
   const current = items.findIndex((item) => item === document.activeElement);
   items.at((current + step) % items.length)?.focus();
 }

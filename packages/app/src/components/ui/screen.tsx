@@ -2,12 +2,12 @@ import { type Href, useFocusEffect } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { setWindowTitle } from "../../device/window";
 import { goBack } from "../../shell/links";
 import { OfflineBanner } from "../../shell/offline-banner";
 import { space } from "../../styles/theme";
+import { Box } from "./bare";
 import { Column } from "./column";
 import { Header } from "./header";
 import { IconButton } from "./icon-button";
@@ -29,7 +29,7 @@ export function Screen({ title, back, actions, echoTitle, children }: Props): Re
   const { t } = useTranslation();
   useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
   return (
-    <View role="main" style={styles.screen}>
+    <Box role="main" style={styles.screen}>
       <Header>
         {back && <IconButton icon={ArrowLeft} label={t("back")} onPress={() => goBack(back)} />}
         <Text
@@ -40,11 +40,11 @@ export function Screen({ title, back, actions, echoTitle, children }: Props): Re
         >
           {echoTitle !== false && title}
         </Text>
-        {actions && <View style={styles.actions}>{actions}</View>}
+        {actions && <Box style={styles.actions}>{actions}</Box>}
       </Header>
       <OfflineBanner />
-      <View style={styles.body}>{children}</View>
-    </View>
+      <Box style={styles.body}>{children}</Box>
+    </Box>
   );
 }
 

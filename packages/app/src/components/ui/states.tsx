@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { failureCode, isGone } from "../../data/failure";
 import { useOnline } from "../../data/online";
 import { errorText } from "../../i18n/error-text";
 import { space } from "../../styles/theme";
+import { Box } from "./bare";
 import { Button } from "./button";
 import { Spinner } from "./spinner";
 import { Text } from "./text";
@@ -14,20 +14,20 @@ import { showFailure } from "./toast-store";
 /** One quiet line and at most one button. */
 export function Empty({ text, action }: { text: string; action?: ReactNode }): ReactNode {
   return (
-    <View style={styles.centre}>
+    <Box style={styles.centre}>
       <Text kind="small" tone="quiet" style={styles.line}>
         {text}
       </Text>
       {action}
-    </View>
+    </Box>
   );
 }
 
 export function Loading(): ReactNode {
   return (
-    <View style={styles.centre}>
+    <Box style={styles.centre}>
       <Spinner />
-    </View>
+    </Box>
   );
 }
 

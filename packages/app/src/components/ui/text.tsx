@@ -1,15 +1,15 @@
 import type { Palette } from "@aiwiki/protocol/palette";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { font } from "../../styles/theme";
+import { Words, type WordsProps } from "./bare";
 
 export type Tone = keyof Pick<
   Palette,
   "text" | "quiet" | "link" | "danger" | "onFill" | "added" | "removed"
 >;
 
-const kinds = {
+const kindStyles = StyleSheet.create({
   title: { fontFamily: font.strong, fontSize: 26, lineHeight: 34, letterSpacing: -0.4 },
   heading: { fontFamily: font.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: font.regular, fontSize: 16, lineHeight: 22 },
@@ -17,17 +17,23 @@ const kinds = {
   small: { fontFamily: font.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 16 },
   mono: { fontFamily: font.mono, fontSize: 13, lineHeight: 20 },
-};
+});
 
-interface Props extends TextProps {
-  kind?: keyof typeof kinds;
+const toneStyles = StyleSheet.create(({ colors }) => ({
+  text: { color: colors.text },
+  quiet: { color: colors.quiet },
+  link: { color: colors.link },
+  danger: { color: colors.danger },
+  onFill: { color: colors.onFill },
+  added: { color: colors.added },
+  removed: { color: colors.removed },
+}));
+
+interface Props extends WordsProps {
+  kind?: Exclude<keyof typeof kindStyles, "useVariants">;
   tone?: Tone;
 }
 
 export function Text({ kind = "body", tone = "text", style, ...rest }: Props): ReactNode {
-  return <NativeText {...rest} style={[styles.text(kind, tone), style]} />;
+  return <Words {...rest} style={[kindStyles[kind], toneStyles[tone], style]} />;
 }
-
-const styles = StyleSheet.create((theme) => ({
-  text: (kind: keyof typeof kinds, tone: Tone) => ({ ...kinds[kind], color: theme.colors[tone] }),
-}));

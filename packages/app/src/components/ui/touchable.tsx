@@ -1,29 +1,23 @@
-import type { ReactNode, Ref } from "react";
-import { Platform, Pressable, type PressableProps, type View, type ViewProps } from "react-native";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { size } from "../../styles/theme";
+import { Target, type TargetProps } from "./bare";
 
-interface Props extends Omit<PressableProps, "style"> {
-  ref?: Ref<View>;
-  style?: ViewProps["style"];
+interface Props extends Omit<TargetProps, "pressedStyle"> {
   selected?: boolean;
-}
-
-/** A browser shows a press through `_active`: a change of style there restyles the whole document. */
-export function showsPress(pressed: boolean): boolean {
-  return pressed && Platform.OS !== "web";
 }
 
 /** A rounded target that fills when hovered, pressed or selected. A button unless told otherwise. */
 export function Touchable({ style, selected, role = "button", ...rest }: Props): ReactNode {
   return (
-    <Pressable
+    <Target
       {...rest}
       role={role}
-      style={({ pressed }) => [
+      pressedStyle={styles.filled}
+      style={[
         styles.target,
         style,
-        (showsPress(pressed) || selected) && styles.filled,
+        selected && styles.filled,
         rest.disabled ? styles.disabled : styles.enabled,
       ]}
     />

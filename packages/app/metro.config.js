@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// A browser draws the same icons as plain SVG, several times faster than through react-native-svg.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === "web" ? name.replace(/^lucide-react-native\//, "lucide-react/") : name,
+    platform,
+  );
+
+module.exports = config;
