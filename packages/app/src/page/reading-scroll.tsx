@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { createContext, type ReactNode, use, useEffect, useId, useRef, useState } from "react";
+import { createContext, memo, type ReactNode, use, useEffect, useId, useRef, useState } from "react";
 import { ScrollView, type View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { create } from "zustand";
@@ -25,7 +25,7 @@ function useKeptDrawn(): boolean {
       ids: [id, ...ids.filter((other) => other !== id)].slice(0, PAGES_KEPT_DRAWN),
     }));
   }, [focused, id]);
-  return useRecentPages(({ ids }) => ids.includes(id)) || focused;
+  return useRecentPages(({ ids }) => focused || ids.includes(id));
 }
 
 interface Props {
@@ -33,12 +33,15 @@ interface Props {
   children: ReactNode;
 }
 
-export function ReadingScroll({ onPastTitle, children }: Props): ReactNode {
+export function ReadingScroll(props: Props): ReactNode {
   const [position] = useState(() => new ReadingPosition());
-  const drawn = useKeptDrawn();
+  return useKeptDrawn() && <Scroller {...props} position={position} />;
+}
+
+const Scroller = memo(function Scroller(props: Props & { position: ReadingPosition }): ReactNode {
+  const { position, onPastTitle, children } = props;
   const scroll = useRef<ScrollView>(null);
-  useEffect(() => (drawn ? position.attach(scroll.current) : undefined), [drawn, position]);
-  if (!drawn) return null;
+  useEffect(() => position.attach(scroll.current), [position]);
   return (
     <Position value={position}>
       <ScrollView
@@ -62,7 +65,7 @@ export function ReadingScroll({ onPastTitle, children }: Props): ReactNode {
       </ScrollView>
     </Position>
   );
-}
+});
 
 /** Calls `load` once the reader is within two screens of the end. */
 export function useNearEnd(enabled: boolean, load: () => unknown): void {

@@ -1,4 +1,5 @@
 import { type ReactNode, startTransition, useEffect, useState } from "react";
+import { afterPaint } from "./after-paint";
 
 /**
  * How much of something long to draw now. It starts at one `step` and grows by another after each
@@ -10,8 +11,7 @@ function useDrawBudget(total: number, step: number): number {
   useEffect(() => {
     if (budget >= total) return undefined;
     const next = budget + step >= total ? total + step : budget + step;
-    const timer = setTimeout(() => startTransition(() => setBudget(next)), 16);
-    return () => clearTimeout(timer);
+    return afterPaint(() => startTransition(() => setBudget(next)));
   }, [budget, total, step]);
   return budget;
 }

@@ -1,6 +1,6 @@
-import { type Href, useFocusEffect } from "expo-router";
+import { type Href, useIsFocused } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { setWindowTitle } from "../../device/window";
@@ -27,7 +27,6 @@ interface Props {
 /** A header and the Offline banner above a body that scrolls by itself, such as a list. */
 export function Screen({ title, back, actions, echoTitle, children }: Props): ReactNode {
   const { t } = useTranslation();
-  useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
   return (
     <Box role="main" style={styles.screen}>
       <Header>
@@ -42,10 +41,20 @@ export function Screen({ title, back, actions, echoTitle, children }: Props): Re
         </Text>
         {actions && <Box style={styles.actions}>{actions}</Box>}
       </Header>
+      <WindowTitle title={title} />
       <OfflineBanner />
       <Box style={styles.body}>{children}</Box>
     </Box>
   );
+}
+
+/** A component of its own, so that covering a screen draws nothing else again. */
+function WindowTitle({ title }: { title: string }): null {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) setWindowTitle(title);
+  }, [focused, title]);
+  return null;
 }
 
 /** A screen for forms and settings: a centred column that scrolls, clear of the keyboard. */
