@@ -99,6 +99,28 @@
           display: none;
         }
       }
+      .even-list {
+        flex: 1;
+        overflow: hidden auto;
+        overflow-anchor: none;
+        contain: strict;
+      }
+      @keyframes spin {
+        to {
+          rotate: 1turn;
+        }
+      }
+      .spinner {
+        flex: none;
+        box-sizing: border-box;
+        width: 18px;
+        height: 18px;
+        margin: 1px;
+        border: 2px solid #8884;
+        border-top-color: currentColor;
+        border-radius: 50%;
+        animation: spin 750ms linear infinite;
+      }
       /* Beside a pointer, a row shows its menu button only while it is pointed at or focused. */
       @media (hover: hover) and (min-width: 720px) {
         .reveals:not(:hover, :focus-within) .revealed {

@@ -1,3 +1,4 @@
+import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import { expect, test } from "vitest";
 import { blockText, splitIntoBlocks } from "./blocks";
 
@@ -30,3 +31,21 @@ test.each([
 ])("%j and %j have different keys", (one, other) => {
   expect(keys(one)).not.toEqual(keys(other));
 });
+
+test.each(["", "[late]: https://late.example", "> [late]: /quoted"])(
+  "blocks parsed in any order give the tokens of a whole parse, with the definition %j",
+  (definition) => {
+    const link = "[[node:0b9d2c1e-7a44-4c6b-9d55-3f2a6e8b1c70|a label]]";
+    const source = [
+      "# *One* &amp; https://example.com",
+      "- [x] [a][late]\n  > quoted",
+      `| a | b |\n| - | - |\n| ${link} | \`c\` <br> |`,
+      definition,
+      "```\ncode\n```\n\n---\n\n<!-- note -->\n\n![x](https://example.com/x.png)",
+    ].join("\n\n");
+    const parsed = splitIntoBlocks(source)
+      .toReversed()
+      .map((block) => block.tokens());
+    expect(parsed.toReversed().flat()).toEqual(markdownParser.parse(source, {}));
+  },
+);

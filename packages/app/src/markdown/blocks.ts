@@ -1,32 +1,46 @@
-import { markdownParser } from "@aiwiki/protocol/markdown/parser";
+import { blockParser, parseInlines } from "@aiwiki/protocol/markdown/parser";
 import { inlineText } from "@aiwiki/protocol/markdown/plain-text";
 
-type Tokens = ReturnType<typeof markdownParser.parse>;
+type Tokens = ReturnType<typeof parseInlines>;
+
+const CHARACTERS_PER_LINE = 80;
 
 /** A top-level paragraph, list, table or the like. */
 export interface Block {
   /** The same for as long as the block reads the same, whatever is edited around it. */
   key: string;
-  tokens: Tokens;
-  /** Roughly what it costs to draw, in elements. */
-  weight: number;
+  /** Parses the block's text when first called, so that a long body needn't be parsed at once. */
+  tokens: () => Tokens;
+  /** Roughly how many lines it takes. */
+  lines: number;
 }
 
 export function splitIntoBlocks(source: string): Block[] {
-  const blocks: Block[] = [];
+  const env: Parameters<typeof parseInlines>[1] = {};
+  const tokens = blockParser.parse(source, env);
+  // Link definitions reach across blocks, and the parser bounds their use per call.
+  const atOnce = env.references !== undefined;
   const repeats = new Map<string, number>();
-  let tokens: Tokens = [];
-  for (const token of markdownParser.parse(source, {})) {
-    tokens.push(token);
-    if (token.level > 0 || token.nesting === 1) continue;
-    const content = signature(tokens);
+  return groupTopLevel(atOnce ? parseInlines(tokens, env) : tokens).map((group) => {
+    const content = signature(group);
     const repeat = repeats.get(content) ?? 0;
     repeats.set(content, repeat + 1);
-    const weight = tokens.reduce((sum, part) => sum + 1 + (part.children?.length ?? 0), 0);
-    blocks.push({ key: `${repeat} ${content}`, tokens, weight });
-    tokens = [];
+    let parsed = atOnce ? group : undefined;
+    return {
+      key: `${repeat} ${content}`,
+      tokens: () => (parsed ??= parseInlines(group, env)),
+      lines: Math.max(1, countLines(group)),
+    };
+  });
+}
+
+function groupTopLevel(tokens: Tokens): Tokens[] {
+  const groups: Tokens[] = [];
+  for (const token of tokens) {
+    if (token.level === 0 && token.nesting >= 0) groups.push([]);
+    groups.at(-1)?.push(token);
   }
-  return blocks;
+  return groups;
 }
 
 /** Includes link targets, which a definition elsewhere in the body can change. */
@@ -39,9 +53,20 @@ function signature(tokens: Tokens): string {
   return text;
 }
 
+function countLines(tokens: Tokens): number {
+  let lines = 0;
+  for (const { type, content } of tokens) {
+    if (type === "inline") lines += 1 + content.length / CHARACTERS_PER_LINE;
+    // Code is one piece of text, and its lines cost little to draw.
+    else if (content) lines += content.split("\n").length / 2;
+  }
+  return lines;
+}
+
 /** What a reader sees of a block. */
-export function blockText({ tokens }: Block): string {
-  return tokens
+export function blockText(block: Block): string {
+  return block
+    .tokens()
     .map(({ children, content }) => (children ? inlineText(children) : content))
     .join(" ");
 }

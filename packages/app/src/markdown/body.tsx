@@ -8,8 +8,8 @@ import { bestMatch } from "./find";
 import { prose } from "./prose";
 import { rules } from "./rules";
 
-/** About a screenful of ordinary prose. */
-const WEIGHT_PER_STEP = 80;
+/** About a screenful. */
+const LINES_PER_STEP = 30;
 
 const OPENING_CHARACTERS = 4000;
 
@@ -37,7 +37,7 @@ export function Body({ source, target }: Props): ReactNode {
     () => (terms?.length ? bestMatch(blocks.map(blockText), terms) : -1),
     [blocks, terms],
   );
-  return useGradual(blocks, (block) => block.weight, WEIGHT_PER_STEP).map((block, index) => (
+  return useGradual(blocks, (block) => block.lines, LINES_PER_STEP).map((block, index) => (
     <BlockView key={block.key} block={block} matchRef={index === match ? target?.ref : undefined} />
   ));
 }
@@ -49,11 +49,11 @@ interface BlockProps {
 
 const BlockView = memo(
   function BlockView({ block, matchRef }: BlockProps): ReactNode {
-    const heading = block.tokens[0]?.type === "heading_open";
+    const heading = block.tokens()[0]?.type === "heading_open";
     const props = {
       collapsable: false,
       style: heading ? prose.headingBlock : prose.block,
-      children: tokensToAST(block.tokens).map((node) => renderer.renderNode(node, [])),
+      children: tokensToAST(block.tokens()).map((node) => renderer.renderNode(node, [])),
     };
     // Only a real view can be measured.
     return matchRef ? <View ref={matchRef} {...props} /> : <Box {...props} />;

@@ -1,12 +1,12 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { type ReactNode, type RefObject, useCallback, useEffect, useRef } from "react";
+import { type ReactNode, useCallback, useEffect, useRef } from "react";
+import { EvenList } from "../components/ui/even-list";
 import { QueryState } from "../components/ui/states";
 import { showFailure } from "../components/ui/toast-store";
 import { useWiki } from "../data/current-wiki";
 import { isGone } from "../data/failure";
 import { useNodeActions } from "../node-actions/use-node-actions";
-import { space } from "../styles/theme";
+import { size } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
 import { FirstSteps } from "./first-steps";
 import { MovingRow } from "./moving-row";
@@ -16,7 +16,9 @@ import type { TreeRow } from "./rows";
 import { toggleNode, useTreeState } from "./tree-state";
 import { useTreeRows } from "./use-tree-rows";
 
-const LIST_PADDING = { paddingVertical: space.sm };
+function idOf(row: TreeRow): string {
+  return row.node.id;
+}
 
 interface Props {
   /** False while another screen covers the tree, which then stops refreshing. */
@@ -30,8 +32,6 @@ export function Tree({ inFront, refresh }: Props): ReactNode {
   const { rows, reads } = useTreeRows(inFront);
   const { itemsFor, sheets } = useNodeActions();
   const current = useTreeState((state) => state.current);
-  const list = useRef<FlashListRef<TreeRow>>(null);
-  useScrollToCurrent(list, rows, inFront ? current : null);
 
   const shown = useRef(rows);
   useEffect(() => {
@@ -61,18 +61,15 @@ export function Tree({ inFront, refresh }: Props): ReactNode {
   if (rows.length === 0) return root && <QueryState query={root} />;
   return (
     <>
-      <FlashList
-        ref={list}
+      <EvenList
         testID="tree"
-        data={rows}
-        extraData={current}
-        keyExtractor={(row) => row.node.id}
-        drawDistance={100}
-        contentContainerStyle={LIST_PADDING}
-        refreshing={refresh.pending}
-        onRefresh={refresh.run}
-        ListFooterComponent={!wide && rows[0]?.state === "leaf" ? FirstSteps : null}
-        renderItem={({ item, index }) => (
+        items={rows}
+        keyOf={idOf}
+        rowHeight={wide ? size.pointer : size.touch}
+        reveal={inFront ? current : null}
+        refresh={refresh}
+        footer={!wide && rows[0]?.state === "leaf" ? <FirstSteps /> : null}
+        renderRow={(item, index) => (
           <MovingRow id={item.node.id} index={index}>
             <NodeRow
               {...item}
@@ -88,25 +85,4 @@ export function Tree({ inFront, refresh }: Props): ReactNode {
       {sheets}
     </>
   );
-}
-
-/** Brings the current page's row into view, once, as soon as the tree has it. */
-function useScrollToCurrent(
-  list: RefObject<FlashListRef<TreeRow> | null>,
-  rows: readonly TreeRow[],
-  current: string | null,
-): void {
-  const revealed = useRef<string | null>(null);
-  const index = rows.findIndex((row) => row.node.id === current);
-  useEffect(() => {
-    if (index === -1 || revealed.current === current) return undefined;
-    // The list lays its new rows out first.
-    const timer = setTimeout(() => {
-      revealed.current = current;
-      const visible = list.current?.computeVisibleIndices();
-      if (!visible || (index >= visible.startIndex && index < visible.endIndex)) return;
-      void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
-    }, 100);
-    return () => clearTimeout(timer);
-  }, [list, index, current]);
 }

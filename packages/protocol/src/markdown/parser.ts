@@ -21,14 +21,21 @@ export function createMarkdownParser(): MarkdownIt {
 
 export const markdownParser = createMarkdownParser();
 
+const AFTER_BLOCKS = ["strip_references", "task_boxes", "inline", "linkify", "text_join"];
+
 /** Finds blocks and link definitions only, which is many times faster than a whole parse. */
-export const blockParser = createMarkdownParser().disable([
-  "strip_references",
-  "task_boxes",
-  "inline",
-  "linkify",
-  "text_join",
-]);
+export const blockParser = createMarkdownParser().disable(AFTER_BLOCKS);
+
+const inlineParser = createMarkdownParser();
+inlineParser.core.ruler.enableOnly(AFTER_BLOCKS);
+
+/** Does the rest of the parse for some of `blockParser`'s blocks, in place, with the same `env`. */
+export function parseInlines(tokens: Token[], env: Env): Token[] {
+  const parse = new inlineParser.core.State("", inlineParser, env);
+  parse.tokens = tokens;
+  inlineParser.core.process(parse);
+  return parse.tokens;
+}
 
 /** Stops at the block past `maxBlocks`: 2 MB can hold a million, which take seconds to parse. */
 export function parseBlocks(markdown: string, env: Env, maxBlocks: number): Token[] {

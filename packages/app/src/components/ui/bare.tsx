@@ -37,6 +37,7 @@ export interface WordsProps extends Pick<BoxProps, "role" | "style" | "children"
 }
 
 export interface TargetProps extends Omit<BoxProps, "accessible" | "collapsable"> {
+  "aria-busy"?: boolean;
   "aria-checked"?: boolean;
   "aria-current"?: true | "page";
   "aria-expanded"?: boolean;

@@ -56,6 +56,7 @@ export function Target(props: TargetProps): ReactNode {
       title: props.tooltip,
       disabled: props.disabled,
       "aria-label": props["aria-label"],
+      "aria-busy": props["aria-busy"],
       "aria-checked": props["aria-checked"],
       "aria-current": props["aria-current"],
       "aria-expanded": props["aria-expanded"],

@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Pressable, View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { size, space } from "../../styles/theme";
+import { Box, type BoxProps, Target } from "./bare";
 import { Icon } from "./icon";
 import { Spinner } from "./spinner";
 import { Text, type Tone } from "./text";
@@ -29,45 +29,42 @@ interface Props {
   compact?: boolean;
   /** For a label that needs its row to make sense, such as "Revoke". */
   "aria-label"?: string;
-  style?: ViewProps["style"];
+  style?: BoxProps["style"];
 }
 
 export function Button(props: Props): ReactNode {
   const { label, kind = "secondary", icon, pending = false, disabled = false, compact } = props;
   return (
-    <Pressable
+    <Target
       role="button"
       aria-label={props["aria-label"] ?? label}
       aria-busy={pending}
       disabled={disabled || pending}
       onPress={() => props.onPress()}
-      style={[styles.target, compact && styles.compactTarget, props.style]}
+      style={[
+        styles.target,
+        compact && styles.compactTarget,
+        !disabled && !pending && styles.enabled,
+        props.style,
+      ]}
+      pressedStyle={styles.pressed}
     >
-      {({ pressed, hovered }) => (
-        <View
-          style={[
-            styles.face,
-            styles[kind],
-            compact && styles.compactFace,
-            hovered && styles.hovered,
-            pressed && styles.pressed,
-            disabled && styles.disabled,
-          ]}
-        >
-          <View style={[styles.content, pending && styles.hidden]}>
-            {icon && <Icon icon={icon} size={16} tone={tones[kind]} />}
-            <Text kind="label" tone={tones[kind]} style={styles.label}>
-              {label}
-            </Text>
-          </View>
-          {pending && (
-            <View style={styles.spinner}>
-              <Spinner tone={tones[kind]} />
-            </View>
-          )}
-        </View>
-      )}
-    </Pressable>
+      <Box
+        style={[styles.face, styles[kind], compact && styles.compactFace, disabled && styles.disabled]}
+      >
+        <Box style={[styles.content, pending && styles.hidden]}>
+          {icon && <Icon icon={icon} size={16} tone={tones[kind]} />}
+          <Text kind="label" tone={tones[kind]} style={styles.label}>
+            {label}
+          </Text>
+        </Box>
+        {pending && (
+          <Box style={styles.spinner}>
+            <Spinner tone={tones[kind]} />
+          </Box>
+        )}
+      </Box>
+    </Target>
   );
 }
 
@@ -75,6 +72,7 @@ const styles = StyleSheet.create((theme) => ({
   target: { borderRadius: size.radius, justifyContent: "center", maxWidth: "100%" },
   compactTarget: { minHeight: { phone: size.touch, wide: size.pointer } },
   face: {
+    position: "relative",
     minHeight: size.touch,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
@@ -88,7 +86,7 @@ const styles = StyleSheet.create((theme) => ({
   outline: { borderWidth: 1, borderColor: theme.colors.outline },
   ghost: { backgroundColor: "transparent" },
   danger: { backgroundColor: theme.colors.dangerFill },
-  hovered: { filter: "brightness(0.94)" },
+  enabled: { _web: { _hover: { filter: "brightness(0.94)" }, _active: { opacity: 0.75 } } },
   pressed: { opacity: 0.75 },
   disabled: { opacity: 0.5 },
   content: { flexDirection: "row", alignItems: "center", gap: space.sm, maxWidth: "100%" },

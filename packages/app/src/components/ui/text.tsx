@@ -19,7 +19,7 @@ const kindStyles = StyleSheet.create({
   mono: { fontFamily: font.mono, fontSize: 13, lineHeight: 20 },
 });
 
-const toneStyles = StyleSheet.create(({ colors }) => ({
+export const toneStyles = StyleSheet.create(({ colors }) => ({
   text: { color: colors.text },
   quiet: { color: colors.quiet },
   link: { color: colors.link },
