@@ -1,6 +1,7 @@
-import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
+import { memo, type ReactNode, startTransition, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { AstRenderer, tokensToAST } from "react-native-markdown-display";
+import { afterPaint } from "../components/ui/after-paint";
 import { Box } from "../components/ui/bare";
 import { useGradual } from "../components/ui/gradual";
 import { type Block, blockText, splitIntoBlocks } from "./blocks";
@@ -13,10 +14,15 @@ const LINES_PER_STEP = 30;
 
 const OPENING_CHARACTERS = 4000;
 
-/** Enough of a long body for its first screen, which then needn't wait until the rest is parsed. */
-function opening(source: string): string {
+/** At first, only enough of a long body for one screen, which needn't wait until the rest is parsed. */
+function useOpeningFirst(source: string, wholeAtOnce: boolean): string {
   const end = source.indexOf("\n", OPENING_CHARACTERS);
-  return end === -1 ? source : source.slice(0, end);
+  const [whole, setWhole] = useState(wholeAtOnce || end === -1);
+  useEffect(
+    () => (whole ? undefined : afterPaint(() => startTransition(() => setWhole(true)))),
+    [whole],
+  );
+  return whole || end === -1 ? source : source.slice(0, end);
 }
 
 const renderer = new AstRenderer(rules, {});
@@ -31,7 +37,7 @@ interface Props {
 export function Body({ source, target }: Props): ReactNode {
   const terms = target?.terms;
   // The best match may be anywhere, so a search waits for the whole text.
-  const parsed = useDeferredValue(source, terms?.length ? source : opening(source));
+  const parsed = useOpeningFirst(source, Boolean(terms?.length));
   const blocks = useMemo(() => splitIntoBlocks(parsed), [parsed]);
   const match = useMemo(
     () => (terms?.length ? bestMatch(blocks.map(blockText), terms) : -1),

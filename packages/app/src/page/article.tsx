@@ -58,7 +58,6 @@ export const Article = memo(function Article(props: Props): ReactNode {
 
 /** The node itself, which is where a search found its words. */
 function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
-  const { t } = useTranslation("page");
   const terms = useMemo(() => findTerms(find), [find]);
   const matchRef = useScrollToMatch();
   const blank = node.body_md.trim() === "" && node.child_count === 0;
@@ -66,17 +65,22 @@ function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
     <Terms value={terms}>
       <PageHead node={node} />
       <Body source={node.body_md} target={{ terms, ref: matchRef }} />
-      {blank && node.parent_id !== null && (
-        <Text tone="quiet" style={styles.note}>
-          {t("empty")}
-        </Text>
-      )}
+      {blank && node.parent_id !== null && <EmptyNote />}
       {node.parent_id === null && node.child_count === 0 && (
         <Box style={styles.note}>
           <FirstSteps />
         </Box>
       )}
     </Terms>
+  );
+}
+
+function EmptyNote(): ReactNode {
+  const { t } = useTranslation("page");
+  return (
+    <Box style={styles.note}>
+      <Text tone="quiet">{t("empty")}</Text>
+    </Box>
   );
 }
 

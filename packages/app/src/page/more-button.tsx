@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { Box } from "../components/ui/bare";
 import { Button } from "../components/ui/button";
 import { showFailure } from "../components/ui/toast-store";
 import { space } from "../styles/theme";
@@ -22,15 +23,16 @@ export function MoreButton({ paging }: { paging: Paging }): ReactNode {
   }
   return (
     paging.hasNextPage && (
-      <Button
-        kind="ghost"
-        label={t("showMore")}
-        pending={paging.isFetchingNextPage}
-        onPress={() => void load()}
-        style={styles.button}
-      />
+      <Box style={styles.centre}>
+        <Button
+          kind="ghost"
+          label={t("showMore")}
+          pending={paging.isFetchingNextPage}
+          onPress={() => void load()}
+        />
+      </Box>
     )
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: "center", marginTop: space.lg } });
+const styles = StyleSheet.create({ centre: { alignItems: "center", marginTop: space.lg } });

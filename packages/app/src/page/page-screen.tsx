@@ -1,7 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Section } from "@aiwiki/protocol/nodes";
 import { useIsFocused, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Menu, MenuItem } from "../components/ui/menu";
 import { Screen } from "../components/ui/screen";
@@ -40,7 +40,9 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
     { wiki_id: wiki.id, node_id: nodeId },
     { ...UNTIL_REVISED, subscribed: focused },
   );
-  const batches = isGone(query.error) ? undefined : query.data?.pages;
+  const latest = isGone(query.error) ? undefined : query.data?.pages;
+  // A reply is drawn in slices, between which the page still scrolls. One from memory is not.
+  const batches = useDeferredValue(latest);
   const node = batches?.[0]?.node;
   // As text, so that an edit of the page doesn't open again what the reader has since closed.
   const ancestors = node?.path.map((ancestor) => ancestor.id).join(" ");
@@ -66,7 +68,8 @@ export function PageView({ nodeId, find = "", home = false }: Props): ReactNode 
     [t, pageActions, itemsFor],
   );
   // The query's own object is new at each render, which would draw the whole article again.
-  const { hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
+  const { hasNextPage, isFetchingNextPage, isError, fetchNextPage } = query;
+  const isFetching = query.isFetching || batches !== latest;
   const paging = useMemo(
     () => ({ hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage }),
     [hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage],

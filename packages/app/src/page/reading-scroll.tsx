@@ -1,5 +1,14 @@
 import { useIsFocused } from "expo-router";
-import { createContext, memo, type ReactNode, use, useEffect, useId, useRef, useState } from "react";
+import {
+  createContext,
+  memo,
+  type ReactNode,
+  use,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from "react";
 import { ScrollView, type View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { create } from "zustand";
@@ -82,5 +91,6 @@ function ignore(): void {}
 
 const styles = StyleSheet.create((_, runtime) => ({
   scroll: { flex: 1, _web: { outlineOffset: -2 } },
-  content: { paddingBottom: space.huge + runtime.insets.bottom },
+  // A flex column would lay all its blocks out again whenever one is added.
+  content: { paddingBottom: space.huge + runtime.insets.bottom, _web: { display: "block" } },
 }));

@@ -5,7 +5,10 @@ import { Banner } from "../components/ui/banner";
 import { useOnline } from "../data/online";
 
 export function OfflineBanner(): ReactNode {
+  return useOnline() ? null : <Notice />;
+}
+
+function Notice(): ReactNode {
   const { t } = useTranslation("shell");
-  if (useOnline()) return null;
   return <Banner edgeToEdge icon={CloudOff} title={t("offline")} detail={t("offlineDetail")} />;
 }

@@ -50,7 +50,12 @@ export function Button(props: Props): ReactNode {
       pressedStyle={styles.pressed}
     >
       <Box
-        style={[styles.face, styles[kind], compact && styles.compactFace, disabled && styles.disabled]}
+        style={[
+          styles.face,
+          styles[kind],
+          compact && styles.compactFace,
+          disabled && styles.disabled,
+        ]}
       >
         <Box style={[styles.content, pending && styles.hidden]}>
           {icon && <Icon icon={icon} size={16} tone={tones[kind]} />}

@@ -45,7 +45,9 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
   const first = found === -1 ? top.index : found;
   useLayoutEffect(() => {
     if (!scroller.current || (first === top.index && !top.jump)) return;
-    offset.current = top.jump ? first * rowHeight : offset.current + (first - top.index) * rowHeight;
+    offset.current = top.jump
+      ? first * rowHeight
+      : offset.current + (first - top.index) * rowHeight;
     scroller.current.scrollTop = offset.current;
     setTop({ index: first, key: top.key });
   }, [first, top, rowHeight]);
