@@ -99,11 +99,25 @@
           display: none;
         }
       }
+      .reading {
+        flex: 1;
+        min-height: 0;
+        overflow: hidden auto;
+        outline-offset: -2px;
+        will-change: scroll-position;
+      }
+      /* In flow: a flex column would lay all its blocks out again whenever one is added. */
+      .reading > div {
+        position: relative;
+        box-sizing: border-box;
+        margin-inline: auto;
+      }
       .even-list {
         flex: 1;
         overflow: hidden auto;
         overflow-anchor: none;
         contain: strict;
+        will-change: scroll-position;
       }
       @keyframes spin {
         to {

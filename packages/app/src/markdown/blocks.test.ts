@@ -1,13 +1,13 @@
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import { expect, test } from "vitest";
-import { blockText, splitIntoBlocks } from "./blocks";
+import { blocksOf, blockText } from "./blocks";
 
 function keys(source) {
-  return splitIntoBlocks(source).map((block) => block.key);
+  return blocksOf(source).map((block) => block.key);
 }
 
 test("a body splits at its top level only", () => {
-  const blocks = splitIntoBlocks("# One\n\n- a\n\n  b\n- c\n\n```\nx\n\ny\n```\n\n---");
+  const blocks = blocksOf("# One\n\n- a\n\n  b\n- c\n\n```\nx\n\ny\n```\n\n---");
   expect(blocks.map((block) => blockText(block).trim().replace(/\s+/g, " "))).toEqual([
     "One",
     "a b c",
@@ -43,7 +43,7 @@ test.each(["", "[late]: https://late.example", "> [late]: /quoted"])(
       definition,
       "```\ncode\n```\n\n---\n\n<!-- note -->\n\n![x](https://example.com/x.png)",
     ].join("\n\n");
-    const parsed = splitIntoBlocks(source)
+    const parsed = blocksOf(source)
       .toReversed()
       .map((block) => block.tokens());
     expect(parsed.toReversed().flat()).toEqual(markdownParser.parse(source, {}));

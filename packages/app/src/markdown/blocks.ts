@@ -1,9 +1,12 @@
 import { blockParser, parseInlines } from "@aiwiki/protocol/markdown/parser";
 import { inlineText } from "@aiwiki/protocol/markdown/plain-text";
+import { LRUCache } from "lru-cache";
 
 type Tokens = ReturnType<typeof parseInlines>;
 
 const CHARACTERS_PER_LINE = 80;
+/** Some dozens of pages. Their tokens take many times the room of their text. */
+const CHARACTERS_REMEMBERED = 500_000;
 
 /** A top-level paragraph, list, table or the like. */
 export interface Block {
@@ -15,7 +18,18 @@ export interface Block {
   lines: number;
 }
 
-export function splitIntoBlocks(source: string): Block[] {
+const remembered = new LRUCache<string, Block[]>({
+  maxSize: CHARACTERS_REMEMBERED,
+  sizeCalculation: (_, source) => source.length + 1,
+  memoMethod: splitIntoBlocks,
+});
+
+/** A body that was read a short while ago is not parsed again. */
+export function blocksOf(source: string): Block[] {
+  return remembered.memo(source);
+}
+
+function splitIntoBlocks(source: string): Block[] {
   const env: Parameters<typeof parseInlines>[1] = {};
   const tokens = blockParser.parse(source, env);
   // Link definitions reach across blocks, and the parser bounds their use per call.

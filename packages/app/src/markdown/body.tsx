@@ -4,13 +4,11 @@ import { AstRenderer, tokensToAST } from "react-native-markdown-display";
 import { afterPaint } from "../components/ui/after-paint";
 import { Box } from "../components/ui/bare";
 import { useGradual } from "../components/ui/gradual";
-import { type Block, blockText, splitIntoBlocks } from "./blocks";
+import { isWide } from "../styles/use-wide";
+import { type Block, blocksOf, blockText } from "./blocks";
 import { bestMatch } from "./find";
 import { prose } from "./prose";
 import { rules } from "./rules";
-
-/** About a screenful. */
-const LINES_PER_STEP = 30;
 
 const OPENING_CHARACTERS = 4000;
 
@@ -38,12 +36,14 @@ export function Body({ source, target }: Props): ReactNode {
   const terms = target?.terms;
   // The best match may be anywhere, so a search waits for the whole text.
   const parsed = useOpeningFirst(source, Boolean(terms?.length));
-  const blocks = useMemo(() => splitIntoBlocks(parsed), [parsed]);
+  const blocks = useMemo(() => blocksOf(parsed), [parsed]);
   const match = useMemo(
     () => (terms?.length ? bestMatch(blocks.map(blockText), terms) : -1),
     [blocks, terms],
   );
-  return useGradual(blocks, (block) => block.lines, LINES_PER_STEP).map((block, index) => (
+  // About a screenful at a time. A phone wraps each line once more.
+  const step = isWide() ? 30 : 18;
+  return useGradual(blocks, (block) => block.lines, step).map((block, index) => (
     <BlockView key={block.key} block={block} matchRef={index === match ? target?.ref : undefined} />
   ));
 }

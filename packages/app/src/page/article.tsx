@@ -11,6 +11,7 @@ import { findTerms } from "../markdown/find";
 import { Terms } from "../markdown/highlight";
 import { LinkTitles } from "../markdown/links";
 import { space } from "../styles/theme";
+import { isWide } from "../styles/use-wide";
 import { FirstSteps } from "../tree/first-steps";
 import { Backlinks } from "./backlinks";
 import { MoreButton, type Paging } from "./more-button";
@@ -19,8 +20,6 @@ import { ReadingScroll, useNearEnd, useScrollToMatch } from "./reading-scroll";
 import { SectionView } from "./section-view";
 
 /** Sections are weighed in characters, which needs no parsing. */
-const CHARACTERS_PER_STEP = 1500;
-
 function weigh(section: Section): number {
   return 300 + section.body_md.length + 100 * section.children.length;
 }
@@ -90,7 +89,8 @@ interface SectionsProps extends Pick<Props, "node" | "batches" | "paging"> {
 
 function Sections({ node, batches, paging, menuFor }: SectionsProps): ReactNode {
   const sections = useMemo(() => joinSections(batches), [batches]);
-  const drawn = useGradual(sections, weigh, CHARACTERS_PER_STEP, node.body_md.length);
+  const screenful = isWide() ? 1500 : 1000;
+  const drawn = useGradual(sections, weigh, screenful, node.body_md.length);
   const complete = drawn.length === sections.length;
   useNearEnd(
     complete && paging.hasNextPage && !paging.isFetching && !paging.isError,

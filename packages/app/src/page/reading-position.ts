@@ -1,14 +1,16 @@
-import type { ScrollView, View } from "react-native";
+import type { View } from "react-native";
 
 /** Room above a match, so that it is read in its context. */
 const MATCH_MARGIN = 96;
+const PAST_TITLE = 96;
 
 /**
  * Where the reader is in a page. A page is drawn a little at a time, so a place to scroll to is
  * held until the page has grown far enough to show it.
  */
 export class ReadingPosition {
-  private scroll: ScrollView | null = null;
+  private readonly onPastTitle: (past: boolean) => void;
+  private scrollTo: ((offset: number) => void) | null = null;
   private offset = 0;
   private content = 0;
   private viewport = 0;
@@ -16,9 +18,13 @@ export class ReadingPosition {
   private matchShown = false;
   private onNearEnd: (() => unknown) | null = null;
 
+  constructor(onPastTitle: (past: boolean) => void) {
+    this.onPastTitle = onPastTitle;
+  }
+
   /** A scroll view that takes an earlier one's place goes back to where that was. */
-  attach(scroll: ScrollView | null): () => void {
-    this.scroll = scroll;
+  attach(scrollTo: (offset: number) => void): () => void {
+    this.scrollTo = scrollTo;
     return () => {
       this.wanted = this.offset > 0 ? this.offset : null;
       this.content = 0;
@@ -29,6 +35,7 @@ export class ReadingPosition {
     // Scrolling up can only be the reader, who then no longer wants to be taken anywhere.
     if (offset < this.offset - MATCH_MARGIN) this.wanted = null;
     this.offset = offset;
+    this.onPastTitle(offset > PAST_TITLE);
     this.checkEnd();
   }
 
@@ -71,7 +78,7 @@ export class ReadingPosition {
   private seek(): void {
     if (this.wanted === null || this.content === 0) return;
     this.offset = Math.min(this.wanted, this.reachable());
-    this.scroll?.scrollTo({ y: this.offset, animated: false });
+    this.scrollTo?.(this.offset);
     if (this.offset === this.wanted) this.wanted = null;
   }
 

@@ -7,7 +7,7 @@ function subscribe(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function isWide(): boolean {
+export function isWide(): boolean {
   return Dimensions.get("window").width >= size.wideFrom;
 }
 

@@ -54,6 +54,6 @@ export interface TargetProps extends Omit<BoxProps, "accessible" | "collapsable"
 export const Box: JSXElementConstructor<BoxProps> = View;
 export const Words: JSXElementConstructor<WordsProps> = Text;
 
-export function Target({ style, pressedStyle, tooltip: _, ...rest }: TargetProps): ReactNode {
+export function Target({ style, pressedStyle, ...rest }: TargetProps): ReactNode {
   return <Pressable {...rest} style={({ pressed }) => [style, pressed && pressedStyle]} />;
 }

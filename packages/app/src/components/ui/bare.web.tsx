@@ -47,21 +47,24 @@ export function Target(props: TargetProps): ReactNode {
   const { href } = props;
   return createElement(
     href === undefined ? "button" : "a",
-    {
-      ...usePress(props),
-      ref: props.ref,
-      href,
-      type: href === undefined ? "button" : undefined,
-      role: props.role,
-      title: props.tooltip,
-      disabled: props.disabled,
-      "aria-label": props["aria-label"],
-      "aria-busy": props["aria-busy"],
-      "aria-checked": props["aria-checked"],
-      "aria-current": props["aria-current"],
-      "aria-expanded": props["aria-expanded"],
-      className: `box target ${classOf(props.style)}`,
-    },
+    { ...targetAttributes(props), ...usePress(props) },
     props.children,
   );
+}
+
+function targetAttributes(props: TargetProps): object {
+  return {
+    ref: props.ref,
+    href: props.href,
+    type: props.href === undefined ? "button" : undefined,
+    role: props.role,
+    title: props.tooltip,
+    disabled: props.disabled,
+    "aria-label": props["aria-label"],
+    "aria-busy": props["aria-busy"],
+    "aria-checked": props["aria-checked"],
+    "aria-current": props["aria-current"],
+    "aria-expanded": props["aria-expanded"],
+    className: `box target ${classOf(props.style)}`,
+  };
 }

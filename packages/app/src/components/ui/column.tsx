@@ -8,11 +8,12 @@ export function Column({ style, ...rest }: ViewProps): ReactNode {
   return <View {...rest} style={[readingColumn.column, style]} />;
 }
 
-export const readingColumn = StyleSheet.create({
+export const readingColumn = StyleSheet.create((_, runtime) => ({
   column: {
     width: "100%",
     maxWidth: size.column + 2 * space.xl,
     alignSelf: "center",
     paddingHorizontal: { phone: space.lg, wide: space.xl },
   },
-});
+  roomBelow: { paddingBottom: space.huge + runtime.insets.bottom },
+}));

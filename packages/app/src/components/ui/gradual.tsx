@@ -1,5 +1,8 @@
-import { type ReactNode, startTransition, useEffect, useState } from "react";
+import { createContext, type ReactNode, startTransition, use, useEffect, useState } from "react";
 import { afterPaint } from "./after-paint";
+
+/** Raised by a scroll view that finds its first screen unfilled. Each rise doubles what is drawn. */
+export const Doublings = createContext(0);
 
 /**
  * How much of something long to draw now. It starts at one `step` and grows by another after each
@@ -7,11 +10,14 @@ import { afterPaint } from "./after-paint";
  * that a live edit doesn't take the end away for a moment.
  */
 function useDrawBudget(total: number, step: number): number {
-  const [budget, setBudget] = useState(total <= step ? total + step : step);
+  const doublings = use(Doublings);
+  const [doublingsAtFirst] = useState(doublings);
+  const [grown, setGrown] = useState(total <= step ? total + step : step);
+  const budget = Math.max(grown, step * 2 ** (doublings - doublingsAtFirst));
   useEffect(() => {
     if (budget >= total) return undefined;
     const next = budget + step >= total ? total + step : budget + step;
-    return afterPaint(() => startTransition(() => setBudget(next)));
+    return afterPaint(() => startTransition(() => setGrown(next)));
   }, [budget, total, step]);
   return budget;
 }

@@ -1,0 +1,50 @@
+import { memo, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { readingColumn } from "../components/ui/column";
+import { Doublings } from "../components/ui/gradual";
+import { classOf } from "../components/ui/style-class";
+import type { ScrollerProps } from "./scroller";
+
+const MOST_DOUBLINGS = 3;
+
+/** A browser holds the reader's place by itself when text above it changes. */
+export const Scroller = memo(function Scroller({ position, children }: ScrollerProps): ReactNode {
+  const frame = useRef<HTMLDivElement>(null);
+  const [doublings, setDoublings] = useState(0);
+  // How much text fills a screen can only be guessed, so the guess is checked before it is painted.
+  useLayoutEffect(() => {
+    const scroll = frame.current;
+    const unfilled = scroll && scroll.scrollHeight <= scroll.clientHeight;
+    if (unfilled && doublings < MOST_DOUBLINGS) setDoublings(doublings + 1);
+  }, [doublings]);
+  useEffect(() => {
+    const scroll = frame.current;
+    if (!scroll?.firstElementChild) return undefined;
+    const sizes = new ResizeObserver(() =>
+      position.resized({ viewport: scroll.clientHeight, content: scroll.scrollHeight }),
+    );
+    sizes.observe(scroll);
+    sizes.observe(scroll.firstElementChild);
+    const detach = position.attach((top) => scroll.scrollTo({ top }));
+    return () => {
+      sizes.disconnect();
+      detach();
+    };
+  }, [position]);
+  return (
+    <div
+      ref={frame}
+      data-testid="page-scroll"
+      // So that the arrow keys can scroll it.
+      tabIndex={0}
+      className="reading"
+      onScroll={({ currentTarget }) => {
+        // A browser reports the top for a page that has just been covered.
+        if (currentTarget.clientHeight > 0) position.scrolled(currentTarget.scrollTop);
+      }}
+    >
+      <div className={classOf([readingColumn.column, readingColumn.roomBelow])}>
+        <Doublings value={doublings}>{children}</Doublings>
+      </div>
+    </div>
+  );
+});
