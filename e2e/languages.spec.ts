@@ -149,7 +149,7 @@ test("the walk notices English labels and text that overflows", async ({ page })
   await expect(button(page, "Create your first wiki")).toBeVisible();
   expect(await foreignLabels(page, "es", [])).toContain("Create your first wiki");
   await page.addStyleTag({
-    content: "[dir=auto] { width: 20px; overflow-wrap: normal !important }",
+    content: ".words { width: 20px; overflow-wrap: normal !important }",
   });
   expect(await overflowingText(page)).not.toEqual([]);
 });

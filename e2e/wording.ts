@@ -66,7 +66,7 @@ export function overflowingText(page: Page): Promise<string[]> {
         getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement)
       );
     }
-    return [...document.querySelectorAll("[dir=auto], input")]
+    return [...document.querySelectorAll(":not(.words) > .words, input")]
       .filter((element) => element.checkVisibility() && !scrollsSideways(element))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
