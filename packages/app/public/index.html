@@ -19,6 +19,8 @@
       body {
         overflow: hidden;
         -webkit-font-smoothing: antialiased;
+        /* Inter would draw "->" as an arrow and "2x3" with a multiplication sign. */
+        font-variant-ligatures: no-contextual;
       }
       #root {
         display: flex;
@@ -75,6 +77,9 @@
         -webkit-box-orient: vertical;
         max-width: 100%;
         overflow: hidden;
+      }
+      .lucide {
+        flex-shrink: 0;
       }
       .sideways {
         display: flex;

@@ -3,22 +3,23 @@ import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Words } from "../components/ui/bare";
-import { TextLink } from "../components/ui/text-link";
+import { linkStyles, TextLink } from "../components/ui/text-link";
 import { useWiki } from "../data/current-wiki";
 import { links } from "../shell/links";
+import { usePageLink } from "../shell/use-page-link";
 import { Highlighted } from "./highlight";
 
 /** The current title of each live node that is linked to; null until that is known. */
 export const LinkTitles = createContext<Readonly<Record<string, string>> | null>(null);
 
 export function NodeLink({ target, label }: { target: string; label: string }): ReactNode {
-  const { wiki } = useWiki();
+  const linkTo = usePageLink();
   const titles = use(LinkTitles);
   if (titles && !Object.hasOwn(titles, target)) return <MissingLink label={label} />;
   return (
-    <TextLink href={links.page(wiki.id, target)}>
+    <Words {...linkTo(target)} style={linkStyles.link}>
       <Highlighted text={label || (titles?.[target] ?? "…")} />
-    </TextLink>
+    </Words>
   );
 }
 

@@ -8,16 +8,14 @@ import { Box } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { useRelativeTime } from "../components/ui/relative-time";
 import { Text } from "../components/ui/text";
-import { linkProps } from "../components/ui/text-link";
 import { Touchable } from "../components/ui/touchable";
-import { useWiki } from "../data/current-wiki";
 import { Highlighted } from "../markdown/highlight";
-import { links } from "../shell/links";
+import { usePageLink } from "../shell/use-page-link";
 import { size, space } from "../styles/theme";
 
 export function PageHead({ node }: { node: WikiNode }): ReactNode {
   const { t } = useTranslation("page");
-  const { wiki } = useWiki();
+  const linkTo = usePageLink();
   const time = useRelativeTime(node.updated_at);
   return (
     <Box style={node.path.length > 0 ? styles.underPath : styles.head}>
@@ -25,7 +23,7 @@ export function PageHead({ node }: { node: WikiNode }): ReactNode {
         <Box role="navigation" aria-label={t("path")} style={styles.path}>
           {node.path.map(({ id, title }) => (
             <Box key={id} style={styles.step}>
-              <Touchable {...linkProps(links.page(wiki.id, id))} style={styles.crumb}>
+              <Touchable {...linkTo(id)} style={styles.crumb}>
                 <Text kind="small" tone="quiet" numberOfLines={1}>
                   {title}
                 </Text>

@@ -3,18 +3,16 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Words } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
-import { linkProps } from "../components/ui/text-link";
-import { useWiki } from "../data/current-wiki";
-import { links } from "../shell/links";
+import { usePageLink } from "../shell/use-page-link";
 import { font } from "../styles/theme";
 
 /** Pages as links, one to a line. */
 export function PageLinks({ nodes }: { nodes: readonly NodeLabel[] }): ReactNode {
-  const { wiki } = useWiki();
+  const linkTo = usePageLink();
   return (
     <Gradual step={25}>
       {nodes.map(({ id, title }) => (
-        <Words key={id} {...linkProps(links.page(wiki.id, id))} style={styles.link}>
+        <Words key={id} {...linkTo(id)} style={styles.link}>
           {title}
         </Words>
       ))}

@@ -17,14 +17,15 @@ interface Props {
 
 export const PageToolbar = memo(function PageToolbar(props: Props): ReactNode {
   const { t } = useTranslation();
+  const { canEdit } = useWiki();
   const buttons = props.pageActions(props.node);
-  const more = itemsBeyond(buttons, props.itemsFor(props.node));
+  const more = (): MenuItem[] => itemsBeyond(buttons, props.itemsFor(props.node));
   return (
     <>
       {buttons.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
-      {more.length > 0 && <MenuButton menu={{ label: t("moreActions"), items: more }} />}
+      {canEdit && <MenuButton menu={{ label: t("moreActions"), items: more }} />}
     </>
   );
 });

@@ -4,12 +4,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Box, Words } from "../components/ui/bare";
 import { type Menu, MenuButton } from "../components/ui/menu";
-import { linkProps } from "../components/ui/text-link";
-import { useWiki } from "../data/current-wiki";
 import { Body } from "../markdown/body";
 import { HeadingLevel } from "../markdown/inline";
 import { prose } from "../markdown/prose";
-import { links } from "../shell/links";
+import { usePageLink } from "../shell/use-page-link";
 import { space } from "../styles/theme";
 import { PageLinks } from "./page-links";
 
@@ -20,13 +18,13 @@ interface Props {
 
 /** A descendant, read as part of the page. Its heading opens it as a page of its own. */
 export const SectionView = memo(function SectionView({ section, menuFor }: Props): ReactNode {
-  const { wiki } = useWiki();
+  const linkTo = usePageLink();
   const level = Math.min(6, section.depth + 1);
   return (
     <HeadingLevel value={level}>
       <Box collapsable={false} style={styles.head(level === 2)}>
         <Words role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
-          <Words {...linkProps(links.page(wiki.id, section.id))} style={styles.titleLink}>
+          <Words {...linkTo(section.id)} style={styles.titleLink}>
             {section.title}
           </Words>
         </Words>

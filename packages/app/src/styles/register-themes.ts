@@ -1,5 +1,6 @@
 import { palette } from "@aiwiki/protocol/palette";
 import { StyleSheet } from "react-native-unistyles";
+import { insertRulesSingly } from "./insert-rules";
 import { size } from "./theme";
 
 const themes = { light: { colors: palette.light }, dark: { colors: palette.dark } };
@@ -13,4 +14,5 @@ declare module "react-native-unistyles" {
   export interface UnistylesBreakpoints extends Breakpoints {}
 }
 
+insertRulesSingly();
 StyleSheet.configure({ themes, breakpoints, settings: { adaptiveThemes: true } });

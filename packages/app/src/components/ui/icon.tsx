@@ -4,7 +4,7 @@ import { memo, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import type { Tone } from "./text";
 
-interface Props {
+export interface IconProps {
   /** Import each one singly, as `lucide-react-native/icons/link`: the barrel adds megabytes. */
   icon: LucideIcon;
   size?: number;
@@ -15,7 +15,7 @@ export const Icon = memo(function Icon({
   icon: Glyph,
   size = 18,
   tone = "quiet",
-}: Props): ReactNode {
+}: IconProps): ReactNode {
   const colors = useColorScheme() === "dark" ? palette.dark : palette.light;
   return <Glyph aria-hidden size={size} color={colors[tone]} strokeWidth={1.75} />;
 });

@@ -20,9 +20,9 @@ function keyOf(style: unknown): string {
 }
 
 /**
- * The class of a style from a style sheet. Unistyles would work it out again for every element, and
- * drop it with its last user, which has the browser restyle the whole document. Here each is worked
- * out once, and the document itself is registered as a user that stays.
+ * The class of a style from a style sheet. Unistyles would work it out again for every element. Here
+ * each is worked out once, and the document is registered as a user that stays, so that the class
+ * goes on following the window's size.
  */
 export function classOf(style: BoxProps["style"]): string {
   const key = keyOf(style);

@@ -7,11 +7,14 @@ import { StyleSheet } from "react-native-unistyles";
 import { type PressEvent, Words } from "./bare";
 import { showToast } from "./toast-store";
 
+export interface LinkProps {
+  role: "link";
+  href: string;
+  onPress: (event?: PressEvent) => void;
+}
+
 /** Props that make a text or pressable a real link in a browser, where it can open in a new tab. */
-export function linkProps(
-  href: string,
-  go: (href: string) => void = router.push,
-): { role: "link"; href: string; onPress: (event?: PressEvent) => void } {
+export function linkProps(href: string, go: (href: string) => void = router.push): LinkProps {
   return {
     role: "link",
     href,
@@ -45,13 +48,13 @@ export function TextLink({ href, children }: Props): ReactNode {
     default: linkProps(href, openOutside),
   });
   return (
-    <Words {...(href.startsWith("/") ? linkProps(href) : outside)} style={styles.link}>
+    <Words {...(href.startsWith("/") ? linkProps(href) : outside)} style={linkStyles.link}>
       {children}
     </Words>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+export const linkStyles = StyleSheet.create((theme) => ({
   link: {
     color: theme.colors.link,
     textDecorationLine: "underline",

@@ -1,0 +1,3 @@
+// A phone has no style sheets; the web twin does the work.
+
+export function insertRulesSingly(): void {}
