@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { indexNodes, unindexNodes } from "../../search/search-index";
 import { type ChangeSummary, saveSteps } from "./save-steps";
 import type { LockedWiki, Step } from "./step";
@@ -57,13 +58,17 @@ export class StepLog {
     this.#pendingCharacters = 0;
     this.#saved += steps.length;
 
-    const twins = await saveSteps(this.#wiki, steps, firstStep, change);
-    for (const { id, twin_id } of twins) this.sameTitles.set(id, twin_id);
     const findable = steps.flatMap(({ id, text, deletedWith }) =>
       text && !deletedWith ? [{ id, ...text }] : [],
     );
     const gone = steps.flatMap(({ id, deletedWith }) => (deletedWith ? [id] : []));
-    if (findable.length > 0) await indexNodes(db, wikiId, findable);
+    // The texts are split into words while Postgres stores the steps, which are sent first.
+    const storing = saveSteps(this.#wiki, steps, firstStep, change);
+    const indexing = setImmediate().then(() => indexNodes(db, wikiId, findable));
+    // If one fails, the other must not go on past the end of the transaction.
+    await Promise.allSettled([storing, indexing]);
+    for (const { id, twin_id } of await storing) this.sameTitles.set(id, twin_id);
+    await indexing;
     if (gone.length > 0) await unindexNodes(db, wikiId, gone);
   }
 }
