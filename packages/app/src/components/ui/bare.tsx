@@ -13,7 +13,10 @@ import {
 // A view, a text and a pressable with only the props that the app needs. On a phone they are React
 // Native's own. The web twin draws them several times faster, as bare elements.
 
-export interface BoxProps extends Pick<ViewProps, "role" | "accessible" | "collapsable"> {
+export interface BoxProps extends Pick<
+  ViewProps,
+  "role" | "testID" | "accessible" | "collapsable"
+> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle & TextStyle & ImageStyle>;
   "aria-label"?: string;
@@ -25,10 +28,9 @@ export interface PressEvent {
   preventDefault: () => void;
 }
 
-export interface WordsProps extends Pick<BoxProps, "role" | "style" | "children"> {
+export interface WordsProps extends Pick<BoxProps, "role" | "testID" | "style" | "children"> {
   "aria-level"?: number;
   "aria-hidden"?: boolean;
-  testID?: string;
   selectable?: boolean;
   numberOfLines?: number;
   href?: string;
@@ -36,7 +38,7 @@ export interface WordsProps extends Pick<BoxProps, "role" | "style" | "children"
   onPress?: (event?: PressEvent) => void;
 }
 
-export interface TargetProps extends Omit<BoxProps, "accessible" | "collapsable"> {
+export interface TargetProps extends Omit<BoxProps, "testID" | "accessible" | "collapsable"> {
   "aria-busy"?: boolean;
   "aria-checked"?: boolean;
   "aria-current"?: true | "page";

@@ -12,6 +12,7 @@ export function Box(props: BoxProps): ReactNode {
       ref: props.ref,
       role: props.role,
       "aria-label": props["aria-label"],
+      "data-testid": props.testID,
       className: `box ${classOf(props.style)}`,
     },
     props.children,

@@ -1,8 +1,9 @@
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { memo, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Text as NativeText, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Box, Words } from "../../components/ui/bare";
 import { useGradual } from "../../components/ui/gradual";
 import { Icon } from "../../components/ui/icon";
 import { Marked } from "../../components/ui/marked";
@@ -50,7 +51,9 @@ export function DiffPanel({ label, comparison, without, counted }: Props): React
           </View>
         )}
       </View>
-      {comparison ? <Lines lines={comparison.lines} without={without} /> : <Loading />}
+      <Box style={styles.lines}>
+        {comparison ? <Lines lines={comparison.lines} without={without} /> : <Loading />}
+      </Box>
     </View>
   );
 }
@@ -92,14 +95,12 @@ const Line = memo(function Line({ line }: { line: ComparedLine }): ReactNode {
   const { kind, text, marks } = line;
   const mark = kind === "added" ? styles.addedMark : styles.removedMark;
   return (
-    <View testID={`${kind}-line`} style={[styles.line, kind !== "same" && styles[kind]]}>
-      <NativeText style={[styles.text, styles.sign]}>
-        {line.continues ? " " : SIGNS[kind]}
-      </NativeText>
-      <NativeText selectable style={[styles.text, styles.words, kind === "same" && styles.quiet]}>
+    <Box testID={`${kind}-line`} style={[styles.line, kind !== "same" && styles[kind]]}>
+      <Words style={[styles.text, styles.sign]}>{line.continues ? " " : SIGNS[kind]}</Words>
+      <Words selectable style={[styles.text, styles.words, kind === "same" && styles.quiet]}>
         <Marked text={text} ranges={marks} testID={`${kind}-words`} style={mark} />
-      </NativeText>
-    </View>
+      </Words>
+    </Box>
   );
 });
 
@@ -121,8 +122,11 @@ const styles = StyleSheet.create((theme) => ({
   },
   label: { flex: 1 },
   counts: { flexDirection: "row", gap: space.sm },
-  empty: { padding: space.md },
+  // A flex column would lay all its lines out again whenever one is added.
+  lines: { _web: { display: "block" } },
+  empty: { padding: space.md, _web: { display: "block" } },
   fold: {
+    width: "100%",
     minHeight: { phone: size.touch, wide: size.pointer },
     flexDirection: "row",
     alignItems: "center",
