@@ -6,7 +6,7 @@ const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
 const SHORT_ID = /^[0-9a-f]{8}$/i;
 // A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.
 const IN_ADDRESS = new RegExp(`(?:/n|/pages|/w/[^/]+)/(${UUID})`, "i");
-const IN_LINK = /^(?:\[\[)?node:([0-9a-f-]+)(?:\|.*)?(?:\]\])?$/i;
+const IN_LINK = /^(?:\[\[)?node: ?([0-9a-f-]+) ?(?:\|.*)?(?:\]\])?$/i;
 
 export function isUuid(text: string): boolean {
   return WHOLE_UUID.test(text);

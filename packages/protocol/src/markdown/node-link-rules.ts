@@ -1,6 +1,6 @@
 import type { MarkdownIt, StateCore, StateInline } from "markdown-it";
 
-const NODE_LINK = String.raw`\[\[node:(@?[\w-]{1,64})(?: *\\?\|((?:(?!\]\](?!\])|\[\[)[^\n]){0,500}))?\]\]`;
+const NODE_LINK = String.raw`\[\[node: ?(@?[\w-]{1,64})(?: *\\?\|((?:(?!\]\](?!\])|\[\[)[^\n]){0,500})| )?\]\]`;
 
 /** Matches everything that looks like a node link, in code too: group 1 is the target, 2 the label. */
 export const NODE_LINK_PATTERN = new RegExp(NODE_LINK, "g");

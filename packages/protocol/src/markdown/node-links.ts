@@ -11,7 +11,10 @@ export interface NodeLink {
   end: number;
 }
 
-const TARGET_OFFSET = "[[node:".length;
+/** The source of a link, pointed at another target. */
+export function retargetNodeLink(source: string, target: string): string {
+  return source.replace(/(: ?)@?[\w-]+/, (_, before: string) => before + target);
+}
 
 export function findNodeLinks(markdown: string): NodeLink[] {
   if (!mayHoldNodeLinks(markdown)) return [];
@@ -27,7 +30,7 @@ export function findNodeLinks(markdown: string): NodeLink[] {
         start,
         end: start + link.length,
       });
-      return `[[node:${number}${link.slice(TARGET_OFFSET + target.length)}`;
+      return retargetNodeLink(link, String(number));
     },
   );
   const links = new Set<string>();
@@ -52,9 +55,4 @@ export function replaceNodeLinks(
     from = link.end;
   }
   return written + markdown.slice(from);
-}
-
-/** The source of a link, pointed at another target. */
-export function retargetNodeLink(link: NodeLink, source: string, target: string): string {
-  return `[[node:${target}${source.slice(TARGET_OFFSET + link.target.length)}`;
 }

@@ -11,6 +11,14 @@ function requireUtf8(_request: unknown, _response: unknown, bytes: Buffer): void
   if (!isUtf8(bytes)) throw new Error("The body is not UTF-8");
 }
 
+// Ours nest seven deep. Code that walks a message, the MCP library's too, would run out of stack.
+const MAX_DEPTH = 64;
+
+function nestsDeeper(value: unknown, levels: number): boolean {
+  if (typeof value !== "object" || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1));
+}
+
 function bodyReader(limit: number): BodyReader {
   // No cookie carries authority here, so a body is JSON whatever its Content-Type says.
   const parse = json({ limit, type: () => true, verify: requireUtf8 });
@@ -25,7 +33,9 @@ function bodyReader(limit: number): BodyReader {
       // The parser would first read the whole of an oversized body.
       if (Number(request.headers["content-length"]) > limit) throw tooLarge();
       parse(request, response, (error?: unknown) => {
-        if (error === undefined) resolve(request.body);
+        if (nestsDeeper(request.body, MAX_DEPTH))
+          reject(new WikiError("invalid_input", `JSON may nest at most ${MAX_DEPTH} deep.`));
+        else if (error === undefined) resolve(request.body);
         else if (isRecord(error) && error["status"] === 413) reject(tooLarge());
         else reject(new WikiError("invalid_input", "The body must be a JSON object in UTF-8."));
       });

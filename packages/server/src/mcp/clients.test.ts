@@ -175,9 +175,11 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     expect(await agent.call("read_history", { since: "2999-01-01" })).toBe(
       "No changes in that time.",
     );
-    await expect(agent.call("read_history", { since: "yesterday" })).rejects.toThrow(
-      /^400 invalid_input: since/,
-    );
+    for (const since of ["yesterday", "2027-02-31"]) {
+      await expect(agent.call("read_history", { since })).rejects.toThrow(
+        /^400 invalid_input: since/,
+      );
+    }
   });
 
   test("a cursor sent without its depth is refused, and does not pass for the end", async () => {

@@ -3,7 +3,8 @@ import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki } from "../testing/test-wiki";
 
 // What a model that is new to the wiki is likely to send, and what it is then told.
-const wiki = await createTestWiki(await serverForFile());
+const server = await serverForFile();
+const wiki = await createTestWiki(server);
 const agent = await wiki.connectAgent();
 
 test("history gives the text at the version that a node is at, deleted or not", async () => {
@@ -60,15 +61,28 @@ test("a batch that counts its own versions is told not to", async () => {
   );
 });
 
-test("a link with spaces around its pipe is a link", async () => {
-  const target = await agent.add("Boss");
-  const link = `[[node:${target} | the boss]]`;
-  const node_id = await agent.add("Staff", { body_md: link });
-  expect((await wiki.read(target)).backlinks).toMatchObject([{ title: "Staff" }]);
-  await agent.call("patch_node", {
-    node_id,
-    expected_version: 1,
-    edits: [{ find: link, replace: "" }],
+test.each(["[[node:ID | the boss]]", "[[node: ID]]", "[[node: ID ]]"])(
+  "%s is a link",
+  async (form) => {
+    const target = await agent.add("Boss");
+    const link = form.replace("ID", target);
+    const node_id = await agent.add("Staff", { body_md: link });
+    expect((await wiki.read(target)).backlinks).toMatchObject([{ title: "Staff" }]);
+    await agent.call("patch_node", {
+      node_id,
+      expected_version: 1,
+      edits: [{ find: link, replace: "" }],
+    });
+    expect((await wiki.read(target)).backlinks).toEqual([]);
+  },
+);
+
+test("JSON that nests without end is refused as bad input", async () => {
+  const { token } = await wiki.createToken();
+  const reply = await fetch(`${server.url}/mcp`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${token}`, Accept: "application/json, text/event-stream" },
+    body: "[".repeat(50_000) + "]".repeat(50_000),
   });
-  expect((await wiki.read(target)).backlinks).toEqual([]);
+  expect([reply.status, await reply.text()]).toEqual([400, expect.stringContaining("64 deep")]);
 });

@@ -30,7 +30,11 @@ const since = z
   // A time with no zone is in UTC, like those in replies.
   .overwrite((time) => time.replace(" ", "T").replace(/T[\d:.]+$/, "$&Z"))
   .refine(
-    (time) => /^[12]\d{3}-\d\d-\d\d/.test(time) && !Number.isNaN(Date.parse(time)),
+    // `Date` alone would take 31 February for a day in March.
+    (time) =>
+      /^[12]/.test(time) &&
+      z.regexes.date.test(time.slice(0, 10)) &&
+      !Number.isNaN(Date.parse(time)),
     "must be a date or time such as 2027-01-31 or 2027-01-31T09:00Z",
   )
   .transform((time) => new Date(time).toISOString());

@@ -45,7 +45,7 @@ export async function toStoredBody(draft: Draft, markdown: string): Promise<Stor
   const body_md = replaceNodeLinks(markdown, found, (link, source) => {
     const target = fullTarget(draft, link.target);
     targets.add(target);
-    return target === link.target ? source : retargetNodeLink(link, source, target);
+    return target === link.target ? source : retargetNodeLink(source, target);
   });
   requireBodyFits(body_md);
   return { body_md, targets: [...targets], links: linkedUuids([...targets]) };

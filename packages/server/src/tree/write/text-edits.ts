@@ -3,7 +3,7 @@ import { blockParser } from "@aiwiki/protocol/markdown/parser";
 import type { Edit } from "@aiwiki/protocol/operations";
 import { requireBodyFits } from "./body";
 
-const LINK_TARGET = /(?<=\[\[node:)[0-9a-f]{8}(?=\]| *\\?\|)/gi;
+const LINK_TARGET = /(?<=\[\[node: ?)[0-9a-f]{8}(?= ?\]| *\\?\|)/gi;
 
 /** The short ids in links, or in starts of links, in a piece of text. */
 export function shortIdsIn(find: string): string[] {
