@@ -82,6 +82,27 @@ test("many sections load as the reader scrolls", async ({ page, wiki }) => {
   );
 });
 
+test("a page's first paint fills the screen, however little of its source shows", async ({
+  page,
+  wiki,
+}) => {
+  const parent_id = await wiki.add("Template", { body_md: `<!-- ${"hidden ".repeat(300)}-->` });
+  const body_md = paragraphs(8);
+  await wiki.change(
+    ...["A", "B", "C"].map((name) => ({ op: "add", parent_id, title: name, body_md })),
+  );
+  await page.goto(pageOf(wiki, await wiki.add("Start", { body_md: `[[node:${parent_id}]]` })));
+  const overflow = await page.getByRole("link", { name: "Template" }).evaluate(async (link) => {
+    link.click();
+    for (;;) {
+      await new Promise(requestAnimationFrame);
+      const scroll = document.querySelectorAll("[data-testid=page-scroll]")[1];
+      if (scroll) return scroll.scrollHeight - scroll.clientHeight;
+    }
+  });
+  expect(overflow).toBeGreaterThan(0);
+});
+
 test("an agent's edit above the reader shows without a jump", async ({ page, wiki, agent }) => {
   const id = await wiki.add("Log", { body_md: paragraphs(200) });
   await page.goto(pageOf(wiki, id));

@@ -126,6 +126,22 @@ test.describe("beside a page", () => {
     await expectAccessible(page);
   });
 
+  test("rows hold still at the end of the tree while many above them go", async ({
+    page,
+    wiki,
+  }) => {
+    const ids = await addMany(wiki, 200);
+    await page.goto(pageOf(wiki, ids[199]));
+    await expect(row(page, "Note 199")).toBeInViewport();
+    const { y } = await row(page, "Note 190").boundingBox();
+    await wiki.change(
+      ...ids.slice(0, 100).map((node_id) => ({ op: "delete", node_id, expected_version: 1 })),
+      { op: "rename", node_id: ids[191], expected_version: 1, title: "Renamed" },
+    );
+    await expect(row(page, "Renamed")).toBeVisible();
+    expect((await row(page, "Note 190").boundingBox()).y).toBe(y);
+  });
+
   test("rows hold still while an agent adds above them", async ({ page, wiki, agent }) => {
     const ids = await addMany(wiki, 100);
     await page.goto(pageOf(wiki, ids[60]));
