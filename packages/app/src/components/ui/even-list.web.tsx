@@ -11,16 +11,26 @@ import {
 import { useWindowDimensions } from "react-native";
 import { space } from "../../styles/theme";
 import type { EvenListProps } from "./even-list";
+import { rowShift } from "./row-shift";
 
 /** Drawn beyond each edge, for a quick scroll and for the Tab key to reach. */
 const SPARE_ROWS = 6;
 
 /** The first row in view. */
-interface Top {
+interface Top<Item> {
   index: number;
-  key: string | null;
+  /** The list that `index` counts in. */
+  items: readonly Item[];
   /** The list has yet to scroll there. */
   jump?: boolean;
+}
+
+/** A row that scrolls away is removed, and with the focus gone the next Page Down would do nothing. */
+function keepFocusWithin(list: HTMLElement): void {
+  const focused = document.activeElement;
+  if (focused === list || !focused || !list.contains(focused)) return;
+  const [row, view] = [focused.getBoundingClientRect(), list.getBoundingClientRect()];
+  if (row.bottom < view.top || row.top > view.bottom) list.focus({ preventScroll: true });
 }
 
 /**
@@ -33,24 +43,19 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
   const items = useDeferredValue(props.items);
   const scroller = useRef<HTMLDivElement>(null);
   const offset = useRef(0);
-  const [top, setTop] = useState<Top>({ index: 0, key: null });
+  const [top, setTop] = useState<Top<Item>>({ index: 0, items });
 
-  function topAt(index: number): Top {
-    const item = items[index];
-    return { index, key: item === undefined ? null : keyOf(item) };
-  }
-
-  // The top row stays where it is when rows come and go above it.
-  const found = items.findIndex((item) => keyOf(item) === top.key);
-  const first = found === -1 ? top.index : found;
+  // What is in view stays where it is when rows come and go above it.
+  const [was, now] = [top.items[top.index], items[top.index]];
+  const unmoved = was === undefined || (now !== undefined && keyOf(now) === keyOf(was));
+  const shift = unmoved ? 0 : rowShift(top.items.map(keyOf), items.map(keyOf), top.index);
+  const first = Math.max(0, top.index + shift);
   useLayoutEffect(() => {
-    if (!scroller.current || (first === top.index && !top.jump)) return;
-    offset.current = top.jump
-      ? first * rowHeight
-      : offset.current + (first - top.index) * rowHeight;
+    if (!scroller.current || (unmoved && !top.jump)) return;
+    offset.current = top.jump ? first * rowHeight : offset.current + shift * rowHeight;
     scroller.current.scrollTop = offset.current;
-    setTop({ index: first, key: top.key });
-  }, [first, top, rowHeight]);
+    setTop({ index: first, items });
+  }, [first, items, rowHeight, shift, top.jump, unmoved]);
 
   const revealed = useRef<string | null>(null);
   useEffect(() => {
@@ -61,7 +66,7 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
     const inView = Math.floor(scroller.current.clientHeight / rowHeight) - 1;
     if (index >= first && index < first + inView) return;
     const above = Math.max(0, index - Math.floor(inView * 0.4));
-    startTransition(() => setTop({ ...topAt(above), jump: true }));
+    startTransition(() => setTop({ index: above, items, jump: true }));
   });
 
   const count = Math.ceil(useWindowDimensions().height / rowHeight) + 2 * SPARE_ROWS;
@@ -70,12 +75,14 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
     <div
       ref={scroller}
       data-testid={props.testID}
+      tabIndex={-1}
       className="even-list"
       style={{ paddingBlock: space.sm }}
       onScroll={({ currentTarget }) => {
         offset.current = currentTarget.scrollTop;
         const index = Math.floor(offset.current / rowHeight);
-        if (index !== top.index) setTop(topAt(index));
+        if (index !== top.index) setTop({ index, items });
+        keepFocusWithin(currentTarget);
       }}
     >
       <div

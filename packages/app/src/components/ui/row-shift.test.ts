@@ -1,0 +1,15 @@
+import { expect, test } from "vitest";
+import { rowShift } from "./row-shift";
+
+// Each letter is a row, and "d" is the first one in view.
+test.each([
+  ["rows are added above", "aXYbcdefg", 2],
+  ["rows above are deleted", "adefg", -2],
+  ["the top row opens", "abcdXYefg", 0],
+  ["the row under it closes", "abcdeg", 0],
+  ["the top row is deleted with those above", "aefg", -3],
+  ["the top row is moved far down", "abcefgd", -1],
+  ["everything from there on is deleted", "abc", 0],
+])("when %s", (_, after, shift) => {
+  expect(rowShift([..."abcdefg"], [...after], 3)).toBe(shift);
+});
