@@ -115,6 +115,29 @@ test("an agent's edit above the reader shows without a jump", async ({ page, wik
   expect(await topOf(paragraph(page, 100))).toBe(top);
 });
 
+test("turning the phone keeps the reader's place", async ({ page, wiki }) => {
+  const body_md = paragraphs(200).replaceAll("text.", `text. ${"And more of it. ".repeat(20)}`);
+  await page.goto(pageOf(wiki, await wiki.add("Log", { body_md })));
+  await expect(paragraph(page, 199)).toBeAttached();
+  await paragraph(page, 100).evaluate((text) => text.scrollIntoView());
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByTestId("tree")).toBeVisible();
+  await expect(paragraph(page, 100)).toBeInViewport();
+});
+
+test("right-to-left text runs its own way, except in code", async ({ page, wiki }) => {
+  const body_md = `مرحبا\n\n\`\`\`\n// سلام\n${"wide ".repeat(60)}\n\`\`\``;
+  await page.goto(pageOf(wiki, await wiki.add("Scripts", { body_md })));
+  const leftOf = (text) =>
+    page.getByText(text).evaluate((element) => {
+      const range = new Range();
+      range.selectNodeContents(element);
+      return range.getClientRects()[0].left;
+    });
+  expect(await leftOf("مرحبا")).toBeGreaterThan(200);
+  expect(await leftOf("سلام")).toBeLessThan(100);
+});
+
 for (const [size, viewport] of Object.entries({ phone: SMALL_PHONE, desktop: DESKTOP })) {
   test(`Back returns to where the reader was, many pages on (${size})`, async ({ page, wiki }) => {
     await page.setViewportSize(viewport);

@@ -63,13 +63,14 @@
         overflow-wrap: break-word;
       }
       /* A paragraph runs the way of its own script. */
-      :not(.words) > .words {
+      :where(:not(.words)) > .words {
         unicode-bidi: plaintext;
       }
       .line {
         max-width: 100%;
         overflow: hidden;
         white-space: nowrap;
+        text-align: left;
         text-overflow: ellipsis;
       }
       .lines {
@@ -111,16 +112,11 @@
         outline-offset: -2px;
         will-change: scroll-position;
       }
-      /* In flow: a flex column would lay all its blocks out again whenever one is added. */
-      .reading > div {
-        position: relative;
-        box-sizing: border-box;
-        margin-inline: auto;
-      }
       .even-list {
         flex: 1;
         overflow: hidden auto;
         overflow-anchor: none;
+        outline-offset: -2px;
         contain: strict;
         will-change: scroll-position;
       }

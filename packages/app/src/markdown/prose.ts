@@ -41,7 +41,7 @@ export const prose = StyleSheet.create((theme) => ({
     fontFamily: font.mono,
     fontSize: 13,
     lineHeight: 21,
-    _web: { whiteSpace: "pre", tabSize: 4, fontVariantLigatures: "none" },
+    _web: { whiteSpace: "pre", unicodeBidi: "normal", tabSize: 4, fontVariantLigatures: "none" },
   },
   block: { paddingTop: space.lg },
   headingBlock: { paddingTop: space.xl },

@@ -1,7 +1,9 @@
 import { memo, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { readingColumn } from "../components/ui/column";
 import { Doublings } from "../components/ui/gradual";
 import { classOf } from "../components/ui/style-class";
+import { size, space } from "../styles/theme";
 import type { ScrollerProps } from "./scroller";
 
 const MOST_DOUBLINGS = 3;
@@ -42,9 +44,23 @@ export const Scroller = memo(function Scroller({ position, children }: ScrollerP
         if (currentTarget.clientHeight > 0) position.scrolled(currentTarget.scrollTop);
       }}
     >
-      <div className={classOf([readingColumn.column, readingColumn.roomBelow])}>
+      <div className={classOf([styles.column, readingColumn.roomBelow])}>
         <Doublings value={doublings}>{children}</Doublings>
       </div>
     </div>
   );
+});
+
+const styles = StyleSheet.create({
+  // In flow: a flex column would lay all its blocks out again whenever one is added.
+  column: {
+    position: "relative",
+    maxWidth: size.column + 2 * space.xl,
+    _web: {
+      boxSizing: "border-box",
+      marginInline: "auto",
+      // No breakpoint: a browser lets go of the reader's place when a rule changes the padding.
+      paddingInline: `clamp(${space.lg}px, 4%, ${space.xl}px)`,
+    },
+  },
 });

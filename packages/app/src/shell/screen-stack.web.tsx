@@ -1,5 +1,5 @@
 import { Navigator } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { CrashScreen } from "../crash/crash-screen";
 
 /**
@@ -20,11 +20,29 @@ function Screens(): ReactNode {
     <NavigationContent>
       <div className="stack">
         {state.routes.map(({ key }, index) => (
-          <div key={key} className="box screen" aria-hidden={index !== state.index}>
+          <Layer key={key} covered={index !== state.index}>
             {descriptors[key]?.render()}
-          </div>
+          </Layer>
         ))}
       </div>
     </NavigationContent>
+  );
+}
+
+/** When it is uncovered, the keyboard goes on from where it was. */
+function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (covered || document.activeElement !== document.body) return;
+    lastFocused.current?.focus({ preventScroll: true });
+  }, [covered]);
+  return (
+    <div
+      className="box screen"
+      aria-hidden={covered}
+      onFocus={({ target }) => (lastFocused.current = target)}
+    >
+      {children}
+    </div>
   );
 }

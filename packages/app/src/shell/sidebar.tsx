@@ -15,6 +15,7 @@ import { Icon } from "../components/ui/icon";
 import { IconButton } from "../components/ui/icon-button";
 import { Text } from "../components/ui/text";
 import { Touchable } from "../components/ui/touchable";
+import { WindowTitle } from "../components/ui/window-title";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
 import { api, useSession } from "../data/session";
@@ -39,6 +40,7 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
       <Header>
         <WikiMenu />
       </Header>
+      {!wide && <WindowTitle title={wiki.title} />}
       {!wide && <OfflineBanner />}
       <View style={styles.shortcuts}>
         <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />

@@ -63,6 +63,7 @@ function targetAttributes(props: TargetProps): object {
     disabled: props.disabled,
     "aria-label": props["aria-label"],
     "aria-busy": props["aria-busy"],
+    "aria-disabled": props["aria-busy"],
     "aria-checked": props["aria-checked"],
     "aria-current": props["aria-current"],
     "aria-expanded": props["aria-expanded"],

@@ -39,8 +39,11 @@ export function Button(props: Props): ReactNode {
       role="button"
       aria-label={props["aria-label"] ?? label}
       aria-busy={pending}
-      disabled={disabled || pending}
-      onPress={() => props.onPress()}
+      // A browser takes the focus from a disabled button, so a pending one only ignores presses.
+      disabled={disabled}
+      onPress={() => {
+        if (!pending) props.onPress();
+      }}
       style={[
         styles.target,
         compact && styles.compactTarget,

@@ -1,5 +1,6 @@
 import { flip, offset, shift, useFloating } from "@floating-ui/react-native";
-import { type ReactNode, useLayoutEffect } from "react";
+import { usePathname } from "expo-router";
+import { type ReactNode, useEffect, useLayoutEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { size, space } from "../../styles/theme";
@@ -31,6 +32,12 @@ function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
     middleware: [offset(space.xs), flip(), shift({ padding: space.sm, crossAxis: true })],
   });
   const { setReference, setFloating } = refs;
+  // The browser's Back can take away the screen that the menu belongs to.
+  const path = usePathname();
+  const [openedAt] = useState(path);
+  useEffect(() => {
+    if (path !== openedAt) closeMenu();
+  }, [path, openedAt]);
   useLayoutEffect(() => {
     setReference(
       anchor && "pageX" in anchor

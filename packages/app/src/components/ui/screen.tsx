@@ -1,9 +1,8 @@
-import { type Href, useIsFocused } from "expo-router";
+import type { Href } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { setWindowTitle } from "../../device/window";
 import { goBack } from "../../shell/links";
 import { OfflineBanner } from "../../shell/offline-banner";
 import { space } from "../../styles/theme";
@@ -13,6 +12,7 @@ import { Header } from "./header";
 import { IconButton } from "./icon-button";
 import { KeyboardScroll } from "./keyboard";
 import { Text } from "./text";
+import { WindowTitle } from "./window-title";
 
 interface Props {
   title: string;
@@ -46,15 +46,6 @@ export function Screen({ title, back, actions, echoTitle, children }: Props): Re
       <Box style={styles.body}>{children}</Box>
     </Box>
   );
-}
-
-/** A component of its own, so that covering a screen draws nothing else again. */
-function WindowTitle({ title }: { title: string }): null {
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (focused) setWindowTitle(title);
-  }, [focused, title]);
-  return null;
 }
 
 /** A screen for forms and settings: a centred column that scrolls, clear of the keyboard. */

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useFocusReturn } from "../../device/focus";
 import { space } from "../../styles/theme";
 import { useWide } from "../../styles/use-wide";
 import { Backdrop } from "./backdrop";
@@ -28,6 +29,7 @@ interface Props {
 export function Sheet({ title, onClose, footer, tall = false, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
+  useFocusReturn();
   const content = (
     <>
       <View style={styles.header}>
