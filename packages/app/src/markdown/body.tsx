@@ -1,4 +1,4 @@
-import { memo, type ReactNode, startTransition, useEffect, useMemo, useState } from "react";
+import { memo, type ReactNode, startTransition, use, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { AstRenderer, tokensToAST } from "react-native-markdown-display";
 import { afterPaint } from "../components/ui/after-paint";
@@ -7,6 +7,7 @@ import { useGradual } from "../components/ui/gradual";
 import { isWide } from "../styles/use-wide";
 import { type Block, blocksOf, blockText } from "./blocks";
 import { bestMatch } from "./find";
+import { Terms } from "./highlight";
 import { prose } from "./prose";
 import { rules } from "./rules";
 
@@ -23,7 +24,9 @@ function useOpeningFirst(source: string, wholeAtOnce: boolean): string {
   return whole || end === -1 ? source : source.slice(0, end);
 }
 
-const renderer = new AstRenderer(rules, {});
+const markingRenderer = new AstRenderer(rules, {});
+// With nothing to mark, a piece of text needs no component.
+const plainRenderer = new AstRenderer({ ...rules, text: (node) => node.content }, {});
 
 interface Props {
   source: string;
@@ -55,6 +58,7 @@ interface BlockProps {
 
 const BlockView = memo(
   function BlockView({ block, matchRef }: BlockProps): ReactNode {
+    const renderer = use(Terms).length > 0 ? markingRenderer : plainRenderer;
     const heading = block.tokens()[0]?.type === "heading_open";
     const props = {
       collapsable: false,

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import History from "lucide-react-native/icons/history";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { MenuItem } from "../components/ui/menu";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
@@ -23,9 +23,8 @@ const EDITS = [
   { name: "delete", icon: Trash, Sheet: DeleteSheet, onRoot: false },
 ] as const;
 
-/** The items of a node's menu, and the sheets that they open. */
+/** The items of a node's menu, worded when it opens, and the sheets that they open. */
 export function useNodeActions(): { itemsFor: (node: Target) => MenuItem[]; sheets: ReactNode } {
-  const { t } = useTranslation(["nodeActions", "page"]);
   const { wiki, canEdit } = useWiki();
   const disabled = !useOnline();
   const [open, setOpen] = useState<{ edit: (typeof EDITS)[number]; node: Target } | null>(null);
@@ -33,7 +32,7 @@ export function useNodeActions(): { itemsFor: (node: Target) => MenuItem[]; shee
     (node: Target): MenuItem[] => [
       ...EDITS.filter(({ onRoot }) => canEdit && (onRoot || node.parent_id !== null)).map(
         (edit) => ({
-          label: t(edit.name),
+          label: t(`nodeActions:${edit.name}`),
           icon: edit.icon,
           disabled,
           onPress: () => setOpen({ edit, node }),
@@ -46,7 +45,7 @@ export function useNodeActions(): { itemsFor: (node: Target) => MenuItem[]; shee
         onPress: () => router.push(links.history(wiki.id, node.id)),
       },
     ],
-    [t, wiki.id, canEdit, disabled],
+    [wiki.id, canEdit, disabled],
   );
   const sheets = open && <open.edit.Sheet node={open.node} onClose={() => setOpen(null)} />;
   return { itemsFor, sheets };

@@ -6,7 +6,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { LucideIcon } from "lucide-react-native";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -72,12 +72,13 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
 }
 
 function Shortcut({ href, ...row }: { icon: LucideIcon; label: string; href: string }): ReactNode {
+  const open = useCallback(() => router.navigate(href), [href]);
   return (
     <ShortcutRow
       {...row}
       selected={usePathname() === href}
       disabled={!useOnline()}
-      onPress={() => router.navigate(href)}
+      onPress={open}
     />
   );
 }
@@ -105,7 +106,8 @@ interface ShortcutProps {
   onPress: () => void;
 }
 
-function ShortcutRow({ icon, label, ...touchable }: ShortcutProps): ReactNode {
+const ShortcutRow = memo(function ShortcutRow(props: ShortcutProps): ReactNode {
+  const { icon, label, ...touchable } = props;
   return (
     <Touchable {...touchable} style={styles.shortcut}>
       <Icon icon={icon} size={16} />
@@ -114,7 +116,7 @@ function ShortcutRow({ icon, label, ...touchable }: ShortcutProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 function ServerStatus(): ReactNode {
   const { t } = useTranslation("shell");

@@ -122,7 +122,7 @@ export function compareInSlices(
   onDone: (comparison: Comparison) => void,
 ): () => void {
   const steps = comparisonSteps(before, after);
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer = setTimeout(work, 0);
   function work(): void {
     const until = Date.now() + SLICE_MS;
     let step = steps.next();
@@ -130,6 +130,5 @@ export function compareInSlices(
     if (step.done) onDone(step.value);
     else timer = setTimeout(work, 0);
   }
-  work();
   return () => clearTimeout(timer);
 }

@@ -1,5 +1,5 @@
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -65,6 +65,7 @@ function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "with
     () => foldLines(lines, opened).filter((row) => !("line" in row) || row.line.kind !== without),
     [lines, opened, without],
   );
+  const open = useCallback((index: number) => setOpened((all) => new Set(all).add(index)), []);
   const drawn = useGradual(rows, weigh, WEIGHT_PER_STEP);
   if (rows.length === 0) {
     return (
@@ -77,19 +78,28 @@ function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "with
     "line" in row ? (
       <Line key={row.index} line={row.line} />
     ) : (
-      <Touchable
-        key={row.index}
-        onPress={() => setOpened(new Set(opened).add(row.index))}
-        style={styles.fold}
-      >
-        <Icon icon={UnfoldVertical} size={14} />
-        <Text kind="caption" tone="quiet">
-          {t("unfold", { count: row.folded })}
-        </Text>
-      </Touchable>
+      <Fold key={row.index} index={row.index} count={row.folded} onOpen={open} />
     ),
   );
 }
+
+interface FoldProps {
+  index: number;
+  count: number;
+  onOpen: (index: number) => void;
+}
+
+const Fold = memo(function Fold({ index, count, onOpen }: FoldProps): ReactNode {
+  const { t } = useTranslation("history");
+  return (
+    <Touchable onPress={() => onOpen(index)} style={styles.fold}>
+      <Icon icon={UnfoldVertical} size={14} />
+      <Text kind="caption" tone="quiet">
+        {t("unfold", { count })}
+      </Text>
+    </Touchable>
+  );
+});
 
 const Line = memo(function Line({ line }: { line: ComparedLine }): ReactNode {
   const { kind, text, marks } = line;
