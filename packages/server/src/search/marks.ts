@@ -1,5 +1,5 @@
 import type { MatchRanges, SearchHit } from "@aiwiki/protocol/search";
-import { closeness, type Term } from "./terms";
+import { closeness, requiredTerms, type Term } from "./terms";
 import { type Word, wordsOf } from "./words";
 
 /** A match in a text. */
@@ -23,19 +23,30 @@ function matchIn(word: Word, term: Term): Word | undefined {
   );
 }
 
+/** The words that come right before `text` in the query, which may repeat it. */
+function wordsBefore(text: string, terms: readonly Term[]): string[] {
+  const places = new Set(terms.filter((term) => term.text === text).map((term) => term.position));
+  return [
+    ...new Set(terms.filter((term) => places.has(term.position + 1)).map((term) => term.text)),
+  ];
+}
+
 export function marksIn(text: string, terms: readonly Term[]): Mark[] {
-  const required = terms.filter(({ isOptional }) => !isOptional);
+  const sought = requiredTerms(terms).map((term) => ({
+    term,
+    before: wordsBefore(term.text, terms),
+  }));
   const marks: Mark[] = [];
-  // For each place in the query, the last word of the text that matched there.
-  const lastMatch = new Map<number, number>();
+  // For each word of the query, the last word of the text that matched it.
+  const lastMatch = new Map<string, number>();
   wordsOf(text).forEach((word, index) => {
-    for (const term of required) {
+    for (const { term, before } of sought) {
       const found = matchIn(word, term);
       if (!found) continue;
-      const continues = (lastMatch.get(term.position - 1) ?? -Infinity) >= index - 1;
+      const continues = before.some((other) => (lastMatch.get(other) ?? -Infinity) >= index - 1);
       const weight = term.rarity * closeness(term, found.text) * (continues ? IN_ORDER : 1);
       marks.push({ start: found.start, end: found.end, sought: term.text, weight });
-      lastMatch.set(term.position, index);
+      lastMatch.set(term.text, index);
     }
   });
   return marks.sort((one, other) => one.start - other.start);
