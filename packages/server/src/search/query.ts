@@ -23,9 +23,14 @@ const PHRASE = /["“„«]([^"“”„«»]*)["“”»]/g;
 const ACRONYM = /^\p{Lu}{2,}$/u;
 
 function piecesOf({ parts }: Word): string[] {
-  const pieces = parts.filter(({ start }, index) => start >= (parts[index - 1]?.end ?? 0));
   // The joined tails follow the pieces, and each starts before its neighbour ends.
-  return pieces.length > 1 ? pieces.map(({ text }) => text) : [];
+  const pieces = parts
+    .filter(({ start }, index) => start >= (parts[index - 1]?.end ?? 0))
+    .map(({ text }) => text);
+  // Most nodes hold the single letters and digits of a code such as "k8s".
+  const areWords =
+    pieces.every(({ length }) => length > 1) || pieces.some((piece) => /\p{L}{3}/u.test(piece));
+  return pieces.length > 1 && areWords ? pieces : [];
 }
 
 /** A query's words, in order. Only a pair of quotes has a meaning. */

@@ -67,6 +67,18 @@ describe("text is found however it is written", async () => {
   );
 });
 
+test("a code that no node holds is not sought by its single letters and digits", async () => {
+  const wiki = await wikiWith({
+    Notes: "It's 8 to 3 for team K. See PR-42 and `by_id` in Python 2.",
+  });
+  for (const code of ["k8s", "S3", "EC2", "3fa9c1"]) {
+    expect(await titlesFound(wiki, code)).toEqual([]);
+  }
+  for (const name of ["PR42", "byId", "python2"]) {
+    expect((await searchIn(wiki, name)).results).toMatchObject([{ partial: false }]);
+  }
+});
+
 describe("Retention policy", async () => {
   const wiki = await wikiWith({
     "Retention policy": "Logs are kept for 30 days.",
