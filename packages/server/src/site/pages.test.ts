@@ -168,6 +168,18 @@ test("plain links reach every section and backlink of a large page, once", async
   expect(backlinks.sort()).toEqual(ids.sort());
 });
 
+test("a link to further sections that are no longer there leads to the page's start", async () => {
+  const wiki = await publicWiki();
+  const page = await wiki.add("Page", { body_md: "Its own text." });
+  const section = await wiki.add("Section", { parent_id: page });
+  const further = `${publicPagePath(wiki.wiki.slug, await wiki.read(page))}?after=${section.slice(0, 8)}`;
+  const toStart = { status: 301, headers: { location: `/w/${wiki.wiki.slug}/${page}` } };
+
+  expect(await visit(server, further)).toMatchObject(toStart);
+  await wiki.change({ op: "delete", node_id: section, expected_version: 1 });
+  expect(await visit(server, further)).toMatchObject(toStart);
+});
+
 test("serves its stylesheet and fonts itself, to be kept for ever", async () => {
   const wiki = await publicWiki();
   const [, stylesheet] = /rel="stylesheet" href="([^"]+)"/.exec(

@@ -1,6 +1,7 @@
 import { unescape as decodePercents } from "node:querystring";
 import { isShortId, isUuid, publicPagePath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
+import { invalidCursor } from "../database/paging";
 import { listBacklinks } from "../tree/links";
 import { readPage } from "../tree/page";
 import { ArticlePage, type Continuation, continuationQuery } from "./pages/article-page";
@@ -28,6 +29,7 @@ function readContinuation({ request }: Visit): Continuation {
 async function renderArticle(visit: Visit, nodeId: string, from: Continuation): Promise<Prepared> {
   const { db, wiki, origin, setting } = visit;
   const page = await readPage(db, wiki.id, nodeId, from.after);
+  if (from.after !== undefined && page.sections.length === 0) throw invalidCursor();
   if (from.links !== undefined) {
     const { backlinks, next_cursor } = await listBacklinks(db, wiki.id, nodeId, from.links);
     page.node = { ...page.node, backlinks, backlinks_cursor: next_cursor };
@@ -53,7 +55,7 @@ export async function showArticle(visit: Visit, name: string): Promise<void> {
     if (decodePercents(request.path) === decodePercents(path)) send(request, response, article);
     else redirect(response, path + query);
   } catch (error) {
-    // The section that a batch began after has moved away.
+    // The section that a batch began after has moved away, or all that followed it have.
     if (error instanceof WikiError && error.code === "invalid_cursor") {
       redirect(response, `/w/${wiki.slug}/${nodeId}`);
     } else throw error;
