@@ -16,7 +16,7 @@ export interface Document extends Pick<FrontMatter, "order" | "aliases" | "expor
   /** The path, without its extension, of the node that it is: for a folder's README, the folder's. */
   place: string;
   sections: DocumentSection[];
-  /** The index of the section that each `anchorKey` leads to. */
+  /** The index of the section that each `anchorKey` and `headingKey` leads to. */
   anchors: Map<string, number>;
 }
 
@@ -28,6 +28,11 @@ const OWN_ANCHOR = /\{:? ?#([^\s{}]+) ?\}$|<a (?:id|name)="([^"]*)" ?\/?>(?:<\/a
 /** The same for a heading and for the anchor that any site generator makes of it. */
 export function anchorKey(text: string): string {
   return foldText(text).replace(/[^\p{L}\p{N}]/gu, "");
+}
+
+/** Keeps the signs that tell "C++" from "C". Its "#" sets it apart from every `anchorKey`. */
+export function headingKey(title: string): string {
+  return `#${title.toLowerCase()}`;
 }
 
 export function asTitle(text: string): string {
@@ -65,6 +70,7 @@ function collectAnchors(sections: DocumentSection[]): Map<string, number> {
     repeats.set(key, repeat + 1);
     const numbered = repeat === 0 ? key : `${key}${repeat}`;
     if (!anchors.has(numbered)) anchors.set(numbered, index);
+    if (!anchors.has(headingKey(section.title))) anchors.set(headingKey(section.title), index);
   });
   return anchors;
 }
@@ -79,11 +85,11 @@ function folderOfPage(place: string): string | null {
   return dir !== "" && (FOLDER_PAGE.test(base) || base === posix.basename(dir)) ? dir : null;
 }
 
-/** `claimFolder` says whether a folder still lacks a page of its own, and then gives it this one. */
+/** `claimFolder` says whether the file at a place may become a folder's page, and then makes it so. */
 export function readDocument(
   { path, text }: SourceFile,
   isVault: boolean,
-  claimFolder: (folder: string) => boolean,
+  claimFolder: (folder: string, place: string) => boolean,
 ): Document {
   const { title, rest, body, ...fields } = readFrontMatter(text);
   if (fields.exported) {
@@ -91,8 +97,9 @@ export function readDocument(
     const sections = [{ title: exact, body: rest + body, parent: null }];
     return { ...fields, path, place: withoutExtension(path), sections, anchors: new Map() };
   }
-  const folder = folderOfPage(withoutExtension(path));
-  const place = folder !== null && claimFolder(folder) ? folder : withoutExtension(path);
+  const own = withoutExtension(path);
+  const folder = folderOfPage(own);
+  const place = folder !== null && claimFolder(folder, own) ? folder : own;
   const name = posix.basename(place);
   const markdown = `${rest}${body.replace(/^\n+/, "").trimEnd()}\n`.normalize("NFC");
   const heading = title === null && !isVault ? titleHeading(markdown, name) : null;

@@ -1,6 +1,6 @@
 import { posix } from "node:path";
 import { unescape as decodePercents } from "node:querystring";
-import { anchorKey, type Document, withoutExtension } from "./document";
+import { anchorKey, type Document, headingKey, withoutExtension } from "./document";
 import type { PlannedNode, PlannedPage } from "./tree";
 
 const EXTERNAL = /^(?:[a-z][a-z0-9+.-]*:|\/\/)/i;
@@ -15,8 +15,10 @@ function placeOf(path: string): string {
   return withoutExtension(path.replace(/\/+$/, "")).replace(/\.html?$/i, "");
 }
 
-function sectionOf({ document, nodes }: PlannedPage, anchor: string): PlannedNode | undefined {
-  return nodes[document?.anchors.get(anchorKey(anchor)) ?? -1];
+/** The section of the first key that the page has. */
+function sectionOf({ document, nodes }: PlannedPage, keys: string[]): PlannedNode | undefined {
+  const indexes = keys.flatMap((key) => document?.anchors.get(key) ?? []);
+  return nodes[indexes[0] ?? -1];
 }
 
 function addOnce<Value>(map: Map<string, Value>, key: string, value: Value): void {
@@ -67,11 +69,11 @@ export class LinkTargets {
     );
   }
 
+  /** A file of that name comes before a folder that has no file of its own. */
   #named(name: string, from: Document): PlannedPage | undefined {
-    return (
-      this.#at(posix.join(posix.dirname(from.path), name)) ??
-      this.#byName.get(nameKey(withoutExtension(name)))
-    );
+    const beside = this.#at(posix.join(posix.dirname(from.path), name));
+    const anywhere = this.#byName.get(nameKey(withoutExtension(name)));
+    return [beside, anywhere].find((page) => page?.document) ?? beside ?? anywhere;
   }
 
   #atPath(path: string, from: Document): PlannedPage | undefined {
@@ -82,13 +84,13 @@ export class LinkTargets {
     return beside ?? (posix.extname(path) ? undefined : this.#at(posix.join(from.place, path)));
   }
 
-  #section(page: PlannedPage | undefined, anchor: string): PlannedNode | undefined {
-    return page && (sectionOf(page, anchor) ?? page.nodes[0]);
+  #section(page: PlannedPage | undefined, keys: string[]): PlannedNode | undefined {
+    return page && (sectionOf(page, keys) ?? page.nodes[0]);
   }
 
-  #ownSection(anchor: string, from: Document): PlannedNode | undefined {
+  #ownSection(keys: string[], from: Document): PlannedNode | undefined {
     const page = this.#byFile.get(from.path);
-    return page && anchor !== "" ? sectionOf(page, anchor) : undefined;
+    return page && sectionOf(page, keys);
   }
 
   /** The target of `[text](destination)`. */
@@ -98,8 +100,9 @@ export class LinkTargets {
       .replace(/\?[^#]*/, "")
       .split("#")
       .map((part) => decodePercents(part).normalize("NFC"));
-    if (path === "") return this.#ownSection(anchor, from);
-    return this.#section(this.#atPath(path, from), anchor);
+    const keys = anchor === "" ? [] : [anchorKey(anchor)];
+    if (path === "") return this.#ownSection(keys, from);
+    return this.#section(this.#atPath(path, from), keys);
   }
 
   /** The target of a link that `aiwiki export` wrote, which is always a whole, exact path. */
@@ -114,9 +117,10 @@ export class LinkTargets {
     const whole = this.#named(reference, from);
     if (whole) return whole.nodes[0];
     const [name = "", ...headings] = reference.split("#").map((part) => part.trim());
-    const anchor = headings.at(-1) ?? "";
-    if (name === "") return this.#ownSection(anchor, from);
-    return this.#section(this.#named(name, from), anchor);
+    const heading = headings.at(-1) ?? "";
+    const keys = heading === "" ? [] : [headingKey(heading), anchorKey(heading)];
+    if (name === "") return this.#ownSection(keys, from);
+    return this.#section(this.#named(name, from), keys);
   }
 }
 

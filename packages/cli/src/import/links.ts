@@ -12,7 +12,9 @@ const DESTINATION = String.raw`<(?<bracketed>[^<>\n]{0,2000})>|(?<bare>(?:[^\s()
 const TOOLTIP = String.raw`\s{1,99}(?:"(?<tooltip>[^"\n]{0,500})"|'(?<quoted>[^'\n]{0,500})')`;
 const INLINE = String.raw`\(\s{0,99}(?:${DESTINATION})(?:${TOOLTIP})?\s{0,99}\)`;
 const REFERENCE = String.raw`\[(?<reference>[^[\]]{0,999})\]`;
-const PAGE_NAME = String.raw`\[\[(?!node:)(?<name>[^[\]|\n]{1,500}?)(?:\\?\|(?<alias>[^[\]\n]{0,500}))?\]\]`;
+// A citation such as [[1]](https://example.com) is a markdown link with brackets in its text.
+const NO_ADDRESS = String.raw`(?!\([^\s()]{0,2000}[/#.][^\s()])`;
+const PAGE_NAME = String.raw`\[\[(?!node:)(?<name>[^[\]|\n]{1,500}?)(?:\\?\|(?<alias>[^[\]\n]{0,500}))?\]\]${NO_ADDRESS}`;
 
 /** What may be a link. The parser has the last word, in `outsideCode`. */
 const MAYBE_LINK = new RegExp(`${PAGE_NAME}|${TEXT}(?:${INLINE}|${REFERENCE})?`, "g");

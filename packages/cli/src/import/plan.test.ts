@@ -40,6 +40,14 @@ describe("the tree", () => {
     },
   );
 
+  test("a file stands for the folder beside it before the one around it", () => {
+    expect(plan({ "tool/tool.md": "The package", "tool/tool/io.md": "" })).toEqual([
+      ["tool", ""],
+      ["  tool", "The package"],
+      ["    io", ""],
+    ]);
+  });
+
   test("a comment in a heading moves to its body, unless it is code", () => {
     expect(
       plan({ "a.md": "## Contents <!-- omit in toc -->\n\n## The `<!-- x -->` form" }),
@@ -147,6 +155,7 @@ describe("links", () => {
     ],
     ["[[docs/Café plan#Beans|beans]]", "[[node:Beans|beans]]"],
     ["| a |\n|---|\n| [[API\\|x]] |", "| a |\n|---|\n| [[node:API|x]] |"],
+    ["[[API]](old) [[1]](./api)", "[[node:API]](old) [[node:API|[1]]]"],
     ["[down](#below)\n\n## Below", "[[node:Below|down]]"],
   ])("%j becomes a node link", (text, expected) => {
     expect(linked(text)).toBe(expected);
@@ -161,6 +170,7 @@ describe("links", () => {
     "![a](api)",
     "[a <!-- note -->](api)",
     "[![badge](b.svg)](api)",
+    "[[API]](https://example.com/api)",
     "[a](https://example.com/api) [b](missing.md) [[Nowhere]] [c](#nowhere)",
     "[api][web]\n\n[api]: api\n[web]: https://example.com",
   ])("%j stays as it is", (text) => {
@@ -170,6 +180,29 @@ describe("links", () => {
   test("of two notes with one name, the nearer is meant", () => {
     const files = { "a/Log.md": "# Log A", "b/Log.md": "# Log B", "b/x.md": "[[Log]]" };
     expect(plan(files).at(-1)[1]).toBe("[[node:Log B|Log]]");
+  });
+
+  test("a link to a file leads to the file, whatever its headings are", () => {
+    const files = { "a.md": "[x](b.md) [[b]]", "b.md": "## 🎉\n\n## ???" };
+    expect(plan(files)[0][1]).toBe("[[node:b|x]] [[node:b]]");
+  });
+
+  test("a heading's name tells it from those that differ only in signs", () => {
+    const names = ["C", "C++", "1.10", "11.0", "Step", "Step", "Step 1", "🎉", "🔥"];
+    const files = {
+      "a.md": names.map((name) => `[[b#${name}|x]]`).join(""),
+      "b.md": names.map((name) => `## ${name}`).join("\n"),
+    };
+    expect(plan(files)[0][1]).toBe(names.map((name) => `[[node:${name}|x]]`).join(""));
+  });
+
+  test.each([true, false])("a name means a note before a bare folder (vault: %s)", (isVault) => {
+    const files = {
+      "Home.md": "[[Projects]] [[Maps]]",
+      "Maps/Projects.md": "---\ntitle: The note\n---\n",
+      "Projects/Roof.md": "",
+    };
+    expect(plan(files, isVault)[0][1]).toBe("[[node:The note|Projects]] [[node:Maps]]");
   });
 
   test("links that would take a node past its limit stay as written, with a warning", () => {

@@ -17,14 +17,19 @@ export interface ImportPlan {
   warnings: FileNotice[];
 }
 
+function foldersAbove(path: string): string[] {
+  return Array.from(path.matchAll(/\//g), ({ index }) => path.slice(0, index));
+}
+
 function readDocuments(
   { files, isVault }: Source,
   skipped: FileNotice[],
   onRead?: (done: number, total: number) => void,
 ): Document[] {
   const places = new Set(files.map(({ path }) => withoutExtension(path)));
-  function claimFolder(folder: string): boolean {
-    if (places.has(folder)) return false;
+  const folders = new Set(files.flatMap(({ path }) => foldersAbove(path)));
+  function claimFolder(folder: string, place: string): boolean {
+    if (places.has(folder) || folders.has(place)) return false;
     places.add(folder);
     return true;
   }
