@@ -40,7 +40,8 @@ export function unexpectedReply(status: number): CallError {
 /** Axios errors hold the request, token included, so none of them leaves the client. */
 export function toCallError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
-  if (!error.response) {
+  // A failure with a successful status is a reply that broke off.
+  if (!error.response || error.response.status < 300) {
     return error.code === "ECONNABORTED" || error.code === "ETIMEDOUT"
       ? new CallError("timeout", "The server took too long to answer.", null)
       : new CallError("unreachable", "Server not reachable.", null);

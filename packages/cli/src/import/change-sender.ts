@@ -11,6 +11,13 @@ const PASSING_FAILURES = new Set<FailureCode>(["unreachable", "timeout", "unavai
 const RETRY_DELAYS_MS = [500, 2000, 5000];
 const TIMEOUT_MS = 120_000;
 
+/** Whether no answer came from the server, so that a change may have landed or not. */
+export function isUnanswered(error: unknown): boolean {
+  if (!(error instanceof CallError)) return false;
+  const isFromProxy = error.code === "unexpected_reply" && Number(error.status) >= 500;
+  return isFromProxy || PASSING_FAILURES.has(error.code);
+}
+
 /** Sends a change again when its reply is lost. Its request id keeps it from landing twice. */
 export function createChangeSender(client: WikiClient, wikiId: string, note: string): ChangeSender {
   return async function send(operations) {
@@ -20,7 +27,7 @@ export function createChangeSender(client: WikiClient, wikiId: string, note: str
         return (await client.call(endpoints.applyChange, change, { timeoutMs: TIMEOUT_MS })).nodes;
       } catch (error) {
         const delay = RETRY_DELAYS_MS[attempt];
-        if (!(error instanceof CallError && PASSING_FAILURES.has(error.code) && delay)) throw error;
+        if (!isUnanswered(error) || !delay) throw error;
         await sleep(delay);
       }
     }

@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { CallError } from "@aiwiki/client/call-error";
+import { CallError, unexpectedReply } from "@aiwiki/client/call-error";
 import { createWikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { serverForFile } from "@aiwiki/server/testing/server-for-file";
@@ -61,10 +61,13 @@ test("links across changes work both ways, and the import is undone as one run",
   expect(await topNodes()).toEqual([]);
 });
 
-test("a lost reply adds nothing twice", async () => {
+test.each([
+  ["a lost reply", new CallError("unreachable", "Server not reachable.", null)],
+  ["a proxy's error page", unexpectedReply(502)],
+])("after %s, the import goes on and adds nothing twice", async (_, failure) => {
   const { topNodes, options } = await setUp();
   const client = interrupted(options.client, 1, () => {
-    throw new CallError("unreachable", "Server not reachable.", null);
+    throw failure;
   });
   await importMarkdown({ ...options, client });
   expect((await topNodes()).map(({ title }) => title)).toEqual(["a", "many", "z"]);
@@ -88,6 +91,19 @@ test("an import that is cut off says how far it got", async () => {
   await expect(importMarkdown({ ...options, client })).rejects.toThrow(
     /after adding 500 nodes.*Undo/,
   );
+});
+
+test("so does one whose first change landed, though no reply ever came", async () => {
+  const { topNodes, options } = await setUp();
+  const client = {
+    async call(endpoint, ...rest) {
+      const reply = await options.client.call(endpoint, ...rest);
+      if (endpoint === endpoints.applyChange) throw unexpectedReply(504);
+      return reply;
+    },
+  };
+  await expect(importMarkdown({ ...options, client })).rejects.toThrow(/may have added.*undo/);
+  expect(await topNodes()).toHaveLength(2);
 });
 
 test("a read token, a folder without markdown and a tree too deep write nothing", async () => {

@@ -2,7 +2,7 @@ import { basename, resolve } from "node:path";
 import { CallError } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { createChangeSender } from "./change-sender";
+import { createChangeSender, isUnanswered } from "./change-sender";
 import { ImportError } from "./import-error";
 import { planImport } from "./plan";
 import { type FileNotice, readSource } from "./source";
@@ -52,9 +52,15 @@ export async function importMarkdown(options: ImportOptions): Promise<ImportRepo
   try {
     await upload.run(plan, (step, done, total) => onProgress?.(step, done, total));
   } catch (error) {
-    if (!(error instanceof CallError) || upload.added === 0) throw error;
+    if (!(error instanceof CallError)) throw error;
+    if (upload.added > 0) {
+      throw new ImportError(
+        `The import stopped after adding ${upload.added} nodes: ${error.message} Undo it in Recent changes before you run it again.`,
+      );
+    }
+    if (!isUnanswered(error)) throw error;
     throw new ImportError(
-      `The import stopped after adding ${upload.added} nodes: ${error.message} Undo it in Recent changes before you run it again.`,
+      `The import stopped, and may have added its first nodes: ${error.message} If Recent changes shows it, undo it before you run it again.`,
     );
   }
   return {
