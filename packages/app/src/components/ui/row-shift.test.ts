@@ -9,7 +9,11 @@ test.each([
   ["the row under it closes", "abcdeg", 0],
   ["the top row is deleted with those above", "aefg", -3],
   ["the top row is moved far down", "abcefgd", -1],
+  ["the top row is moved far up", "dabcefg", 0],
+  ["the top row is moved down with its child", "abcfghde", -2],
+  ["the top row is moved up with its child", "deabcfgh", 0],
+  ["a row is moved past it from above", "bcdefga", -1],
   ["everything from there on is deleted", "abc", 0],
 ])("when %s", (_, after, shift) => {
-  expect(rowShift([..."abcdefg"], [...after], 3)).toBe(shift);
+  expect(rowShift([..."abcdefgh"], [...after], 3)).toBe(shift);
 });

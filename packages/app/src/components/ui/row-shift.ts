@@ -1,16 +1,25 @@
 /**
  * How many places a list's rows at `top` have moved, so that scrolling by as many holds them still.
- * It goes by the first row from there that kept a neighbour: one that didn't was itself moved away.
+ * It goes by the first row from there that was not itself moved away.
  */
 export function rowShift(before: readonly string[], after: readonly string[], top: number): number {
-  const places = new Map(after.map((key, index) => [key, index]));
-  const kept = before.flatMap((key, index) => {
+  const known = new Set(before);
+  const places = new Map<string, { index: number; rank: number }>();
+  for (const [index, key] of after.entries()) {
+    if (known.has(key)) places.set(key, { index, rank: places.size });
+  }
+  const kept: { index: number; shift: number; passed: number }[] = [];
+  const together = new Map<number, number>();
+  for (const [index, key] of before.entries()) {
     const place = places.get(key);
-    return place === undefined ? [] : [{ index, shift: place - index }];
-  });
+    if (!place) continue;
+    const passed = place.rank - kept.length;
+    kept.push({ index, shift: place.index - index, passed });
+    together.set(passed, (together.get(passed) ?? 0) + 1);
+  }
+  // When two groups of rows change places, it is the smaller one that moved.
   const steady = kept.find(
-    ({ index, shift }, at) =>
-      index >= top && (shift === (kept[at - 1]?.shift ?? 0) || shift === kept[at + 1]?.shift),
+    ({ index, passed }) => index >= top && Math.abs(passed) <= (together.get(passed) ?? 0),
   );
   return steady?.shift ?? 0;
 }
