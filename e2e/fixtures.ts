@@ -91,6 +91,19 @@ export function pageOf(wiki: TestWiki, nodeId: string): string {
   return `/wikis/${wiki.id}/pages/${nodeId}`;
 }
 
+/** Adds "Note 0" and onwards under the root, and gives their ids. */
+export async function addMany(wiki: TestWiki, count: number): Promise<string[]> {
+  const adds = Array.from({ length: count }, (_, index) => ({
+    op: "add" as const,
+    title: `Note ${index}`,
+  }));
+  const ids: string[] = [];
+  while (adds.length > 0) {
+    ids.push(...(await wiki.change(...adds.splice(0, 500))).nodes.map(({ id }) => id));
+  }
+  return ids;
+}
+
 /** Fails on anything that axe calls serious or critical. */
 export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in has too little contrast.

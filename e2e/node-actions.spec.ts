@@ -1,6 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
-import { expectAccessible, pageOf, test } from "./fixtures";
+import { addMany, expectAccessible, pageOf, test } from "./fixtures";
 import { button, chooseFromMenu, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
 /** The tree in reading order, with a dash for each level below the first. */
@@ -54,6 +54,18 @@ test("the picker hides the node and its descendants, and sets the place", async 
   await button(sheet(page), "Move").click();
   await expect(shown(page, "Moved to “Old-plans”")).toBeVisible();
   expect(await outline(wiki)).toBe("Archive -Old-plans --X --Plans ---Plans-inside --Y");
+});
+
+test("the picker opens at the present parent, far down a long branch", async ({ page, wiki }) => {
+  const ids = await addMany(wiki, 600);
+  await page.goto(pageOf(wiki, await wiki.add("Deep", { parent_id: ids[550] })));
+  await button(page, "More actions").click();
+  await page.getByRole("menuitem", { name: "Move" }).click();
+  await expect(button(sheet(page), "Note 550")).toBeInViewport();
+  await expectAccessible(page);
+  await button(sheet(page), "Note 551").click();
+  await button(sheet(page), "Move").click();
+  await expect(shown(page, "Moved to “Note 551”")).toBeVisible();
 });
 
 test("Rename passes an edit of the text, and asks again after another rename", async ({

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
-import { expectAccessible, pageOf, test } from "./fixtures";
+import { addMany, expectAccessible, pageOf, test } from "./fixtures";
 
 function row(page, name) {
   return page.getByTestId("tree").getByRole("link", { name, exact: true });
@@ -91,15 +91,6 @@ test("a viewer gets no editing controls", async ({ wiki, openDevice }) => {
   await expect(page.getByRole("button", { name: "History" })).toBeVisible();
   await expect(page.getByRole("button", { name: /Edit source|More actions/ })).toHaveCount(0);
 });
-
-async function addMany(wiki, count) {
-  const adds = Array.from({ length: count }, (_, index) => ({ op: "add", title: `Note ${index}` }));
-  const ids = [];
-  while (adds.length > 0) {
-    ids.push(...(await wiki.change(...adds.splice(0, 500))).nodes.map(({ id }) => id));
-  }
-  return ids;
-}
 
 test("going back finds the tree where it was", async ({ page, wiki }) => {
   await addMany(wiki, 100);

@@ -1,6 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
-import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
@@ -8,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "../components/ui/badge";
+import { EvenList } from "../components/ui/even-list";
 import { Icon } from "../components/ui/icon";
 import { Spinner } from "../components/ui/spinner";
 import { QueryState } from "../components/ui/states";
@@ -41,11 +41,13 @@ export function ParentTree({ node, onPick }: Props): ReactNode {
   if (failed) return <QueryState query={failed} />;
   if (rows.length === 0) return root && <QueryState query={root} />;
   return (
-    <FlashList
-      data={rows.filter((row) => row.node.id !== node.id)}
-      keyExtractor={(row) => row.node.id}
-      keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) => (
+    <EvenList
+      testID="parents"
+      items={rows.filter((row) => row.node.id !== node.id)}
+      keyOf={(row) => row.node.id}
+      rowHeight={size.touch}
+      reveal={node.parent_id}
+      renderRow={(item) => (
         <ParentRow
           {...item}
           current={item.node.id === node.parent_id}

@@ -11,9 +11,9 @@ export interface EvenListProps<Item> {
   rowHeight: number;
   /** The key of a row to bring into view, once, as soon as the list has it. */
   reveal: string | null;
-  footer: ReactElement | null;
+  footer?: ReactElement | null;
   /** For pulling down, which only a phone has. */
-  refresh: { pending: boolean; run: () => void };
+  refresh?: { pending: boolean; run: () => void };
   testID: string;
 }
 
@@ -42,8 +42,9 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
       keyExtractor={keyOf}
       drawDistance={100}
       contentContainerStyle={PADDING}
-      refreshing={props.refresh.pending}
-      onRefresh={props.refresh.run}
+      keyboardShouldPersistTaps="handled"
+      refreshing={props.refresh?.pending}
+      onRefresh={props.refresh?.run}
       ListFooterComponent={props.footer}
       renderItem={(row) => renderRow(row.item, row.index)}
     />
