@@ -49,11 +49,25 @@ const CONTINUES: Record<string, RegExp> = {
   table_close: /^\|.*(?:\n(?![|:\s-]+(?:\n|$))|$)/,
 };
 
+const FENCE = /^ {0,3}(?:```|~~~)/m;
+
+/** What closes the code block that a body leaves open at its end, if it does. */
+function missingFence(body: string): string {
+  if (!FENCE.test(body)) return "";
+  // Only an open block takes in what follows it.
+  const last = blockParser.parse(`${body}\n\ntext`, {}).at(-1);
+  if (last?.type !== "fence") return "";
+  return (body.endsWith("\n") ? "" : "\n") + last.markup;
+}
+
 /** Adds a paragraph, or more items or rows where the body ends in a list or table. No byte of the body changes. */
 export function appendText(body: string, text: string): string {
   const added = text.replace(/^\n+/, "");
   if (added.trim() === "") return body;
   if (body === "") return added;
+  // A text with a fence of its own may be the rest of that code.
+  const fence = FENCE.test(added) ? "" : missingFence(body);
+  if (fence !== "") return `${body}${fence}\n\n${added}`;
   const mayContinue = Object.values(CONTINUES).some((start) => start.test(added));
   const lastBlock = mayContinue ? blockParser.parse(body, {}).at(-1)?.type : undefined;
   const separator = CONTINUES[lastBlock ?? ""]?.test(added) ? "\n" : "\n\n";
