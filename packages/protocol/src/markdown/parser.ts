@@ -1,5 +1,6 @@
 import markdownIt, { type Env, type MarkdownIt, type Token } from "markdown-it";
 import { WikiError } from "../errors";
+import { footnoteRules } from "./footnote-rules";
 import { htmlRules } from "./html-rules";
 import { nodeLinkRules } from "./node-link-rules";
 import { tableRules } from "./table-rules";
@@ -13,6 +14,7 @@ export function createMarkdownParser(): MarkdownIt {
   const parser = markdownIt({ linkify: true })
     .use(nodeLinkRules)
     .use(htmlRules)
+    .use(footnoteRules)
     .use(tableRules)
     .use(taskRules);
   parser.validateLink = (url) => SAFE_SCHEME.test(url.trim()) || !ANY_SCHEME.test(url.trim());
