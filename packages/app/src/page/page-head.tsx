@@ -23,7 +23,10 @@ export function PageHead({ node }: { node: WikiNode }): ReactNode {
         <Box role="navigation" aria-label={t("path")} style={styles.path}>
           {node.path.map(({ id, title }) => (
             <Box key={id} style={styles.step}>
-              <Touchable {...linkTo(id)} style={styles.crumb}>
+              <Touchable
+                {...linkTo(id)}
+                style={[styles.crumb, id === node.parent_id && styles.parent]}
+              >
                 <Text kind="small" tone="quiet" numberOfLines={1}>
                   {title}
                 </Text>
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: 6,
   },
+  parent: { maxWidth: 240 },
   byline: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: space.sm },
   bylineText: { flexShrink: 1 },
 });
