@@ -43,12 +43,18 @@ export function composeUpTo(text: string, max: number): string {
   return firstCharacters(text, max * 8).normalize("NFC");
 }
 
+// These marks are no accents: Indic, Thai and Khmer vowels and tones, and kana voicing, spell the
+// word. Devanagari's nukta, which writers often leave out, is not among them.
+const SPELLING_MARK = /[\u0900-\u093B\u093E-\u109F\u1780-\u17FF]|\u3099|\u309A/;
+
 /** The form in which text compares equal whatever its case and accents. */
 export function foldText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\p{M}ßæœøđłıς]/gu, (odd) => PLAIN_LETTERS[odd] ?? "");
+    .replace(/[\p{M}ßæœøđłıς]/gu, (odd) =>
+      SPELLING_MARK.test(odd) ? odd : (PLAIN_LETTERS[odd] ?? ""),
+    );
 }
 
 export const storableText = z

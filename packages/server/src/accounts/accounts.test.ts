@@ -26,6 +26,12 @@ test("a handle is the same whatever its case, accents, spaces or @", async () =>
   expect(await codeOf(signUpPerson(server, "JOAO"))).toBe("handle_taken");
 });
 
+test("an account is stored under its handle without any marks", async () => {
+  const { user } = await signUpPerson(server, "バスガイド");
+  const stored = server.db.selectFrom("users").select("auth_subject").where("id", "=", user.id);
+  expect(await stored.execute()).toEqual([{ auth_subject: "ハスカイト" }]);
+});
+
 test("a wrong password and an unknown handle get the same answer", async () => {
   await signUpPerson(server, "known");
   expect(await signIn("known", "wrong").catch((error) => error)).toEqual(

@@ -1,6 +1,5 @@
 import { handleSchema, newPasswordSchema, type User } from "@aiwiki/protocol/accounts";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { foldText } from "@aiwiki/protocol/text";
 import { z } from "zod";
 import { type Caller, requirePerson } from "../access/authenticate";
 import type { Database } from "../database/connect";
@@ -8,7 +7,7 @@ import { readInput } from "../read-input";
 import { hashPassword } from "./password-hash";
 import { forgetAttempts } from "./rate-limit";
 import { checkPassword, FAILED_SIGN_INS } from "./sessions";
-import { requireUser } from "./users";
+import { handleKey, requireUser } from "./users";
 
 /** Whoever knew the old password is signed out. */
 async function setPassword(
@@ -25,7 +24,7 @@ async function setPassword(
       .where("user_id", "=", user.id)
       .where("token_hash", "<>", keptTokenHash)
       .execute();
-    await forgetAttempts(trx, FAILED_SIGN_INS, foldText(user.handle));
+    await forgetAttempts(trx, FAILED_SIGN_INS, handleKey(user.handle));
   });
 }
 

@@ -1,11 +1,10 @@
 import type { Session, User } from "@aiwiki/protocol/accounts";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { foldText } from "@aiwiki/protocol/text";
 import { hashToken, newSessionToken } from "../access/tokens";
 import type { Database } from "../database/connect";
 import { hashPassword, matchesPassword } from "./password-hash";
 import { countAttempt, forgetAttempts, type RateLimit } from "./rate-limit";
-import { findAccount } from "./users";
+import { findAccount, handleKey } from "./users";
 
 export const FAILED_SIGN_INS: RateLimit = { what: "failed sign-ins", attempts: 10, seconds: 300 };
 
@@ -16,7 +15,7 @@ export async function checkPassword(
   password: string,
 ): Promise<User | undefined> {
   // Counted before the check, so that guesses sent all at once are limited too.
-  await countAttempt(db, FAILED_SIGN_INS, foldText(handle));
+  await countAttempt(db, FAILED_SIGN_INS, handleKey(handle));
   const account = await findAccount(db, handle);
   if (!account) {
     // Takes as long as a wrong password, so the time doesn't tell which handles exist.
@@ -24,7 +23,7 @@ export async function checkPassword(
     return undefined;
   }
   if (!(await matchesPassword(password, account.passwordHash))) return undefined;
-  await forgetAttempts(db, FAILED_SIGN_INS, foldText(handle));
+  await forgetAttempts(db, FAILED_SIGN_INS, handleKey(handle));
   return account.user;
 }
 

@@ -9,11 +9,16 @@ export interface Account {
   passwordHash: string;
 }
 
+/** Equal for handles that look alike. Accounts are stored under it, so it must never change. */
+export function handleKey(handle: string): string {
+  return foldText(handle).replace(/\p{M}/gu, "");
+}
+
 export async function findAccount(db: Database, handle: string): Promise<Account | undefined> {
   const row = await db
     .selectFrom("users")
     .select(["id", "handle", "display_name", "password_hash"])
-    .where("auth_subject", "=", foldText(handle))
+    .where("auth_subject", "=", handleKey(handle))
     .executeTakeFirst();
   if (!row) return undefined;
   const { password_hash: passwordHash, ...user } = row;
@@ -40,7 +45,7 @@ export async function createUser(
     .values({
       ...profile,
       id: randomUUID(),
-      auth_subject: foldText(profile.handle),
+      auth_subject: handleKey(profile.handle),
       password_hash: passwordHash,
     })
     .onConflict((conflict) => conflict.column("auth_subject").doNothing())

@@ -6,12 +6,14 @@ import { DatabaseAwayError } from "./driver";
 import * as core from "./migrations/0001-core";
 import * as search from "./migrations/0002-search";
 import * as oauth from "./migrations/0003-oauth";
+import * as reindex from "./migrations/0004-reindex";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
   "0001-core": core,
   "0002-search": search,
   "0003-oauth": oauth,
+  "0004-reindex": reindex,
 };
 
 const INSUFFICIENT_PRIVILEGE = "42501";

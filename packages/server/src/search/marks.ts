@@ -1,6 +1,6 @@
 import type { MatchRanges, SearchHit } from "@aiwiki/protocol/search";
 import { closeness, requiredTerms, type Term } from "./terms";
-import { type Word, wordsOf } from "./words";
+import { isUnspaced, type Word, wordsOf } from "./words";
 
 /** A match in a text. */
 export interface Mark {
@@ -39,13 +39,16 @@ export function marksIn(text: string, terms: readonly Term[]): Mark[] {
   const marks: Mark[] = [];
   // For each word of the query, the last word of the text that matched it.
   const lastMatch = new Map<string, number>();
-  wordsOf(text).forEach((word, index) => {
+  wordsOf(text).forEach((word, index, words) => {
     for (const { term, before } of sought) {
       const found = matchIn(word, term);
       if (!found) continue;
       const continues = before.some((other) => (lastMatch.get(other) ?? -Infinity) >= index - 1);
       const weight = term.rarity * closeness(term, found.text) * (continues ? IN_ORDER : 1);
-      marks.push({ start: found.start, end: found.end, sought: term.text, weight });
+      // One character of an unspaced script is found as the start of a pair.
+      const next = term.isPrefix && isUnspaced(term.text) ? words[index + 1] : undefined;
+      const end = Math.min(found.end, next?.start ?? Infinity);
+      marks.push({ start: found.start, end, sought: term.text, weight });
       lastMatch.set(term.text, index);
     }
   });

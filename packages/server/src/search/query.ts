@@ -49,7 +49,7 @@ export function parseQuery(query: string): QueryWord[] {
     );
     const isStopWord = stopWords.has(text) && !(hasLowerCase && ACRONYM.test(written));
     const isPrefix = isUnspaced(text)
-      ? Array.from(text).length === 1
+      ? /^\P{M}\p{M}*$/u.test(text)
       : quoted === -1 && end === query.trimEnd().length;
     const phrase = quoted === -1 ? null : quoted;
     const parts = piecesOf(word);

@@ -2,6 +2,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { rowsOf } from "../database/connect";
+import { migrate } from "../database/migrate";
 import { searchIn, titlesFound } from "../testing/search-in";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../testing/test-wiki";
@@ -97,6 +98,16 @@ test("a rebuild from the nodes gives the index that the writes kept", async () =
   expect(await searchIn(wiki, "migracion")).toEqual(found);
 });
 
+test("an index that dropped every mark is rebuilt by the upgrade", async () => {
+  const wiki = await createTestWiki(server, {}, owner);
+  const id = await wiki.add("バス");
+  await indexNodes(db, wiki.id, [{ id, title: "ハス", body_md: "" }]);
+  await sql`delete from kysely_migration where name = '0004-reindex'`.execute(db);
+  expect(await titlesFound(wiki, "バス")).toEqual([]);
+  await migrate(db);
+  expect(await titlesFound(wiki, "バス")).toEqual(["バス"]);
+});
+
 function letters(number: number, length: number): string {
   return Array.from({ length }, (_, at) =>
     String.fromCharCode(97 + (Math.floor(number / 26 ** (at % 4)) % 26)),
@@ -112,6 +123,7 @@ test.each<[string, (at: number) => string]>([
     (at) => `aBcD${letters(at, 4).replace(/(.)(.)/g, (_, a, b) => a + b.toUpperCase())}${at} `,
   ],
   ["letters that expand", (at) => `ﷺAﷺBﷺC${letters(at, 3)} `],
+  ["Thai", (at) => String.fromCodePoint(0xe01 + (at % 46), 0xe34 + (at % 7), 0xe48 + (at % 5))],
   ["Chinese", (at) => String.fromCodePoint(0x4e00 + ((at * at + (at >> 7)) % 20_000))],
 ])("the largest body of %s is indexed to its end", async (_, piece) => {
   let body = "";

@@ -43,6 +43,10 @@ describe("text is found however it is written", async () => {
     ["我们的备份策略很简单", "备份策略", ["备份策略"]],
     ["毎晩ﾊﾞｯｸｱｯﾌﾟを取る", "バックアップ", ["ﾊﾞｯｸｱｯﾌﾟ"]],
     ["매일 백업을 한다".normalize("NFD"), "백업", ["백업".normalize("NFD")]],
+    ["ฉันไปที่ตลาด", "ที่", ["ที่"]],
+    ["ฉันไปที่ตลาด", "ที่ตลาด", ["ที่ตลาด"]],
+    ["यह ज़रूरी है", "जरूरी", ["ज़रूरी"]],
+    ["كَتَبَ", "كتب", ["كَتَبَ"]],
     ["Hauptstraße 5", "hauptstrasse", ["Hauptstraße"]],
     ["Резервная копия", "КОПИЯ", ["копия"]],
     ["⚠️ Fragile", "⚠️", ["⚠"]],
@@ -65,6 +69,21 @@ describe("text is found however it is written", async () => {
       await expect(searchIn(wiki, query)).resolves.toHaveProperty("results");
     },
   );
+});
+
+test.each([
+  ["バス", "パス"],
+  ["काम", "कम"],
+  ["ข้าว", "ขาว"],
+])("%s is not %s", async (one, other) => {
+  const wiki = await wikiWith({ One: one, Other: other });
+  for (const [query, title] of [
+    [one, "One"],
+    [other, "Other"],
+  ]) {
+    const { results } = await searchIn(wiki, query);
+    expect(results.filter(({ partial }) => !partial)).toMatchObject([{ title }]);
+  }
 });
 
 test("a code that no node holds is not sought by its single letters and digits", async () => {

@@ -11,7 +11,7 @@ const MAX_RELATIVES = 40;
  * there, deleted or not, so nothing from it is shown before the index confirms it.
  */
 export function isVocabulary(word: string): boolean {
-  return /^[a-z]{3,30}$/.test(word) || (/^\p{L}{3,30}$/u.test(word) && !isUnspaced(word));
+  return /^[a-z]{3,30}$/.test(word) || (/^[\p{L}\p{M}]{3,30}$/u.test(word) && !isUnspaced(word));
 }
 
 /** For each word, the others in the wiki that are its plural or singular, or share a stem with it. */

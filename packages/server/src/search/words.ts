@@ -32,7 +32,7 @@ const MAY_HAVE_PARTS = /.[\p{Lu}\p{N}+#]|\p{N}./u;
 function foldWord(written: string): string {
   if (SIMPLE.test(written)) return written.toLowerCase();
   return foldText(written)
-    .replace(/[^\p{L}\p{N}\p{Extended_Pictographic}+#]/gu, "")
+    .replace(/[^\p{L}\p{M}\p{N}\p{Extended_Pictographic}+#]/gu, "")
     .normalize("NFC");
 }
 
