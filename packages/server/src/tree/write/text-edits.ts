@@ -51,13 +51,13 @@ const CONTINUES: Record<string, RegExp> = {
 
 const FENCE = /^ {0,3}(?:```|~~~)/m;
 
-/** What closes the code block that a body leaves open at its end, if it does. */
-function missingFence(body: string): string {
-  if (!FENCE.test(body)) return "";
-  // Only an open block takes in what follows it.
-  const last = blockParser.parse(`${body}\n\ntext`, {}).at(-1);
-  if (last?.type !== "fence") return "";
-  return (body.endsWith("\n") ? "" : "\n") + last.markup;
+/** The type of the token that ends a body, and what would close a code block left open there. */
+function endOf(body: string): { type: string; missingFence: string | null } {
+  // Only an open fence takes in what follows it. After anything else, that is a paragraph's three tokens.
+  const tokens = blockParser.parse(`${body}\n\ntext`, {});
+  const last = tokens.at(-1);
+  if (last?.type === "fence") return { type: last.type, missingFence: last.markup };
+  return { type: tokens.at(-4)?.type ?? "", missingFence: null };
 }
 
 /** Adds a paragraph, or more items or rows where the body ends in a list or table. No byte of the body changes. */
@@ -66,11 +66,13 @@ export function appendText(body: string, text: string): string {
   if (added.trim() === "") return body;
   if (body === "") return added;
   // A text with a fence of its own may be the rest of that code.
-  const fence = FENCE.test(added) ? "" : missingFence(body);
-  if (fence !== "") return `${body}${fence}\n\n${added}`;
+  const mayNeedFence = FENCE.test(body) && !FENCE.test(added);
   const mayContinue = Object.values(CONTINUES).some((start) => start.test(added));
-  const lastBlock = mayContinue ? blockParser.parse(body, {}).at(-1)?.type : undefined;
-  const separator = CONTINUES[lastBlock ?? ""]?.test(added) ? "\n" : "\n\n";
-  const present = ["\n\n", "\n"].find((end) => body.endsWith(end)) ?? "";
+  const end = mayNeedFence || mayContinue ? endOf(body) : undefined;
+  if (mayNeedFence && end?.missingFence) {
+    return `${body}${body.endsWith("\n") ? "" : "\n"}${end.missingFence}\n\n${added}`;
+  }
+  const separator = CONTINUES[end?.type ?? ""]?.test(added) ? "\n" : "\n\n";
+  const present = ["\n\n", "\n"].find((breaks) => body.endsWith(breaks)) ?? "";
   return body + separator.slice(present.length) + added;
 }
