@@ -1,17 +1,15 @@
 import { useEffect, useState } from "react";
 
+/** Gives the focus back to an element, unless something else has a use for it. */
+export function returnFocusTo(element: Element | null): void {
+  if (document.activeElement === document.body && element instanceof HTMLElement) {
+    element.focus({ preventScroll: true });
+  }
+}
+
 /** On unmounting, gives the focus back to what had it before anything inside could take it. */
 export function useFocusReturn(): void {
   const [opener] = useState(() => document.activeElement);
-  useEffect(
-    () => () => {
-      // Once the focus trap is gone, and unless the next screen has a use for the focus.
-      setTimeout(() => {
-        if (document.activeElement === document.body && opener instanceof HTMLElement) {
-          opener.focus({ preventScroll: true });
-        }
-      });
-    },
-    [opener],
-  );
+  // The timer waits until the focus trap is gone.
+  useEffect(() => () => void setTimeout(() => returnFocusTo(opener)), [opener]);
 }

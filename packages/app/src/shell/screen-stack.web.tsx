@@ -1,6 +1,7 @@
 import { Navigator } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { CrashScreen } from "../crash/crash-screen";
+import { returnFocusTo } from "../device/focus.web";
 
 /**
  * A browser has no headers or transitions to draw, so each screen is one element. The router's own
@@ -33,8 +34,7 @@ function Screens(): ReactNode {
 function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
   const lastFocused = useRef<HTMLElement>(null);
   useEffect(() => {
-    if (covered || document.activeElement !== document.body) return;
-    lastFocused.current?.focus({ preventScroll: true });
+    if (!covered) returnFocusTo(lastFocused.current);
   }, [covered]);
   return (
     <div
