@@ -4,6 +4,7 @@ export const LIMITS = {
   documentBytes: 2 * 1024 * 1024,
   documentBlocks: 100_000,
   requestBytes: 8 * 1024 * 1024,
+  requestDepth: 64,
   treeDepth: 64,
   operationsPerChange: 500,
   nodesAddedPerChange: 5000,

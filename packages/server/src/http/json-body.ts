@@ -12,8 +12,6 @@ function requireUtf8(_request: unknown, _response: unknown, bytes: Buffer): void
 }
 
 // Ours nest seven deep. Code that walks a message, the MCP library's too, would run out of stack.
-const MAX_DEPTH = 64;
-
 function nestsDeeper(value: unknown, levels: number): boolean {
   if (typeof value !== "object" || value === null) return false;
   return levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1));
@@ -33,8 +31,10 @@ function bodyReader(limit: number): BodyReader {
       // The parser would first read the whole of an oversized body.
       if (Number(request.headers["content-length"]) > limit) throw tooLarge();
       parse(request, response, (error?: unknown) => {
-        if (nestsDeeper(request.body, MAX_DEPTH))
-          reject(new WikiError("invalid_input", `JSON may nest at most ${MAX_DEPTH} deep.`));
+        if (nestsDeeper(request.body, LIMITS.requestDepth))
+          reject(
+            new WikiError("invalid_input", `JSON may nest at most ${LIMITS.requestDepth} deep.`),
+          );
         else if (error === undefined) resolve(request.body);
         else if (isRecord(error) && error["status"] === 413) reject(tooLarge());
         else reject(new WikiError("invalid_input", "The body must be a JSON object in UTF-8."));
