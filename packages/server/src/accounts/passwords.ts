@@ -7,7 +7,7 @@ import { readInput } from "../read-input";
 import { hashPassword } from "./password-hash";
 import { forgetAttempts } from "./rate-limit";
 import { checkPassword, FAILED_SIGN_INS } from "./sessions";
-import { handleKey, requireUser } from "./users";
+import { foldHandle, requireUser } from "./users";
 
 /** Whoever knew the old password is signed out. */
 async function setPassword(
@@ -24,7 +24,7 @@ async function setPassword(
       .where("user_id", "=", user.id)
       .where("token_hash", "<>", keptTokenHash)
       .execute();
-    await forgetAttempts(trx, FAILED_SIGN_INS, handleKey(user.handle));
+    await forgetAttempts(trx, FAILED_SIGN_INS, foldHandle(user.handle));
   });
 }
 

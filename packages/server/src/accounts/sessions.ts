@@ -4,7 +4,7 @@ import { hashToken, newSessionToken } from "../access/tokens";
 import type { Database } from "../database/connect";
 import { hashPassword, matchesPassword } from "./password-hash";
 import { countAttempt, forgetAttempts, type RateLimit } from "./rate-limit";
-import { findAccount, handleKey } from "./users";
+import { findAccount, foldHandle } from "./users";
 
 export const FAILED_SIGN_INS: RateLimit = { what: "failed sign-ins", attempts: 10, seconds: 300 };
 
@@ -15,7 +15,7 @@ export async function checkPassword(
   password: string,
 ): Promise<User | undefined> {
   // Counted before the check, so that guesses sent all at once are limited too.
-  await countAttempt(db, FAILED_SIGN_INS, handleKey(handle));
+  await countAttempt(db, FAILED_SIGN_INS, foldHandle(handle));
   const account = await findAccount(db, handle);
   if (!account) {
     // Takes as long as a wrong password, so the time doesn't tell which handles exist.
@@ -23,7 +23,7 @@ export async function checkPassword(
     return undefined;
   }
   if (!(await matchesPassword(password, account.passwordHash))) return undefined;
-  await forgetAttempts(db, FAILED_SIGN_INS, handleKey(handle));
+  await forgetAttempts(db, FAILED_SIGN_INS, foldHandle(handle));
   return account.user;
 }
 

@@ -10,7 +10,7 @@ export interface Account {
 }
 
 /** Equal for handles that look alike. Accounts are stored under it, so it must never change. */
-export function handleKey(handle: string): string {
+export function foldHandle(handle: string): string {
   return foldText(handle).replace(/\p{M}/gu, "");
 }
 
@@ -18,7 +18,7 @@ export async function findAccount(db: Database, handle: string): Promise<Account
   const row = await db
     .selectFrom("users")
     .select(["id", "handle", "display_name", "password_hash"])
-    .where("auth_subject", "=", handleKey(handle))
+    .where("auth_subject", "=", foldHandle(handle))
     .executeTakeFirst();
   if (!row) return undefined;
   const { password_hash: passwordHash, ...user } = row;
@@ -45,7 +45,7 @@ export async function createUser(
     .values({
       ...profile,
       id: randomUUID(),
-      auth_subject: handleKey(profile.handle),
+      auth_subject: foldHandle(profile.handle),
       password_hash: passwordHash,
     })
     .onConflict((conflict) => conflict.column("auth_subject").doNothing())
