@@ -1,14 +1,12 @@
 import { expect } from "@playwright/test";
-import { pageOf, test } from "./fixtures";
+import { addMany, pageOf, test } from "./fixtures";
 import { button } from "./steps";
 
 test("Page Down goes on through the tree when the focused row has scrolled away", async ({
   page,
   wiki,
 }) => {
-  await wiki.change(
-    ...Array.from({ length: 100 }, (_, at) => ({ op: "add", title: `Note ${at}` })),
-  );
+  await addMany(wiki, 100);
   await page.goto(`/wikis/${wiki.id}`);
   await page.getByRole("link", { name: "Note 0" }).focus();
   await expect(async () => {
