@@ -20,6 +20,16 @@ export const releaseRecordSchema = z.object({
   wiki_id: z.string(),
   /** Opens only the stored database. */
   agent_token: z.string(),
+  /** What the owner's device and an assistant held, and when. 0.1.0 has no such record. */
+  held: z
+    .object({
+      at: z.string(),
+      session_token: z.string(),
+      client_id: z.string(),
+      access_token: z.string(),
+      refresh_token: z.string(),
+    })
+    .optional(),
   /** The owner's GET requests, by path. */
   replies: z.record(z.string(), z.unknown()),
 });

@@ -1,12 +1,14 @@
-import { createWikiClient } from "@aiwiki/client/wiki-client";
+import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Operation } from "@aiwiki/protocol/operations";
+import { consentRequestAt, ManualClient } from "../../testing/oauth-client";
 import { RECORDED_OWNER } from "./release-record";
 
 interface SampleWiki {
   wiki_id: string;
   ownerToken: string;
   agentToken: string;
+  assistant: { client_id: string; access_token: string; refresh_token: string };
   /** Requests whose replies together show all that was stored. */
   routes: string[];
 }
@@ -24,6 +26,23 @@ const BEDS = `Three raised beds, rotated each spring.
 - [x] Mulch the tomatoes 🍅
 - [ ] Mend \`C:\\hose\\tap\`
 `;
+
+/** Connects through OAuth and refreshes once, so that a spent token is stored too. */
+async function connectAssistant(
+  server: string,
+  owner: WikiClient,
+  wiki_id: string,
+): Promise<SampleWiki["assistant"]> {
+  const client = await ManualClient.register(server);
+  // The server is reached under another address than its public one.
+  const anyResource = { resource: "" };
+  const request = await consentRequestAt(client.authorizationUrl(anyResource));
+  const answer = await owner.call(endpoints.giveConsent, { wiki_id, request, scope: "read_write" });
+  const code = new URL(answer.redirect_url).searchParams.get("code") ?? "";
+  const first = await client.redeem(code, anyResource);
+  const { access_token, refresh_token } = await client.refresh(first, anyResource);
+  return { client_id: client.id, access_token, refresh_token };
+}
 
 /** Fills a new server with every kind of account, operation and history that a release can store. */
 export async function writeSampleWiki(server: string, code: string): Promise<SampleWiki> {
@@ -49,6 +68,8 @@ export async function writeSampleWiki(server: string, code: string): Promise<Sam
     scope: "read_write",
   });
   const agent = createWikiClient({ server, token: gardener.token });
+
+  const assistant = await connectAssistant(server, owner, wiki_id);
 
   const planted = await agent.call(endpoints.applyChange, {
     wiki_id,
@@ -85,8 +106,9 @@ export async function writeSampleWiki(server: string, code: string): Promise<Sam
     `nodes/${wiki.root_node_id}/outline?depth=5`,
     `nodes/${beds}/page`,
     ...[beds, water, shed].map((id) => `nodes/${id}/versions`),
-    ...[1, 4, 6].map((version) => `nodes/${water}/versions/${version}`),
+    ...[0, 1, 2, 3, 4, 5, 6].map((version) => `nodes/${water}/versions/${version}`),
+    ...[1, 2].map((version) => `nodes/${beds}/versions/${version}`),
   ];
   const routes = ["/api/wikis", ...parts.map((part) => `/api/wikis/${wiki_id}/${part}`)];
-  return { wiki_id, ownerToken: token, agentToken: gardener.token, routes };
+  return { wiki_id, ownerToken: token, agentToken: gardener.token, assistant, routes };
 }

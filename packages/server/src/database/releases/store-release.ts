@@ -1,4 +1,5 @@
-// Stores a small database of the current version, for every later version to be tested on.
+// Stores a small database for every later version to be tested on, under the version's number or
+// the name that is given.
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { version } from "../../../../../package.json";
@@ -18,6 +19,7 @@ try {
     sign_up_code: server.signUpCode,
     wiki_id: sample.wiki_id,
     agent_token: sample.agentToken,
+    held: { at: new Date().toISOString(), session_token: sample.ownerToken, ...sample.assistant },
     replies: {},
   };
   for (const route of sample.routes) {
@@ -25,7 +27,7 @@ try {
   }
   await server.close();
 
-  const file = path.join(RELEASES_FOLDER, version);
+  const file = path.join(RELEASES_FOLDER, process.argv[2] ?? version);
   await mkdir(RELEASES_FOLDER, { recursive: true });
   await writeBackup(postgres.url, `${file}.backup`);
   await writeFile(`${file}.json`, `${JSON.stringify(record, null, 2)}\n`);
