@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   unknown_handle: 404,
   version_conflict: 409,
   request_id_reused: 409,
+  preview_outdated: 409,
   handle_taken: 409,
   slug_taken: 409,
   already_member: 409,
@@ -31,6 +32,7 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -1,20 +1,9 @@
-import { type Migration, Migrator, sql } from "kysely";
+import { Migrator, sql } from "kysely";
 import { SetupError } from "../setup-error";
 import { errorCode } from "./cluster/system-error";
 import { type Database, pingDatabase, rowsOf } from "./connect";
 import { DatabaseAwayError } from "./driver";
-import * as core from "./migrations/0001-core";
-import * as search from "./migrations/0002-search";
-import * as oauth from "./migrations/0003-oauth";
-import * as reindex from "./migrations/0004-reindex";
-
-/** In the order in which they run. A released migration is never edited. */
-export const MIGRATIONS: Record<string, Migration> = {
-  "0001-core": core,
-  "0002-search": search,
-  "0003-oauth": oauth,
-  "0004-reindex": reindex,
-};
+import { MIGRATIONS } from "./migrations/list";
 
 const INSUFFICIENT_PRIVILEGE = "42501";
 

@@ -1,37 +1,11 @@
 import { type RawBuilder, sql } from "kysely";
 import { rowsOf } from "../../database/connect";
+import { type ChangeSummary, recordChange } from "./record-change";
 import type { LockedWiki, Step } from "./step";
-
-export interface ChangeSummary {
-  id: string;
-  note: string | null;
-  isUndo: boolean;
-  stepCount: number;
-}
 
 interface Twin {
   id: string;
   twin_id: string;
-}
-
-/** Joins the actor's latest run if that ended under ten minutes ago, or starts one. */
-function recordChange({ id, note, isUndo, stepCount }: ChangeSummary): RawBuilder<unknown> {
-  return sql`, run as (
-      insert into runs as r (id, wiki_id, actor_kind, actor_id, revision, started_at, ended_at, change_count, version_count, note)
-      select coalesce((
-          select id from (select * from runs where wiki_id = c.wiki_id and actor_id = c.actor_id
-            order by started_at desc limit 1) latest
-          where ended_at > c.at - interval '10 minutes'), gen_random_uuid()),
-        wiki_id, actor_kind, actor_id, revision, at, at, 1, ${stepCount}, ${note}
-      from context c
-      on conflict (id) do update set revision = excluded.revision, ended_at = excluded.ended_at,
-        change_count = r.change_count + 1, version_count = r.version_count + excluded.version_count,
-        note = coalesce(excluded.note, r.note)
-      returning id),
-    change as (
-      insert into changes (id, wiki_id, revision, run_id, actor_kind, actor_id, created_at, version_count, is_undo, note)
-      select ${id}, wiki_id, revision, run.id, actor_kind, actor_id, at, ${stepCount}, ${isUndo}, ${note}
-      from context, run)`;
 }
 
 function replaceLinks(steps: readonly Step[]): RawBuilder<unknown> {

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { indexNodes, unindexNodes } from "../../search/search-index";
-import { type ChangeSummary, saveSteps } from "./save-steps";
+import type { ChangeSummary } from "./record-change";
+import { saveSteps } from "./save-steps";
 import type { LockedWiki, Step } from "./step";
 
 // Keeps each statement, and so each pause of the event loop, short.

@@ -1,0 +1,13 @@
+import type { Migration } from "kysely";
+import * as core from "./0001-core";
+import * as search from "./0002-search";
+import * as oauth from "./0003-oauth";
+import * as reindex from "./0004-reindex";
+
+/** In the order in which they run. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  "0001-core": core,
+  "0002-search": search,
+  "0003-oauth": oauth,
+  "0004-reindex": reindex,
+};
