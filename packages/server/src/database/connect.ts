@@ -25,7 +25,9 @@ types.setTypeParser(pgTypes.builtins.TIMESTAMPTZ, (text) =>
   new Date(`${text.replace(" ", "T")}:00`).toISOString(),
 );
 
-export function connectDatabase(url: string, maxConnections = 10): Database {
+export const POOL_CONNECTIONS = 10;
+
+export function connectDatabase(url: string, maxConnections = POOL_CONNECTIONS): Database {
   const pool = new Pool({
     connectionString: url,
     max: maxConnections,
