@@ -120,7 +120,12 @@ export const changeRequestSchema = z.strictObject({
   note: noteSchema.optional(),
   request_id: requestIdSchema.optional(),
 });
-export type ChangeRequest = z.infer<typeof changeRequestSchema>;
+
+/** Over HTTP, one actor's changes with the same `run_key` make a run that no other change joins. */
+export const httpChangeRequestSchema = changeRequestSchema.extend({
+  run_key: lineOfText(200).optional(),
+});
+export type ChangeRequest = z.infer<typeof httpChangeRequestSchema>;
 
 const outcomeSchema = z.object({
   id: z.string(),

@@ -4,6 +4,8 @@ export interface ChangeSummary {
   id: string;
   note: string | null;
   isUndo: boolean;
+  /** Names a run of the actor's that holds only the changes with this key. */
+  runKey?: string | undefined;
   stepCount: number;
 }
 
