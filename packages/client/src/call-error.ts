@@ -1,4 +1,5 @@
 import {
+  ERROR_STATUS,
   type ErrorCode,
   type ErrorDetails,
   errorReplySchema,
@@ -29,6 +30,19 @@ export class CallError extends Error {
   }
 }
 
+/** A proxy in front of a stopped server answers too, but not as our server does. */
+const NO_ANSWER = new Set<FailureCode>([
+  "unreachable",
+  "timeout",
+  "unexpected_reply",
+  "unavailable",
+]);
+
+/** Whether the server gave no answer to the call itself, so that a write may have landed or not. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof CallError && NO_ANSWER.has(error.code);
+}
+
 export function unexpectedReply(status: number): CallError {
   return new CallError(
     "unexpected_reply",
@@ -48,7 +62,11 @@ export function toCallError(error: unknown): unknown {
   }
   const { status, data } = error.response;
   const reply = errorReplySchema.safeParse(data);
-  if (!reply.success) return unexpectedReply(status);
+  if (!reply.success) {
+    return status === ERROR_STATUS.request_too_large
+      ? new CallError("request_too_large", "A proxy refused the request as too large.", status)
+      : unexpectedReply(status);
+  }
   const { code, message, ...details } = reply.data.error;
   return new CallError(isErrorCode(code) ? code : "internal", message, status, details);
 }

@@ -17,7 +17,14 @@ export const commonStrings = defineStrings({
     openFailed: "No app on this device opens that link.",
     retry: "Retry",
     save: "Save",
+    unconfirmed: "Back online. Your last action was not confirmed.",
     actionsFor: "Actions for {{name}}",
+    wait: {
+      seconds_one: "{{count}} second",
+      seconds_other: "{{count}} seconds",
+      minutes_one: "{{count}} minute",
+      minutes_other: "{{count}} minutes",
+    },
     time: {
       now: "just now",
       minutes: "{{count}} min ago",
@@ -42,7 +49,14 @@ export const commonStrings = defineStrings({
     openFailed: "Ninguna app de este dispositivo abre ese enlace.",
     retry: "Reintentar",
     save: "Guardar",
+    unconfirmed: "Vuelve a haber conexión. Tu última acción no se confirmó.",
     actionsFor: "Acciones de {{name}}",
+    wait: {
+      seconds_one: "{{count}} segundo",
+      seconds_other: "{{count}} segundos",
+      minutes_one: "{{count}} minuto",
+      minutes_other: "{{count}} minutos",
+    },
     time: {
       now: "ahora mismo",
       minutes: "hace {{count}} min",
@@ -67,7 +81,14 @@ export const commonStrings = defineStrings({
     openFailed: "Nenhum app deste dispositivo abre esse link.",
     retry: "Tentar de novo",
     save: "Salvar",
+    unconfirmed: "A conexão voltou. Sua última ação não foi confirmada.",
     actionsFor: "Ações de {{name}}",
+    wait: {
+      seconds_one: "{{count}} segundo",
+      seconds_other: "{{count}} segundos",
+      minutes_one: "{{count}} minuto",
+      minutes_other: "{{count}} minutos",
+    },
     time: {
       now: "agora mesmo",
       minutes: "há {{count}} min",

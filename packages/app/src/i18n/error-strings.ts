@@ -32,7 +32,7 @@ export const errorStrings = defineStrings({
     last_owner: "A wiki needs an owner. Make someone else an owner first.",
     node_deleted: "This page was deleted. An owner can restore it from Recent changes.",
     request_too_large: "That is too large to send. Split it into smaller parts.",
-    rate_limited: "Too many tries. Wait a minute and try again.",
+    rate_limited: "Too many tries. Try again in {{wait}}.",
     internal: "Something went wrong. Try again.",
     unavailable: "The server is busy or restarting. Try again shortly.",
     storage_full: "The server's disk is full, so nothing was saved. Tell whoever runs it.",
@@ -71,7 +71,7 @@ export const errorStrings = defineStrings({
     node_deleted:
       "Esta página se eliminó. Un propietario puede restaurarla desde Cambios recientes.",
     request_too_large: "Es demasiado grande para enviarlo. Divídelo en partes.",
-    rate_limited: "Demasiados intentos. Espera un minuto y vuelve a intentarlo.",
+    rate_limited: "Demasiados intentos. Vuelve a intentarlo en {{wait}}.",
     internal: "Algo salió mal. Vuelve a intentarlo.",
     unavailable: "El servidor está ocupado o reiniciándose. Inténtalo en un momento.",
     storage_full:
@@ -111,7 +111,7 @@ export const errorStrings = defineStrings({
     node_deleted:
       "Esta página foi excluída. Um proprietário pode restaurá-la em Alterações recentes.",
     request_too_large: "É grande demais para enviar. Divida em partes menores.",
-    rate_limited: "Tentativas demais. Espere um minuto e tente de novo.",
+    rate_limited: "Tentativas demais. Tente de novo em {{wait}}.",
     internal: "Algo deu errado. Tente de novo.",
     unavailable: "O servidor está ocupado ou reiniciando. Tente daqui a pouco.",
     storage_full: "O disco do servidor está cheio e nada foi salvo. Avise quem o administra.",

@@ -14,6 +14,13 @@ export function relativeTime(at: string, now: number, language: string): string 
   return new Date(at).toLocaleDateString(language, { dateStyle: "medium" });
 }
 
+/** Rounded up, so that whoever waits this long is not refused again. */
+export function waitText(seconds: number): string {
+  return seconds < 60
+    ? t("wait.seconds", { count: Math.max(1, Math.ceil(seconds)) })
+    : t("wait.minutes", { count: Math.ceil(seconds / 60) });
+}
+
 export function exactTime(at: string, language: string): string {
   return new Date(at).toLocaleString(language, { dateStyle: "medium", timeStyle: "short" });
 }

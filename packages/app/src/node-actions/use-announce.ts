@@ -1,7 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { UndoRequest, UndoResult } from "@aiwiki/protocol/history";
 import { t } from "i18next";
-import { showFailure, showToast } from "../components/ui/toast-store";
+import { showActionFailure, showToast } from "../components/ui/toast-store";
 import { useWiki } from "../data/current-wiki";
 import { failureCode } from "../data/failure";
 import { refreshQueries } from "../data/query-client";
@@ -31,7 +31,7 @@ async function undoAtOnce(wikiId: string, changeId: string, requestId: string): 
     void refreshQueries(wikiId);
   } catch (error) {
     if (failureCode(error) === "unauthorized") return;
-    showFailure(error, () => void undoAtOnce(wikiId, changeId, requestId));
+    showActionFailure(error, () => void undoAtOnce(wikiId, changeId, requestId));
   }
 }
 

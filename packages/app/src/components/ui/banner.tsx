@@ -1,7 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useId } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { create } from "zustand";
 import { size, space } from "../../styles/theme";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -15,9 +16,29 @@ interface Props {
   edgeToEdge?: boolean;
 }
 
+const useHeights = create<Record<string, number>>(() => ({}));
+
+function forgetHeight(id: string): void {
+  const { [id]: _gone, ...rest } = useHeights.getState();
+  useHeights.setState(rest, true);
+}
+
+/** How far the banners under a header reach, so that a toast can stay clear of them. */
+export function useBannerHeight(): number {
+  return useHeights((heights) => Math.max(0, ...Object.values(heights)));
+}
+
 export function Banner({ title, detail, icon, action, edgeToEdge }: Props): ReactNode {
+  const id = useId();
+  useEffect(() => () => forgetHeight(id), [id]);
   return (
-    <View role="status" style={[styles.banner, !edgeToEdge && styles.rounded]}>
+    <View
+      role="status"
+      style={[styles.banner, !edgeToEdge && styles.rounded]}
+      onLayout={({ nativeEvent }) => {
+        if (edgeToEdge) useHeights.setState({ [id]: nativeEvent.layout.height });
+      }}
+    >
       {icon && <Icon icon={icon} size={16} tone="text" />}
       <View style={styles.texts}>
         <Text kind="label" style={styles.text}>

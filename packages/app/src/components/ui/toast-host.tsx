@@ -6,6 +6,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { create } from "zustand";
 import { space } from "../../styles/theme";
+import { useBannerHeight } from "./banner";
 import { Button } from "./button";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -33,13 +34,14 @@ export function ToastHost(): ReactNode {
 function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const { t } = useTranslation();
   const { text, failed, action } = toast;
+  const bannerHeight = useBannerHeight();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(dismissToast, toast.action || toast.failed ? ACTION_MS : NOTICE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View pointerEvents="box-none" style={styles.host}>
+    <View pointerEvents="box-none" style={[styles.host, { marginTop: bannerHeight }]}>
       <View role={failed ? "alert" : "status"} style={[surface.floating, styles.toast]}>
         {failed && <Icon icon={CircleAlert} tone="danger" />}
         <Text kind="small" style={styles.text}>
@@ -62,7 +64,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 }
 
 const styles = StyleSheet.create((_, runtime) => ({
-  // Under the header: the keyboard and a sheet's buttons both take the bottom.
+  // Under the header and its banner: the keyboard and a sheet's buttons both take the bottom.
   host: {
     position: "absolute",
     top: runtime.insets.top + 64,

@@ -1,5 +1,8 @@
+import { isUnanswered } from "@aiwiki/client/call-error";
 import { t } from "i18next";
 import { create } from "zustand";
+import { mayPass } from "../../data/failure";
+import { useConnection } from "../../data/online";
 import { errorText } from "../../i18n/error-text";
 
 export interface Toast {
@@ -19,15 +22,33 @@ export function dismissToast(): void {
   useShownToast.setState({ toast: null });
 }
 
-/** Shows what went wrong, with Retry. Returns a way to take that toast down if it is still up. */
-export function showFailure(error: unknown, retry: () => void): () => void {
-  const toast = {
-    text: errorText(error),
-    failed: true,
-    action: { label: t("retry"), onPress: retry },
-  };
+function showError(error: unknown, retry?: () => void, afterOutage?: string): () => void {
+  const action = retry && mayPass(error) ? { label: t("retry"), onPress: retry } : undefined;
+  let toast: Toast = { text: errorText(error), failed: true, action };
   showToast(toast);
+  const isShown = (): boolean => useShownToast.getState().toast === toast;
+
+  const stopWatching = useConnection.subscribe((now, before) => {
+    if (!isShown() || !isUnanswered(error)) return stopWatching();
+    if (!now.online || before.online) return;
+    if (afterOutage === undefined) return dismissToast();
+    toast = { ...toast, text: afterOutage };
+    showToast(toast);
+  });
   return () => {
-    if (useShownToast.getState().toast === toast) dismissToast();
+    if (isShown()) dismissToast();
   };
+}
+
+/**
+ * Shows why a read failed, with Retry if that can work, and no longer than the outage that caused
+ * it. Returns a way to take that toast down if it is still up.
+ */
+export function showFailure(error: unknown, retry: () => void): () => void {
+  return showError(error, retry);
+}
+
+/** The same for something that a person did. The end of an outage doesn't do it, so the toast says so. */
+export function showActionFailure(error: unknown, retry?: () => void): () => void {
+  return showError(error, retry, t("unconfirmed"));
 }
