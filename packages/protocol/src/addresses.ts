@@ -7,6 +7,7 @@ const SHORT_ID = /^[0-9a-f]{8}$/i;
 // A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.
 const IN_ADDRESS = new RegExp(`(?:/n|/pages|/w/[^/]+)/(${UUID})`, "i");
 const IN_LINK = /^(?:\[\[)?node: ?([0-9a-f-]+) ?(?:\|.*)?(?:\]\])?$/i;
+const LOOPBACK_HOST = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 
 export function isUuid(text: string): boolean {
   return WHOLE_UUID.test(text);
@@ -45,4 +46,9 @@ function titleSlug(title: string): string {
 export function publicPagePath(wikiSlug: string, node: { id: string; title: string }): string {
   const slug = titleSlug(node.title);
   return `/w/${wikiSlug}/${node.id}${slug === "" ? "" : `-${encodeURIComponent(slug)}`}`;
+}
+
+/** Whether an address leads to the device that opens it. Throws if it is no URL. */
+export function isLoopback(address: string): boolean {
+  return LOOPBACK_HOST.test(new URL(address).hostname);
 }

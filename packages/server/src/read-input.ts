@@ -44,6 +44,11 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
+/** Null stands for a field that was left out. */
+export function dropNulls(fields: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+}
+
 /** Checks what came in from outside, and refuses it in words that name the field and the rule. */
 export function readInput<Schema extends z.ZodType>(
   schema: Schema,

@@ -64,7 +64,6 @@ async function snapshotReply(
     return [heading, ...bodyLines(node.body_md, cursor)].join("\n");
   }
   const detail = await readVersion(db, access.wiki.id, nodeId, version);
-  if (detail.op === "create") return `At version 0 it did not exist yet. Added ${byline(detail)}`;
   return [
     `${nodeLine({ id: detail.current.id, title: detail.snapshot_title, version })}, an old version; now v${detail.current.version}`,
     ...(detail.snapshot_path.length > 0

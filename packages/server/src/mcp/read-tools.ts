@@ -3,6 +3,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import { nodeIdSchema } from "@aiwiki/protocol/nodes";
 import { querySchema } from "@aiwiki/protocol/search";
 import { storableText } from "@aiwiki/protocol/text";
+import { wholeNumber } from "@aiwiki/protocol/whole-number";
 import { z } from "zod";
 import { searchWiki } from "../search/search";
 import { walkOutline } from "../tree/outline";
@@ -15,11 +16,6 @@ import { defineTool, type WikiTool } from "./tool";
 
 // About as many as fit in one reply.
 const OUTLINE_NODES = 600;
-
-function wholeNumber(min: number, max: number): z.ZodInt {
-  const rule = `must be a whole number from ${min} to ${max}`;
-  return z.int(rule).min(min, rule).max(max, rule);
-}
 
 const cursor = storableText.max(200).optional();
 const depth = wholeNumber(0, LIMITS.outlineDepth);
@@ -96,7 +92,7 @@ export const readTools: WikiTool[] = [
     effect: "reads",
     input: {
       node_id: nodeIdSchema.optional(),
-      version: wholeNumber(0, 2 ** 31 - 1).optional(),
+      version: wholeNumber(1, 2 ** 31 - 1).optional(),
       since: since.optional(),
       cursor,
     },

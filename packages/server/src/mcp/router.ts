@@ -1,26 +1,35 @@
 import { isIP } from "node:net";
+import { isLoopback } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { type Request, type Response, Router } from "express";
+import { type Request, type RequestHandler, type Response, Router } from "express";
 import { authenticateAgent } from "../access/authenticate";
 import { type Access, requirePermission } from "../access/permissions";
 import { bearerToken, originOf, type ServerContext } from "../http/context";
+import { allowAnyOrigin } from "../http/cors";
 import { readJsonBody } from "../http/json-body";
 import { challengeFor } from "../oauth/metadata";
 import { isRecord } from "../read-input";
 import { createToolServer, TOOLS } from "./server";
 import { answerMcp } from "./transport";
 
-/** Refuses web pages of other sites, including one whose name has been pointed at this machine. */
-function requireOwnOrigin(
-  { publicUrl }: ServerContext,
-  { headers: { origin, host } }: Request,
-): void {
-  if (origin === undefined || origin === publicUrl) return;
-  const url = URL.canParse(origin) ? new URL(origin) : undefined;
-  const hostname = url?.hostname.replace(/^\[|\]$/g, "") ?? "";
-  const isLoopback = ["localhost", "127.0.0.1", "::1"].includes(hostname);
-  if (isLoopback || (isIP(hostname) !== 0 && url?.host === host)) return;
-  throw new WikiError("forbidden", "Web pages of other sites may not call this endpoint.");
+/**
+ * MCP asks that `Origin` be checked against DNS rebinding, where a site points its name at this
+ * machine. That takes a name, and plain HTTP. Any other page gains nothing without a token.
+ */
+function mayBeRebound(origin: string): boolean {
+  if (!URL.canParse(origin)) return true;
+  const { protocol, hostname } = new URL(origin);
+  return protocol === "http:" && !isLoopback(origin) && !isIP(hostname.replace(/^\[|\]$/g, ""));
+}
+
+function requireValidOrigin({ publicUrl }: ServerContext): RequestHandler {
+  return ({ headers: { origin } }, _response, next) => {
+    if (origin === undefined || origin === publicUrl || !mayBeRebound(origin)) return next();
+    throw new WikiError(
+      "forbidden",
+      "A web page may call this endpoint only over HTTPS, or from localhost or an IP address.",
+    );
+  };
 }
 
 function callsWritingTool(message: unknown): boolean {
@@ -36,7 +45,6 @@ async function admit(
   response: Response,
 ): Promise<{ access: Access; message: unknown }> {
   try {
-    requireOwnOrigin(context, request);
     const access = await authenticateAgent(context.db, bearerToken(request));
     const message = await readJsonBody(request, response);
     if ([message].flat().some(callsWritingTool)) requirePermission(access, "write");
@@ -52,9 +60,14 @@ async function admit(
 
 /** Stateless Streamable HTTP. The token selects the wiki. */
 export function mcpRouter(context: ServerContext): Router {
-  return Router().all("/mcp", async (request, response) => {
-    const { access, message } = await admit(context, request, response);
-    const tools = { db: context.db, access, origin: originOf(context, request) };
-    await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
-  });
+  return Router().all(
+    "/mcp",
+    requireValidOrigin(context),
+    allowAnyOrigin,
+    async (request, response) => {
+      const { access, message } = await admit(context, request, response);
+      const tools = { db: context.db, access, origin: originOf(context, request) };
+      await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
+    },
+  );
 }

@@ -3,7 +3,8 @@ import { z } from "zod";
 import type { Access } from "../access/permissions";
 import type { Database } from "../database/connect";
 import { readInput } from "../read-input";
-import { advertise, loosen } from "./arguments";
+import { advertise } from "./advertise";
+import { loosen } from "./loosen";
 
 export interface ToolContext {
   db: Database;
@@ -41,15 +42,14 @@ export function defineTool<Shape extends z.ZodRawShape>({
   reply,
 }: ToolDefinition<Shape>): WikiTool {
   const schema = z.strictObject(input);
-  const inputSchema = advertise(schema);
   return {
     listing: {
       name,
       description,
-      inputSchema,
+      inputSchema: advertise(input),
       annotations: { ...HINTS[effect], openWorldHint: false },
     },
     writes: effect !== "reads",
-    call: (context, given) => reply(context, readInput(schema, loosen(given ?? {}, inputSchema))),
+    call: (context, given) => reply(context, readInput(schema, loosen(given ?? {}, schema))),
   };
 }

@@ -41,8 +41,15 @@ function describeOutcome(operation: Operation, outcome: Outcome): string {
     .join(". ");
 }
 
+/** No node is ever at version 0, so where the version may be left out, 0 is a blank and no check. */
+function withoutBlankVersion(operation: Operation): Operation {
+  const isBlank = operation.op === "append" && operation.expected_version === 0;
+  return isBlank ? { ...operation, expected_version: undefined } : operation;
+}
+
 async function write({ db, access }: ToolContext, request: ChangeRequest): Promise<string> {
-  const { nodes } = await applyChange(db, access, request);
+  const operations = request.operations.map(withoutBlankVersion);
+  const { nodes } = await applyChange(db, access, { ...request, operations });
   function lines(outcomes: readonly Outcome[]): string {
     return request.operations
       .flatMap((operation, index) =>
