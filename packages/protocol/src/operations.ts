@@ -85,7 +85,8 @@ const anyOperationSchema = z.discriminatedUnion("op", [
 export type Operation = z.infer<typeof anyOperationSchema>;
 export type OperationOf<Name extends Operation["op"]> = Extract<Operation, { op: Name }>;
 
-export const operationSchema = anyOperationSchema.superRefine((operation, context) => {
+/** The rules that span an operation's fields. */
+export function checkOperation(operation: Operation, context: z.RefinementCtx): void {
   function refuse(field: string, message: string): void {
     context.addIssue({ code: "custom", path: [field], message });
   }
@@ -106,7 +107,9 @@ export const operationSchema = anyOperationSchema.superRefine((operation, contex
   if (needsVersion && operation.expected_version === undefined) {
     refuse("expected_version", "is required: the version at which you last saw the node");
   }
-});
+}
+
+export const operationSchema = anyOperationSchema.superRefine(checkOperation);
 
 export const requestIdSchema = lineOfText(200);
 
