@@ -4,6 +4,7 @@ import { isConnectionFailure, isGone } from "../data/failure";
 import { useConnection } from "../data/online";
 import { queryClient, queryKeyOf, refreshQueries } from "../data/query-client";
 import { type Account, useSession } from "../data/session";
+import { forgetWiki } from "../offline/forget";
 
 const TIMEOUT_MS = 8000;
 
@@ -25,7 +26,7 @@ export async function check(account: Account, wikiId: string | null): Promise<vo
   if (isConnectionFailure(failure)) return goOffline();
   catchUp();
   if (wiki) noteRevision(wiki);
-  else if (wikiId !== null && isGone(failure)) await dropWiki(account, wikiId);
+  else if (wikiId !== null && isGone(failure)) await dropWiki(wikiId);
 }
 
 /** Makes up for the time offline, and for any single refresh that failed. */
@@ -64,8 +65,7 @@ export function noteOpened(wiki: Wiki): void {
 }
 
 /** The wiki was deleted, or the reader removed from it. */
-async function dropWiki({ cache }: Account, wikiId: string): Promise<void> {
-  await cache.forget((scope) => scope === wikiId);
-  void queryClient.resetQueries({ queryKey: [wikiId] });
+async function dropWiki(wikiId: string): Promise<void> {
+  await forgetWiki(wikiId);
   void refreshQueries("account");
 }

@@ -1,50 +1,69 @@
 import { CallError } from "@aiwiki/client/call-error";
 import { type Endpoint, endpoints } from "@aiwiki/protocol/endpoints";
 import type { z } from "zod";
-import { isConnectionFailure, isGone } from "../data/failure";
+import { failureCode, isConnectionFailure, isGone } from "../data/failure";
 import { useConnection } from "../data/online";
-import { scopeOf } from "../data/query-client";
 import { currentAccount } from "../data/session";
-import type { ReplyCache } from "./reply-cache";
-
-/** What it takes to get from a cold start to a page. */
-const KEPT = new Set<Endpoint>([
-  endpoints.listWikis,
-  endpoints.locateNode,
-  endpoints.readWiki,
-  endpoints.readOutline,
-  endpoints.readPage,
-]);
+import { forgetOtherWikis, forgetPage, forgetWiki } from "./forget";
+import { isKept, keepReply, readStoredReply } from "./stored-replies";
 
 /** Makes a read. The tree and pages are stored as they arrive, and come from there when offline. */
-export async function readThrough<Input extends z.ZodObject, Output extends z.ZodType>(
+export function readThrough<Input extends z.ZodObject, Output extends z.ZodType>(
+  endpoint: Endpoint<Input, Output>,
+  input: z.input<Input>,
+  signal?: AbortSignal,
+): Promise<z.output<Output>> {
+  if (!isKept(endpoint)) return readFromServer(endpoint, input, signal);
+  return readOrRecall(endpoint, input, signal, () => readStoredReply(endpoint, input));
+}
+
+/** Like `readThrough`, for a read whose offline answer `recall` puts together from several replies. */
+export async function readOrRecall<Input extends z.ZodObject, Output extends z.ZodType, Recalled>(
+  endpoint: Endpoint<Input, Output>,
+  input: z.input<Input>,
+  signal: AbortSignal | undefined,
+  recall: () => Promise<Recalled | undefined>,
+): Promise<z.output<Output> | Recalled> {
+  try {
+    if (!useConnection.getState().online) throw new CallError("unreachable", "Offline.", null);
+    return await readFromServer(endpoint, input, signal);
+  } catch (error) {
+    if (!isConnectionFailure(error)) throw error;
+    const recalled = await recall();
+    if (recalled === undefined) throw error;
+    useConnection.setState({ behind: true });
+    return recalled;
+  }
+}
+
+/** Every reply and refusal also brings the device's store up to date. */
+async function readFromServer<Input extends z.ZodObject, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,
   input: z.input<Input>,
   signal?: AbortSignal,
 ): Promise<z.output<Output>> {
   const { client, cache } = currentAccount();
-  if (!KEPT.has(endpoint)) return client.call(endpoint, input, { signal });
-  const scope = scopeOf(input);
-  const name = `${endpoint.path} ${JSON.stringify(input)}`;
   try {
-    if (!useConnection.getState().online) throw new CallError("unreachable", "Offline.", null);
     const reply = await client.call(endpoint, input, { signal });
-    // Storage is synchronous in a browser, so the screen draws first.
-    setTimeout(() => void cache.write(scope, name, reply), 250);
-    forgetLostWikis(cache, endpoint, reply);
+    if (isKept(endpoint)) keepReply(cache, endpoint, input, reply);
+    noteWikiList(endpoint, reply);
     return reply;
   } catch (error) {
-    if (isGone(error)) void cache.forget((_, other) => other === name);
-    if (!isConnectionFailure(error)) throw error;
-    const stored = endpoint.output.safeParse(await cache.read(scope, name));
-    if (!stored.success) throw error;
-    useConnection.setState({ behind: true });
-    return stored.data;
+    if (isGone(error)) noteLoss(endpoint, input, error);
+    throw error;
   }
 }
 
-function forgetLostWikis(cache: ReplyCache, endpoint: Endpoint, reply: unknown): void {
+function noteWikiList(endpoint: Endpoint, reply: unknown): void {
   if (endpoint !== endpoints.listWikis) return;
-  const ids = new Set(endpoints.listWikis.output.parse(reply).wikis.map((wiki) => wiki.id));
-  void cache.forget((scope) => scope !== "account" && !ids.has(scope));
+  void forgetOtherWikis(endpoints.listWikis.output.parse(reply).wikis.map(({ id }) => id));
+}
+
+function noteLoss(endpoint: Endpoint, input: Record<string, unknown>, error: unknown): void {
+  const { wiki_id: wikiId, node_id: nodeId } = input;
+  if (typeof wikiId !== "string") return;
+  if (endpoint === endpoints.readWiki) void forgetWiki(wikiId);
+  // Elsewhere, "not_found" may be about something else than the node, such as one of its versions.
+  const pageIsGone = endpoint === endpoints.readPage || failureCode(error) === "node_deleted";
+  if (pageIsGone && typeof nodeId === "string") void forgetPage(wikiId, nodeId);
 }

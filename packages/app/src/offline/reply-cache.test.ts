@@ -51,6 +51,16 @@ test("forgetting one wiki keeps the others", async () => {
   ]);
 });
 
+test("a reply that still waits to be written is read, and forgotten, like any other", async () => {
+  const cache = new ReplyCache(memoryStorage(), "server ana");
+  cache.writeSoon("kept", "a page", 1);
+  cache.writeSoon("lost", "a page", 2);
+  cache.writeSoon("kept", "another page", 3);
+  await cache.forget((scope) => scope === "lost");
+  expect([...(await cache.scopes())]).toEqual(["kept"]);
+  expect(await cache.readScope("kept")).toEqual([1, 3]);
+});
+
 test("closing leaves nothing of the account, not even a late reply", async () => {
   const storage = memoryStorage();
   storage.items.set("language", "es");

@@ -10,6 +10,9 @@ export interface TextStorage {
 /** In characters. Browsers give an origin about 5 MB and Android 6, and drafts need room too. */
 export const CACHE_BOUNDS = { total: 1_500_000, entry: 400_000, entries: 400 };
 
+/** Storage is synchronous in a browser, so the screen draws first. */
+const WRITE_DELAY_MS = 250;
+
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 /**
@@ -21,6 +24,7 @@ export class ReplyCache {
   private readonly prefix: string;
   private queue: Promise<unknown> = Promise.resolve();
   private closed = false;
+  private waiting: Parameters<ReplyCache["write"]>[] = [];
 
   constructor(storage: TextStorage, owner: string) {
     this.storage = storage;
@@ -33,6 +37,33 @@ export class ReplyCache {
       const text = await this.storage.getItem(this.keyOf(scope, name));
       return text === null ? null : JSON.parse(text);
     });
+  }
+
+  /** Everything that is stored under one scope, oldest first. */
+  async readScope(scope: string): Promise<unknown[]> {
+    const replies: unknown[] = [];
+    await this.inTurn(async () => {
+      const keys = [...(await this.readIndex()).keys()].filter(
+        (key) => this.scopeOf(key) === scope,
+      );
+      const texts = await Promise.all(keys.map((key) => this.storage.getItem(key)));
+      for (const text of texts) if (text !== null) replies.push(JSON.parse(text));
+    });
+    return replies;
+  }
+
+  async scopes(): Promise<Set<string>> {
+    const scopes = new Set<string>();
+    await this.inTurn(async () => {
+      for (const key of (await this.readIndex()).keys()) scopes.add(this.scopeOf(key));
+    });
+    return scopes;
+  }
+
+  /** Writes a little later, but before whatever else is asked of the cache. */
+  writeSoon(scope: string, name: string, reply: unknown): void {
+    this.waiting.push([scope, name, reply]);
+    setTimeout(() => this.writeWaiting(), WRITE_DELAY_MS);
   }
 
   async write(scope: string, name: string, reply: unknown): Promise<void> {
@@ -50,15 +81,13 @@ export class ReplyCache {
     });
   }
 
-  /** Removes the replies that `matches` picks. */
-  async forget(matches: (scope: string, name: string) => boolean): Promise<void> {
+  /** Removes the replies of the scopes that `matches` picks. */
+  async forget(matches: (scope: string) => boolean): Promise<void> {
     await this.inTurn(async () => {
       const sizes = await this.readIndex();
-      const keys = (await this.storage.getAllKeys()).filter((key) => {
-        if (!key.startsWith(this.prefix) || key === this.indexKey) return false;
-        const [scope = "", ...name] = key.slice(this.prefix.length).split(" ");
-        return matches(scope, name.join(" "));
-      });
+      const keys = (await this.storage.getAllKeys()).filter(
+        (key) => key.startsWith(this.prefix) && key !== this.indexKey && matches(this.scopeOf(key)),
+      );
       if (keys.length === 0) return;
       await this.storage.multiRemove(keys);
       for (const key of keys) sizes.delete(key);
@@ -81,6 +110,14 @@ export class ReplyCache {
     return `${this.prefix}${scope} ${name}`;
   }
 
+  private scopeOf(key: string): string {
+    return key.slice(this.prefix.length, key.indexOf(" ", this.prefix.length));
+  }
+
+  private writeWaiting(): void {
+    for (const write of this.waiting.splice(0)) void this.write(...write);
+  }
+
   /** Each key's size, oldest first. Read each time, as another tab may have written. */
   private async readIndex(): Promise<Map<string, number>> {
     const stored: unknown = JSON.parse((await this.storage.getItem(this.indexKey)) ?? "[]");
@@ -88,6 +125,7 @@ export class ReplyCache {
   }
 
   private inTurn(step: () => Promise<unknown>): Promise<unknown> {
+    this.writeWaiting();
     this.queue = this.queue.then(step).catch(() => null);
     return this.queue;
   }

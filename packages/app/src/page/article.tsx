@@ -1,4 +1,4 @@
-import type { Page, Section, WikiNode } from "@aiwiki/protocol/nodes";
+import type { Section } from "@aiwiki/protocol/nodes";
 import { memo, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,6 +10,7 @@ import { Body } from "../markdown/body";
 import { findTerms } from "../markdown/find";
 import { Terms } from "../markdown/highlight";
 import { LinkTitles } from "../markdown/links";
+import type { ReadableNode, ReadablePage } from "../offline/stored-wiki";
 import { space } from "../styles/theme";
 import { isWide } from "../styles/use-wide";
 import { FirstSteps } from "../tree/first-steps";
@@ -17,7 +18,7 @@ import { Backlinks } from "./backlinks";
 import { MoreButton, type Paging } from "./more-button";
 import { PageHead } from "./page-head";
 import { ReadingScroll, useNearEnd, useScrollToMatch } from "./reading-scroll";
-import { SectionView } from "./section-view";
+import { SectionView, Subpages } from "./section-view";
 
 /** Sections are weighed in characters, which needs no parsing. */
 function weigh(section: Section): number {
@@ -25,14 +26,14 @@ function weigh(section: Section): number {
 }
 
 /** A live edit between two batches can put a section in both. */
-function joinSections(batches: Page[]): Section[] {
+function joinSections(batches: ReadablePage[]): Section[] {
   const sections = batches.flatMap((batch) => batch.sections);
   return [...new Map(sections.map((section) => [section.id, section])).values()];
 }
 
 interface Props {
-  node: WikiNode;
-  batches: Page[];
+  node: ReadableNode;
+  batches: ReadablePage[];
   find: string;
   paging: Paging;
   sectionMenu: (section: Section) => Menu;
@@ -56,7 +57,7 @@ export const Article = memo(function Article(props: Props): ReactNode {
 });
 
 /** The node itself, which is where a search found its words. */
-function Opening({ node, find }: { node: WikiNode; find: string }): ReactNode {
+function Opening({ node, find }: { node: ReadableNode; find: string }): ReactNode {
   const terms = useMemo(() => findTerms(find), [find]);
   const matchRef = useScrollToMatch();
   const blank = node.body_md.trim() === "" && node.child_count === 0;
@@ -102,7 +103,7 @@ function Sections({ node, batches, paging, menuFor }: SectionsProps): ReactNode 
         <SectionView key={section.id} section={section} menuFor={menuFor} />
       ))}
       {complete && <MoreButton paging={paging} />}
-      {complete && <Backlinks node={node} />}
+      {complete && ("backlinks" in node ? <Backlinks node={node} /> : <Subpages section={node} />)}
     </>
   );
 }

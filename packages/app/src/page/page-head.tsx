@@ -10,13 +10,13 @@ import { useRelativeTime } from "../components/ui/relative-time";
 import { Text } from "../components/ui/text";
 import { Touchable } from "../components/ui/touchable";
 import { Highlighted } from "../markdown/highlight";
+import type { ReadableNode } from "../offline/stored-wiki";
 import { usePageLink } from "../shell/use-page-link";
 import { size, space } from "../styles/theme";
 
-export function PageHead({ node }: { node: WikiNode }): ReactNode {
+export function PageHead({ node }: { node: ReadableNode }): ReactNode {
   const { t } = useTranslation("page");
   const linkTo = usePageLink();
-  const time = useRelativeTime(node.updated_at);
   return (
     <Box style={node.path.length > 0 ? styles.underPath : styles.head}>
       {node.path.length > 0 && (
@@ -41,12 +41,20 @@ export function PageHead({ node }: { node: WikiNode }): ReactNode {
       <Text kind="title" role="heading" selectable>
         <Highlighted text={node.title} />
       </Text>
-      <Box style={styles.byline}>
-        <Icon icon={node.updated_by.kind === "agent" ? Bot : User} size={14} />
-        <Text kind="small" tone="quiet" style={styles.bylineText}>
-          {t("changedBy", { name: node.updated_by.name, time })}
-        </Text>
-      </Box>
+      {"updated_by" in node && <Byline node={node} />}
+    </Box>
+  );
+}
+
+function Byline({ node }: { node: WikiNode }): ReactNode {
+  const { t } = useTranslation("page");
+  const time = useRelativeTime(node.updated_at);
+  return (
+    <Box style={styles.byline}>
+      <Icon icon={node.updated_by.kind === "agent" ? Bot : User} size={14} />
+      <Text kind="small" tone="quiet" style={styles.bylineText}>
+        {t("changedBy", { name: node.updated_by.name, time })}
+      </Text>
     </Box>
   );
 }

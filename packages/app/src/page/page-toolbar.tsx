@@ -1,4 +1,4 @@
-import type { NodeLabel, WikiNode } from "@aiwiki/protocol/nodes";
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import { memo, type ReactNode } from "react";
@@ -6,13 +6,14 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "../components/ui/icon-button";
 import { MenuButton, type MenuItem } from "../components/ui/menu";
 import { useWiki } from "../data/current-wiki";
+import type { ReadableNode } from "../offline/stored-wiki";
 import { links } from "../shell/links";
 import { itemsBeyond, type PageAction } from "./use-page-actions";
 
 interface Props {
-  node: WikiNode;
+  node: ReadableNode;
   pageActions: (node: NodeLabel) => PageAction[];
-  itemsFor: (node: WikiNode) => MenuItem[];
+  itemsFor: (node: ReadableNode) => MenuItem[];
 }
 
 export const PageToolbar = memo(function PageToolbar(props: Props): ReactNode {

@@ -31,12 +31,17 @@ export const SectionView = memo(function SectionView({ section, menuFor }: Props
         <MenuButton menu={menuFor(section)} />
       </Box>
       <Body source={section.body_md} />
-      {section.children.length > 0 && <Subpages section={section} />}
+      <Subpages section={section} />
     </HeadingLevel>
   );
 });
 
-function Subpages({ section }: { section: Section }): ReactNode {
+/** The children that don't follow as subsections. */
+export function Subpages({ section }: { section: Section }): ReactNode {
+  return section.children.length > 0 && <SubpageLinks section={section} />;
+}
+
+function SubpageLinks({ section }: { section: Section }): ReactNode {
   const { t } = useTranslation("page");
   const count = section.child_count - section.children.length;
   const rest = count > 0 ? [{ id: section.id, title: t("moreSubpages", { count }) }] : [];

@@ -1,16 +1,20 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import type { Page, WikiNode } from "@aiwiki/protocol/nodes";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useMemo } from "react";
 import { afterPaint } from "../components/ui/after-paint";
 import { useWiki } from "../data/current-wiki";
 import { isGone } from "../data/failure";
-import { UNTIL_REVISED, usePagedRead } from "../data/queries";
+import { UNTIL_REVISED } from "../data/queries";
+import { queryKeyOf } from "../data/query-client";
+import { readOrRecall } from "../offline/read-through";
+import { recallPage } from "../offline/recall";
+import type { ReadableNode, ReadablePage } from "../offline/stored-wiki";
 import { revealInTree } from "../tree/tree-state";
 import type { Paging } from "./more-button";
 
 export interface PageRead {
-  batches: Page[] | undefined;
+  batches: ReadablePage[] | undefined;
   query: Paging & { error: unknown; refetch: () => unknown };
 }
 
@@ -18,11 +22,18 @@ export interface PageRead {
 export function usePage(nodeId: string): PageRead {
   const { wiki } = useWiki();
   const focused = useIsFocused();
-  const read = usePagedRead(
-    endpoints.readPage,
-    { wiki_id: wiki.id, node_id: nodeId },
-    { ...UNTIL_REVISED, subscribed: focused },
-  );
+  const page = { wiki_id: wiki.id, node_id: nodeId };
+  const read = useInfiniteQuery({
+    ...UNTIL_REVISED,
+    subscribed: focused,
+    queryKey: [...queryKeyOf(endpoints.readPage, page), "paged"],
+    queryFn: ({ pageParam, signal }): Promise<ReadablePage> => {
+      const batch = pageParam ? { ...page, cursor: pageParam } : page;
+      return readOrRecall(endpoints.readPage, batch, signal, () => recallPage(batch));
+    },
+    initialPageParam: "",
+    getNextPageParam: (last) => last.next_cursor,
+  });
   const { error, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = read;
   const latest = isGone(error) ? undefined : read.data?.pages;
   // A reply is drawn in slices, between which the page still scrolls. One from memory is not.
@@ -37,7 +48,7 @@ export function usePage(nodeId: string): PageRead {
   return { batches, query };
 }
 
-function useRevealInTree(node: WikiNode | undefined): void {
+function useRevealInTree(node: ReadableNode | undefined): void {
   const { wiki } = useWiki();
   const id = node?.id;
   // As text, so that an edit of the page doesn't open again what the reader has since closed.

@@ -1,12 +1,15 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../components/ui/screen";
 import { QueryState } from "../components/ui/states";
 import { isGone } from "../data/failure";
-import { useRead } from "../data/queries";
+import { queryKeyOf } from "../data/query-client";
+import { readOrRecall } from "../offline/read-through";
+import { recallLocation } from "../offline/recall";
 import { links } from "./links";
 import { NotFoundScreen } from "./not-found-screen";
 
@@ -14,7 +17,12 @@ import { NotFoundScreen } from "./not-found-screen";
 export function NodeAddressScreen(): ReactNode {
   const { t } = useTranslation("shell");
   const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
-  const query = useRead(endpoints.locateNode, { node_id: id }, { enabled: isUuid(id) });
+  const query = useQuery({
+    enabled: isUuid(id),
+    queryKey: queryKeyOf(endpoints.locateNode, { node_id: id }),
+    queryFn: ({ signal }) =>
+      readOrRecall(endpoints.locateNode, { node_id: id }, signal, () => recallLocation(id)),
+  });
   if (!isUuid(id) || isGone(query.error)) return <NotFoundScreen />;
   if (query.data) return <Redirect href={links.page(query.data.wiki_id, id)} />;
   return (

@@ -1,5 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { router, usePathname } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
 import Clock from "lucide-react-native/icons/clock";
 import FilePen from "lucide-react-native/icons/file-pen";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -22,6 +23,7 @@ import { api, useSession } from "../data/session";
 import { useAction } from "../data/use-action";
 import { DraftsSheet } from "../editor/drafts-sheet";
 import { useDraftList } from "../editor/use-drafts";
+import { RecentPagesSheet } from "../offline/recent-pages";
 import { size, space } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
 import { Tree } from "../tree/tree";
@@ -45,6 +47,7 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
       <View style={styles.shortcuts}>
         <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />
         <Shortcut icon={Clock} label={t("changes")} href={links.changes(wiki.id)} />
+        <RecentPagesShortcut />
         <DraftsShortcut />
       </View>
       <View style={styles.tree}>
@@ -80,6 +83,21 @@ function Shortcut({ href, ...row }: { icon: LucideIcon; label: string; href: str
       disabled={!useOnline()}
       onPress={open}
     />
+  );
+}
+
+/** Shows only while offline. Its sheet stays open when the server comes back. */
+function RecentPagesShortcut(): ReactNode {
+  const { t } = useTranslation("page");
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {!online && (
+        <ShortcutRow icon={BookOpen} label={t("recentlyRead")} onPress={() => setOpen(true)} />
+      )}
+      {open && <RecentPagesSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

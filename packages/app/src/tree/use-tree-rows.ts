@@ -5,7 +5,8 @@ import { useEffect } from "react";
 import { useWiki } from "../data/current-wiki";
 import { UNTIL_REVISED } from "../data/queries";
 import { queryClient, queryKeyOf } from "../data/query-client";
-import { readThrough } from "../offline/read-through";
+import { readOrRecall } from "../offline/read-through";
+import { recallBranch } from "../offline/recall";
 import { type Branch, layOutTree, type TreeRow } from "./rows";
 import { openNodes, useTreeState } from "./tree-state";
 
@@ -18,7 +19,9 @@ async function readBranch(wikiId: string, nodeId: string, signal: AbortSignal): 
   let cursor: string | undefined;
   do {
     const input = { wiki_id: wikiId, node_id: nodeId, depth: 1, cursor };
-    const batch: Outline = await readThrough(endpoints.readOutline, input, signal);
+    const batch: Outline = await readOrRecall(endpoints.readOutline, input, signal, () =>
+      recallBranch(input),
+    );
     nodes.push(...batch.nodes);
     cursor = batch.next_cursor ?? undefined;
   } while (cursor);
