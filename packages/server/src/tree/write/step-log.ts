@@ -43,11 +43,11 @@ export class StepLog {
   }
 
   /** Saves what is left, with the change's own row. Gives its id, or null if it has no step. */
-  async finish(note: string | undefined, isUndo = false): Promise<string | null> {
+  async finish(note: string | undefined, isUndo = false, runKey?: string): Promise<string | null> {
     const stepCount = this.#saved + this.#pending.size;
     if (stepCount === 0) return null;
     const id = randomUUID();
-    await this.#save({ id, note: note || null, isUndo, stepCount });
+    await this.#save({ id, note: note || null, isUndo, runKey, stepCount });
     return id;
   }
 
