@@ -2,7 +2,7 @@ import { isUuid } from "@aiwiki/protocol/addresses";
 import type { DeletedList, DeletedNode } from "@aiwiki/protocol/history";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { cutPage, invalidCursor, numberCursor } from "../database/paging";
+import { cutPage, invalidCursor, numberCursor } from "../paging";
 import { namedActor, pathTo } from "../tree/fragments";
 
 const DELETED_PER_PAGE = 50;

@@ -3,7 +3,7 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { cutPage, numberCursor } from "../database/paging";
+import { cutPage, numberCursor } from "../paging";
 import { namedActor } from "../tree/fragments";
 
 const CHANGES_PER_PAGE = 50;

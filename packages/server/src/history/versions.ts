@@ -1,7 +1,7 @@
 import type { Version, VersionDetail, VersionList } from "@aiwiki/protocol/history";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { cutPage, numberCursor } from "../database/paging";
+import { cutPage, numberCursor } from "../paging";
 import { namedActor, nodeWithId, pathTo } from "../tree/fragments";
 import { possibleTargets, readLinkTitles } from "../tree/links";
 import { nodeNotFound, versionNotFound } from "../tree/refusals";

@@ -1,6 +1,6 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Change, Version } from "@aiwiki/protocol/history";
-import { numberCursor } from "../database/paging";
+import { numberCursor } from "../paging";
 import { listChanges } from "../history/feed";
 import { listVersions, readState, readVersion } from "../history/versions";
 import {

@@ -1,7 +1,7 @@
 import { isShortId, nodePath, shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { NodeLabel, WikiNode } from "@aiwiki/protocol/nodes";
-import { invalidCursor } from "../database/paging";
+import { invalidCursor } from "../paging";
 import { type Backlinks, listBacklinks, possibleTargets, readLinkTitles } from "../tree/links";
 import { walkOutline } from "../tree/outline";
 import { readSections, takeBytes } from "../tree/page";

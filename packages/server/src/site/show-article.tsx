@@ -1,7 +1,7 @@
 import { unescape as decodePercents } from "node:querystring";
 import { isShortId, isUuid, publicPagePath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { invalidCursor } from "../database/paging";
+import { invalidCursor } from "../paging";
 import { listBacklinks } from "../tree/links";
 import { readPage } from "../tree/page";
 import { ArticlePage, type Continuation, continuationQuery } from "./pages/article-page";

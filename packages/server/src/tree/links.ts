@@ -3,7 +3,7 @@ import { NODE_LINK_PATTERN } from "@aiwiki/protocol/markdown/node-link-rules";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { cutPage, invalidCursor } from "../database/paging";
+import { cutPage, invalidCursor } from "../paging";
 import { nodeWithId } from "./fragments";
 import { requireLive } from "./refusals";
 

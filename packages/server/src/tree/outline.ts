@@ -2,7 +2,7 @@ import { isShortId, shortId } from "@aiwiki/protocol/addresses";
 import type { OutlineNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { cutPage, invalidCursor } from "../database/paging";
+import { cutPage, invalidCursor } from "../paging";
 import { childCount, idRange, nodeWithId } from "./fragments";
 import { requireLive } from "./refusals";
 
