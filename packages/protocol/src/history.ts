@@ -74,7 +74,7 @@ export const changeListSchema = z.object({
 });
 export type ChangeList = z.infer<typeof changeListSchema>;
 
-/** One actor's changes with gaps under ten minutes. */
+/** One actor's changes with gaps under ten minutes, or with one `run_key`. */
 const runSchema = z.object({
   id: z.string(),
   actor: actorSchema,
@@ -101,6 +101,8 @@ const deletedNodeSchema = nodeLabelSchema.extend({
   deleted_by: actorSchema,
   descendants: z.number(),
   path: pathSchema,
+  /** While this holds, it comes back under the root and not at `path`. */
+  parent_deleted: z.boolean(),
 });
 export type DeletedNode = z.infer<typeof deletedNodeSchema>;
 
@@ -117,6 +119,8 @@ export const undoRequestSchema = z.strictObject({
   change_ids: z.array(z.guid().toLowerCase()).min(1).max(MOST_IDS_IN_A_REQUEST).optional(),
   run_id: z.guid().optional(),
   dry_run: z.boolean().optional(),
+  /** A dry run's revision. The undo is refused if it would now do anything else. */
+  revision: z.int().min(0).optional(),
   request_id: requestIdSchema.optional(),
 });
 export type UndoRequest = z.infer<typeof undoRequestSchema>;
@@ -129,11 +133,23 @@ const skipReasonSchema = z.enum([
 ]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
+const partialReasonSchema = z.enum([
+  ...skipReasonSchema.exclude(["already_undone"]).options,
+  "parent_deleted",
+]);
+export type PartialReason = z.infer<typeof partialReasonSchema>;
+
+const undoneNodeSchema = nodeLabelSchema.extend({
+  effect: z.enum(["reverted", "deleted", "revived"]),
+  /** Why the node is not wholly as it was before the changes. */
+  partly: partialReasonSchema.optional(),
+});
+
 export const undoResultSchema = z.object({
   /** Null for a dry run, and where every node was skipped. */
   change_id: z.string().nullable(),
   revision: z.number(),
-  undone: z.array(nodeLabelSchema.extend({ effect: z.enum(["reverted", "deleted", "revived"]) })),
+  undone: z.array(undoneNodeSchema),
   skipped: z.array(nodeLabelSchema.extend({ reason: skipReasonSchema })),
 });
 export type UndoResult = z.infer<typeof undoResultSchema>;

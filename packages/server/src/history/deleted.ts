@@ -15,7 +15,10 @@ function readCursor(cursor: string | undefined): [time: string, id: string] {
   return [new Date(numberCursor(milliseconds, 0)).toISOString(), id];
 }
 
-/** The tops of deleted subtrees, latest first. */
+/**
+ * The tops of deleted subtrees, latest first. Each has the title that it comes back with: the one
+ * from before its last step, since an undo that deletes a node may also put an older title back.
+ */
 export async function listDeleted(
   db: Database,
   wikiId: string,
@@ -25,8 +28,12 @@ export async function listDeleted(
   const rows = await rowsOf(
     db,
     sql<DeletedNode>`
-    select n.id, n.title, n.version, n.deleted_at, ${namedActor("n.updated_by_kind", "n.updated_by_id")} as deleted_by,
-      (select count(*) - 1 from nodes where deleted_with = n.id) as descendants, ${pathTo("n.parent_id")} as path
+    select n.id, n.version, n.deleted_at, ${namedActor("n.updated_by_kind", "n.updated_by_id")} as deleted_by,
+      (select snapshot_title from node_versions
+        where wiki_id = n.wiki_id and node_id = n.id and version = n.version - 1) as title,
+      (select count(*) - 1 from nodes where wiki_id = n.wiki_id and deleted_with = n.id) as descendants,
+      (select deleted_with is not null from nodes where wiki_id = n.wiki_id and id = n.parent_id) as parent_deleted,
+      ${pathTo("n.parent_id")} as path
     from nodes n
     where n.wiki_id = ${wikiId} and n.deleted_with = n.id and (n.deleted_at, n.id) < (${time}, ${id})
     order by n.deleted_at desc, n.id desc limit ${sql.lit(DELETED_PER_PAGE + 1)}`,

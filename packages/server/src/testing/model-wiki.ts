@@ -1,12 +1,12 @@
 import type { Operation } from "@aiwiki/protocol/operations";
 import type { StoredNode } from "./stored-tree";
 
-type ModelNode = Pick<
+export type ModelNode = Pick<
   StoredNode,
   "id" | "parent_id" | "title" | "body_md" | "version" | "deleted_with"
 >;
 
-interface Snapshot extends ModelNode {
+export interface Snapshot extends ModelNode {
   /** Only for a move: the sibling that it followed, or null. */
   followed?: string | null;
 }
@@ -35,6 +35,25 @@ export class ModelWiki {
     return Object.assign(new ModelWiki(nodes), { snapshots: new Map(this.snapshots) });
   }
 
+  get root(): ModelNode {
+    return this.find(this.#children(null)[0]?.id);
+  }
+
+  snapshot(id: string, version: number): Snapshot | undefined {
+    return this.snapshots.get(`${id} ${version}`);
+  }
+
+  /** The wiki after an undo, which the model takes as it finds it. */
+  afterUndo(nodes: readonly ModelNode[], movedIds: ReadonlySet<string>): ModelWiki {
+    const next = this.copy(nodes);
+    for (const node of this.nodes) {
+      if (next.find(node.id).version === node.version) continue;
+      const snapshot = movedIds.has(node.id) ? this.#withPlace(node) : { ...node };
+      next.snapshots.set(`${node.id} ${node.version}`, snapshot);
+    }
+    return next;
+  }
+
   /** Throws `Refused` where the real wiki must refuse. Versions are taken to be current. */
   apply(operation: Operation, newId: string): void {
     if (operation.op === "add") {
@@ -50,12 +69,12 @@ export class ModelWiki {
       return;
     }
     if (operation.op === "restore")
-      return this.#restore(this.#find(operation.node_id), operation.version);
+      return this.#restore(this.find(operation.node_id), operation.version);
     const node = this.#live(operation.node_id);
     if (operation.op === "move")
       return this.#move(node, this.#live(operation.parent_id), operation);
     if (operation.op === "delete") {
-      const doomed = this.#subtree(node).filter(({ deleted_with }) => deleted_with === null);
+      const doomed = this.liveSubtree(node);
       if (node.parent_id === null || (doomed.length > 1 && !operation.recursive))
         throw new Refused();
       for (const each of doomed) this.#step(each, { deleted_with: node.id });
@@ -66,14 +85,14 @@ export class ModelWiki {
     if (title !== node.title || body_md !== node.body_md) this.#step(node, { title, body_md });
   }
 
-  #find(id: string | null | undefined): ModelNode {
+  find(id: string | null | undefined): ModelNode {
     const node = this.nodes.find((candidate) => candidate.id === id);
     if (!node) throw new Refused();
     return node;
   }
 
   #live(id: string | undefined): ModelNode {
-    const node = this.#find(id);
+    const node = this.find(id);
     if (node.deleted_with !== null) throw new Refused();
     return node;
   }
@@ -82,8 +101,17 @@ export class ModelWiki {
     return this.nodes.filter(({ parent_id }) => parent_id === parentId);
   }
 
-  #subtree(node: ModelNode): ModelNode[] {
-    return [node, ...this.#children(node.id).flatMap((child) => this.#subtree(child))];
+  subtree(node: ModelNode): ModelNode[] {
+    return [node, ...this.#children(node.id).flatMap((child) => this.subtree(child))];
+  }
+
+  liveSubtree(node: ModelNode): ModelNode[] {
+    return this.subtree(node).filter(({ deleted_with }) => deleted_with === null);
+  }
+
+  #withPlace(node: ModelNode): Snapshot {
+    const siblings = this.#children(node.parent_id);
+    return { ...node, followed: siblings[siblings.indexOf(node) - 1]?.id ?? null };
   }
 
   #step(node: ModelNode, changes: Partial<ModelNode>, snapshot: Snapshot = { ...node }): void {
@@ -116,8 +144,7 @@ export class ModelWiki {
   /** Runs a placing, and takes it back unless it changed the parent or the order of the live siblings. */
   #relocate(node: ModelNode, placing: () => void): Snapshot | undefined {
     const { nodes } = this;
-    const siblings = this.#children(node.parent_id);
-    const snapshot = { ...node, followed: siblings[siblings.indexOf(node) - 1]?.id ?? null };
+    const snapshot = this.#withPlace(node);
     const order = (): string =>
       this.#children(node.parent_id)
         .filter((each) => each === node || !each.deleted_with)
@@ -131,25 +158,27 @@ export class ModelWiki {
   }
 
   #move(node: ModelNode, parent: ModelNode, slot: Extract<Operation, { op: "move" }>): void {
-    if (this.#subtree(node).includes(parent)) throw new Refused();
+    if (this.subtree(node).includes(parent)) throw new Refused();
     const snapshot = this.#relocate(node, () => this.#place(node, parent, slot));
     if (snapshot) this.#step(node, {}, snapshot);
   }
 
   #restore(node: ModelNode, version: number): void {
-    const old = this.snapshots.get(`${node.id} ${version}`);
+    const old = this.snapshot(node.id, version);
     if (!old) throw new Refused();
-    const below = this.#subtree(node).filter(
+    const below = this.subtree(node).filter(
       (each) =>
         each !== node && node.deleted_with !== null && each.deleted_with === node.deleted_with,
     );
+    const isRevival = node.deleted_with !== null && version === node.version - 1;
     const goesBack =
-      old.followed !== undefined && !this.#subtree(node).includes(this.#find(old.parent_id));
+      !isRevival &&
+      old.followed !== undefined &&
+      !this.subtree(node).includes(this.find(old.parent_id));
     const snapshot = this.#relocate(node, () => {
       if (node.parent_id === null) return;
-      const parent = this.#find(goesBack ? old.parent_id : node.parent_id);
-      if (parent.deleted_with !== null)
-        this.#insert(node, this.#children(null)[0] ?? parent, (others) => others.length);
+      const parent = this.find(goesBack ? old.parent_id : node.parent_id);
+      if (parent.deleted_with !== null) this.#insert(node, this.root, (others) => others.length);
       else if (goesBack && old.followed === null) this.#insert(node, parent, () => 0);
       else if (goesBack)
         this.#insert(

@@ -1,5 +1,10 @@
 import { POSITION_GAP } from "../../tree/write/placement";
-import type { SiblingRow } from "./scene";
+
+export interface SiblingRow {
+  id: string;
+  parent_id: string;
+  position: number;
+}
 
 /** A node among its siblings or, with no id, the head that closes their ring. */
 class Entry {
@@ -40,6 +45,10 @@ export class SiblingOrder {
   /** The sibling just before a node, or null for the first. */
   followed(id: string): string | null {
     return this.#entries.get(id)?.previous.id ?? null;
+  }
+
+  parentOf(id: string): string | undefined {
+    return this.#entries.get(id)?.parentId;
   }
 
   /** Puts a node after a sibling: first for null, and last where that sibling has gone elsewhere. */

@@ -13,15 +13,16 @@ export async function subtreeIds(
   limit: number | null = null,
 ): Promise<string[]> {
   await draft.log.flush();
+  const { db, wikiId } = draft.wiki;
   const rows = await rowsOf(
-    draft.wiki.db,
+    db,
     sql<{ id: string }>`
     with recursive subtree as (
-      select id, deleted_with from nodes where id = ${node.id}
+      select id, deleted_with from nodes where wiki_id = ${wikiId} and id = ${node.id}
       union all
       select child.* from subtree, lateral (
         select id, deleted_with from nodes
-        where parent_id = subtree.id and deleted_with is not distinct from subtree.deleted_with
+        where wiki_id = ${wikiId} and parent_id = subtree.id and deleted_with is not distinct from subtree.deleted_with
         order by position offset 0) child)
     select id from subtree limit ${limit}`,
   );

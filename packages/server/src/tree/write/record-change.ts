@@ -9,15 +9,22 @@ export interface ChangeSummary {
   stepCount: number;
 }
 
-/** Joins the actor's latest run if that ended under ten minutes ago, or starts one. */
-export function recordChange({ id, note, isUndo, stepCount }: ChangeSummary): RawBuilder<unknown> {
+/** The run that a change joins: the actor's with its key, or their latest unkeyed one if that is recent. */
+function joinedRun(runKey: string | undefined): RawBuilder<unknown> {
+  const ofActor = sql`runs where wiki_id = c.wiki_id and actor_id = c.actor_id`;
+  if (runKey !== undefined) return sql`select id from ${ofActor} and run_key = ${runKey}`;
+  return sql`
+    select id from (select * from ${ofActor} and run_key is null order by started_at desc limit 1) latest
+    where ended_at > c.at - interval '10 minutes'`;
+}
+
+/** Writes the change's row, and joins or starts its run. */
+export function recordChange(change: ChangeSummary): RawBuilder<unknown> {
+  const { id, note, isUndo, runKey, stepCount } = change;
   return sql`, run as (
-      insert into runs as r (id, wiki_id, actor_kind, actor_id, revision, started_at, ended_at, change_count, version_count, note)
-      select coalesce((
-          select id from (select * from runs where wiki_id = c.wiki_id and actor_id = c.actor_id
-            order by started_at desc limit 1) latest
-          where ended_at > c.at - interval '10 minutes'), gen_random_uuid()),
-        wiki_id, actor_kind, actor_id, revision, at, at, 1, ${stepCount}, ${note}
+      insert into runs as r (id, wiki_id, actor_kind, actor_id, revision, started_at, ended_at, change_count, version_count, note, run_key)
+      select coalesce((${joinedRun(runKey)}), gen_random_uuid()),
+        wiki_id, actor_kind, actor_id, revision, at, at, 1, ${stepCount}, ${note}, ${runKey ?? null}
       from context c
       on conflict (id) do update set revision = excluded.revision, ended_at = excluded.ended_at,
         change_count = r.change_count + 1, version_count = r.version_count + excluded.version_count,

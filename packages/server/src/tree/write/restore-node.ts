@@ -46,17 +46,20 @@ export async function restoreNode(
     );
   }
   await draft.log.flush();
-  const { db } = draft.wiki;
+  const { db, wikiId } = draft.wiki;
   const old = await db
     .selectFrom("node_versions")
     .select(["moved", "snapshot_parent_id", "snapshot_after_id"])
+    .where("wiki_id", "=", wikiId)
     .where("node_id", "=", node.id)
     .where("version", "=", version)
     .executeTakeFirst();
   if (!old) throw versionNotFound(node, version);
 
   const below = node.deleted ? (await subtreeIds(draft, node)).slice(1) : [];
-  const place = await restoredPlace(draft, node, old);
+  // An undo can move a node as it deletes it. It comes back where it lies, as the Deleted list says.
+  const isRevival = node.deleted && version === node.version - 1;
+  const place = await restoredPlace(draft, node, { ...old, moved: old.moved && !isRevival });
   const steps: StepFromStore[] = [
     { step: { id: node.id, op: "restore", place, deletedWith: null }, textFrom: version },
     ...below.map((id): StepFromStore => ({

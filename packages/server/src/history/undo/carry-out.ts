@@ -1,0 +1,74 @@
+import { LIMITS } from "@aiwiki/protocol/limits";
+import { sql } from "kysely";
+import { rowsOf } from "../../database/connect";
+import { ancestorIds } from "../../tree/fragments";
+import { tooDeep } from "../../tree/refusals";
+import { SUBTREE_HEIGHT } from "../../tree/write/placement";
+import type { LockedWiki, Step } from "../../tree/write/step";
+import { StepLog } from "../../tree/write/step-log";
+import { type StepFromStore, withStoredText } from "../../tree/write/stored-text";
+import type { Reversal } from "./plan";
+import { restorePlaces } from "./restore-places";
+
+function toStep(
+  { node, version, textFrom, deletedWith }: Reversal,
+  place: Step["place"],
+): StepFromStore {
+  const op = deletedWith === null ? "restore" : "delete";
+  const comesBack = node.deleted_with !== null && deletedWith === null;
+  return {
+    step: { id: node.id, op, place, deletedWith, revertsTo: version },
+    textFrom: textFrom ?? (comesBack ? "current" : null),
+  };
+}
+
+/** Skipped nodes can leave a returning subtree lower than it ever stood. */
+async function requireDepthFits({ db, wikiId }: LockedWiki, movedIds: string[]): Promise<void> {
+  const [tooLow] = await rowsOf(
+    db,
+    sql`
+    select from nodes n where wiki_id = ${wikiId} and id = any(${movedIds}::uuid[])
+      and json_array_length(${ancestorIds("n.parent_id")}) + ${SUBTREE_HEIGHT} > ${LIMITS.treeDepth} limit 1`,
+  );
+  if (tooLow) throw tooDeep();
+}
+
+/** A skipped node that stays deleted while its parent returns becomes the top of its own subtree. */
+async function regroupLeftBehind(
+  { db, wikiId }: LockedWiki,
+  reversals: readonly Reversal[],
+): Promise<void> {
+  const groups = new Set(reversals.flatMap(({ node }) => node.deleted_with ?? []));
+  if (groups.size === 0) return;
+  await sql`
+    with recursive left_behind as (
+      select id, id as top_id, deleted_with from nodes n
+      where wiki_id = ${wikiId} and deleted_with = any(${[...groups]}::uuid[]) and deleted_with <> id
+        and deleted_with is distinct from (select deleted_with from nodes where wiki_id = ${wikiId} and id = n.parent_id)
+      union all
+      select child.id, above.top_id, above.deleted_with from left_behind above, lateral (
+        select id from nodes
+        where wiki_id = ${wikiId} and parent_id = above.id and deleted_with = above.deleted_with offset 0) child)
+    update nodes set deleted_with = top_id from left_behind
+    where nodes.wiki_id = ${wikiId} and nodes.id = left_behind.id`.execute(db);
+}
+
+/** Writes the reversals as one change. Gives its id, or null if there are none. */
+export async function carryOut(
+  wiki: LockedWiki,
+  reversals: readonly Reversal[],
+): Promise<string | null> {
+  const places = await restorePlaces(wiki, reversals);
+  const byId = new Map(reversals.map((reversal) => [reversal.node.id, reversal]));
+  const staying = [...byId.keys()].filter((id) => !places.has(id));
+  const steps = [...staying, ...places.keys()].flatMap((id) => {
+    const reversal = byId.get(id);
+    return reversal ? [toStep(reversal, places.get(id))] : [];
+  });
+  const log = new StepLog(wiki);
+  for await (const step of withStoredText(wiki.db, steps)) await log.add(step);
+  const changeId = await log.finish(undefined, true);
+  await regroupLeftBehind(wiki, reversals);
+  if (places.size > 0) await requireDepthFits(wiki, [...places.keys()]);
+  return changeId;
+}
