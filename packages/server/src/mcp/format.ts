@@ -1,9 +1,7 @@
 import { shortId } from "@aiwiki/protocol/addresses";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { firstCharacters } from "@aiwiki/protocol/text";
-
-/** Clients cut or refuse replies not far above this. */
-export const REPLY_CHARACTERS = 24_000;
+import { fitting, pieceEnd } from "./reply-size";
 
 const MENTION_CHARACTERS = 80;
 
@@ -26,32 +24,38 @@ export function goOn(cursor: string): string {
   return `More: call again with cursor "${cursor}".`;
 }
 
-/** The first items whose lines fit in one reply, and at least one, with the way to the rest. */
+/** As many of the nearest ancestors as fit. The root has no such line. */
+export function pathLines(path: readonly NodeLabel[], room: number): string[] {
+  if (path.length === 0) return [];
+  const shown = fitting(path.map(mention).toReversed(), room).toReversed();
+  return [`Path: ${shown.length < path.length ? "… > " : ""}${shown.join(" > ")}`];
+}
+
+/** The first items whose lines fit, and at least one, with the way to the rest. */
 export function listReply<Item>(
   items: readonly Item[],
   line: (item: Item) => string,
   cursorAfter: (item: Item) => string | number,
-  hasMore: boolean,
+  { hasMore, room }: { hasMore: boolean; room: number },
 ): string {
-  const lines: string[] = [];
-  let characters = 0;
-  for (const item of items) {
-    const text = line(item);
-    characters += text.length + 1;
-    if (characters > REPLY_CHARACTERS && lines.length > 0) break;
-    lines.push(text);
-  }
+  const lines = fitting(items.map(line), room);
   const last = items[lines.length - 1];
   if (last !== undefined && (hasMore || lines.length < items.length))
     lines.push(goOn(String(cursorAfter(last))));
   return lines.join("\n");
 }
 
-/** Where a piece of at most `room` characters ends: after a line where it can, never inside an emoji. */
-export function pieceEnd(text: string, start: number, room: number): number {
-  const most = start + room;
-  if (text.length <= most) return text.length;
-  const lineEnd = text.lastIndexOf("\n", most - 1) + 1;
-  if (lineEnd > start + room / 2) return lineEnd;
-  return (text.codePointAt(most - 1) ?? 0) > 0xffff ? most - 1 : most;
+/** A body from `start` on. Its heading comes first, so that the text runs exactly to the reply's end. */
+export function bodyPiece(
+  body: string,
+  start: number,
+  room: number,
+  cursorAt: (offset: number) => string,
+): { text: string; isLast: boolean } {
+  const end = pieceEnd(body, start, room);
+  const isLast = end === body.length;
+  if (start === 0 && isLast) return { text: body ? `Body:\n${body}` : "Body: (empty)", isLast };
+  const rest = isLast ? "" : ` ${goOn(cursorAt(end))}`;
+  const heading = `Body, characters ${start} to ${end} of ${body.length} (partial: patch, don't rewrite).${rest}`;
+  return { text: `${heading}\n${body.slice(start, end)}`, isLast };
 }

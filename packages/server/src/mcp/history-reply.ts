@@ -3,15 +3,8 @@ import type { Change, Version } from "@aiwiki/protocol/history";
 import { numberCursor } from "../paging";
 import { listChanges } from "../history/feed";
 import { listVersions, readState, readVersion } from "../history/versions";
-import {
-  goOn,
-  listReply,
-  mention,
-  nodeLine,
-  pieceEnd,
-  REPLY_CHARACTERS,
-  shortTitle,
-} from "./format";
+import { bodyPiece, listReply, nodeLine, pathLines, shortTitle } from "./format";
+import { fitting, sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
 
 interface HistoryRequest {
@@ -29,63 +22,62 @@ function byline({
   return `${created_at.slice(0, 16)}Z ${actor.name} (${actor.kind})${note ? `: ${note}` : ""}`;
 }
 
-function changeLines(change: Change): string {
-  const hidden = change.version_count - change.versions.length;
-  return [
-    byline(change) + (change.is_undo ? ": undo" : ""),
-    ...change.versions.map(
+function changeLines(change: Change, room: number): string {
+  const steps = fitting(
+    change.versions.map(
       ({ op, node_id, title, version }) =>
         `  ${op} ${nodeLine({ id: node_id, title: shortTitle(title), version: version + 1 })}`,
     ),
+    room / 2,
+  );
+  const hidden = change.version_count - steps.length;
+  return [
+    byline(change) + (change.is_undo ? ": undo" : ""),
+    ...steps,
     ...(hidden > 0 ? [`  and ${hidden} more`] : []),
   ].join("\n");
 }
 
-function bodyLines(body: string, cursor: string | undefined): string[] {
-  const start = numberCursor(cursor, 0);
-  const end = pieceEnd(body, start, REPLY_CHARACTERS);
-  return [
-    start === 0 && end === body.length
-      ? "Body:"
-      : `Body, characters ${start} to ${end} of ${body.length} (partial: patch, don't rewrite). ${end < body.length ? goOn(String(end)) : ""}`,
-    body.slice(start, end),
-  ];
-}
-
 async function snapshotReply(
-  { db, access }: ToolContext,
+  { db, access, room }: ToolContext,
   nodeId: string,
   version: number,
   cursor: string | undefined,
 ): Promise<string> {
+  function withBody(header: string, body: string): string {
+    const piece = bodyPiece(body, numberCursor(cursor, 0), room - sizeOf(header), String);
+    return `${header}\n${piece.text}`;
+  }
   const node = await readState(db, access.wiki.id, nodeId);
   if (version === node.version) {
     const heading = `${nodeLine(node)}, the current version${node.deleted ? " (deleted)" : ""}`;
-    return [heading, ...bodyLines(node.body_md, cursor)].join("\n");
+    return withBody(heading, node.body_md);
   }
   const detail = await readVersion(db, access.wiki.id, nodeId, version);
-  return [
+  const header = [
     `${nodeLine({ id: detail.current.id, title: detail.snapshot_title, version })}, an old version; now v${detail.current.version}`,
-    ...(detail.snapshot_path.length > 0
-      ? [`Path: ${detail.snapshot_path.map(mention).join(" > ")}`]
-      : []),
+    ...pathLines(detail.snapshot_path, room / 4),
     `Then came: ${detail.op}, ${byline(detail)}`,
-    ...bodyLines(detail.snapshot_body, cursor),
-  ].join("\n");
+  ];
+  return withBody(header.join("\n"), detail.snapshot_body);
 }
 
 export async function historyReply(
   context: ToolContext,
   { node_id, version, since, cursor }: HistoryRequest,
 ): Promise<string> {
-  const { db, access } = context;
+  const { db, access, room } = context;
   if (node_id === undefined) {
     if (version !== undefined)
       throw new WikiError("invalid_input", "version: needs the node_id whose version it is.");
     const { changes, next_cursor } = await listChanges(db, access.wiki.id, { since, cursor });
     return (
-      listReply(changes, changeLines, ({ revision }) => revision, next_cursor !== null) ||
-      "No changes in that time."
+      listReply(
+        changes,
+        (change) => changeLines(change, room),
+        ({ revision }) => revision,
+        { hasMore: next_cursor !== null, room },
+      ) || "No changes in that time."
     );
   }
   if (version !== undefined) return snapshotReply(context, node_id, version, cursor);
@@ -93,11 +85,12 @@ export async function historyReply(
     since,
     cursor,
   });
+  const heading = `${nodeLine(node)}${node.deleted ? " (deleted)" : ""}`;
   const steps = listReply(
     versions,
     (step) => `v${step.version} to v${step.version + 1} ${step.op}, ${byline(step)}`,
     (step) => step.version,
-    next_cursor !== null,
+    { hasMore: next_cursor !== null, room: room - sizeOf(heading) },
   );
-  return `${nodeLine(node)}${node.deleted ? " (deleted)" : ""}\n${steps || "No changes in that time."}`;
+  return `${heading}\n${steps || "No changes in that time."}`;
 }

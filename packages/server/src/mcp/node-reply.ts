@@ -1,23 +1,22 @@
-import { isShortId, nodePath, shortId } from "@aiwiki/protocol/addresses";
+import { isShortId, shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import type { NodeLabel, WikiNode } from "@aiwiki/protocol/nodes";
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { invalidCursor } from "../paging";
-import { type Backlinks, listBacklinks, possibleTargets, readLinkTitles } from "../tree/links";
+import { listBacklinks } from "../tree/links";
 import { walkOutline } from "../tree/outline";
 import { readSections, takeBytes } from "../tree/page";
-import { type ChildNode, readNode, readNodeWithChildren } from "../tree/read-node";
-import { goOn, mention, nodeLine, pieceEnd, REPLY_CHARACTERS, shortTitle } from "./format";
+import { readNode, readNodeWithChildren } from "../tree/read-node";
+import { bodyPiece, goOn, nodeLine } from "./format";
+import { backlinkLines, LINKS_CURSOR, nodeHeader } from "./node-header";
+import { sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
 
 const CHILDREN_SHOWN = 50;
-const LINKS_SHOWN = 30;
 const SECTIONS_PER_REPLY = 200;
-const LEAST_BODY_ROOM = 4000;
 
 // A cursor is "<id>" for the descendants after that node, "<id>.<version>.<offset>" for the rest
 // of its body and then those, or "links.<uuid>" for more backlinks.
 const BODY_CURSOR = /^([0-9a-f]{8})\.(\d{1,10})\.(\d{1,6})$/;
-const LINKS_CURSOR = "links.";
 
 interface NodeRequest {
   node_id: string;
@@ -27,46 +26,9 @@ interface NodeRequest {
 
 type Body = NodeLabel & { version: number; body_md: string };
 
-/** The body from `start` on. Its heading comes first, so that the text runs exactly to the reply's end. */
-function bodyPiece(node: Body, start: number, room: number): { text: string; isWhole: boolean } {
-  const { length } = node.body_md;
-  const end = pieceEnd(node.body_md, start, Math.max(room, LEAST_BODY_ROOM));
-  if (start === 0 && end === length)
-    return { text: length === 0 ? "Body: (empty)" : `Body:\n${node.body_md}`, isWhole: true };
-  const rest = end < length ? ` ${goOn(`${shortId(node.id)}.${node.version}.${end}`)}` : "";
-  const heading = `Body, characters ${start} to ${end} of ${length} (partial: patch, don't rewrite).${rest}`;
-  return { text: `${heading}\n${node.body_md.slice(start, end)}`, isWhole: end === length };
-}
-
-function backlinkLines({ backlinks, next_cursor }: Backlinks): string[] {
-  if (backlinks.length === 0) return [];
-  return [
-    `Linked from: ${backlinks.map(mention).join(", ")}`,
-    ...(next_cursor ? [goOn(LINKS_CURSOR + next_cursor)] : []),
-  ];
-}
-
-function childLines(node: WikiNode, children: readonly ChildNode[]): string[] {
-  if (children.length === 0) return [];
-  const hidden = node.child_count - children.length;
-  return [
-    "Children:",
-    ...children.map(
-      (child) => `  ${nodeLine({ ...child, title: shortTitle(child.title) }, child.child_count)}`,
-    ),
-    ...(hidden > 0 ? [`  and ${hidden} more: see read_outline`] : []),
-  ];
-}
-
-/** A link is only an id, so the reply says what each leads to. */
-async function linkLines({ db, access }: ToolContext, body: string): Promise<string[]> {
-  const titles = await readLinkTitles(
-    db,
-    access.wiki.id,
-    possibleTargets([body]).slice(0, LINKS_SHOWN),
-  );
-  const targets = Object.entries(titles).map(([id, title]) => mention({ id, title }));
-  return targets.length > 0 ? [`Links to: ${targets.join(", ")}`] : [];
+function pieceOf(node: Body, start: number, room: number): ReturnType<typeof bodyPiece> {
+  const cursorAt = (offset: number): string => `${shortId(node.id)}.${node.version}.${offset}`;
+  return bodyPiece(node.body_md, start, room, cursorAt);
 }
 
 /** Adds the bodies of the descendants that follow `afterId`, as far as they fit. */
@@ -84,16 +46,18 @@ async function withDescendants(
     limit: SECTIONS_PER_REPLY,
     cursor,
   });
-  const sections = await readSections(db, takeBytes(outline.below, 2 * REPLY_CHARACTERS), 0);
+  const sections = await readSections(db, takeBytes(outline.below, context.room), 0);
   let reply = opening;
+  let room = context.room - sizeOf(opening);
   let lastId = afterId;
   for (const section of sections) {
     const hidden = section.depth === request.depth ? section.child_count : 0;
     const heading = `${reply === "" ? "" : "\n\n"}=== ${nodeLine(section, hidden)} under ${shortId(section.parent_id ?? "")}\n`;
-    const room = REPLY_CHARACTERS - reply.length - heading.length;
-    if (section.body_md.length > room) {
-      if (reply !== "") break;
-      return heading + bodyPiece(section, 0, room).text;
+    room -= sizeOf(heading + section.body_md);
+    if (room < 0 && reply !== "") break;
+    if (room < 0) {
+      const { text, isLast } = pieceOf(section, 0, context.room - sizeOf(heading));
+      if (!isLast) return heading + text;
     }
     reply += heading + section.body_md;
     lastId = shortId(section.id);
@@ -111,9 +75,9 @@ function withBody(
   node: Body,
   start: number,
 ): Promise<string> | string {
-  const { text, isWhole } = bodyPiece(node, start, REPLY_CHARACTERS - header.length);
+  const { text, isLast } = pieceOf(node, start, context.room - sizeOf(header));
   const reply = `${header}\n${text}`;
-  return isWhole && request.depth > 0
+  return isLast && request.depth > 0
     ? withDescendants(context, request, reply, shortId(node.id))
     : reply;
 }
@@ -132,7 +96,7 @@ async function continuedReply(
       request.node_id,
       cursor.slice(LINKS_CURSOR.length),
     );
-    return backlinkLines(more).join("\n") || "No more backlinks.";
+    return backlinkLines(more, context.room).join("\n") || "No more backlinks.";
   }
   const [, id, version, start] = BODY_CURSOR.exec(cursor) ?? [];
   if (id === undefined || (request.depth === 0 && id !== shortId(request.node_id)))
@@ -150,20 +114,12 @@ async function continuedReply(
 
 export async function nodeReply(context: ToolContext, request: NodeRequest): Promise<string> {
   if (request.cursor !== undefined) return continuedReply(context, request, request.cursor);
-  const { db, access, origin } = context;
+  const { db, access } = context;
   const { node, children } = await readNodeWithChildren(
     db,
     access.wiki.id,
     request.node_id,
     request.depth === 0 ? CHILDREN_SHOWN : 0,
   );
-  const header = [
-    nodeLine(node),
-    ...(node.path.length > 0 ? [`Path: ${node.path.map(mention).join(" > ")}`] : []),
-    `Address: ${origin}${nodePath(node.id)}`,
-    ...childLines(node, children),
-    ...(await linkLines(context, node.body_md)),
-    ...backlinkLines({ backlinks: node.backlinks, next_cursor: node.backlinks_cursor }),
-  ];
-  return withBody(context, request, header.join("\n"), node, 0);
+  return withBody(context, request, await nodeHeader(context, node, children), node, 0);
 }

@@ -42,7 +42,7 @@ export const readTools: WikiTool[] = [
       "Titles and ids below a node (default: the root), no bodies. Start here. depth: default 2, at most 5. [a1b2c3d4 v3 +12] means id, version, and 12 children not shown.",
     effect: "reads",
     input: { node_id: nodeIdSchema.optional(), depth: depth.default(2), cursor },
-    async reply({ db, access: { wiki } }, input) {
+    async reply({ db, access: { wiki }, room }, input) {
       const request = {
         nodeId: input.node_id ?? wiki.root_node_id,
         depth: input.depth,
@@ -56,7 +56,7 @@ export const readTools: WikiTool[] = [
           "  ".repeat(node.depth) +
           nodeLine(node, node.depth === input.depth ? node.child_count : 0),
         (node) => shortId(node.id),
-        next_cursor !== null,
+        { hasMore: next_cursor !== null, room },
       );
       return outline || "No more nodes.";
     },
@@ -78,10 +78,11 @@ export const readTools: WikiTool[] = [
       under_id: nodeIdSchema.optional(),
       limit: wholeNumber(1, LIMITS.searchResults).default(5),
     },
-    async reply({ db, access: { wiki } }, { query, under_id, limit }) {
+    async reply({ db, access: { wiki }, room }, { query, under_id, limit }) {
       const underId = under_id && (await resolveNodeId(db, wiki.id, under_id));
       return searchReply(
         await searchWiki(db, wiki.id, { query, underId, limit, snippetLength: LONGEST_SNIPPET }),
+        room,
       );
     },
   }),

@@ -9,6 +9,7 @@ import { allowAnyOrigin } from "../http/cors";
 import { readJsonBody } from "../http/json-body";
 import { challengeFor } from "../oauth/metadata";
 import { isRecord } from "../read-input";
+import { roomFor } from "./reply-size";
 import { createToolServer, TOOLS } from "./server";
 import { answerMcp } from "./transport";
 
@@ -66,7 +67,12 @@ export function mcpRouter(context: ServerContext): Router {
     allowAnyOrigin,
     async (request, response) => {
       const { access, message } = await admit(context, request, response);
-      const tools = { db: context.db, access, origin: originOf(context, request) };
+      const tools = {
+        db: context.db,
+        access,
+        origin: originOf(context, request),
+        room: roomFor(request.get("User-Agent")),
+      };
       await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
     },
   );

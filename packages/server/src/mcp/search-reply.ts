@@ -1,6 +1,7 @@
 import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
 import { shortenSnippet } from "../search/snippet";
 import { nodeLine } from "./format";
+import { fitting, sizeOf } from "./reply-size";
 
 export const SEARCH_DESCRIPTION =
   'Full-text search; each hit has a snippet that often answers. Takes keywords, a whole question, or a "phrase". under_id keeps to one subtree. limit: default 5, at most 50.';
@@ -48,7 +49,7 @@ function snippetLine(snippet: SearchHit["snippet"], tokens: number): string {
   return text;
 }
 
-export function searchReply({ results, corrections }: SearchResults): string {
+export function searchReply({ results, corrections }: SearchResults, room: number): string {
   if (results.length === 0) return "No matches. Try other words, or read_outline.";
   const notes = corrections.map(({ from, to }) => `No "${from}"; searched for "${to}".`);
   let budget = TOKENS.hit * Math.max(5, results.length) - tokensIn(notes.join(" "));
@@ -61,11 +62,14 @@ export function searchReply({ results, corrections }: SearchResults): string {
     return { heading, snippet: hit.snippet, share: SNIPPET_SHARES[index] ?? 1 };
   });
   let shares = hits.reduce((total, { share }) => total + share, 0);
-  const lines = hits.flatMap(({ heading, snippet, share }) => {
+  const entries = hits.map(({ heading, snippet, share }) => {
     const text = snippetLine(snippet, Math.max(TOKENS.leastSnippet, (budget * share) / shares));
     budget -= tokensIn(text);
     shares -= share;
-    return text === "" ? [heading] : [heading, text];
+    return text === "" ? heading : `${heading}\n${text}`;
   });
-  return [...notes, ...lines].join("\n");
+  const shown = fitting(entries, room - sizeOf(notes.join("\n")));
+  const hidden = entries.length - shown.length;
+  const end = hidden > 0 ? [`${hidden} more hits don't fit. Add words, or give under_id.`] : [];
+  return [...notes, ...shown, ...end].join("\n");
 }

@@ -10,8 +10,8 @@ import type { Logger } from "pino";
 import { type Access, isAllowed } from "../access/permissions";
 import { toRefusal } from "../http/failures";
 import { VERSION } from "../version";
-import { REPLY_CHARACTERS } from "./format";
 import { readTools } from "./read-tools";
+import { sizeOf } from "./reply-size";
 import type { ToolContext, WikiTool } from "./tool";
 import { writeTools } from "./write-tools";
 
@@ -33,8 +33,11 @@ Your edits go live at once, under your name. To keep the wiki well:
 }
 
 /** A tool error reaches the model, which an HTTP status would not. */
-function errorResult({ status, code, message, details: { current } }: WikiError): CallToolResult {
-  const isShort = current !== undefined && current.body_md.length < REPLY_CHARACTERS / 2;
+function errorResult(
+  { status, code, message, details: { current } }: WikiError,
+  room: number,
+): CallToolResult {
+  const isShort = current !== undefined && sizeOf(current.body_md) < room / 2;
   const body = isShort
     ? `\nCurrent body (v${current.version}):\n${current.body_md}`
     : "\nIts body is long: get it with read_node.";
@@ -69,7 +72,7 @@ export function createToolServer(context: ToolContext, logger: Logger): Server {
     try {
       return { content: [{ type: "text", text: await tool.call(context, params.arguments) }] };
     } catch (error) {
-      return errorResult(toRefusal(logger, error));
+      return errorResult(toRefusal(logger, error), context.room);
     }
   });
   return server;

@@ -10,6 +10,8 @@ export interface ToolContext {
   db: Database;
   access: Access;
   origin: string;
+  /** How large a reply this client takes whole, as `sizeOf` counts. */
+  room: number;
 }
 
 export interface WikiTool {

@@ -1,45 +1,15 @@
-import { shortId } from "@aiwiki/protocol/addresses";
 import {
   type ChangeRequest,
   changeRequestSchema,
+  checkOperation,
   type Operation,
   OPERATION_FIELDS,
-  operationSchema,
-  type Outcome,
 } from "@aiwiki/protocol/operations";
-import type { z } from "zod";
+import { z } from "zod";
 import { readInput } from "../read-input";
 import { applyChange } from "../tree/write/apply-change";
-import { nodeLine, REPLY_CHARACTERS } from "./format";
 import { defineTool, type ToolContext, type WikiTool } from "./tool";
-
-const DONE = {
-  add: "added",
-  rewrite: "rewritten",
-  patch: "patched",
-  append: "appended to",
-  rename: "renamed",
-  move: "moved",
-  delete: "deleted",
-  restore: "restored",
-};
-const MISSING_LINKS_SHOWN = 10;
-
-function describeOutcome(operation: Operation, outcome: Outcome): string {
-  if (!outcome.changed) return `${nodeLine(outcome)} unchanged`;
-  const { descendants, same_title_id, shortened_from_version, missing_links = [] } = outcome;
-  const missing =
-    missing_links.slice(0, MISSING_LINKS_SHOWN).join(", ") +
-    (missing_links.length > MISSING_LINKS_SHOWN ? ", …" : "");
-  return [
-    `${nodeLine(outcome)} ${DONE[operation.op]}${descendants ? ` with ${descendants} below` : ""}`,
-    same_title_id && `Same title as its sibling [${shortId(same_title_id)}]`,
-    shortened_from_version && `Over half dropped; old text: v${shortened_from_version}`,
-    missing && `Missing link targets: ${missing}`,
-  ]
-    .filter(Boolean)
-    .join(". ");
-}
+import { writeReply } from "./write-reply";
 
 /** No node is ever at version 0, so where the version may be left out, 0 is a blank and no check. */
 function withoutBlankVersion(operation: Operation): Operation {
@@ -47,94 +17,82 @@ function withoutBlankVersion(operation: Operation): Operation {
   return isBlank ? { ...operation, expected_version: undefined } : operation;
 }
 
-async function write({ db, access }: ToolContext, request: ChangeRequest): Promise<string> {
+async function write({ db, access, room }: ToolContext, request: ChangeRequest): Promise<string> {
   const operations = request.operations.map(withoutBlankVersion);
   const { nodes } = await applyChange(db, access, { ...request, operations });
-  function lines(outcomes: readonly Outcome[]): string {
-    return request.operations
-      .flatMap((operation, index) =>
-        outcomes[index] ? [describeOutcome(operation, outcomes[index])] : [],
-      )
-      .join("\n");
-  }
-  const reply = lines(nodes);
-  // The caller knows the titles; the ids and versions are what it can't do without.
-  return reply.length <= REPLY_CHARACTERS
-    ? reply
-    : lines(nodes.map((node) => ({ ...node, title: "" })));
+  return writeReply(operations, nodes, room);
+}
+
+const rulesBetweenFields = z.custom<Operation>().superRefine(checkOperation);
+
+function writeOne(
+  context: ToolContext,
+  { note, request_id, ...operation }: Operation & Omit<ChangeRequest, "operations">,
+): Promise<string> {
+  const operations = [readInput(rulesBetweenFields, operation)];
+  return write(context, { operations, note, request_id });
 }
 
 const { note, request_id } = changeRequestSchema.shape;
-const expected_version = OPERATION_FIELDS.rewrite.expected_version.unwrap();
 const { ref: _ref, ...addFields } = OPERATION_FIELDS.add;
 
-function operationTool(
-  op: Operation["op"],
-  name: string,
-  fields: z.ZodRawShape,
-  description: string,
-): WikiTool {
-  const onlyAdds = op === "add" || op === "append";
-  return defineTool({
-    name,
-    description,
-    effect: onlyAdds ? "adds" : "changes",
-    // Without a version to check, only a request_id makes a retry safe.
-    input: onlyAdds ? { ...fields, note, request_id } : { ...fields, expected_version, note },
-    reply(context, { note: why, request_id: requestId, ...rest }: Record<string, unknown>) {
-      const operations = [readInput(operationSchema, { op, ...rest })];
-      return write(context, {
-        operations,
-        note: note.parse(why),
-        request_id: request_id.parse(requestId),
-      });
-    },
-  });
-}
+// A retry is made safe by the version that it checks or, without one, by a request_id.
+const RETRIED_BY_VERSION = {
+  expected_version: OPERATION_FIELDS.rewrite.expected_version.unwrap(),
+  note,
+};
+const RETRIED_BY_ID = { note, request_id };
 
 export const writeTools: WikiTool[] = [
-  operationTool(
-    "add",
-    "add_node",
-    addFields,
-    "Add a node under parent_id (default: the root), last unless after_id or before_id names a sibling. body_md is markdown, without the title; link with [[node:ID]] or [[node:ID|label]]. split_headings makes a long document a subtree, one node per heading. note says why, for history. Resending the same request_id never adds twice.",
-  ),
-  operationTool(
-    "rewrite",
-    "rewrite_node",
-    OPERATION_FIELDS.rewrite,
-    "Replace a node's whole body, and optionally its title. Its children stay. Prefer patch_node for small edits. expected_version is the version you last saw.",
-  ),
-  operationTool(
-    "patch",
-    "patch_node",
-    OPERATION_FIELDS.patch,
-    "Edit part of a body. Each find is literal text that must occur exactly once; edits apply in order.",
-  ),
-  operationTool(
-    "append",
-    "append_to_node",
-    OPERATION_FIELDS.append,
-    "Add text to the end of a body, as a new paragraph or as more items of its last list. Needs no read first.",
-  ),
-  operationTool(
-    "rename",
-    "rename_node",
-    OPERATION_FIELDS.rename,
-    "Change a node's title. Links to it keep working.",
-  ),
-  operationTool(
-    "move",
-    "move_node",
-    OPERATION_FIELDS.move,
-    "Move a node with its subtree under parent_id, or reorder it there: last, unless after_id or before_id names a sibling. Links keep working.",
-  ),
-  operationTool(
-    "delete",
-    "delete_node",
-    OPERATION_FIELDS.delete,
-    "Delete a node. One with children needs recursive: true, which deletes them too. The owner can restore it.",
-  ),
+  defineTool({
+    name: "add_node",
+    description: "Add a node under parent_id (default: the root), last unless after_id or before_id names a sibling. body_md is markdown, without the title; link with [[node:ID]] or [[node:ID|label]]. split_headings makes a long document a subtree, one node per heading. note says why, for history. Resending the same request_id never adds twice.",
+    effect: "adds",
+    input: { ...addFields, ...RETRIED_BY_ID },
+    reply: (context, input) => writeOne(context, { op: "add", ...input }),
+  }),
+  defineTool({
+    name: "rewrite_node",
+    description: "Replace a node's whole body, and optionally its title. Its children stay. Prefer patch_node for small edits. expected_version is the version you last saw.",
+    effect: "changes",
+    input: { ...OPERATION_FIELDS.rewrite, ...RETRIED_BY_VERSION },
+    reply: (context, input) => writeOne(context, { op: "rewrite", ...input }),
+  }),
+  defineTool({
+    name: "patch_node",
+    description: "Edit part of a body. Each find is literal text that must occur exactly once; edits apply in order.",
+    effect: "changes",
+    input: { ...OPERATION_FIELDS.patch, ...RETRIED_BY_VERSION },
+    reply: (context, input) => writeOne(context, { op: "patch", ...input }),
+  }),
+  defineTool({
+    name: "append_to_node",
+    description: "Add text to the end of a body, as a new paragraph or as more items of its last list. Needs no read first.",
+    effect: "adds",
+    input: { ...OPERATION_FIELDS.append, ...RETRIED_BY_ID },
+    reply: (context, input) => writeOne(context, { op: "append", ...input }),
+  }),
+  defineTool({
+    name: "rename_node",
+    description: "Change a node's title. Links to it keep working.",
+    effect: "changes",
+    input: { ...OPERATION_FIELDS.rename, ...RETRIED_BY_VERSION },
+    reply: (context, input) => writeOne(context, { op: "rename", ...input }),
+  }),
+  defineTool({
+    name: "move_node",
+    description: "Move a node with its subtree under parent_id, or reorder it there: last, unless after_id or before_id names a sibling. Links keep working.",
+    effect: "changes",
+    input: { ...OPERATION_FIELDS.move, ...RETRIED_BY_VERSION },
+    reply: (context, input) => writeOne(context, { op: "move", ...input }),
+  }),
+  defineTool({
+    name: "delete_node",
+    description: "Delete a node. One with children needs recursive: true, which deletes them too. The owner can restore it.",
+    effect: "changes",
+    input: { ...OPERATION_FIELDS.delete, ...RETRIED_BY_VERSION },
+    reply: (context, input) => writeOne(context, { op: "delete", ...input }),
+  }),
   defineTool({
     name: "apply_changes",
     description:
