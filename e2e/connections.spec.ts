@@ -33,7 +33,7 @@ test.describe("a newcomer", () => {
 
     const token = await copied(page, "Copy token");
     expect(await copied(page, "Copy command")).toBe(
-      `claude mcp add --transport http wiki-notes-${name} "${server.url}/mcp" --header "Authorization: Bearer ${token}"`,
+      `claude mcp remove --scope user wiki-notes-${name} 2>/dev/null\nclaude mcp add --scope user --transport http wiki-notes-${name} "${server.url}/mcp" --header "Authorization: Bearer ${token}"`,
     );
     await expect(page.getByText("Read-write · Never used")).toBeVisible();
     await expectAccessible(page);

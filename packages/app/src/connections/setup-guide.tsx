@@ -4,12 +4,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { isPrivate } from "../account/server-address";
 import { Banner } from "../components/ui/banner";
+import { Button } from "../components/ui/button";
 import { CopyBlock } from "../components/ui/copy-block";
 import { Text } from "../components/ui/text";
 import { Touchable } from "../components/ui/touchable";
 import { useWiki } from "../data/current-wiki";
 import { size, space } from "../styles/theme";
-import { setupSteps } from "./setup-text";
+import { type Setup, setupByClient } from "./setup-text";
 
 const STAND_IN = "YOUR_TOKEN";
 const OAUTH_CLIENTS = ["claude.ai", "ChatGPT"];
@@ -20,15 +21,15 @@ export function SetupGuide({ token }: { token?: string }): ReactNode {
   const { wiki } = useWiki();
   const [client, setClient] = useState("Claude Code");
   const url = `${wiki.origin}/mcp`;
-  const stepsByClient = setupSteps({ url, slug: wiki.slug, token: token ?? STAND_IN });
-  const steps = stepsByClient.get(client);
+  const setups = setupByClient({ url, slug: wiki.slug, token: token ?? STAND_IN });
+  const setup = setups.get(client);
   return (
     <View style={styles.guide}>
       <Text kind="label" tone="quiet" role="heading" aria-level={2}>
         {t("setup")}
       </Text>
       <View role="radiogroup" aria-label={t("setup")} style={styles.clients}>
-        {[...stepsByClient.keys(), ...OAUTH_CLIENTS].map((name) => (
+        {[...setups.keys(), ...OAUTH_CLIENTS].map((name) => (
           <Touchable
             key={name}
             role="radio"
@@ -43,16 +44,13 @@ export function SetupGuide({ token }: { token?: string }): ReactNode {
           </Touchable>
         ))}
       </View>
-      {steps?.map(({ file, text }) => (
-        <View key={text} style={styles.step}>
-          <Text kind="small">{file ? t("addToFile", { file }) : t("runInTerminal")}</Text>
-          <CopyBlock text={text} copyLabel={t(file ? "copySettings" : "copyCommand")} />
-        </View>
-      ))}
-      {steps ? (
-        <Text kind="small" tone="quiet">
-          {token === undefined ? t("standIn", { word: STAND_IN }) : t("keepSecret")}
-        </Text>
+      {setup ? (
+        <>
+          <SetupText key={client} setup={setup} />
+          <Text kind="small" tone="quiet">
+            {token === undefined ? t("standIn", { word: STAND_IN }) : t("keepSecret")}
+          </Text>
+        </>
       ) : (
         <View style={styles.step}>
           <Text kind="small">{t("oauth", { client })}</Text>
@@ -60,6 +58,30 @@ export function SetupGuide({ token }: { token?: string }): ReactNode {
           {(isPrivate(url) || url.startsWith("http:")) && (
             <Banner title={t("needsPublic", { client })} detail={t("needsPublicDetail")} />
           )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function SetupText({ setup }: { setup: Setup }): ReactNode {
+  const { t } = useTranslation("connections");
+  const [isByHand, setByHand] = useState(false);
+  const { file, text } = (isByHand && setup.byHand) || setup;
+  return (
+    <View style={styles.step}>
+      <Text kind="small">
+        {file ? t(isByHand ? "putInFile" : "addToFile", { file }) : t("runInTerminal")}
+      </Text>
+      <CopyBlock text={text} copyLabel={t(file ? "copySettings" : "copyCommand")} />
+      {setup.byHand && (
+        <View style={styles.otherWay}>
+          <Button
+            compact
+            kind="outline"
+            label={t(isByHand ? "showCommand" : "showFile")}
+            onPress={() => setByHand(!isByHand)}
+          />
         </View>
       )}
     </View>
@@ -74,5 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: space.md,
   },
+  otherWay: { alignItems: "flex-start" },
   step: { gap: space.sm, marginTop: space.sm },
 });
