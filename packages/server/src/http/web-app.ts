@@ -15,8 +15,10 @@ const CONTENT_SECURITY_POLICY = [
 
 // Expo puts a hash of its content in the name of each file under these.
 const HASHED = /^\/(?:_expo|assets)\//;
+// No route of the app has a dot in it.
+const FILE_NAME = /\.\w/;
 
-/** Serves the app's web build. Every address that is not a file is one of the app's routes. */
+/** Serves the app's web build. Every address that does not name a file is one of the app's routes. */
 export function webApp(webDir: string): Router {
   const root = path.resolve(webDir);
   const router = Router();
@@ -34,7 +36,7 @@ export function webApp(webDir: string): Router {
   });
   router.use(serveStatic(root, { index: false, redirect: false, dotfiles: "allow" }));
   router.get("/{*route}", (request, response, next) => {
-    if (HASHED.test(request.path)) next();
+    if (HASHED.test(request.path) || FILE_NAME.test(request.path)) next();
     else response.sendFile("index.html", { root });
   });
   return router;
