@@ -46,28 +46,32 @@ const RETRIED_BY_ID = { note, request_id };
 export const writeTools: WikiTool[] = [
   defineTool({
     name: "add_node",
-    description: "Add a node under parent_id (default: the root), last unless after_id or before_id names a sibling. body_md is markdown, without the title; link with [[node:ID]] or [[node:ID|label]]. split_headings makes a long document a subtree, one node per heading. note says why, for history. Resending the same request_id never adds twice.",
+    description:
+      "Add a node under parent_id (default: the root), last unless after_id or before_id names a sibling. body_md is markdown, without the title; link with [[node:ID]] or [[node:ID|label]]. split_headings makes a long document a subtree, one node per heading. note says why, for history. Resending the same request_id never adds twice.",
     effect: "adds",
     input: { ...addFields, ...RETRIED_BY_ID },
     reply: (context, input) => writeOne(context, { op: "add", ...input }),
   }),
   defineTool({
     name: "rewrite_node",
-    description: "Replace a node's whole body, and optionally its title. Its children stay. Prefer patch_node for small edits. expected_version is the version you last saw.",
+    description:
+      "Replace a node's whole body, and optionally its title. Its children stay. Prefer patch_node for small edits. expected_version is the version you last saw.",
     effect: "changes",
     input: { ...OPERATION_FIELDS.rewrite, ...RETRIED_BY_VERSION },
     reply: (context, input) => writeOne(context, { op: "rewrite", ...input }),
   }),
   defineTool({
     name: "patch_node",
-    description: "Edit part of a body. Each find is literal text that must occur exactly once; edits apply in order.",
+    description:
+      "Edit part of a body. Each find is literal text that must occur exactly once; edits apply in order.",
     effect: "changes",
     input: { ...OPERATION_FIELDS.patch, ...RETRIED_BY_VERSION },
     reply: (context, input) => writeOne(context, { op: "patch", ...input }),
   }),
   defineTool({
     name: "append_to_node",
-    description: "Add text to the end of a body, as a new paragraph or as more items of its last list. Needs no read first.",
+    description:
+      "Add text to the end of a body, as a new paragraph or as more items of its last list. Needs no read first.",
     effect: "adds",
     input: { ...OPERATION_FIELDS.append, ...RETRIED_BY_ID },
     reply: (context, input) => writeOne(context, { op: "append", ...input }),
@@ -81,14 +85,16 @@ export const writeTools: WikiTool[] = [
   }),
   defineTool({
     name: "move_node",
-    description: "Move a node with its subtree under parent_id, or reorder it there: last, unless after_id or before_id names a sibling. Links keep working.",
+    description:
+      "Move a node with its subtree under parent_id, or reorder it there: last, unless after_id or before_id names a sibling. Links keep working.",
     effect: "changes",
     input: { ...OPERATION_FIELDS.move, ...RETRIED_BY_VERSION },
     reply: (context, input) => writeOne(context, { op: "move", ...input }),
   }),
   defineTool({
     name: "delete_node",
-    description: "Delete a node. One with children needs recursive: true, which deletes them too. The owner can restore it.",
+    description:
+      "Delete a node. One with children needs recursive: true, which deletes them too. The owner can restore it.",
     effect: "changes",
     input: { ...OPERATION_FIELDS.delete, ...RETRIED_BY_VERSION },
     reply: (context, input) => writeOne(context, { op: "delete", ...input }),
