@@ -130,7 +130,9 @@ describe.each(["😀", "\u0001"])("a wiki written in %j", async (sign) => {
       const parent_id = await wiki.add("Batch");
       const body_md = Array.from({ length: 10 }, () => `[[node:${crypto.randomUUID()}]]`).join(" ");
       const add = { op: "add", title: titled("Same"), parent_id, body_md };
-      const reply = await call("apply_changes", { operations: Array(500).fill(add) });
+      const reply = await call("apply_changes", {
+        operations: Array.from({ length: 500 }, () => add),
+      });
       expect(new Set(reply.match(/^\[\w{8} v1\]/gm)).size).toBe(500);
       const [, hidden] = /^(\d+) more remarks don't fit/m.exec(reply);
       expect(reply.match(/Missing link targets/g).length + Number(hidden)).toBe(500);
