@@ -1,3 +1,4 @@
+import { WikiError } from "@aiwiki/protocol/errors";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 
@@ -9,7 +10,28 @@ export interface PublicWiki {
   revision: number;
 }
 
-export type WikiFinder = (slug: string) => Promise<PublicWiki | undefined>;
+type WikiFinder = (slug: string) => Promise<PublicWiki | undefined>;
+
+/** A wiki that was public when a reader asked for it, with the means to ask again. */
+export interface Publication {
+  db: Database;
+  findWiki: WikiFinder;
+  wiki: PublicWiki;
+}
+
+export function noSuchPage(): WikiError {
+  return new WikiError("not_found", "There is no such public page.");
+}
+
+/** Checks afterwards, since what is read, or found missing, may date from after the wiki turned private. */
+export function whilePublic<Result>(
+  { findWiki, wiki }: Publication,
+  read: () => Promise<Result>,
+): Promise<Result> {
+  return read().finally(async () => {
+    if ((await findWiki(wiki.slug))?.id !== wiki.id) throw noSuchPage();
+  });
+}
 
 async function readPublicWiki(db: Database, slug: string): Promise<PublicWiki | undefined> {
   const [wiki] = await rowsOf(

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { visit } from "../testing/public-site";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki } from "../testing/test-wiki";
-import { PUBLIC_SEARCHES } from "./show-search";
+import { PUBLIC_SEARCHES } from "../publishing/reading";
 
 const server = await serverForFile();
 

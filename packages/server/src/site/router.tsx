@@ -1,16 +1,16 @@
 import { type Request, type Response, Router } from "express";
 import { originOf, type ServerContext } from "../http/context";
 import { toRefusal } from "../http/failures";
+import { createWikiFinder, noSuchPage, type PublicWiki } from "../publishing/public-wiki";
 import { loadAssets } from "./assets";
 import { languageOf } from "./labels";
 import { preparePage } from "./pages/frame";
 import { RefusalPage } from "./pages/refusal-page";
-import { createWikiFinder, type PublicWiki } from "./public-wiki";
 import { createReplyCache, redirect, send } from "./replies";
 import { showArticle } from "./show-article";
 import { showSearch } from "./show-search";
-import { robotsText, Sitemaps } from "./sitemaps";
-import { noSuchPage, requireStillPublic, type Visit } from "./visit";
+import { Sitemaps } from "./sitemaps";
+import type { Visit } from "./visit";
 
 const WIKI_PATH = /^\/w\/([a-z0-9-]{1,40})(?:\/([^/]*))?\/?$/i;
 const SITEMAP_NAME = /^sitemap(?:-([1-9]\d{0,4}))?\.xml$/;
@@ -30,11 +30,9 @@ export function siteRouter(context: ServerContext): Router {
     if (slug !== wiki.slug)
       return redirect(response, `/w/${wiki.slug}/${name}${searchOf(request)}`);
     if (!sitemap) return showSearch(visit);
-    const prepared = await cached(`${wiki.id} ${wiki.revision} ${origin} ${name}`, async () => {
-      const made = await sitemaps.ofWiki(origin, wiki, Number(sitemap[1]) || undefined);
-      await requireStillPublic(visit);
-      return made;
-    });
+    const prepared = await cached(`${wiki.id} ${wiki.revision} ${origin} ${name}`, () =>
+      sitemaps.ofWiki(origin, visit, Number(sitemap[1]) || undefined),
+    );
     send(request, response, prepared);
   }
 
@@ -67,8 +65,8 @@ export function siteRouter(context: ServerContext): Router {
     .get("/sitemap.xml", async (request, response) => {
       send(request, response, await sitemaps.ofServer(originOf(context, request)));
     })
-    .get("/robots.txt", (request, response) => {
-      send(request, response, robotsText(originOf(context, request)));
+    .get("/robots.txt", async (request, response) => {
+      send(request, response, await sitemaps.robotsText(originOf(context, request)));
     });
 }
 

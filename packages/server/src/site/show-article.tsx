@@ -1,13 +1,12 @@
 import { unescape as decodePercents } from "node:querystring";
 import { isShortId, isUuid, publicPagePath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { invalidCursor } from "../paging";
-import { listBacklinks } from "../tree/links";
-import { readPage } from "../tree/page";
+import { noSuchPage } from "../publishing/public-wiki";
+import { readPublicPage } from "../publishing/reading";
 import { ArticlePage, type Continuation, continuationQuery } from "./pages/article-page";
 import { preparePage } from "./pages/frame";
 import { type Prepared, redirect, send } from "./replies";
-import { noSuchPage, requireStillPublic, type Visit } from "./visit";
+import type { Visit } from "./visit";
 
 const UUID_LENGTH = 36;
 const CURSOR = /^[\w-]{1,200}$/;
@@ -27,14 +26,8 @@ function readContinuation({ request }: Visit): Continuation {
 }
 
 async function renderArticle(visit: Visit, nodeId: string, from: Continuation): Promise<Prepared> {
-  const { db, wiki, origin, setting } = visit;
-  const page = await readPage(db, wiki.id, nodeId, from.after);
-  if (from.after !== undefined && page.sections.length === 0) throw invalidCursor();
-  if (from.links !== undefined) {
-    const { backlinks, next_cursor } = await listBacklinks(db, wiki.id, nodeId, from.links);
-    page.node = { ...page.node, backlinks, backlinks_cursor: next_cursor };
-  }
-  await requireStillPublic(visit);
+  const { wiki, origin, setting } = visit;
+  const page = await readPublicPage(visit, nodeId, from);
   return {
     ...preparePage(<ArticlePage {...{ setting, origin, wiki, page, from }} />),
     path: publicPagePath(wiki.slug, page.node),

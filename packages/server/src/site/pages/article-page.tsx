@@ -3,7 +3,7 @@ import type { Page, Section } from "@aiwiki/protocol/nodes";
 import { createElement, type ReactNode } from "react";
 import { LABELS, type Labels } from "../labels";
 import { createProseWriter, type Prose } from "../prose";
-import type { PublicWiki } from "../public-wiki";
+import type { PublicWiki } from "../../publishing/public-wiki";
 import { ArticleHead } from "./article-head";
 import { Frame, LinkItems, type Setting } from "./frame";
 

@@ -4,7 +4,7 @@ import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
 import { LABELS, type Language } from "../labels";
-import type { PublicWiki } from "../public-wiki";
+import type { PublicWiki } from "../../publishing/public-wiki";
 import { type Prepared, prepare } from "../replies";
 
 /** What every page is drawn with. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { LABELS } from "../labels";
-import type { PublicWiki } from "../public-wiki";
+import type { PublicWiki } from "../../publishing/public-wiki";
 import { Frame, type Setting } from "./frame";
 
 interface Props {

@@ -3,7 +3,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import type { MatchRanges, SearchHit, SearchResults } from "@aiwiki/protocol/search";
 import type { ReactNode } from "react";
 import { LABELS } from "../labels";
-import type { PublicWiki } from "../public-wiki";
+import type { PublicWiki } from "../../publishing/public-wiki";
 import { Frame, type Setting } from "./frame";
 
 interface Props {
