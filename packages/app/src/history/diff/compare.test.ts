@@ -36,6 +36,8 @@ test.each([
   ["我们的备份策略", "我们的恢复策略", ["备份"], ["恢复"]],
   ["It is 😀 now", "It is 😁 now", ["😀"], ["😁"]],
   ["one two\nthree four", "one\ntwo three new four", [], ["new"]],
+  ["The fee: 10", "The fee:\u00a010", [], ["\u00a0"]],
+  [`${"k".repeat(64)}one`, `${"k".repeat(64)}two`, ["one"], ["two"]],
   ["Nothing in common here", "Quite another sentence", [], []],
 ])("marks the changed words of %j", (before, after, removed, added) => {
   const comparison = compare(before, after);

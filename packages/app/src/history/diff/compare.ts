@@ -17,8 +17,11 @@ export interface Comparison {
   removed: number;
 }
 
-/** A word, or any other sign. Chinese and Japanese have no spaces, so each character is a word. */
-const WORD = /[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{N}\p{M}_]+|\S/gu;
+/**
+ * A word, or any other sign, a no-break space among them. Chinese and Japanese have no spaces, so
+ * each character is a word. A long key or hash is several, so that a mark shows where it differs.
+ */
+const WORD = /[\u3040-\u30ff\u3400-\u9fff]|[\p{L}\p{N}\p{M}_]{1,32}|[^ \t\n]/gu;
 const LONGEST_PIECE = 1500;
 /** Where less than this share of the shorter text stays, marks would only be noise. */
 const LEAST_KEPT = 0.3;

@@ -156,7 +156,8 @@ const styles = StyleSheet.create((theme) => ({
     lineHeight: 20,
   },
   sign: { width: 28, textAlign: "center", color: theme.colors.quiet, _web: { userSelect: "none" } },
-  words: { flex: 1 },
+  // A browser would otherwise make the line as wide as its longest word, such as a URL.
+  words: { flex: 1, minWidth: 0 },
   quiet: { color: theme.colors.quiet },
   addedMark: { backgroundColor: theme.colors.addedMark, borderRadius: 2 },
   removedMark: { backgroundColor: theme.colors.removedMark, borderRadius: 2 },
