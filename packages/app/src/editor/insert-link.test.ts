@@ -9,6 +9,14 @@ test.each([
   ["See{ the plan }now", "See [[node:id|the plan]]^ now"],
   ["{two\nlines}", "two\nlines[[node:id]]^"],
   ["{a]]b}", "a]]b[[node:id]]^"],
+  ["See {**the plan**} now", "See **[[node:id|the plan]]^** now"],
+  ["See _{the plan}_ now", "See _[[node:id|the plan]]^_ now"],
+  ["{- [ ] Renew}", "- [ ] [[node:id|Renew]]^"],
+  ["{## snake_case}", "## [[node:id|snake_case]]^"],
+  ["{the **big** plan}", "the **big** plan[[node:id]]^"],
+  ["Run {`make`} now", "Run `make`[[node:id]]^ now"],
+  ["Run `{make}` now", "Run `make`[[node:id]]^ now"],
+  ["这是{**重点**}内容", "这是**重点**[[node:id]]^内容"],
 ])("a link goes into %j", (given, expected) => {
   const selection = { start: given.indexOf("{"), end: given.indexOf("}") - 1 };
   const { body, caret } = insertLink(given.replace(/[{}]/g, ""), selection, "id");

@@ -32,7 +32,6 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
   const online = useOnline();
   const [mode, setMode] = useState<Mode>("write");
   const body = useRef<TextInput>(null);
-  const selection = useRef<Selection | null>(null);
   /** The selection that a link is being found for. */
   const [linking, setLinking] = useState<Selection | null>(null);
   const { at } = useLocalSearchParams<{ at?: string }>();
@@ -43,6 +42,8 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
       ? { start, end: start }
       : undefined;
   });
+  // A field reports its selection only once a person moves it.
+  const selection = useRef(caret);
   useEffect(() => {
     if (!caret) return undefined;
     // The sheet has to be gone before the field can take the focus.
