@@ -5,6 +5,7 @@ import { TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import JSZip from "jszip";
 import { expectAccessible, pageOf, test } from "./fixtures";
+import { button, loseNextReply, shown } from "./steps";
 
 test("acceptance check 11: language", async ({ page, wiki }) => {
   await page.goto("/settings");
@@ -62,6 +63,28 @@ test("a new password needs the old one, and signs other devices out", async ({
   await other.goto("/");
   await expect(other.getByLabel("Handle")).toBeVisible();
 });
+
+for (const password of ["the first choice", "a second thought"]) {
+  test(`after a lost reply, Retry makes the password "${password}"`, async ({
+    page,
+    server,
+    owner,
+  }) => {
+    await page.goto("/settings");
+    await button(page, "Change password").click();
+    await page.getByLabel("Current password").fill(TEST_PASSWORD);
+    await page.getByLabel("New password").fill("the first choice");
+    await loseNextReply(page, new RegExp(`${endpoints.changePassword.path}$`));
+    await button(page, "Save").click();
+    await expect(button(page, "Retry")).toBeVisible();
+    await page.getByLabel("New password").fill(password);
+    await button(page, "Retry").click();
+    await expect(shown(page, "Password changed")).toBeVisible();
+    const client = createWikiClient({ server: server.url });
+    const { user } = await client.call(endpoints.signIn, { handle: owner.user.handle, password });
+    expect(user.id).toBe(owner.user.id);
+  });
+}
 
 test("changing server signs out, there too, and opens on the custom address", async ({
   page,

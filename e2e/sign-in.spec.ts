@@ -1,10 +1,12 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { createWikiClient } from "@aiwiki/client/wiki-client";
+import { endpoints } from "@aiwiki/protocol/endpoints";
 import { startTestServer } from "@aiwiki/server/testing/test-server";
 import { createTestWiki, TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button } from "./steps";
+import { button, loseNextReply } from "./steps";
 
 async function submit(page, action, handle, password = TEST_PASSWORD) {
   await page.getByLabel("Handle").fill(handle);
@@ -110,6 +112,56 @@ test.describe("signed out", () => {
     await page.getByLabel("Sign-up link or code").fill(server.signUpCode);
     await button(page, "Create account").click();
     await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("a sign-up link opens on its own server, and keeps its code past Sign in", async ({
+    page,
+    server,
+    owner,
+  }) => {
+    await page.addInitScript(() => localStorage.setItem("last-server", "http://127.0.0.1:1"));
+    await page.goto(`/sign-up?code=${server.signUpCode}`);
+    await expect(page.getByRole("radio", { name: "Hosted" })).toBeChecked();
+    await page.getByLabel("Handle").fill(`${owner.user.handle}-2`);
+    await button(page, "I already have an account").click();
+    await button(page, "Create an account").click();
+    await page.getByLabel("Password").fill(TEST_PASSWORD);
+    await button(page, "Create account").click();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("Create account ends well after a lost reply", async ({ page, server, owner }) => {
+    await page.goto(`/sign-up?code=${server.signUpCode}`);
+    await loseNextReply(page, new RegExp(`${endpoints.signUp.path}$`));
+    await submit(page, "Create account", `${owner.user.handle}-2`);
+    await expect(page.getByRole("alert")).toHaveText("Server not reachable");
+    await button(page, "Create account").click();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("Retry signs in with what the form holds then", async ({ page, owner }) => {
+    await page.goto("/sign-in");
+    await page.route(
+      new RegExp(`${endpoints.signIn.path}$`),
+      (route) => route.fulfill({ status: 502 }),
+      { times: 1 },
+    );
+    await submit(page, "Sign in", owner.user.handle, "a slip of the finger");
+    await expect(button(page, "Retry")).toBeVisible();
+    await page.getByLabel("Password").fill(TEST_PASSWORD);
+    await button(page, "Retry").click();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+  });
+
+  test("the lock says how long it lasts", async ({ page, server, owner }) => {
+    const guess = { handle: owner.user.handle, password: "a wrong guess" };
+    const client = createWikiClient({ server: server.url });
+    for (let tries = 0; tries < 10; tries++) {
+      await expect(client.call(endpoints.signIn, guess)).rejects.toThrow(/wrong/);
+    }
+    await page.goto("/sign-in");
+    await submit(page, "Sign in", guess.handle, guess.password);
+    await expect(page.getByRole("alert")).toContainText(/[45] minutes/);
   });
 
   test("a call that times out shows a spinner, then a toast with Retry", async ({

@@ -15,18 +15,18 @@ import { APP_NAME, MARK } from "./mark";
 interface Props {
   title: string;
   submit: { onPress: () => void; pending: boolean };
-  /** The way to the other of Sign in and Create account. */
-  other: { label: string; href: (next?: string) => string };
+  /** The way to the other of Sign in and Create account. A sign-up link's code goes along. */
+  other: { label: string; pathname: string };
   children: ReactNode;
 }
 
 /** What Sign in and Create account share. Once someone is signed in, it leads on into the app. */
 export function EntranceFrame({ title, submit, other, children }: Props): ReactNode {
   const { theme } = useUnistyles();
-  const { next } = useLocalSearchParams<{ next?: string }>();
+  const params = useLocalSearchParams<{ next?: string; code?: string }>();
   const signedIn = useSession((state) => state.account !== null);
   useFocusEffect(useCallback(() => setWindowTitle(`${title} · ${APP_NAME}`), [title]));
-  if (signedIn) return <Redirect href={afterSignIn(next)} />;
+  if (signedIn) return <Redirect href={afterSignIn(params.next)} />;
   return (
     <View role="main" style={styles.screen}>
       <KeyboardScroll>
@@ -54,7 +54,7 @@ export function EntranceFrame({ title, submit, other, children }: Props): ReactN
             <Button
               kind="ghost"
               label={other.label}
-              onPress={() => router.replace(other.href(next))}
+              onPress={() => router.replace({ pathname: other.pathname, params })}
             />
           </View>
         </View>

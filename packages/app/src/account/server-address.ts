@@ -1,4 +1,4 @@
-const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
+import { isLoopback } from "@aiwiki/protocol/addresses";
 
 // 100.64.0.0/10 is where mesh VPNs put their machines.
 const PRIVATE_IPV4 =
@@ -6,15 +6,13 @@ const PRIVATE_IPV4 =
 const PRIVATE_IPV6 = /^\[(?:f[cd][0-9a-f]{2}|fe80):/;
 const PRIVATE_NAME = /^[^.:]+$|\.(?:local|lan|internal|test|localhost|home\.arpa)$/;
 
-/** Whether the address leads to the device that opens it, and so nowhere useful from another. */
-export function isLoopback(origin: string): boolean {
-  return LOOPBACK.test(new URL(origin).hostname);
-}
-
 /** Whether only this device or its own network can reach the address. */
 export function isPrivate(origin: string): boolean {
   const { hostname } = new URL(origin);
-  return [LOOPBACK, PRIVATE_IPV4, PRIVATE_IPV6, PRIVATE_NAME].some((kind) => kind.test(hostname));
+  return (
+    isLoopback(origin) ||
+    [PRIVATE_IPV4, PRIVATE_IPV6, PRIVATE_NAME].some((kind) => kind.test(hostname))
+  );
 }
 
 function parseUrl(text: string): URL | null {

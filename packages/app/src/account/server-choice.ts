@@ -1,13 +1,8 @@
-import { create } from "zustand";
+import { useLocalSearchParams } from "expo-router";
 import { useSession } from "../data/session";
 import { windowOrigin } from "../device/window";
 import { candidateOrigins } from "./server-address";
-
-export interface ServerChoice {
-  kind: "hosted" | "custom";
-  /** As typed. It is kept while Hosted is chosen. */
-  customUrl: string;
-}
+import { rememberTyped, type ServerChoice, useTypedSoFar } from "./typed-so-far";
 
 /** On the web, the page's own origin. On a phone, a build setting, which may be unset. */
 export function hostedServer(): string | null {
@@ -15,20 +10,18 @@ export function hostedServer(): string | null {
   return windowOrigin() ?? candidateOrigins(built)[0] ?? null;
 }
 
-// Outside the screens, so that it survives going between Sign in and Create account.
-const useDraft = create<{ choice: ServerChoice | null }>(() => ({ choice: null }));
-
-/** Null returns the picker to the server of the last sign-in. */
-export function chooseServer(choice: ServerChoice | null): void {
-  useDraft.setState({ choice });
+export function chooseServer(server: ServerChoice): void {
+  rememberTyped({ server });
 }
 
+/** What was picked; before that, the server whose sign-up link was opened, or else the last one. */
 export function useServerChoice(): ServerChoice {
-  const draft = useDraft((state) => state.choice);
+  const picked = useTypedSoFar((state) => state.server);
   const last = useSession((state) => state.lastServer);
+  const invited = Boolean(useLocalSearchParams<{ code?: string }>().code);
   const hosted = hostedServer();
-  if (draft) return draft;
-  if (hosted !== null && (last === null || last === hosted))
+  if (picked) return picked;
+  if (hosted !== null && (invited || last === null || last === hosted))
     return { kind: "hosted", customUrl: "" };
   return { kind: "custom", customUrl: last ?? "" };
 }

@@ -1,21 +1,23 @@
 import { signUpSchema } from "@aiwiki/protocol/accounts";
+import { isLoopback } from "@aiwiki/protocol/addresses";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { LIMITS } from "@aiwiki/protocol/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { FormField, showRefusal, VERBATIM } from "../components/ui/form-field";
 import { failureCode } from "../data/failure";
 import { links } from "../shell/links";
+import { CredentialFields } from "./credential-fields";
 import { EntranceFrame } from "./entrance-frame";
 import { findServer } from "./find-server";
-import { isLoopback, readInvitation } from "./server-address";
+import { readInvitation } from "./server-address";
 import { addressOf, chooseServer, hostedServer, useServerChoice } from "./server-choice";
 import { ServerPicker } from "./server-picker";
+import { rememberTyped, useTypedSoFar } from "./typed-so-far";
 import { useEntrance } from "./use-entrance";
 
 const formSchema = signUpSchema.extend({
@@ -35,25 +37,32 @@ export function SignUpScreen(): ReactNode {
     queryFn: () => findServer(address),
     enabled: choice.kind === "hosted" && linkedCode === "",
   });
+  const { handle, password, code: typedCode } = useTypedSoFar();
   const [codeRefused, setCodeRefused] = useState(false);
   const isOpen = choice.kind === "hosted" && hosted?.openSignUp === true;
-  const asksForCode = codeRefused || (linkedCode === "" && !isOpen);
+  const asksForCode = codeRefused || typedCode !== "" || (linkedCode === "" && !isOpen);
 
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { handle: "", password: "", code: linkedCode },
+    defaultValues: { handle, password, code: typedCode || linkedCode },
   });
   const { enter, pending, unreachable } = useEntrance(
     (client, values: z.output<typeof formSchema>) => client.call(endpoints.signUp, values),
-    (error) => {
-      if (failureCode(error) === "wrong_sign_up_code") setCodeRefused(true);
-      return showRefusal(form, error, { handle_taken: "handle", wrong_sign_up_code: "code" });
+    {
+      retry: submit,
+      onRefusal(error) {
+        if (failureCode(error) === "wrong_sign_up_code") setCodeRefused(true);
+        return showRefusal(form, error, { handle_taken: "handle", wrong_sign_up_code: "code" });
+      },
     },
   );
-  const submit = (): void =>
+
+  function submit(): void {
     void form.handleSubmit(enter, (errors) => errors.code && setCodeRefused(true))();
+  }
 
   function followLink(typed: string): void {
+    rememberTyped({ code: typed });
     const { server } = readInvitation(typed);
     // A link printed on the server's own machine says nothing about how this device reaches it.
     if (server === undefined || (isLoopback(server) && address !== "")) return;
@@ -64,32 +73,16 @@ export function SignUpScreen(): ReactNode {
     <EntranceFrame
       title={t("signUp")}
       submit={{ onPress: submit, pending }}
-      other={{ label: t("toSignIn"), href: links.signIn }}
+      other={{ label: t("toSignIn"), pathname: links.signIn() }}
     >
       <ServerPicker unreachable={unreachable} />
-      <FormField
-        {...VERBATIM}
-        control={form.control}
-        name="handle"
-        label={t("handle")}
-        hint={t("handleHint")}
-        rule={t("handleRule", LIMITS.handleCharacters)}
-        autoComplete="username"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormField
-        {...VERBATIM}
-        secureTextEntry
-        control={form.control}
-        name="password"
-        label={t("password")}
-        hint={t("passwordHint", LIMITS.passwordCharacters)}
-        rule={t("passwordRule", LIMITS.passwordCharacters)}
-        autoComplete="new-password"
-        returnKeyType={asksForCode ? "next" : "go"}
-        onSubmitEditing={asksForCode ? () => form.setFocus("code") : submit}
-      />
+      <FormProvider {...form}>
+        <CredentialFields
+          isNew
+          returnKey={asksForCode ? "next" : "go"}
+          onReturn={asksForCode ? () => form.setFocus("code") : submit}
+        />
+      </FormProvider>
       {asksForCode && (
         <FormField
           {...VERBATIM}

@@ -5,7 +5,7 @@ import { failureCode } from "../data/failure";
 import { startSession } from "../data/session";
 import { useAction } from "../data/use-action";
 import { findServer } from "./find-server";
-import { addressOf, chooseServer, useServerChoice } from "./server-choice";
+import { addressOf, useServerChoice } from "./server-choice";
 
 interface Entrance<Values> {
   enter: (values: Values) => void;
@@ -17,7 +17,7 @@ interface Entrance<Values> {
 /** Gets a session from the chosen server, by signing in or up, and starts it. */
 export function useEntrance<Values>(
   request: (client: WikiClient, values: Values) => Promise<Session>,
-  onRefusal: (error: unknown) => boolean,
+  { onRefusal, retry }: { onRefusal: (error: unknown) => boolean; retry: () => void },
 ): Entrance<Values> {
   const address = addressOf(useServerChoice());
   const [deadAddress, setDeadAddress] = useState<string | null>(null);
@@ -27,10 +27,10 @@ export function useEntrance<Values>(
       const { origin } = await findServer(attempt.address);
       const session = await request(createWikiClient({ server: origin }), attempt.values);
       await startSession(origin, session);
-      chooseServer(null);
     },
     {
       refresh: false,
+      retry,
       onError(error, attempt) {
         if (failureCode(error) !== "unreachable") return onRefusal(error);
         setDeadAddress(attempt.address);

@@ -1,25 +1,34 @@
 import { CallError } from "@aiwiki/client/call-error";
 import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
 import { type Session, sessionSchema, type User } from "@aiwiki/protocol/accounts";
-import { endpoints } from "@aiwiki/protocol/endpoints";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { create } from "zustand";
+import { onStorageChange } from "../device/other-tabs";
 import { readSecret, writeSecret } from "../device/secret-store";
 import { ReplyCache } from "../offline/reply-cache";
+import { abandonSession, endAbandonedSessions } from "./abandoned-sessions";
 import { useConnection } from "./online";
 import { queryClient } from "./query-client";
 
 const SESSION_KEY = "session";
+/** How the last session ended, for the tabs that follow. */
+const ENDED_KEY = "session-ended";
 const LAST_SERVER_KEY = "last-server";
 
 // The token is stored with its server, so that it can never be read back beside another.
 const storedSchema = sessionSchema.extend({ server: z.string() });
+type StoredSession = z.infer<typeof storedSchema>;
+
+const endingSchema = z.enum(["signed-out", "expired"]);
+type Ending = z.infer<typeof endingSchema>;
 
 export interface Account {
   server: string;
   user: User;
-  /** Holds the token, and sends it to `server` alone. */
+  /** Tells one session from another. */
+  token: string;
+  /** Sends the token to `server` alone. */
   client: WikiClient;
   cache: ReplyCache;
 }
@@ -29,7 +38,7 @@ interface SessionState {
   /** The server of the last sign-in, for the picker to open on. */
   lastServer: string | null;
   /** Why there is no account. After "signed-out", Sign in doesn't lead back to the last screen. */
-  ended: "signed-out" | "expired" | null;
+  ended: Ending | null;
 }
 
 export const useSession = create<SessionState>(() => ({
@@ -38,49 +47,97 @@ export const useSession = create<SessionState>(() => ({
   ended: null,
 }));
 
-function enter({ server, token, user }: z.infer<typeof storedSchema>): void {
+function accountOf({ server, token, user }: StoredSession): Account {
   const account: Account = {
     server,
     user,
+    token,
     cache: new ReplyCache(AsyncStorage, `${server} ${user.id}`),
-    client: createWikiClient({
-      server,
-      token,
-      onUnauthorized: () => void leave(account, "expired"),
-    }),
+    client: createWikiClient({ server, token, onUnauthorized: () => void end(account, "expired") }),
   };
-  useConnection.setState({ online: true });
-  useSession.setState({ account, lastServer: server, ended: null });
+  return account;
 }
 
-async function leave(account: Account | null, ended: SessionState["ended"]): Promise<void> {
-  // A late 401 for an earlier session must not end the present one.
-  if (!account || useSession.getState().account !== account) return;
-  useSession.setState({ account: null, ended });
+/** What can't be read counts as not stored. */
+function readStored(): Promise<StoredSession | null> {
+  return readSecret(SESSION_KEY)
+    .then((text) => storedSchema.parse(JSON.parse(text ?? "null")))
+    .catch(() => null);
+}
+
+/** Puts this tab on a session, or on none, with nothing left of the one before. */
+async function switchTo(session: StoredSession | null, ended: Ending | null): Promise<void> {
+  const { account: before, lastServer } = useSession.getState();
+  if (before?.token === session?.token) return;
+  useSession.setState({
+    account: session && accountOf(session),
+    lastServer: session?.server ?? lastServer,
+    ended,
+  });
   useConnection.setState({ online: true });
   queryClient.clear();
-  await Promise.all([writeSecret(SESSION_KEY, null), account.cache.close()]);
+  await before?.cache.close();
+}
+
+/** The stored session is the one that counts: every tab is on that one. */
+async function followStored(): Promise<void> {
+  const ended = endingSchema.catch("expired").parse(await AsyncStorage.getItem(ENDED_KEY));
+  const stored = await readStored();
+  await switchTo(stored, stored ? null : ended);
+}
+
+async function end(account: Account, ended: Ending): Promise<void> {
+  // The end of an earlier session must not take the present one with it, whichever tab began that.
+  await followStored();
+  if (!isCurrent(account)) return;
+  await Promise.allSettled([
+    AsyncStorage.setItem(ENDED_KEY, ended),
+    writeSecret(SESSION_KEY, null),
+  ]);
+  await switchTo(null, ended);
 }
 
 export async function startSession(server: string, session: Session): Promise<void> {
-  await leave(useSession.getState().account, null);
+  // Another tab may have signed in while this one waited for the server.
+  const replaced = await readStored();
+  if (replaced && replaced.token !== session.token) await abandonSession(replaced);
   const stored = { ...session, server };
   await writeSecret(SESSION_KEY, JSON.stringify(stored));
   await AsyncStorage.setItem(LAST_SERVER_KEY, server);
-  enter(stored);
+  await switchTo(stored, null);
+  void endAbandonedSessions();
 }
 
 export async function restoreSession(): Promise<void> {
   useSession.setState({ lastServer: await AsyncStorage.getItem(LAST_SERVER_KEY) });
-  const stored = storedSchema.safeParse(JSON.parse((await readSecret(SESSION_KEY)) ?? "null"));
-  if (stored.success) enter(stored.data);
+  await followStored();
+  void endAbandonedSessions();
 }
 
-/** Works offline too: the server is told if it can be, and the device forgets in any case. */
-export async function signOut(): Promise<void> {
-  const { account } = useSession.getState();
-  account?.client.call(endpoints.signOut, {}).catch(() => undefined);
-  await leave(account, "signed-out");
+/** Works offline too: the device forgets at once, and the server is told when it can be. */
+export async function signOut(account: Account): Promise<void> {
+  await abandonSession(account);
+  await end(account, "signed-out");
+  void endAbandonedSessions();
+}
+
+/** Follows the sign-ins and sign-outs of other tabs. Returns a way to stop. */
+export function followOtherTabs(): () => void {
+  return onStorageChange((key) => {
+    if (key === null || key === SESSION_KEY) void restoreSession();
+  });
+}
+
+/** Calls `handler` when another tab has changed keys with this prefix, unless it ended the session. */
+export function onOtherTabWrite(account: Account, prefix: string, handler: () => void): () => void {
+  return onStorageChange((key) => {
+    if (key !== null && !key.startsWith(prefix)) return;
+    void followStored().then(() => isCurrent(account) && handler());
+  });
+}
+
+export function isCurrent(account: Account): boolean {
+  return useSession.getState().account === account;
 }
 
 export function currentAccount(): Account {

@@ -11,11 +11,11 @@ import { DiffPanel } from "../history/diff/diff-panel";
 import { useComparison } from "../history/diff/use-comparison";
 import type { NodeText } from "../node-actions/write-node";
 import { space } from "../styles/theme";
-import type { PageText } from "./draft";
+import { type Draft, type PageText, touches } from "./draft";
 
 interface Props {
   current: NodeText;
-  mine: PageText;
+  mine: Draft;
   pending: boolean;
   canSave: boolean;
   onKeepMine: () => void;
@@ -29,19 +29,10 @@ export function ConflictView({ current, mine, pending, ...props }: Props): React
       <KeyboardScroll>
         <View style={styles.body}>
           <Banner icon={TriangleAlert} title={t("conflict")} detail={t("conflictDetail")} />
-          {current.title !== mine.title && (
-            <Pair
-              labels={[t("currentTitle"), t("yourTitle")]}
-              current={current.title}
-              mine={mine.title}
-            />
+          {current.title !== mine.title.trim() && (
+            <Part part="title" current={current} mine={mine} />
           )}
-          <Pair
-            key={current.version}
-            labels={[t("currentText", { version: current.version }), t("yourText")]}
-            current={current.body_md}
-            mine={mine.body_md}
-          />
+          <Part key={current.version} part="body_md" current={current} mine={mine} />
         </View>
       </KeyboardScroll>
       <ActionBar fullWidth>
@@ -59,15 +50,25 @@ export function ConflictView({ current, mine, pending, ...props }: Props): React
 }
 
 /** Both texts, each with what the other lacks marked: side by side, or stacked on a phone. */
-function Pair(props: { labels: [string, string]; current: string; mine: string }): ReactNode {
-  const comparison = useComparison(props.current, props.mine);
+function Part(props: Pick<Props, "current" | "mine"> & { part: keyof PageText }): ReactNode {
+  const { t } = useTranslation("editor");
+  const { part, current, mine } = props;
+  const contested = touches(mine, part);
+  const [before, after] = contested ? [current, mine] : [mine, current];
+  const comparison = useComparison(before[part], after[part]);
+  const label = t(part === "title" ? "currentTitle" : "currentText", { version: current.version });
+  if (!contested) return <DiffPanel label={t("stays", { label })} comparison={comparison} />;
   return (
     <View style={styles.pair}>
       <View style={styles.side}>
-        <DiffPanel label={props.labels[0]} comparison={comparison} without="added" />
+        <DiffPanel label={label} comparison={comparison} without="added" />
       </View>
       <View style={styles.side}>
-        <DiffPanel label={props.labels[1]} comparison={comparison} without="removed" />
+        <DiffPanel
+          label={t(part === "title" ? "yourTitle" : "yourText")}
+          comparison={comparison}
+          without="removed"
+        />
       </View>
     </View>
   );

@@ -1,11 +1,13 @@
 import { expect, test } from "vitest";
-import { bodyProblem, conflictsWith, startDraft } from "./draft";
+import { bodyProblem, conflictsWith, rebased, startDraft } from "./draft";
 import { DraftStore } from "./draft-store";
 
 const draft = {
   ...startDraft({ title: "B", body_md: "Old", version: 4, parent_id: "a" }),
   body_md: "Mine",
 };
+
+const place = { wikiId: "w", nodeId: "b", slot: "one" };
 
 function memory(items = new Map()) {
   return {
@@ -25,6 +27,19 @@ test.each([
   expect(conflictsWith(draft, current)).toBe(expected);
 });
 
+test.each([
+  [{ body_md: "Mine" }, { title: "Theirs", body_md: "Mine" }],
+  [{ title: "Mine" }, { title: "Mine", body_md: "Theirs" }],
+  [
+    { title: "B ", body_md: "" },
+    { title: "Theirs", body_md: "" },
+  ],
+])("of a newer version, the edit %j replaces only its own part", (edit, expected) => {
+  const current = { title: "Theirs", body_md: "Theirs", version: 5 };
+  const edited = { ...draft, body_md: "Old", ...edit };
+  expect(rebased(edited, current)).toMatchObject({ ...expected, base: current });
+});
+
 test("a body is measured in bytes", () => {
   expect(bodyProblem("é".repeat(51_200))).toBeNull();
   expect(bodyProblem("é".repeat(51_201))).toEqual({ kind: "tooLong", size: 101, max: 100 });
@@ -33,31 +48,58 @@ test("a body is measured in bytes", () => {
 
 test("a draft belongs to one server, account and wiki", async () => {
   const storage = memory();
-  await new DraftStore(storage, "s", "u", "w").write("b", draft);
-  expect(await new DraftStore(storage, "s", "u", "w").list()).toEqual([{ id: "b", title: "B" }]);
-  for (const owner of [
-    ["s2", "u", "w"],
-    ["s", "u2", "w"],
-    ["s", "u", "w2"],
-  ]) {
-    expect(await new DraftStore(storage, ...owner).list()).toEqual([]);
-  }
+  const store = new DraftStore(storage, "s", "u");
+  await store.write(place, draft);
+  expect(await new DraftStore(storage, "s2", "u").list()).toEqual([]);
+  expect(await new DraftStore(storage, "s", "u2").list()).toEqual([]);
+  expect(await store.list("w2")).toEqual([]);
+  await new DraftStore(storage, "s", "u2").clear();
+  await store.clear("w2");
+  expect(await store.list("w", "b")).toMatchObject([{ ...place, draft }]);
+  await store.clear();
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test("a draft stored by version 0.1 opens, and goes once it is released", async () => {
+  const text =
+    '{"title":"B","body_md":"Mine","parent_id":"a","base":{"title":"B","body_md":"Old","version":4}}';
+  const storage = memory(new Map([["draft s u w b", text]]));
+  const store = new DraftStore(storage, "s", "u");
+  const [stored] = await store.list("w", "b");
+  expect(stored.draft).toEqual(draft);
+  await store.release(stored);
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test("a draft that was typed on since it was read is not released", async () => {
+  const store = new DraftStore(memory(), "s", "u");
+  await store.write(place, draft);
+  const stored = await store.read(place);
+  await store.write(place, { ...draft, body_md: "More" });
+  await store.release(stored);
+  expect((await store.read(place)).draft.body_md).toBe("More");
 });
 
 test("the last of many quick writes wins, and a removal is final", async () => {
-  const store = new DraftStore(memory(), "s", "u", "w");
-  for (const body_md of ["a", "ab", "abc"]) void store.write("b", { ...draft, body_md });
-  expect((await store.read("b")).body_md).toBe("abc");
-  void store.write("b", draft);
-  void store.write("b", null);
-  expect(await store.read("b")).toBeNull();
+  const store = new DraftStore(memory(), "s", "u");
+  for (const body_md of ["a", "ab", "abc"]) void store.write(place, { ...draft, body_md });
+  expect((await store.read(place)).draft.body_md).toBe("abc");
+  void store.write(place, draft);
+  void store.write(place, null);
+  expect(await store.read(place)).toBeNull();
 });
 
-test("a full storage is reported, and doesn't block later writes", async () => {
+test("a full storage is reported, loses no text, and doesn't block later writes", async () => {
   const storage = memory();
-  const full = { ...storage, setItem: () => Promise.reject(new Error("full")) };
-  await expect(new DraftStore(full, "s", "u", "w").write("b", draft)).rejects.toThrow("full");
-  const store = new DraftStore(storage, "s", "u", "w");
-  await store.write("b", draft);
-  expect(await store.read("b")).toEqual(draft);
+  const full = new DraftStore(
+    { ...storage, setItem: () => Promise.reject(new Error("full")) },
+    "s",
+    "u",
+  );
+  await expect(full.write(place, draft)).rejects.toThrow("full");
+  expect(await full.list()).toMatchObject([{ draft }]);
+  const store = new DraftStore(storage, "s", "u");
+  await store.write(place, draft);
+  expect(await storage.getAllKeys()).toHaveLength(1);
+  expect((await store.read(place)).draft).toEqual(draft);
 });

@@ -5,42 +5,64 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../components/ui/screen";
 import { Empty, Loading, QueryState } from "../components/ui/states";
 import { useWiki } from "../data/current-wiki";
-import { failureCode } from "../data/failure";
 import { useRead } from "../data/queries";
+import { currentAccount } from "../data/session";
 import { links } from "../shell/links";
-import { type Draft, startDraft } from "./draft";
+import { startDraft } from "./draft";
 import { Editor } from "./editor";
-import { useStoredDrafts } from "./use-drafts";
+import type { Start } from "./use-draft";
+import { draftsOf } from "./use-drafts";
 
 export function EditScreen(): ReactNode {
+  const { t } = useTranslation("editor");
+  const { canEdit } = useWiki();
   const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
   const focused = useIsFocused();
   // It opens afresh at each return: another editor of this node may have covered it meanwhile.
   const [visit, setVisit] = useState({ focused, count: 0 });
   if (visit.focused !== focused) setVisit({ focused, count: visit.count + Number(focused) });
-  return <Opening key={`${nodeId} ${visit.count}`} nodeId={nodeId} />;
+  if (canEdit) return <Opening key={`${nodeId} ${visit.count}`} nodeId={nodeId} />;
+  return (
+    <NoEditor nodeId={nodeId}>
+      <Empty text={t("readOnly")} />
+    </NoEditor>
+  );
 }
 
-/** Starts from the stored draft, or else from the node as the server has it now. */
+/** Starts from the draft that the address names, else the newest, else the node as it is now. */
 function Opening({ nodeId }: { nodeId: string }): ReactNode {
-  const { t } = useTranslation(["editor", "page"]);
-  const { wiki, canEdit } = useWiki();
-  const store = useStoredDrafts();
+  const { wiki } = useWiki();
+  const [account] = useState(currentAccount);
+  const [named] = useState(useLocalSearchParams<{ draft?: string }>().draft);
   const query = useRead(endpoints.readNode, { wiki_id: wiki.id, node_id: nodeId });
-  const [initial, setInitial] = useState<Draft | null>();
-  useEffect(() => void store.read(nodeId).then(setInitial), [store, nodeId]);
+  const [start, setStart] = useState<Start | null>();
+  useEffect(() => {
+    void draftsOf(account)
+      .list(wiki.id, nodeId)
+      .then((drafts) => {
+        const resumed = drafts.find(({ slot }) => slot === named) ?? drafts[0];
+        return setStart(resumed ? { draft: resumed.draft, resumed } : null);
+      });
+  }, [account, wiki.id, nodeId, named]);
 
-  const node = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
-  if (initial === null && node) setInitial(startDraft(node));
-
-  if (canEdit && initial) {
-    const deleted = failureCode(query.error) === "node_deleted";
-    return <Editor nodeId={nodeId} initial={initial} live={node} deleted={deleted} />;
+  if (start === null && query.isFetchedAfterMount && query.isSuccess) {
+    setStart({ draft: startDraft(query.data), resumed: null });
   }
-  const waiting = initial === undefined ? <Loading /> : <QueryState query={query} />;
+
+  if (start) return <Editor nodeId={nodeId} start={start} />;
   return (
-    <Screen title={t("page:editSource")} back={links.page(wiki.id, nodeId)}>
-      {canEdit ? waiting : <Empty text={t("readOnly")} />}
+    <NoEditor nodeId={nodeId}>
+      {start === undefined ? <Loading /> : <QueryState query={query} />}
+    </NoEditor>
+  );
+}
+
+function NoEditor({ nodeId, children }: { nodeId: string; children: ReactNode }): ReactNode {
+  const { t } = useTranslation("page");
+  const { wiki } = useWiki();
+  return (
+    <Screen title={t("editSource")} back={links.page(wiki.id, nodeId)}>
+      {children}
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ test("a draft survives closing the app", async () => {
   await openApp(links.tree(wiki.id));
   await press("Drafts");
   await screen.findByRole("heading", { name: "Drafts" });
-  await press("Field Notes");
+  await press(/^Field Notes/);
   await waitFor(() =>
     expect(screen.getByLabelText("Markdown")).toHaveDisplayValue("Not saved yet"),
   );

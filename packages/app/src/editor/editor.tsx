@@ -1,5 +1,5 @@
-import type { WikiNode } from "@aiwiki/protocol/nodes";
-import { router, useIsFocused } from "expo-router";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { useIsFocused } from "expo-router";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -10,54 +10,71 @@ import { Banner } from "../components/ui/banner";
 import { Button } from "../components/ui/button";
 import { Screen } from "../components/ui/screen";
 import { useWiki } from "../data/current-wiki";
+import { failureCode } from "../data/failure";
 import { useOnline } from "../data/online";
+import { useRead } from "../data/queries";
+import { onFirstTap } from "../device/second-tap";
 import { onShortcut } from "../device/shortcut";
 import { titleError } from "../node-actions/title-rule";
 import type { NodeText } from "../node-actions/write-node";
 import { goBack, links } from "../shell/links";
 import { ConflictView } from "./conflict-view";
-import { bodyProblem, conflictsWith, type Draft, isEdited } from "./draft";
+import { bodyProblem, conflictsWith, type Draft, isEdited, rebased, sameText } from "./draft";
 import { SourceForm } from "./source-form";
-import { useDraft } from "./use-draft";
+import { type Start, useDraft } from "./use-draft";
+import { useOnLeaving } from "./use-on-leaving";
 import { useSave } from "./use-save";
 
-interface Props {
-  nodeId: string;
-  initial: Draft;
-  /** The node as the server has it now, if that is known. */
-  live: WikiNode | undefined;
-  deleted: boolean;
+/** The two sides as they were when compared. */
+interface Conflict {
+  current: NodeText;
+  mine: Draft;
 }
 
-export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
+export function Editor({ nodeId, start }: { nodeId: string; start: Start }): ReactNode {
   const { t } = useTranslation(["editor", "page", "common"]);
   const { wiki } = useWiki();
   const online = useOnline();
   const focused = useIsFocused();
-  const editing = useDraft(nodeId, initial);
+  const editing = useDraft(nodeId, start);
   const { draft } = editing;
-  const [conflict, setConflict] = useState<NodeText | null>(null);
+  const { data: live, error } = useRead(
+    endpoints.readNode,
+    { wiki_id: wiki.id, node_id: draft.added_id ?? nodeId },
+    // The opening has just asked for it.
+    { staleTime: Infinity },
+  );
+  const deleted = failureCode(error) === "node_deleted";
+  const newer = !deleted && live && live.version > draft.base.version ? live : undefined;
+  const [conflict, setConflict] = useState<Conflict | null>(null);
   const [submitted, setSubmitted] = useState(false);
-  const { save, saveAsNew } = useSave(nodeId, editing, compare);
-  const action = deleted ? saveAsNew : save;
+  const save = useSave({ nodeId, editing, deleted, onConflict: compare, onRetry: submit });
   const shownConflict = deleted ? null : conflict;
   const valid = titleError(draft.title) === null && bodyProblem(draft.body_md) === null;
   const page = links.page(wiki.id, nodeId);
 
-  function compare({ title, body_md, version }: NodeText): void {
+  // Another tab may have saved this very text, or a save whose reply was lost.
+  useOnLeaving(() => (newer && sameText(newer, draft) ? editing.settle() : editing.announce()));
+
+  function compare(current: NodeText): void {
     Keyboard.dismiss();
-    setConflict({ title, body_md, version });
+    setConflict({ current, mine: editing.latest() });
   }
 
   function submit(): void {
     setSubmitted(true);
-    if (valid && online) action.run(draft);
+    if (valid && online) save.run();
   }
 
-  function discard(): void {
-    editing.discard(() => router.push(links.editSource(wiki.id, nodeId)));
-    goBack(page);
+  function keepMine(current: NodeText): void {
+    editing.edit(rebased(draft, current));
+    submit();
   }
+
+  const discard = onFirstTap(() => {
+    editing.discard();
+    goBack(page);
+  });
 
   useEffect(() => (focused && !shownConflict ? onShortcut("s", submit) : undefined));
 
@@ -67,7 +84,7 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
       kind="ghost"
       label={t("discard")}
       aria-label={t("discardDraft")}
-      disabled={action.pending}
+      disabled={save.pending}
       onPress={discard}
     />
   );
@@ -77,19 +94,19 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
       return <Banner edgeToEdge icon={TriangleAlert} title={t("draftNotStored")} />;
     if (deleted)
       return <Banner edgeToEdge icon={Trash} title={t("deletedDraft")} action={discardButton} />;
-    if (live && live.version > draft.base.version && conflictsWith(draft, live) && !save.pending) {
+    if (newer && conflictsWith(draft, newer) && !save.pending) {
       return (
         <Banner
           edgeToEdge
           icon={TriangleAlert}
-          title={t("changedBy", { name: live.updated_by.name })}
+          title={t("changedBy", { name: newer.updated_by.name })}
           action={
-            <Button compact kind="outline" label={t("compare")} onPress={() => compare(live)} />
+            <Button compact kind="outline" label={t("compare")} onPress={() => compare(newer)} />
           }
         />
       );
     }
-    return isEdited(initial) && <Banner edgeToEdge icon={FilePen} title={t("resumed")} />;
+    return start.resumed && <Banner edgeToEdge icon={FilePen} title={t("resumed")} />;
   }
 
   return (
@@ -103,7 +120,7 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
             kind="ghost"
             label={t("keepEditing")}
             disabled={save.pending}
-            onPress={() => setConflict(null)}
+            onPress={onFirstTap(() => setConflict(null))}
           />
         ) : (
           <>
@@ -112,9 +129,9 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
               compact
               kind="primary"
               label={t(deleted ? "saveAsNew" : "common:save")}
-              pending={action.pending}
+              pending={save.pending}
               disabled={!online}
-              onPress={submit}
+              onPress={onFirstTap(submit)}
             />
           </>
         )
@@ -122,11 +139,10 @@ export function Editor({ nodeId, initial, live, deleted }: Props): ReactNode {
     >
       {shownConflict ? (
         <ConflictView
-          current={shownConflict}
-          mine={draft}
+          {...shownConflict}
           pending={save.pending}
           canSave={online && valid}
-          onKeepMine={() => save.run({ ...draft, base: shownConflict })}
+          onKeepMine={onFirstTap(() => keepMine(shownConflict.current))}
           onDiscard={discard}
         />
       ) : (

@@ -9,8 +9,22 @@ import type { z } from "zod";
 import { FormField, showRefusal, VERBATIM } from "../components/ui/form-field";
 import { FormSheet } from "../components/ui/form-sheet";
 import { showToast } from "../components/ui/toast-store";
+import { failureCode } from "../data/failure";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
+
+type Change = z.output<typeof passwordChangeSchema>;
+
+/** An earlier try whose reply was lost may have replaced the password that the form calls current. */
+async function changePassword(change: Change, unconfirmed: readonly Change[]): Promise<void> {
+  try {
+    await api().call(endpoints.changePassword, change);
+  } catch (error) {
+    const [earlier, ...others] = unconfirmed;
+    if (!earlier || failureCode(error) !== "wrong_password") throw error;
+    await changePassword({ ...change, password: earlier.new_password }, others);
+  }
+}
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(["settings", "account", "common", "errors"]);
@@ -19,17 +33,21 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
     defaultValues: { password: "", new_password: "" },
   });
   const saving = useAction(
-    (values: z.output<typeof passwordChangeSchema>) => api().call(endpoints.changePassword, values),
+    (change: Change, _requestId, unconfirmed) => changePassword(change, unconfirmed),
     {
       refresh: false,
+      retry: submit,
       onSuccess() {
         onClose();
         showToast({ text: t("passwordChanged") });
       },
-      onError: (error) => showRefusal(form, error, { wrong_password: "password" }),
+      onError: (error) =>
+        showRefusal(form, error, { wrong_password: "password", rate_limited: "password" }),
     },
   );
-  const submit = (): void => void form.handleSubmit(saving.run)();
+  function submit(): void {
+    void form.handleSubmit(saving.run)();
+  }
   const secret = { ...VERBATIM, secureTextEntry: true, control: form.control };
   return (
     <FormSheet

@@ -7,15 +7,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { withoutScheme } from "../account/server-address";
 import { chooseServer } from "../account/server-choice";
+import { SignOutConfirmation } from "../account/sign-out-confirmation";
 import { SignUpLink } from "../account/sign-up-link";
 import { Card } from "../components/ui/card";
 import { Choices } from "../components/ui/choices";
-import { Confirmation } from "../components/ui/confirmation";
 import { Row } from "../components/ui/row";
 import { FormScreen } from "../components/ui/screen";
 import { Sheet } from "../components/ui/sheet";
 import { useOnline } from "../data/online";
-import { signOut, useSession } from "../data/session";
+import { useSession } from "../data/session";
 import { type Language, LANGUAGES } from "../i18n/define-strings";
 import { chooseLanguage, useLanguage } from "../i18n/language";
 import { links } from "../shell/links";
@@ -39,10 +39,6 @@ export function SettingsScreen(): ReactNode {
   const close = (): void => setTask(null);
   if (!account) return null;
 
-  function leave(): void {
-    if (task === "server") chooseServer({ kind: "custom", customUrl: "" });
-    void signOut();
-  }
   return (
     <FormScreen title={t("shell:settings")} back={links.wikis()}>
       <Choices
@@ -87,12 +83,12 @@ export function SettingsScreen(): ReactNode {
           <SignUpLink explanation={t("signUpLinkDetail")} />
         </Sheet>
       )}
-      {(task === "server" || task === "signOut") && (
-        <Confirmation
-          title={t(`${task}Title`)}
-          message={t(`${task}Message`)}
-          confirmLabel={t("signOut")}
-          onConfirm={leave}
+      {task === "signOut" && <SignOutConfirmation onClose={close} />}
+      {task === "server" && (
+        <SignOutConfirmation
+          title={t("serverTitle")}
+          message={t("serverMessage")}
+          onConfirm={() => chooseServer({ kind: "custom", customUrl: "" })}
           onClose={close}
         />
       )}

@@ -3,15 +3,25 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { closeMenu } from "../components/ui/menu";
 import { MenuHost } from "../components/ui/menu-host";
 import { ToastHost } from "../components/ui/toast-host";
+import { dismissToast } from "../components/ui/toast-store";
 import { queryClient } from "../data/query-client";
-import { restoreSession, useSession } from "../data/session";
+import { followOtherTabs, restoreSession, useSession } from "../data/session";
+import { SecondTapCover } from "../device/second-tap";
 import { restoreLanguage } from "../i18n/language";
 import { useChecks } from "../live/use-checks";
 import { useFontsReady } from "../styles/fonts";
 import { DeviceProviders } from "./device-providers";
 import { ScreenStack } from "./screen-stack";
+
+// A toast or a menu stands outside the screens, and could show or act on the last person's pages.
+useSession.subscribe((now, before) => {
+  if (now.account === before.account) return;
+  dismissToast();
+  closeMenu();
+});
 
 export function RootLayout(): ReactNode {
   const fontsReady = useFontsReady();
@@ -19,6 +29,7 @@ export function RootLayout(): ReactNode {
   useEffect(() => {
     // What can't be read counts as not stored: the app then opens on Sign in.
     void Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
+    return followOtherTabs();
   }, []);
   useChecks(useSession((state) => state.account));
   return (
@@ -29,6 +40,7 @@ export function RootLayout(): ReactNode {
           {fontsReady && restored && <ScreenStack />}
           <MenuHost />
           <ToastHost />
+          <SecondTapCover />
         </View>
       </QueryClientProvider>
     </DeviceProviders>

@@ -5,15 +5,20 @@ import { links } from "./links";
 import { ScreenStack } from "./screen-stack";
 
 export function SignedInLayout(): ReactNode {
-  const signedIn = useSession((state) => state.account !== null);
-  return signedIn ? <ScreenStack /> : <ToSignIn />;
+  const token = useSession((state) => state.account?.token);
+  // Another tab can change who is signed in, and no screen's state may pass from one to the next.
+  return token === undefined ? <ToSignIn /> : <ScreenStack key={token} />;
+}
+
+function leadsBackTo(href: string): boolean {
+  // An agent's request waits for whoever signs in next.
+  if (href.startsWith(links.connect(""))) return true;
+  return useSession.getState().ended !== "signed-out" && href !== links.wikis();
 }
 
 /** Takes the present address along, so that signing in leads back to it. */
 function ToSignIn(): ReactNode {
   const href = useUnstableGlobalHref();
-  const [next] = useState(() =>
-    useSession.getState().ended === "signed-out" || href === links.wikis() ? undefined : href,
-  );
+  const [next] = useState(() => (leadsBackTo(href) ? href : undefined));
   return <Redirect href={links.signIn(next)} />;
 }
