@@ -26,7 +26,7 @@ import {
   outlineSchema,
   pageSchema,
 } from "./nodes";
-import { changeRequestSchema, changeResultSchema } from "./operations";
+import { httpChangeRequestSchema, changeResultSchema, requestIdSchema } from "./operations";
 import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
 import { storableText } from "./text";
 import {
@@ -81,6 +81,8 @@ const wiki = { wiki_id: z.string() };
 const node = { ...wiki, node_id: nodeIdSchema };
 const paged = { cursor: storableText.max(200).optional() };
 const byActor = { actor_kind: actorSchema.shape.kind.optional() };
+const repeatable = { request_id: requestIdSchema.optional() };
+const member = { ...wiki, user_id: z.guid().toLowerCase() };
 const done = z.object({});
 
 export const endpoints = {
@@ -107,7 +109,7 @@ export const endpoints = {
   createWiki: endpoint(
     "POST",
     "/api/wikis",
-    { ...wikiSettingsSchema.shape, visibility: visibilitySchema.default("team") },
+    { ...wikiSettingsSchema.shape, visibility: visibilitySchema.default("team"), ...repeatable },
     wikiSchema,
   ),
   readWiki: endpoint("GET", W, wiki, wikiSchema),
@@ -150,7 +152,7 @@ export const endpoints = {
   applyChange: endpoint(
     "POST",
     `${W}/changes`,
-    { ...wiki, ...changeRequestSchema.shape },
+    { ...wiki, ...httpChangeRequestSchema.shape },
     changeResultSchema,
   ),
   listChanges: endpoint(
@@ -188,16 +190,16 @@ export const endpoints = {
   addMember: endpoint(
     "POST",
     `${W}/members`,
-    { ...wiki, handle: handleSchema, role: roleSchema },
+    { ...wiki, handle: handleSchema, role: roleSchema, ...repeatable },
     memberSchema,
   ),
   updateMember: endpoint(
     "PATCH",
     `${W}/members/:user_id`,
-    { ...wiki, user_id: z.guid(), role: roleSchema },
+    { ...member, role: roleSchema },
     memberSchema,
   ),
-  removeMember: endpoint("DELETE", `${W}/members/:user_id`, { ...wiki, user_id: z.guid() }, done),
+  removeMember: endpoint("DELETE", `${W}/members/:user_id`, member, done),
 
   listConnections: endpoint(
     "GET",
@@ -208,7 +210,7 @@ export const endpoints = {
   createConnection: endpoint(
     "POST",
     `${W}/connections`,
-    { ...wiki, ...connectionSettingsSchema.shape },
+    { ...wiki, ...connectionSettingsSchema.shape, ...repeatable },
     connectionSchema.extend({ token: z.string() }),
   ),
   revokeConnection: endpoint(

@@ -8,6 +8,7 @@ export const LIMITS = {
   treeDepth: 64,
   operationsPerChange: 500,
   nodesAddedPerChange: 5000,
+  waitingWrites: 100,
   editsPerPatch: 100,
   noteCharacters: 500,
   outlineDepth: 5,

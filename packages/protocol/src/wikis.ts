@@ -16,7 +16,10 @@ export const slugSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(new RegExp(`^[a-z0-9-]{${min},${max}}$`), `must be ${min} to ${max} of a-z, 0-9 and "-"`);
+  .regex(
+    new RegExp(`^(?!-+$)[a-z0-9-]{${min},${max}}$`),
+    `must be ${min} to ${max} of a-z, 0-9 and "-", with at least one letter or digit`,
+  );
 
 export const wikiSettingsSchema = z.strictObject({
   title: lineOfText(LIMITS.wikiTitleCharacters),
@@ -61,6 +64,8 @@ export const connectionSchema = z.object({
   created_at: z.string(),
   last_used_at: z.string().nullable(),
   revoked_at: z.string().nullable(),
+  /** The owner who made it, with whose ownership it ends. Null from before makers were recorded. */
+  created_by: memberSchema.pick({ user_id: true, display_name: true }).nullable().default(null),
 });
 export type Connection = z.infer<typeof connectionSchema>;
 

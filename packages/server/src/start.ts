@@ -1,5 +1,7 @@
 import { pino, type Logger } from "pino";
+import { dropOldPlaces } from "./accounts/guesses";
 import { dropExpiredAttempts } from "./accounts/rate-limit";
+import { dropExpiredSessions } from "./accounts/sessions";
 import { storedSignUpCode } from "./accounts/sign-up";
 import { connectDatabase } from "./database/connect";
 import { migrate } from "./database/migrate";
@@ -7,8 +9,8 @@ import { createApp } from "./http/app";
 import type { ServerContext } from "./http/context";
 import { logFailure } from "./http/failures";
 import { listen } from "./http/listen";
-import { dropExpiredGrants } from "./oauth/expiry";
-import { dropExpiredRequests } from "./tree/write/write-once";
+import { dropExpiredGrants } from "./grants/expiry";
+import { dropExpiredRequests } from "./tree/write/once";
 import type { RequestListener } from "node:http";
 
 export interface ServerOptions {
@@ -37,6 +39,8 @@ async function tidy({ db, logger }: ServerContext): Promise<void> {
   try {
     await dropExpiredRequests(db);
     await dropExpiredAttempts(db);
+    await dropExpiredSessions(db);
+    await dropOldPlaces(db);
     await dropExpiredGrants(db);
   } catch (error) {
     logFailure(logger, error);

@@ -14,27 +14,41 @@ export interface Access {
   actor: Actor;
   role: Role;
   wiki: WikiRecord;
+  /** The session by which a person came in. */
+  sessionHash?: string;
+  /** Fires when nobody is left to hear the answer. */
+  hungUp?: AbortSignal;
 }
 
 const EVERYONE: readonly Role[] = ["owner", "editor", "viewer"];
 
-/** Who may do what. Every door asks here. */
+/** Who may do what. Every feature asks here. */
 const PERMISSIONS = {
   read: { roles: EVERYONE, agents: true, what: "read this wiki" },
   keep_queries: { roles: EVERYONE, agents: false, what: "keep recent queries" },
   write: { roles: ["owner", "editor"], agents: true, what: "change this wiki" },
   restore: { roles: ["owner"], agents: false, what: "restore or undo" },
+  leave: { roles: EVERYONE, agents: false, what: "leave this wiki" },
+  disconnect: { roles: EVERYONE, agents: true, what: "give up a connection" },
   manage: { roles: ["owner"], agents: false, what: "manage this wiki" },
 } satisfies Record<string, { roles: readonly Role[]; agents: boolean; what: string }>;
 
 export type Action = keyof typeof PERMISSIONS;
 
-export function isAllowed({ actor, role }: Access, action: Action): boolean {
+/** Whether it may take someone's access away, and so waits for no edit. */
+export function changesAccess(action: Action): boolean {
+  return action === "manage" || action === "leave" || action === "disconnect";
+}
+
+export function isAllowed(
+  { actor, role }: Pick<Access, "actor" | "role">,
+  action: Action,
+): boolean {
   const { roles, agents } = PERMISSIONS[action];
   return (agents || actor.kind === "user") && roles.some((allowed) => allowed === role);
 }
 
-export function requirePermission(access: Access, action: Action): void {
+export function requirePermission(access: Pick<Access, "actor" | "role">, action: Action): void {
   if (isAllowed(access, action)) return;
   const { agents, what } = PERMISSIONS[action];
   if (access.actor.kind === "user") {

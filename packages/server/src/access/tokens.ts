@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash, createHmac, randomBytes } from "node:crypto";
 
 type SecretKind = "session" | "agent" | "refresh" | "code" | "client";
 
@@ -7,12 +7,9 @@ export function newSecret(kind: SecretKind, bytes: Buffer = randomBytes(32)): st
   return `aiwiki_${kind}_${bytes.toString("base64url")}`;
 }
 
-export function newSessionToken(): string {
-  return newSecret("session");
-}
-
-export function newAgentToken(): string {
-  return newSecret("agent");
+/** A secret that can be given again to whoever holds `key`, without being stored. */
+export function deriveSecret(kind: SecretKind, key: string, purpose: string): string {
+  return newSecret(kind, createHmac("sha256", key).update(purpose).digest());
 }
 
 export function isAgentToken(token: string): boolean {

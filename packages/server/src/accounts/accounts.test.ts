@@ -2,6 +2,7 @@ import { createWikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect, test } from "vitest";
 import { databaseContents } from "../testing/database-contents";
+import { codeOf } from "../testing/outcome";
 import { serverForFile } from "../testing/server-for-file";
 import { STAND_IN_TOKEN } from "../testing/stand-in";
 import { createTestWiki, signUpPerson, TEST_PASSWORD } from "../testing/test-wiki";
@@ -13,11 +14,6 @@ const clientWith = (token, url = server.url, timeoutMs = 60_000) =>
   createWikiClient({ server: url, token, timeoutMs });
 const signIn = (handle, password = TEST_PASSWORD) =>
   clientWith().call(endpoints.signIn, { handle, password });
-const codeOf = (call) =>
-  call.then(
-    () => "ok",
-    (error) => error.code,
-  );
 
 test("a handle is the same whatever its case, accents, spaces or @", async () => {
   const { user } = await signUpPerson(server, " João ");

@@ -1,30 +1,44 @@
-import { handleSchema, newPasswordSchema, type User } from "@aiwiki/protocol/accounts";
+import { handleSchema, newPasswordSchema } from "@aiwiki/protocol/accounts";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { z } from "zod";
 import { type Caller, requirePerson } from "../access/authenticate";
 import type { Database } from "../database/connect";
 import { readInput } from "../read-input";
-import { hashPassword } from "./password-hash";
-import { forgetAttempts } from "./rate-limit";
-import { checkPassword, FAILED_SIGN_INS } from "./sessions";
-import { foldHandle, requireUser } from "./users";
+import { forgetGuesses, limitGuess } from "./guesses";
+import { hashPassword, matchesPassword } from "./password-hash";
+import { readAccount, requireUser } from "./users";
 
-/** Whoever knew the old password is signed out. */
+function wrongPassword(): WikiError {
+  return new WikiError("wrong_password", "The current password is wrong.", { field: "password" });
+}
+
+/** Whoever knew the old password is signed out, but for the session that is changing it. */
 async function setPassword(
   db: Database,
-  user: User,
+  userId: string,
   password: string,
-  keptTokenHash = "",
-): Promise<void> {
-  const hash = await hashPassword(password);
-  await db.transaction().execute(async (trx) => {
-    await trx.updateTable("users").set({ password_hash: hash }).where("id", "=", user.id).execute();
+  changer?: { tokenHash: string; oldHash: string },
+): Promise<boolean> {
+  const password_hash = await hashPassword(password);
+  return db.transaction().execute(async (trx) => {
+    const user = await trx
+      .updateTable("users")
+      .set({ password_hash })
+      .where("id", "=", userId)
+      // A change that began before a reset must not undo it.
+      .$if(changer !== undefined, (query) =>
+        query.where("password_hash", "=", changer?.oldHash ?? ""),
+      )
+      .returning("handle")
+      .executeTakeFirst();
+    if (!user) return false;
     await trx
       .deleteFrom("sessions")
-      .where("user_id", "=", user.id)
-      .where("token_hash", "<>", keptTokenHash)
+      .where("user_id", "=", userId)
+      .where("token_hash", "<>", changer?.tokenHash ?? "")
       .execute();
-    await forgetAttempts(trx, FAILED_SIGN_INS, foldHandle(user.handle));
+    await forgetGuesses(trx, user.handle);
+    return true;
   });
 }
 
@@ -34,15 +48,18 @@ export async function changePassword(
   password: string,
   newPassword: string,
 ): Promise<void> {
-  const { handle } = await db
-    .selectFrom("users")
-    .select("handle")
-    .where("id", "=", requirePerson(caller))
-    .executeTakeFirstOrThrow();
-  const user = await checkPassword(db, handle, password);
-  if (!user)
-    throw new WikiError("wrong_password", "The current password is wrong.", { field: "password" });
-  await setPassword(db, user, newPassword, caller.tokenHash);
+  const userId = requirePerson(caller);
+  const account = await readAccount(db, userId);
+  const { tokenHash } = caller;
+  const guess = { handle: account.user.handle, account, place: { sessionHash: tokenHash } };
+  const isChanged = await limitGuess(db, guess, async () => {
+    const oldHash = account.passwordHash;
+    const isOld = await matchesPassword(password, oldHash);
+    if (isOld && (await setPassword(db, userId, newPassword, { tokenHash, oldHash }))) return true;
+    // A repeat after a lost reply finds the new password in place.
+    return matchesPassword(newPassword, (await readAccount(db, userId)).passwordHash);
+  });
+  if (!isChanged) throw wrongPassword();
 }
 
 const resetSchema = z.object({ handle: handleSchema, password: newPasswordSchema });
@@ -50,5 +67,5 @@ const resetSchema = z.object({ handle: handleSchema, password: newPasswordSchema
 /** For the server's operator, who needs no old password. */
 export async function resetPassword(db: Database, handle: string, password: string): Promise<void> {
   const input = readInput(resetSchema, { handle, password });
-  await setPassword(db, await requireUser(db, input.handle), input.password);
+  await setPassword(db, (await requireUser(db, input.handle)).id, input.password);
 }

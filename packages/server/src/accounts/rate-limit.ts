@@ -9,12 +9,16 @@ export interface RateLimit {
   seconds: number;
 }
 
+function keyOf(limit: RateLimit, subject: string): string {
+  return `${limit.what}:${subject}`;
+}
+
 /** Counts one attempt for `subject`, in Postgres so that all servers share the count, and refuses past the limit. */
 export async function countAttempt(db: Database, limit: RateLimit, subject: string): Promise<void> {
   const [row] = await rowsOf(
     db,
     sql<{ count: number; wait: number }>`
-    insert into rate_limits as r values (${`${limit.what}:${subject}`}, 1, now() + make_interval(secs => ${limit.seconds}))
+    insert into rate_limits as r values (${keyOf(limit, subject)}, 1, now() + make_interval(secs => ${limit.seconds}))
     on conflict (key) do update set
       count = case when r.resets_at <= now() then 1 else r.count + 1 end,
       resets_at = case when r.resets_at <= now() then excluded.resets_at else r.resets_at end
@@ -29,12 +33,23 @@ export async function countAttempt(db: Database, limit: RateLimit, subject: stri
   }
 }
 
+/** Takes back one attempt that turned out well, and leaves the others counted. */
+export async function refundAttempt(
+  db: Database,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await sql`update rate_limits set count = count - 1 where key = ${keyOf(limit, subject)} and count > 0`.execute(
+    db,
+  );
+}
+
 export async function forgetAttempts(
   db: Database,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  await sql`delete from rate_limits where key = ${`${limit.what}:${subject}`}`.execute(db);
+  await sql`delete from rate_limits where key = ${keyOf(limit, subject)}`.execute(db);
 }
 
 export async function dropExpiredAttempts(db: Database): Promise<void> {

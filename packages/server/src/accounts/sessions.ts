@@ -1,50 +1,57 @@
-import type { Session, User } from "@aiwiki/protocol/accounts";
+import type { Session } from "@aiwiki/protocol/accounts";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { hashToken, newSessionToken } from "../access/tokens";
+import { sql } from "kysely";
+import { type Caller, requirePerson, SESSIONS_KEPT_SINCE } from "../access/authenticate";
+import { hashToken, newSecret } from "../access/tokens";
 import type { Database } from "../database/connect";
+import { limitGuess, rememberPlace } from "./guesses";
 import { hashPassword, matchesPassword } from "./password-hash";
-import { countAttempt, forgetAttempts, type RateLimit } from "./rate-limit";
-import { findAccount, foldHandle } from "./users";
+import { type Account, findAccount } from "./users";
 
-export const FAILED_SIGN_INS: RateLimit = { what: "failed sign-ins", attempts: 10, seconds: 300 };
-
-/** The user with this handle and password, if there is one. Guesses are limited per handle. */
-export async function checkPassword(
-  db: Database,
-  handle: string,
-  password: string,
-): Promise<User | undefined> {
-  // Counted before the check, so that guesses sent all at once are limited too.
-  await countAttempt(db, FAILED_SIGN_INS, foldHandle(handle));
-  const account = await findAccount(db, handle);
-  if (!account) {
-    // Takes as long as a wrong password, so the time doesn't tell which handles exist.
-    await hashPassword(password);
-    return undefined;
-  }
-  if (!(await matchesPassword(password, account.passwordHash))) return undefined;
-  await forgetAttempts(db, FAILED_SIGN_INS, foldHandle(handle));
-  return account.user;
+function wrongCredentials(): WikiError {
+  return new WikiError("wrong_credentials", "The handle or the password is wrong.");
 }
 
+/**
+ * Starts a session only while the password is still the one that was checked. The row lock makes a
+ * change of password either come first, or wait and then end this session with the others.
+ */
 export async function startSession(
   db: Database,
-  user: User,
-  token = newSessionToken(),
+  { user, passwordHash }: Account,
+  token = newSecret("session"),
 ): Promise<Session> {
-  await db
-    .insertInto("sessions")
-    .values({ token_hash: hashToken(token), user_id: user.id })
-    .execute();
+  const { numAffectedRows } = await sql`
+    insert into sessions (token_hash, user_id)
+    select ${hashToken(token)}, id from users
+    where id = ${user.id} and password_hash = ${passwordHash} for share`.execute(db);
+  if (numAffectedRows === 0n) throw wrongCredentials();
   return { token, user };
 }
 
-export async function signIn(db: Database, handle: string, password: string): Promise<Session> {
-  const user = await checkPassword(db, handle, password);
-  if (!user) throw new WikiError("wrong_credentials", "The handle or the password is wrong.");
-  return startSession(db, user);
+export async function signIn(
+  db: Database,
+  { handle, password }: { handle: string; password: string },
+  address: string,
+): Promise<Session> {
+  const account = await findAccount(db, handle);
+  const isRight = await limitGuess(db, { handle, account, place: { address } }, async () => {
+    if (account) return matchesPassword(password, account.passwordHash);
+    // Takes as long as a wrong password, so the time doesn't tell which handles exist.
+    await hashPassword(password);
+    return false;
+  });
+  if (!account || !isRight) throw wrongCredentials();
+  const session = await startSession(db, account);
+  await rememberPlace(db, account.user.id, address);
+  return session;
 }
 
-export async function endSession(db: Database, tokenHash: string): Promise<void> {
-  await db.deleteFrom("sessions").where("token_hash", "=", tokenHash).execute();
+export async function signOut(db: Database, caller: Caller): Promise<void> {
+  requirePerson(caller);
+  await db.deleteFrom("sessions").where("token_hash", "=", caller.tokenHash).execute();
+}
+
+export async function dropExpiredSessions(db: Database): Promise<void> {
+  await db.deleteFrom("sessions").where("last_used_at", "<=", SESSIONS_KEPT_SINCE).execute();
 }

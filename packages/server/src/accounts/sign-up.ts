@@ -4,10 +4,11 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import type { z } from "zod";
 import { hashToken } from "../access/tokens";
 import type { Database } from "../database/connect";
+import { rememberPlace } from "./guesses";
 import { hashPassword } from "./password-hash";
 import { countAttempt, forgetAttempts, type RateLimit } from "./rate-limit";
-import { startSession } from "./sessions";
-import { createUser } from "./users";
+import { signIn, startSession } from "./sessions";
+import { createAccount, findAccount } from "./users";
 
 export interface SignUpPolicy {
   code: string;
@@ -15,6 +16,7 @@ export interface SignUpPolicy {
 }
 
 const WRONG_CODES: RateLimit = { what: "wrong sign-up codes", attempts: 30, seconds: 300 };
+const OPEN_SIGN_UPS: RateLimit = { what: "sign-ups", attempts: 40, seconds: 300 };
 
 /** The code that was generated at the first start. Servers that start together agree on one. */
 export async function storedSignUpCode(db: Database): Promise<string> {
@@ -45,17 +47,36 @@ async function requireCode(
   await forgetAttempts(db, WRONG_CODES, remoteAddress);
 }
 
+/** A repeat after a lost reply finds the handle taken, with that very spelling and password. */
+async function repeatSignUp(
+  db: Database,
+  credentials: { handle: string; password: string },
+  remoteAddress: string,
+): Promise<Session> {
+  try {
+    const holder = await findAccount(db, credentials.handle);
+    if (holder?.user.handle === credentials.handle)
+      return await signIn(db, credentials, remoteAddress);
+  } catch (error) {
+    const isRefused = error instanceof WikiError && [401, 429].includes(error.status);
+    if (!isRefused) throw error;
+  }
+  throw new WikiError("handle_taken", "That handle is taken. Choose another, or sign in.", {
+    field: "handle",
+  });
+}
+
 export async function signUp(
   db: Database,
   policy: SignUpPolicy,
   { handle, password, code = "", display_name = handle }: z.infer<typeof signUpSchema>,
   remoteAddress: string,
 ): Promise<Session> {
-  if (!policy.isOpen) await requireCode(db, policy, code, remoteAddress);
-  const passwordHash = await hashPassword(password);
-  return db
-    .transaction()
-    .execute(async (trx) =>
-      startSession(trx, await createUser(trx, { handle, display_name }, passwordHash)),
-    );
+  await (policy.isOpen
+    ? countAttempt(db, OPEN_SIGN_UPS, remoteAddress)
+    : requireCode(db, policy, code, remoteAddress));
+  const account = await createAccount(db, { handle, display_name }, await hashPassword(password));
+  if (!account) return repeatSignUp(db, { handle, password }, remoteAddress);
+  await rememberPlace(db, account.user.id, remoteAddress);
+  return startSession(db, account);
 }

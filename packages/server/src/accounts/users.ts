@@ -14,15 +14,29 @@ export function foldHandle(handle: string): string {
   return foldText(handle).replace(/\p{M}/gu, "");
 }
 
-export async function findAccount(db: Database, handle: string): Promise<Account | undefined> {
+async function findBy(
+  db: Database,
+  column: "id" | "auth_subject",
+  value: string,
+): Promise<Account | undefined> {
   const row = await db
     .selectFrom("users")
     .select(["id", "handle", "display_name", "password_hash"])
-    .where("auth_subject", "=", foldHandle(handle))
+    .where(column, "=", value)
     .executeTakeFirst();
   if (!row) return undefined;
   const { password_hash: passwordHash, ...user } = row;
   return { user, passwordHash };
+}
+
+export function findAccount(db: Database, handle: string): Promise<Account | undefined> {
+  return findBy(db, "auth_subject", foldHandle(handle));
+}
+
+export async function readAccount(db: Database, userId: string): Promise<Account> {
+  const account = await findBy(db, "id", userId);
+  if (!account) throw new Error("Accounts are never removed");
+  return account;
 }
 
 export async function requireUser(db: Database, handle: string): Promise<User> {
@@ -35,11 +49,12 @@ export async function requireUser(db: Database, handle: string): Promise<User> {
   );
 }
 
-export async function createUser(
+/** Gives nothing where the handle is taken. */
+export async function createAccount(
   db: Database,
   profile: Omit<User, "id">,
   passwordHash: string,
-): Promise<User> {
+): Promise<Account | undefined> {
   const user = await db
     .insertInto("users")
     .values({
@@ -51,8 +66,5 @@ export async function createUser(
     .onConflict((conflict) => conflict.column("auth_subject").doNothing())
     .returning(["id", "handle", "display_name"])
     .executeTakeFirst();
-  if (user) return user;
-  throw new WikiError("handle_taken", "That handle is taken. Choose another, or sign in.", {
-    field: "handle",
-  });
+  return user && { user, passwordHash };
 }

@@ -5,12 +5,16 @@ import { consentRequestAt, ManualClient } from "../testing/oauth-client";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki, signUpPerson, TEST_PASSWORD } from "../testing/test-wiki";
 import { startSession } from "../accounts/sessions";
+import { readAccount } from "../accounts/users";
 import { API_ROUTES } from "./router";
 
 const server = await serverForFile();
 const people = {};
 for (const name of ["owner", "editor", "viewer", "outsider", "guest"])
   people[name] = await signUpPerson(server, name);
+
+const sessionOf = async ({ user }) =>
+  startSession(server.db, await readAccount(server.db, user.id));
 
 const ACTORS = [
   "owner",
@@ -82,7 +86,8 @@ const ROUTES = [
   [`GET ${W}/members`, OWNERS],
   [`POST ${W}/members`, OWNERS, () => ({ handle: "guest", role: "viewer" })],
   [`PATCH ${W}/members/:user_id`, OWNERS, () => ({ role: "editor" })],
-  [`DELETE ${W}/members/:user_id`, OWNERS],
+  // The member in question is the viewer, who may leave.
+  [`DELETE ${W}/members/:user_id`, { ...OWNERS, viewer: 200 }],
   [`GET ${W}/connections`, OWNERS],
   [`POST ${W}/connections`, OWNERS, () => ({ name: "New", scope: "read" })],
   [`DELETE ${W}/connections/:connection_id`, OWNERS],
@@ -137,7 +142,7 @@ async function send(token, method, path, input) {
 
 /** A new wiki for each cell, so that no call is coloured by an earlier one. */
 async function sceneFor(actor) {
-  const { token: ownerToken } = await startSession(server.db, people.owner.user);
+  const { token: ownerToken } = await sessionOf(people.owner);
   const owner = {
     ...people.owner,
     client: createWikiClient({ server: server.url, token: ownerToken }),
@@ -158,7 +163,7 @@ async function sceneFor(actor) {
   const connection = await home.createToken(actor === "read agent" ? "read" : "read_write");
   if (actor === "revoked agent")
     await send(ownerToken, "DELETE", `/api/wikis/${wiki.id}/connections/${connection.id}`);
-  const personToken = people[actor] && (await startSession(server.db, people[actor].user)).token;
+  const personToken = people[actor] && (await sessionOf(people[actor])).token;
   return {
     token: actor.endsWith("agent") ? connection.token : personToken,
     wiki_id: wiki.id,

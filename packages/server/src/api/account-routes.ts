@@ -1,11 +1,11 @@
 import { signUpPath } from "@aiwiki/protocol/addresses";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-
 import { requirePerson } from "../access/authenticate";
 import { changePassword } from "../accounts/passwords";
-import { endSession, signIn } from "../accounts/sessions";
+import { signIn, signOut } from "../accounts/sessions";
 import { signUp } from "../accounts/sign-up";
 import { pingDatabase } from "../database/connect";
+import { addressOf } from "../http/context";
 import { VERSION } from "../version";
 import { callerRoute, openRoute, type Route } from "./route";
 
@@ -15,12 +15,11 @@ export const accountRoutes: Route[] = [
     return { name: "aiwiki" as const, version: VERSION, open_sign_up: context.signUp.isOpen };
   }),
   openRoute(endpoints.signUp, ({ db, context, input, request }) =>
-    signUp(db, context.signUp, input, request.ip ?? ""),
+    signUp(db, context.signUp, input, addressOf(request)),
   ),
-  openRoute(endpoints.signIn, ({ db, input }) => signIn(db, input.handle, input.password)),
+  openRoute(endpoints.signIn, ({ db, input, request }) => signIn(db, input, addressOf(request))),
   callerRoute(endpoints.signOut, async ({ db, caller }) => {
-    requirePerson(caller);
-    await endSession(db, caller.tokenHash);
+    await signOut(db, caller);
     return {};
   }),
   callerRoute(endpoints.changePassword, async ({ db, caller, input }) => {

@@ -1,7 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { requirePerson } from "../access/authenticate";
-import { readAuthorizationRequest, toConsent } from "../oauth/authorization-request";
-import { approveRequest } from "../oauth/codes";
+import { readAuthorizationRequest, toConsent } from "../grants/authorization-request";
+import { approveRequest } from "../grants/codes";
 import { callerRoute, type Route, wikiRoute } from "./route";
 
 export const consentRoutes: Route[] = [
@@ -9,8 +9,8 @@ export const consentRoutes: Route[] = [
     requirePerson(caller);
     return toConsent(await readAuthorizationRequest(db, origin, input.request));
   }),
-  wikiRoute(endpoints.giveConsent, "manage", async ({ db, wikiId, origin, input }) => {
+  wikiRoute(endpoints.giveConsent, "manage", async ({ db, access, origin, input }) => {
     const request = await readAuthorizationRequest(db, origin, input.request);
-    return { redirect_url: await approveRequest(db, request, wikiId, input.scope) };
+    return { redirect_url: await approveRequest(db, access, request, input.scope) };
   }),
 ];

@@ -6,7 +6,7 @@ import type { z } from "zod";
 import { authenticate, type Caller, wikiNotFound } from "../access/authenticate";
 import { type Access, type Action, requirePermission } from "../access/permissions";
 import type { Database } from "../database/connect";
-import { bearerToken, originOf, type ServerContext } from "../http/context";
+import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { readJsonBody, readSmallJsonBody } from "../http/json-body";
 import { isRecord, readInput } from "../read-input";
 
@@ -49,7 +49,7 @@ function withoutNulls(fields: Record<string, unknown>): Record<string, unknown> 
 
 function defineRoute<Input extends z.ZodObject, Output extends z.ZodType, Extra>(
   endpoint: Endpoint<Input, Output>,
-  admit: (db: Database, request: Request) => Promise<Extra>,
+  admit: (db: Database, request: Request, response: Response) => Promise<Extra>,
   readBody: typeof readJsonBody,
   handle: Handler<Input, Output, Extra>,
 ): Route {
@@ -57,7 +57,7 @@ function defineRoute<Input extends z.ZodObject, Output extends z.ZodType, Extra>
     endpoint,
     async answer(context, request, response) {
       const { db } = context;
-      const extra = await admit(db, request);
+      const extra = await admit(db, request, response);
       const fields: unknown = takesBody(endpoint.method)
         ? ((await readBody(request, response)) ?? {})
         : request.query;
@@ -107,6 +107,7 @@ export function wikiRoute<Input extends z.ZodObject, Output extends z.ZodType>(
   async function admit(
     db: Database,
     request: Request,
+    response: Response,
   ): Promise<{ access: Access; wikiId: string }> {
     const { access } = await authenticate(
       db,
@@ -115,7 +116,7 @@ export function wikiRoute<Input extends z.ZodObject, Output extends z.ZodType>(
     );
     if (!access) throw wikiNotFound();
     requirePermission(access, action);
-    return { access, wikiId: access.wiki.id };
+    return { access: { ...access, hungUp: hangUpSignal(response) }, wikiId: access.wiki.id };
   }
   return defineRoute(endpoint, admit, readJsonBody, handle);
 }

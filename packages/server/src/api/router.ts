@@ -1,5 +1,6 @@
-import { type RequestHandler, Router } from "express";
+import { Router } from "express";
 import type { ServerContext } from "../http/context";
+import { allowAnyOrigin } from "../http/cors";
 import { accountRoutes } from "./account-routes";
 import { consentRoutes } from "./consent-routes";
 import { exportRoutes } from "./export-routes";
@@ -18,19 +19,6 @@ export const API_ROUTES: readonly Route[] = [
 ];
 
 const METHODS = { GET: "get", POST: "post", PATCH: "patch", DELETE: "delete" } as const;
-
-/** Any origin may call: authority lies in a token that the page must hold, never in a cookie. */
-export const allowAnyOrigin: RequestHandler = (request, response, next) => {
-  response.setHeader("Access-Control-Allow-Origin", "*");
-  response.setHeader("Cache-Control", "no-store");
-  if (request.method !== "OPTIONS") return next();
-  response.set({
-    "Access-Control-Allow-Methods": "GET, POST, PATCH, DELETE",
-    "Access-Control-Allow-Headers": "Authorization, Content-Type",
-    "Access-Control-Max-Age": "7200",
-  });
-  response.status(204).end();
-};
 
 export function apiRouter(context: ServerContext): Router {
   const router = Router();

@@ -3,7 +3,8 @@ import type { Wiki } from "@aiwiki/protocol/wikis";
 import { requirePerson } from "../access/authenticate";
 import type { Access } from "../access/permissions";
 import { createConnection, listConnections, revokeConnection } from "../connections/connections";
-import { addMember, listMembers, setMemberRole } from "../members/members";
+import { bearerToken } from "../http/context";
+import { addMember, listMembers, removeMember, setMemberRole } from "../members/members";
 import { createWiki, deleteWiki, listWikis, updateWiki } from "../wikis/wikis";
 import { callerRoute, type Route, wikiRoute } from "./route";
 
@@ -27,28 +28,26 @@ export const wikiRoutes: Route[] = [
     return {};
   }),
 
-  wikiRoute(endpoints.listMembers, "manage", async ({ db, wikiId }) => ({
-    members: await listMembers(db, wikiId),
+  wikiRoute(endpoints.listMembers, "manage", async ({ db, access }) => ({
+    members: await listMembers(db, access),
   })),
-  wikiRoute(endpoints.addMember, "manage", ({ db, wikiId, input }) =>
-    addMember(db, wikiId, input.handle, input.role),
+  wikiRoute(endpoints.addMember, "manage", ({ db, access, input }) => addMember(db, access, input)),
+  wikiRoute(endpoints.updateMember, "manage", ({ db, access, input }) =>
+    setMemberRole(db, access, input.user_id, input.role),
   ),
-  wikiRoute(endpoints.updateMember, "manage", ({ db, wikiId, input }) =>
-    setMemberRole(db, wikiId, input.user_id, input.role),
-  ),
-  wikiRoute(endpoints.removeMember, "manage", async ({ db, wikiId, input }) => {
-    await setMemberRole(db, wikiId, input.user_id, null);
+  wikiRoute(endpoints.removeMember, "leave", async ({ db, access, input }) => {
+    await removeMember(db, access, input.user_id);
     return {};
   }),
 
-  wikiRoute(endpoints.listConnections, "manage", async ({ db, wikiId }) => ({
-    connections: await listConnections(db, wikiId),
+  wikiRoute(endpoints.listConnections, "manage", async ({ db, access }) => ({
+    connections: await listConnections(db, access),
   })),
-  wikiRoute(endpoints.createConnection, "manage", ({ db, wikiId, input }) =>
-    createConnection(db, wikiId, input),
+  wikiRoute(endpoints.createConnection, "manage", ({ db, access, input, request }) =>
+    createConnection(db, access, input, bearerToken(request) ?? ""),
   ),
-  wikiRoute(endpoints.revokeConnection, "manage", async ({ db, wikiId, input }) => {
-    await revokeConnection(db, wikiId, input.connection_id);
+  wikiRoute(endpoints.revokeConnection, "manage", async ({ db, access, input }) => {
+    await revokeConnection(db, access, input.connection_id);
     return {};
   }),
 ];

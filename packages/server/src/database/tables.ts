@@ -3,10 +3,7 @@ import type { Generated } from "kysely";
 import type { ContentTables } from "./content-tables";
 import type { Timestamp } from "./timestamp";
 
-/**
- * The tables that the query builder knows. Those that are only reached in SQL, in sets, are not
- * repeated here. A feature with tables of its own adds them with `db.withTables`.
- */
+/** Every table: those of accounts and access here, and those of a wiki's content. */
 export interface Tables extends ContentTables {
   settings: { name: string; value: string };
   users: {
@@ -18,7 +15,15 @@ export interface Tables extends ContentTables {
     password_hash: string;
     created_at: Generated<Timestamp>;
   };
-  sessions: { token_hash: string; user_id: string; created_at: Generated<Timestamp> };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    created_at: Generated<Timestamp>;
+    last_used_at: Generated<Timestamp>;
+  };
+  /** The network addresses from which a person has signed in. */
+  sign_in_places: { user_id: string; address_hash: string; last_used_at: Generated<Timestamp> };
+  rate_limits: { key: string; count: number; resets_at: Timestamp };
   wikis: {
     id: string;
     slug: string;
@@ -44,6 +49,43 @@ export interface Tables extends ContentTables {
     created_at: Generated<Timestamp>;
     last_used_at: Timestamp | null;
     revoked_at: Timestamp | null;
+    /** The owner who made it. Null from before makers were recorded. */
+    created_by: string | null;
+  };
+  /** Access tokens that a refresh has replaced, on which calls may still be in flight. */
+  replaced_access_tokens: { token_hash: string; connection_id: string; expires_at: Timestamp };
+  oauth_clients: {
+    id: string;
+    name: string;
+    redirect_uris: string[];
+    /** Null for a public client, which has only PKCE and its refresh token to show. */
+    secret_hash: string | null;
+    /** Null once an owner has approved it. */
+    expires_at: Timestamp | null;
+  };
+  /** An owner's approval, waiting for its client. */
+  oauth_codes: {
+    code_hash: string;
+    client_id: string;
+    wiki_id: string;
+    /** Null only for one that was redeemed before approvers were recorded. */
+    approved_by: string | null;
+    scope: Scope;
+    redirect_uri: string;
+    code_challenge: string;
+    expires_at: Timestamp;
+    spent_at: Timestamp | null;
+    /** The connection that it has already made. */
+    connection_id: string | null;
+  };
+  oauth_refresh_tokens: {
+    token_hash: string;
+    client_id: string;
+    connection_id: string;
+    expires_at: Timestamp;
+    spent_at: Timestamp | null;
+    /** With the spent token, gives the pair that replaced it. */
+    salt: string | null;
   };
   search_queries: {
     id: Generated<string>;

@@ -1,4 +1,5 @@
-import type { Request } from "express";
+import type { Request, Response } from "express";
+import ipaddr from "ipaddr.js";
 import type { Logger } from "pino";
 import type { SignUpPolicy } from "../accounts/sign-up";
 import type { Database } from "../database/connect";
@@ -23,4 +24,23 @@ export function originOf({ publicUrl }: ServerContext, request: Request): string
 
 export function bearerToken(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+}
+
+/** What limits are counted by. One subscriber has a whole /64 of IPv6, so that counts as one address. */
+export function addressOf({ ip = "" }: Request): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.kind() === "ipv4"
+    ? address.toString()
+    : address.toByteArray().slice(0, 8).join(".");
+}
+
+/** Fires if the caller's connection closes before the reply is sent. */
+export function hangUpSignal(response: Response): AbortSignal {
+  if (response.closed) return AbortSignal.abort();
+  const controller = new AbortController();
+  response.once("close", () => {
+    if (!response.writableFinished) controller.abort();
+  });
+  return controller.signal;
 }

@@ -1,9 +1,14 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Member, Role } from "@aiwiki/protocol/wikis";
+import { type Access, requirePermission } from "../access/permissions";
 import { requireUser } from "../accounts/users";
+import { revokeWhere } from "../connections/connections";
 import type { Database } from "../database/connect";
+import { once, type Repeatable } from "../tree/write/once";
+import type { LockedWiki } from "../tree/write/step";
+import { withLockedWiki } from "../tree/write/wiki-lock";
 
-export function listMembers(db: Database, wikiId: string): Promise<Member[]> {
+function readMembers(db: Database, wikiId: string): Promise<Member[]> {
   return db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.user_id")
@@ -13,12 +18,12 @@ export function listMembers(db: Database, wikiId: string): Promise<Member[]> {
     .execute();
 }
 
-export async function addMember(
-  db: Database,
-  wikiId: string,
-  givenHandle: string,
-  role: Role,
-): Promise<Member> {
+export function listMembers(db: Database, access: Access): Promise<Member[]> {
+  requirePermission(access, "manage");
+  return readMembers(db, access.wiki.id);
+}
+
+async function admit({ db, wikiId }: LockedWiki, givenHandle: string, role: Role): Promise<Member> {
   const { id: user_id, handle, display_name } = await requireUser(db, givenHandle);
   const added = await db
     .insertInto("memberships")
@@ -34,42 +39,65 @@ export async function addMember(
   );
 }
 
-/** Gives a member another role or, with null, removes them. The wiki always keeps an owner. */
+export function addMember(
+  db: Database,
+  access: Access,
+  request: { handle: string; role: Role } & Repeatable,
+): Promise<Member> {
+  return withLockedWiki(db, access, "manage", (wiki) =>
+    once(wiki, request, () => admit(wiki, request.handle, request.role)),
+  );
+}
+
+/** The wiki always keeps an owner, and an agent never outlasts the ownership that let it in. */
+async function endOwnership(wiki: LockedWiki, userId: string, members: Member[]): Promise<void> {
+  const successor = members.find((other) => other.role === "owner" && other.user_id !== userId);
+  if (!successor)
+    throw new WikiError("last_owner", "A wiki needs an owner. Make someone else an owner first.");
+  await wiki.db
+    .updateTable("wikis")
+    .set({ owner_id: successor.user_id })
+    .where("id", "=", wiki.wikiId)
+    .where("owner_id", "=", userId)
+    .execute();
+  await revokeWhere(wiki, "created_by", userId);
+}
+
+/** Finds a member who is about to have another role or, with null, none. */
+async function stepDown(wiki: LockedWiki, userId: string, role: Role | null): Promise<Member> {
+  const members = await readMembers(wiki.db, wiki.wikiId);
+  const member = members.find(({ user_id }) => user_id === userId);
+  if (!member) throw new WikiError("not_found", "That person is not a member of this wiki.");
+  if (member.role === "owner" && role !== "owner") await endOwnership(wiki, userId, members);
+  return member;
+}
+
 export function setMemberRole(
   db: Database,
-  wikiId: string,
+  access: Access,
   userId: string,
-  role: Role | null,
+  role: Role,
 ): Promise<Member> {
-  return db.transaction().execute(async (trx) => {
-    // Two owners who remove each other at once must not both succeed.
-    await trx.selectFrom("wikis").select("id").where("id", "=", wikiId).forNoKeyUpdate().execute();
-    const members = await listMembers(trx, wikiId);
-    const member = members.find(({ user_id }) => user_id === userId.toLowerCase());
-    if (!member) throw new WikiError("not_found", "That person is not a member of this wiki.");
-    if (member.role === "owner" && role !== "owner") {
-      const successor = members.find((other) => other.role === "owner" && other !== member);
-      if (!successor)
-        throw new WikiError(
-          "last_owner",
-          "A wiki needs an owner. Make someone else an owner first.",
-        );
-      await trx
-        .updateTable("wikis")
-        .set({ owner_id: successor.user_id })
-        .where("id", "=", wikiId)
-        .where("owner_id", "=", userId)
-        .execute();
-    }
-    await (
-      role === null
-        ? trx.deleteFrom("memberships").where("wiki_id", "=", wikiId).where("user_id", "=", userId)
-        : trx
-            .updateTable("memberships")
-            .set({ role })
-            .where("wiki_id", "=", wikiId)
-            .where("user_id", "=", userId)
-    ).execute();
-    return { ...member, role: role ?? member.role };
+  return withLockedWiki(db, access, "manage", async (wiki) => {
+    const member = await stepDown(wiki, userId, role);
+    await wiki.db
+      .updateTable("memberships")
+      .set({ role })
+      .where("wiki_id", "=", wiki.wikiId)
+      .where("user_id", "=", userId)
+      .execute();
+    return { ...member, role };
+  });
+}
+
+export function removeMember(db: Database, access: Access, userId: string): Promise<void> {
+  const action = userId === access.actor.id ? "leave" : "manage";
+  return withLockedWiki(db, access, action, async (wiki) => {
+    await stepDown(wiki, userId, null);
+    await wiki.db
+      .deleteFrom("memberships")
+      .where("wiki_id", "=", wiki.wikiId)
+      .where("user_id", "=", userId)
+      .execute();
   });
 }

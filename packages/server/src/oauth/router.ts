@@ -1,15 +1,17 @@
 import OAuth2Server from "@node-oauth/oauth2-server";
 import { type ErrorRequestHandler, type Request, type Response, Router, text } from "express";
 import type { Logger } from "pino";
-import { allowAnyOrigin } from "../api/router";
-import { originOf, type ServerContext } from "../http/context";
+import { allowAnyOrigin } from "../http/cors";
+import { addressOf, originOf, type ServerContext } from "../http/context";
 import { toRefusal } from "../http/failures";
 import { readSmallJsonBody } from "../http/json-body";
-import { packQuery, readAuthorizationRequest } from "./authorization-request";
-import { registerClient } from "./clients";
+import { type Language, languageOf } from "../http/language";
+import { packQuery, readAuthorizationRequest } from "../grants/authorization-request";
+import { registerClient } from "../grants/clients";
 import { PATHS, resourceMetadata, serverMetadata } from "./metadata";
-import { parametersOf } from "./parameters";
-import { refusal } from "./refusal";
+import { parametersOf } from "../grants/parameters";
+import { refusal } from "../grants/refusal";
+import { answerRevocation } from "./revocation-endpoint";
 import { answerTokenRequest } from "./token-endpoint";
 
 const CODES_BY_STATUS: Record<number, string> = {
@@ -48,16 +50,34 @@ function answerInOAuthForm(logger: Logger, badInputCode: string): ErrorRequestHa
   };
 }
 
-/** Anyone can register any address, so a fault is told to the person and never sent on to it. */
+const ADVICE: Record<Language, { badRequest: string; ourFault: string }> = {
+  en: {
+    badRequest: "Could not connect. Remove this wiki from your assistant and add it again.",
+    ourFault: "Could not connect, because the server is in trouble. Try again shortly.",
+  },
+  es: {
+    badRequest: "No se pudo conectar. Quita esta wiki de tu asistente y vuelve a añadirla.",
+    ourFault: "No se pudo conectar porque el servidor tiene problemas. Inténtalo en un momento.",
+  },
+  "pt-BR": {
+    badRequest:
+      "Não foi possível conectar. Remova esta wiki do seu assistente e adicione-a de novo.",
+    ourFault:
+      "Não foi possível conectar porque o servidor está com problemas. Tente daqui a pouco.",
+  },
+};
+
+/**
+ * Anyone can register any address, so a fault is told to the person and never sent on to it. The
+ * second line is for the client's maker, in the protocol's own words.
+ */
 function answerInPlainWords(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const { status, message } = toRefusal(logger, error);
-    response
-      .status(status)
-      .type("text")
-      .send(
-        `Could not connect. Remove this wiki from your assistant and add it again.\n\n${message}\n`,
-      );
+    const language = languageOf(request);
+    const advice = ADVICE[language][status < 500 ? "badRequest" : "ourFault"];
+    response.status(status).set("Content-Language", language).vary("Accept-Language");
+    response.type("text").send(`${advice}\n\n${message}\n`);
   };
 }
 
@@ -66,7 +86,7 @@ export function oauthRouter(context: ServerContext): Router {
   const { db, logger } = context;
   const router = Router();
   router.use(
-    [PATHS.resourceMetadata, PATHS.serverMetadata, PATHS.register, PATHS.token],
+    [PATHS.resourceMetadata, PATHS.serverMetadata, PATHS.register, PATHS.token, PATHS.revoke],
     allowAnyOrigin,
   );
 
@@ -79,7 +99,7 @@ export function oauthRouter(context: ServerContext): Router {
 
   router.post(PATHS.register, async (request, response) => {
     const body = await readSmallJsonBody(request, response);
-    response.status(201).json(await registerClient(db, body, request.ip ?? ""));
+    response.status(201).json(await registerClient(db, body, addressOf(request)));
   });
   router.use(PATHS.register, answerInOAuthForm(logger, "invalid_client_metadata"));
 
@@ -95,6 +115,10 @@ export function oauthRouter(context: ServerContext): Router {
     const form = parametersOf(await readForm(request, response));
     response.json(await answerTokenRequest(db, originOf(context, request), request.headers, form));
   });
-  router.use(PATHS.token, answerInOAuthForm(logger, "invalid_request"));
+  router.post(PATHS.revoke, async (request, response) => {
+    await answerRevocation(db, request.headers, parametersOf(await readForm(request, response)));
+    response.json({});
+  });
+  router.use([PATHS.token, PATHS.revoke], answerInOAuthForm(logger, "invalid_request"));
   return router;
 }

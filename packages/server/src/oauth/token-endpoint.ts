@@ -1,16 +1,16 @@
 import type { IncomingHttpHeaders } from "node:http";
 import OAuth2Server from "@node-oauth/oauth2-server";
 import type { Database } from "../database/connect";
-import { authenticateClient } from "./clients";
-import { type Code, findCode, redeemCode, spendCode } from "./codes";
-import { GRANT_TYPES, isOwnResource, OAUTH_SCOPES } from "./metadata";
+import { authenticateClient } from "../grants/clients";
+import { type Code, findCode, redeemCode, spendCode } from "../grants/codes";
+import { GRANT_TYPES, isOwnResource, OAUTH_SCOPES } from "../grants/offer";
 import {
   ACCESS_TOKEN_SECONDS,
   findRefreshToken,
   rotateTokens,
   type TokenPair,
-} from "./refresh-tokens";
-import { refusal } from "./refusal";
+} from "../grants/refresh-tokens";
+import { refusal } from "../grants/refusal";
 
 /** The library hands this back as the "user", once the request has passed all its checks. */
 interface Grant {

@@ -92,6 +92,11 @@ export class ManualClient {
     return this.#askForTokens({ grant_type: "refresh_token", refresh_token, ...fields });
   }
 
+  revoke(token: string, fields: Fields = {}, headers: Fields = {}): Promise<Reply> {
+    const body = new URLSearchParams({ client_id: this.id, token, ...fields });
+    return post(`${this.serverUrl}/oauth/revoke`, { headers, body });
+  }
+
   async connect(wiki: TestWiki, scope?: Scope): Promise<Reply> {
     return this.redeem(await this.getCode(wiki, scope));
   }

@@ -4,9 +4,9 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import express, { type Express } from "express";
 import { hashToken } from "../access/tokens";
 import { hashPassword } from "../accounts/password-hash";
-import { endSession, startSession } from "../accounts/sessions";
-import { createUser, findAccount } from "../accounts/users";
-import { allowAnyOrigin } from "../api/router";
+import { startSession } from "../accounts/sessions";
+import { createAccount, findAccount } from "../accounts/users";
+import { allowAnyOrigin } from "../http/cors";
 import { type AppOptions, createApp } from "../http/app";
 import type { ServerContext } from "../http/context";
 import { answerFailure } from "../http/failures";
@@ -47,11 +47,11 @@ export function standInApp(
       signInSchema,
       await readSmallJsonBody(request, response),
     );
-    const user =
-      (await findAccount(db, handle))?.user ??
-      (await createUser(db, { handle, display_name: handle }, await hashPassword(password)));
-    await endSession(db, hashToken(STAND_IN_TOKEN));
-    response.json(await startSession(db, user, STAND_IN_TOKEN));
+    const account =
+      (await findAccount(db, handle)) ??
+      (await createAccount(db, { handle, display_name: handle }, await hashPassword(password)));
+    await db.deleteFrom("sessions").where("token_hash", "=", hashToken(STAND_IN_TOKEN)).execute();
+    response.json(account && (await startSession(db, account, STAND_IN_TOKEN)));
   });
   app.use(createApp(context, options));
   app.use(answerFailure(context.logger));

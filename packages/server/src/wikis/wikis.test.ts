@@ -1,21 +1,19 @@
+import { createWikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect, test } from "vitest";
 import { databaseContents } from "../testing/database-contents";
+import { codeOf } from "../testing/outcome";
+import { visit } from "../testing/public-site";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../testing/test-wiki";
 
 const server = await serverForFile();
 const owner = await signUpPerson(server);
 const { client } = owner;
-const codeOf = (call) =>
-  call.then(
-    () => "ok",
-    (error) => error.code,
-  );
 
 test("a slug is checked, and stays with the wiki that first had it", async () => {
   const create = (slug) => codeOf(client.call(endpoints.createWiki, { title: "T", slug }));
-  for (const slug of ["ab", "a b c", "é-é", "x".repeat(41)])
+  for (const slug of ["ab", "a b c", "é-é", "---", "x".repeat(41)])
     expect(await create(slug)).toBe("invalid_input");
   const wiki = await createTestWiki(server, { slug: " First " }, owner);
   const rename = (slug) => client.call(endpoints.updateWiki, { wiki_id: wiki.id, slug });
@@ -47,6 +45,68 @@ test("deleting a wiki takes its slug to confirm, and leaves no row of it", async
   expect(JSON.stringify(await databaseContents(server.databaseUrl))).not.toMatch(
     new RegExp(`${wiki_id}|doomed`, "i"),
   );
+});
+
+test("a root that still has the wiki's name follows a rename, and one with its own doesn't", async () => {
+  const wiki = await createTestWiki(server, {}, owner);
+  const wiki_id = wiki.id;
+  await client.call(endpoints.updateWiki, { wiki_id, title: "Garden" });
+  expect(await wiki.read(wiki.rootId)).toMatchObject({ title: "Garden", version: 2 });
+  expect((await client.call(endpoints.exportWiki, { wiki_id })).files[0].path).toContain("Garden");
+
+  await wiki.change({ op: "rename", node_id: wiki.rootId, expected_version: 2, title: "Start" });
+  await client.call(endpoints.updateWiki, { wiki_id, title: "Orchard" });
+  expect((await wiki.read(wiki.rootId)).title).toBe("Start");
+});
+
+test("whoever is using a wiki as it is deleted finds it gone, and nothing of it stays", async () => {
+  const guest = await signUpPerson(server);
+  for (let round = 0; round < 6; round++) {
+    const wiki = await createTestWiki(server, { visibility: "public" }, owner);
+    const [wiki_id, { slug }] = [wiki.id, wiki.wiki];
+    const node_id = await wiki.add("Beds", {
+      body_md: "# A\nsoil\n# B\nsoil",
+      split_headings: true,
+    });
+    const { change_id } = await wiki.change({ op: "append", node_id, text: "soil" });
+    const agent = createWikiClient({ server: server.url, token: (await wiki.createToken()).token });
+    const by = (caller, name, input) => () =>
+      codeOf(caller.call(endpoints[name], { wiki_id, ...input }));
+    const publicly = (path) => async () =>
+      ({ 200: "ok", 301: "ok", 302: "ok", 404: "not_found", 429: "ok" })[
+        (await visit(server, path)).status
+      ];
+    const uses = [
+      by(agent, "applyChange", { operations: [{ op: "append", node_id, text: "soil" }] }),
+      by(agent, "search", { q: "soil beds" }),
+      by(agent, "search", { q: "soyl", under_id: node_id }),
+      by(agent, "readPage", { node_id }),
+      by(agent, "readVersion", { node_id, version: 1 }),
+      by(agent, "exportWiki"),
+      by(client, "saveQuery", { text: "soil" }),
+      by(client, "createConnection", { name: "Late", scope: "read" }),
+      by(client, "addMember", { handle: guest.user.handle, role: "viewer" }),
+      by(client, "undo", { change_ids: [change_id], dry_run: true }),
+      publicly(`/w/${slug}/${node_id}-beds`),
+      publicly(`/w/${slug}/sitemap.xml`),
+    ];
+    const seen = new Set();
+    let deleting;
+    await Promise.all(
+      uses.map(async (use) => {
+        for (let count = 0; count < 200; count++) {
+          const code = await use();
+          seen.add(code);
+          if (code === "not_found" || code === "unauthorized") return;
+          if (count > round) deleting ??= client.call(endpoints.deleteWiki, { wiki_id, slug });
+        }
+      }),
+    );
+    await deleting;
+    const usual = ["ok", "already_member", "not_found", "unauthorized"];
+    expect([...seen].filter((code) => !usual.includes(code))).toEqual([]);
+    expect(JSON.stringify(await databaseContents(server.databaseUrl))).not.toContain(wiki_id);
+  }
 });
 
 test("members are added by handle, and a removal holds from the next call", async () => {

@@ -2,11 +2,15 @@ import { randomUUID } from "node:crypto";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { WikiSettings } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
-import { type Caller, WIKI_COLUMNS } from "../access/authenticate";
+import { type Caller, presentRole, WIKI_COLUMNS, wikiNotFound } from "../access/authenticate";
 import type { Access, Actor, WikiRecord } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { clearSearchIndex } from "../search/search-index";
+import { readNode } from "../tree/read-node";
+import { applyUnderLock } from "../tree/write/apply-change";
 import { drawNodeId } from "../tree/write/draft";
+import { once, type Repeatable, wikiOfRequest } from "../tree/write/once";
+import type { LockedWiki } from "../tree/write/step";
 import { StepLog } from "../tree/write/step-log";
 import { lockWiki, withLockedWiki } from "../tree/write/wiki-lock";
 
@@ -43,75 +47,92 @@ export async function listWikis(db: Database, { actor, access }: Caller): Promis
   return rows.map(({ role, ...wiki }) => ({ actor, role, wiki }));
 }
 
-export function createWiki(db: Database, userId: string, settings: WikiSettings): Promise<Access> {
-  const actor: Actor = { kind: "user", id: userId };
-  const record = { ...settings, id: randomUUID(), root_node_id: drawNodeId() };
-  return db.transaction().execute(async (trx) => {
-    const inserted = await trx
-      .insertInto("wikis")
-      .values({ ...record, owner_id: userId })
-      .onConflict((conflict) => conflict.column("slug").doNothing())
-      .returning("id")
-      .executeTakeFirst();
-    if (!inserted) throw slugTaken(settings.slug);
-    await claimSlug(trx, record.id, settings.slug);
-    await trx
-      .insertInto("memberships")
-      .values({ wiki_id: record.id, user_id: userId, role: "owner" })
-      .execute();
+async function readRecord(db: Database, wikiId: string): Promise<WikiRecord> {
+  const [wiki] = await rowsOf(
+    db,
+    sql<WikiRecord>`select ${WIKI_COLUMNS} from wikis w where id = ${wikiId}`,
+  );
+  if (!wiki) throw wikiNotFound();
+  return wiki;
+}
 
-    const wiki = await lockWiki(trx, record.id, actor);
-    const log = new StepLog(wiki);
-    const place = { parent_id: null, position: 0, followed: null };
-    await log.add({
-      id: record.root_node_id,
-      op: "create",
-      text: { title: settings.title, body_md: "" },
-      links: [],
-      place,
-    });
-    await log.finish(undefined);
-    return {
-      actor,
-      role: "owner",
-      wiki: { ...record, revision: wiki.revision, last_change_at: wiki.now },
-    };
+async function insertWiki(
+  { db, wikiId, actor }: Pick<LockedWiki, "db" | "wikiId" | "actor">,
+  { title, slug, visibility }: WikiSettings,
+): Promise<void> {
+  const rootId = drawNodeId();
+  const inserted = await db
+    .insertInto("wikis")
+    .values({ id: wikiId, title, slug, visibility, root_node_id: rootId, owner_id: actor.id })
+    .onConflict((conflict) => conflict.column("slug").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!inserted) throw slugTaken(slug);
+  await claimSlug(db, wikiId, slug);
+  await db
+    .insertInto("memberships")
+    .values({ wiki_id: wikiId, user_id: actor.id, role: "owner" })
+    .execute();
+
+  const log = new StepLog(await lockWiki(db, wikiId, actor, true));
+  const place = { parent_id: null, position: 0, followed: null };
+  await log.add({ id: rootId, op: "create", text: { title, body_md: "" }, links: [], place });
+  await log.finish(undefined);
+}
+
+export function createWiki(
+  db: Database,
+  userId: string,
+  request: WikiSettings & Repeatable,
+): Promise<Access> {
+  const actor: Actor = { kind: "user", id: userId };
+  return db.transaction().execute(async (trx) => {
+    // There is no wiki to lock yet, so a repeat waits for its maker's row.
+    await trx.selectFrom("users").select("id").where("id", "=", userId).forNoKeyUpdate().execute();
+    const wikiId = (await wikiOfRequest(trx, userId, request)) ?? randomUUID();
+    const making = { db: trx, wikiId, actor };
+    await once(making, request, () => insertWiki(making, request).then(() => null));
+    const role = await presentRole(trx, wikiId, { actor });
+    return { actor, role, wiki: await readRecord(trx, wikiId) };
   });
 }
 
+/** A root that still has the wiki's name goes on having it. */
+async function renameRoot(wiki: LockedWiki, from: string, title: string): Promise<void> {
+  const root = await readNode(wiki.db, wiki.wikiId, wiki.rootId);
+  if (root.title !== from) return;
+  await applyUnderLock(wiki, {
+    operations: [{ op: "rename", node_id: root.id, expected_version: root.version, title }],
+  });
+}
+
+/** Changes only the settings that are given. */
 export function updateWiki(
   db: Database,
   access: Access,
   { title, slug, visibility }: Partial<WikiSettings>,
 ): Promise<Access> {
-  return withLockedWiki(db, access, async ({ db: trx, wikiId, revision }) => {
+  return withLockedWiki(db, access, "manage", async (wiki) => {
+    const { db: trx, wikiId, now } = wiki;
     if (slug !== undefined) await claimSlug(trx, wikiId, slug);
-    const wiki = await trx
+    if (title !== undefined) await renameRoot(wiki, (await readRecord(trx, wikiId)).title, title);
+    await trx
       .updateTable("wikis")
-      .set({ title, slug, visibility, revision })
+      .set({ title, slug, visibility, last_change_at: now })
       .where("id", "=", wikiId)
-      .returning([
-        "id",
-        "slug",
-        "title",
-        "visibility",
-        "root_node_id",
-        "revision",
-        "last_change_at",
-      ])
-      .executeTakeFirstOrThrow();
-    return { ...access, wiki };
+      .execute();
+    return { ...access, wiki: await readRecord(trx, wikiId) };
   });
 }
 
 /** Removes the wiki with all its history. Unlike a node's deletion, this cannot be undone. */
-export async function deleteWiki(db: Database, access: Access, typedSlug: string): Promise<void> {
-  if (typedSlug !== access.wiki.slug) {
-    throw new WikiError("wrong_slug", "To delete a wiki, give its slug exactly.", {
-      field: "slug",
-    });
-  }
-  await withLockedWiki(db, access, async ({ db: trx, wikiId }) => {
+export function deleteWiki(db: Database, access: Access, typedSlug: string): Promise<void> {
+  return withLockedWiki(db, access, "manage", async ({ db: trx, wikiId }) => {
+    if (typedSlug !== (await readRecord(trx, wikiId)).slug) {
+      throw new WikiError("wrong_slug", "To delete a wiki, give its slug exactly.", {
+        field: "slug",
+      });
+    }
     await clearSearchIndex(trx, wikiId);
     for (const table of CONTENT_TABLES)
       await sql`delete from ${sql.table(table)} where wiki_id = ${wikiId}`.execute(trx);

@@ -3,6 +3,7 @@ import * as core from "./0001-core";
 import * as search from "./0002-search";
 import * as oauth from "./0003-oauth";
 import * as reindex from "./0004-reindex";
+import * as access from "./0005-access";
 import * as runKeys from "./0006-run-keys";
 
 /** In the order in which they run. A released migration is never edited. */
@@ -11,5 +12,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0002-search": search,
   "0003-oauth": oauth,
   "0004-reindex": reindex,
+  "0005-access": access,
   "0006-run-keys": runKeys,
 };

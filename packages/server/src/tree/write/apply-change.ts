@@ -20,6 +20,7 @@ import type { Effect } from "./effect";
 import { moveNode } from "./move-node";
 import { type NewNode, planNewNodes, settleIds } from "./new-nodes";
 import { restoreNode } from "./restore-node";
+import type { LockedWiki } from "./step";
 import { writeOnce } from "./write-once";
 
 type NodeOperation = Exclude<Operation, { op: "add" }>;
@@ -153,46 +154,53 @@ function toOutcome(
   };
 }
 
+/** For a feature that already holds the wiki's lock. `newNodes` is what `planNewNodes` gave. */
+export async function applyUnderLock(
+  wiki: LockedWiki,
+  request: ChangeRequest,
+  newNodes: readonly NewNode[][] = [],
+): Promise<ChangeResult> {
+  const { operations } = request;
+  const draft = new Draft(wiki);
+  await prepare(draft, operations, newNodes);
+  const breathe = createBreather();
+  const applied: Applied[] = [];
+  for (const [index, operation] of operations.entries()) {
+    try {
+      applied.push(await applyOne(draft, operation, newNodes[index] ?? []));
+    } catch (error) {
+      if (!(error instanceof WikiError)) throw error;
+      const which =
+        operations.length > 1
+          ? `operations.${index} (${operation.op}) failed, so nothing was written: `
+          : "";
+      throw new WikiError(error.code, which + error.message, {
+        ...error.details,
+        operation: index,
+      });
+    }
+    await breathe();
+  }
+  await draft.load(
+    [],
+    applied.flatMap(({ targets = [] }) => targets),
+  );
+  const change_id = await draft.log.finish(request.note, false, request.run_key);
+  return {
+    change_id,
+    revision: wiki.revision,
+    nodes: applied.map((one) => toOutcome(draft, one)),
+  };
+}
+
 /** The one way in which any door writes nodes: all the operations, in order, or none. */
 export async function applyChange(
   db: Database,
   access: Access,
   request: ChangeRequest,
 ): Promise<ChangeResult> {
-  const { operations } = request;
-  requirePermission(access, operations.some(({ op }) => op === "restore") ? "restore" : "write");
-  const newNodes = await planNewNodes(operations);
-
-  return writeOnce(db, access, request, async (wiki) => {
-    const draft = new Draft(wiki);
-    await prepare(draft, operations, newNodes);
-    const breathe = createBreather();
-    const applied: Applied[] = [];
-    for (const [index, operation] of operations.entries()) {
-      try {
-        applied.push(await applyOne(draft, operation, newNodes[index] ?? []));
-      } catch (error) {
-        if (!(error instanceof WikiError)) throw error;
-        const which =
-          operations.length > 1
-            ? `operations.${index} (${operation.op}) failed, so nothing was written: `
-            : "";
-        throw new WikiError(error.code, which + error.message, {
-          ...error.details,
-          operation: index,
-        });
-      }
-      await breathe();
-    }
-    await draft.load(
-      [],
-      applied.flatMap(({ targets = [] }) => targets),
-    );
-    const change_id = await draft.log.finish(request.note);
-    return {
-      change_id,
-      revision: wiki.revision,
-      nodes: applied.map((one) => toOutcome(draft, one)),
-    };
-  });
+  const action = request.operations.some(({ op }) => op === "restore") ? "restore" : "write";
+  requirePermission(access, action);
+  const newNodes = await planNewNodes(request.operations);
+  return writeOnce(db, access, request, (wiki) => applyUnderLock(wiki, request, newNodes), action);
 }

@@ -1,50 +1,68 @@
 import { sql } from "kysely";
-import { wikiNotFound } from "../../access/authenticate";
-import type { Access, Actor } from "../../access/permissions";
-import { type Database, rowsOf } from "../../database/connect";
+import { presentRole, wikiNotFound } from "../../access/authenticate";
+import {
+  type Access,
+  type Action,
+  type Actor,
+  changesAccess,
+  requirePermission,
+} from "../../access/permissions";
+import { type Database, POOL_CONNECTIONS, rowsOf } from "../../database/connect";
 import type { LockedWiki } from "./step";
+import { WriteQueue } from "./write-queue";
 
-const linesByPool = new WeakMap<Database, Map<string, Promise<unknown>>>();
+/** Whoever asks for the lock. Their role is read once they hold it. */
+export type Writer = Omit<Access, "role" | "wiki"> & { wiki: { id: string } };
 
-/**
- * Runs one wiki's writes one at a time on this pool. The row lock alone would order them too,
- * but each waiting writer would hold a connection that readers need.
- */
-async function inTurn<Result>(
-  db: Database,
-  wikiId: string,
-  work: () => Promise<Result>,
-): Promise<Result> {
-  const lastInLine = linesByPool.get(db) ?? new Map<string, Promise<unknown>>();
-  linesByPool.set(db, lastInLine);
-  const turn = (lastInLine.get(wikiId) ?? Promise.resolve()).then(work, work);
-  lastInLine.set(wikiId, turn);
-  try {
-    return await turn;
-  } finally {
-    if (lastInLine.get(wikiId) === turn) lastInLine.delete(wikiId);
-  }
+const queuesByPool = new WeakMap<Database, WriteQueue>();
+
+function queueOf(db: Database): WriteQueue {
+  // The other half of the pool is for readers.
+  const queue = queuesByPool.get(db) ?? new WriteQueue(POOL_CONNECTIONS / 2);
+  queuesByPool.set(db, queue);
+  return queue;
 }
 
-/** Raises the revision, which takes the lock that orders the wiki's writes across all servers. */
-export async function lockWiki(trx: Database, wikiId: string, actor: Actor): Promise<LockedWiki> {
+/**
+ * Raises the revision, which takes the lock that orders the wiki's writes across all servers. Only
+ * an edit counts as the wiki's last change.
+ */
+export async function lockWiki(
+  trx: Database,
+  wikiId: string,
+  actor: Actor,
+  isEdit: boolean,
+): Promise<LockedWiki> {
   const [row] = await rowsOf(
     trx,
     sql<{ revision: number; now: string; root_node_id: string }>`
-    update wikis set revision = revision + 1, last_change_at = clock_timestamp() where id = ${wikiId}
-    returning revision, last_change_at as now, root_node_id`,
+    update wikis set revision = revision + 1,
+      last_change_at = case when ${isEdit} then clock_timestamp() else last_change_at end
+    where id = ${wikiId}
+    returning revision, case when ${isEdit} then last_change_at else clock_timestamp() end as now, root_node_id`,
   );
   if (!row) throw wikiNotFound();
   return { db: trx, wikiId, actor, rootId: row.root_node_id, revision: row.revision, now: row.now };
 }
 
-/** One transaction that holds the wiki's lock. */
+/**
+ * One transaction that holds the wiki's lock, for a writer who may still do `action` by then. All
+ * that takes access away holds this lock too, so no write lands after it.
+ */
 export function withLockedWiki<Result>(
   db: Database,
-  { wiki, actor }: Access,
+  writer: Writer,
+  action: Action,
   work: (wiki: LockedWiki) => Promise<Result>,
 ): Promise<Result> {
-  return inTurn(db, wiki.id, () =>
-    db.transaction().execute(async (trx) => work(await lockWiki(trx, wiki.id, actor))),
+  const { wiki, actor, hungUp } = writer;
+  const isUrgent = changesAccess(action);
+  return queueOf(db).run({ wikiId: wiki.id, actorId: actor.id, isUrgent, hungUp }, () =>
+    db.transaction().execute(async (trx) => {
+      const locked = await lockWiki(trx, wiki.id, actor, !isUrgent);
+      // In a statement of its own: the one that waited for the lock sees the rows from before its wait.
+      requirePermission({ actor, role: await presentRole(trx, wiki.id, writer) }, action);
+      return work(locked);
+    }),
   );
 }

@@ -7,18 +7,13 @@ import { z } from "zod";
 import { hashToken, newSecret } from "../access/tokens";
 import { countAttempt, type RateLimit } from "../accounts/rate-limit";
 import { type Database, rowsOf } from "../database/connect";
+import type { Tables } from "../database/tables";
 import { readInput } from "../read-input";
-import { AUTH_METHODS, GRANT_TYPES } from "./metadata";
+import { AUTH_METHODS, GRANT_TYPES } from "./offer";
 import { isAllowedRedirect } from "./redirects";
 import { refusal } from "./refusal";
 
-export interface Client {
-  id: string;
-  name: string;
-  redirect_uris: string[];
-  /** Null for a public client, which has only PKCE and its refresh token to show. */
-  secret_hash: string | null;
-}
+export type Client = Omit<Tables["oauth_clients"], "expires_at">;
 
 export const REGISTRATIONS: RateLimit = { what: "registrations", attempts: 60, seconds: 3600 };
 

@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { Database } from "../database/connect";
 import { readInput } from "../read-input";
 import { type Client, findClient } from "./clients";
-import { isOwnResource } from "./metadata";
+import { isOwnResource } from "./offer";
 import { parametersOf } from "./parameters";
 import { isLoopback, isRegisteredRedirect } from "./redirects";
 

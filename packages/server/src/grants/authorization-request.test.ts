@@ -46,6 +46,16 @@ describe("an authorization request", () => {
     ).rejects.toMatchObject({ code: "invalid_input" });
   });
 
+  it.each([
+    ["es-MX", "No se pudo conectar."],
+    ["pt-PT,en;q=0.5", "Não foi possível conectar."],
+    ["de", "Could not connect."],
+  ])("is refused in the words of a reader of %s", async (language, words) => {
+    const url = client.authorizationUrl({ client_id: "unknown" });
+    const response = await fetch(url, { headers: { "Accept-Language": language } });
+    expect((await response.text()).slice(0, words.length)).toBe(words);
+  });
+
   it("is refused when too long, or with two values for a parameter", async () => {
     await expect(consentFor({ state: "s".repeat(5000) })).rejects.toThrow("at most 4096");
     const twice = `${client.authorizationUrl()}&redirect_uri=https://other.example/`;

@@ -8,6 +8,7 @@ export async function dropExpiredGrants(db: Database): Promise<void> {
     update agent_connections set revoked_at = now()
     where revoked_at is null and id in (select connection_id from dropped where spent_at is null)
   `.execute(db);
+  await sql`delete from replaced_access_tokens where expires_at < now()`.execute(db);
   await sql`delete from oauth_codes where expires_at < now()`.execute(db);
   await sql`delete from oauth_clients where expires_at < now()`.execute(db);
 }

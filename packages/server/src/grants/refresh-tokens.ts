@@ -1,15 +1,16 @@
-import { createHmac, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import type { Scope } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
-import { hashToken, newAgentToken, newSecret } from "../access/tokens";
-import { revokeConnection } from "../connections/connections";
+import { deriveSecret, hashToken, newSecret } from "../access/tokens";
+import { disconnect } from "../connections/connections";
 import { type Database, rowsOf } from "../database/connect";
 import { refusal } from "./refusal";
 
 export const ACCESS_TOKEN_SECONDS = 3600;
 
-// Assistants run tool calls side by side, and each one that finds the token expired refreshes it.
-const RACE_WINDOW = sql`interval '30 seconds'`;
+// Assistants run tool calls side by side, and each may refresh, before the expiry or after it. So
+// for this long a spent refresh token gets the same pair, and the access token that it replaced works.
+const GRACE = sql`interval '2 minutes'`;
 
 export interface TokenPair {
   accessToken: string;
@@ -25,24 +26,24 @@ export interface RefreshToken extends Holder {
   wiki_id: string;
   scope: Scope;
   is_spent: boolean;
-  /** With the spent token, gives the pair that replaced it. */
+  /** Within the grace, and with the spent token, gives the pair that replaced it. */
   salt: string | null;
-  /** Whether it was spent just now, in the flurry of refreshes that follows an expiry. */
-  is_racing: boolean;
 }
 
 /** A pair is derived from the token that it replaces, so it can be given again without being stored. */
 function derivePair(spentToken: string, salt: string): TokenPair {
-  function bytesFor(use: string): Buffer {
-    return createHmac("sha256", spentToken).update(`${use} ${salt}`).digest();
-  }
   return {
-    accessToken: newSecret("agent", bytesFor("access")),
-    refreshToken: newSecret("refresh", bytesFor("refresh")),
+    accessToken: deriveSecret("agent", spentToken, `access ${salt}`),
+    refreshToken: deriveSecret("refresh", spentToken, `refresh ${salt}`),
   };
 }
 
-async function storePair(db: Database, holder: Holder, pair: TokenPair): Promise<TokenPair> {
+export function newPair(): TokenPair {
+  return { accessToken: newSecret("agent"), refreshToken: newSecret("refresh") };
+}
+
+/** Makes these a connection's tokens, with a full life ahead of the access token. */
+export async function storePair(db: Database, holder: Holder, pair: TokenPair): Promise<TokenPair> {
   await sql`
     insert into oauth_refresh_tokens (token_hash, client_id, connection_id, expires_at)
     values (${hashToken(pair.refreshToken)}, ${holder.client_id}, ${holder.connection_id}, now() + interval '90 days')
@@ -54,14 +55,6 @@ async function storePair(db: Database, holder: Holder, pair: TokenPair): Promise
   return pair;
 }
 
-/** Gives a new connection an access token that expires, and its first refresh token. */
-export function startTokens(db: Database, holder: Holder): Promise<TokenPair> {
-  return storePair(db, holder, {
-    accessToken: newAgentToken(),
-    refreshToken: newSecret("refresh"),
-  });
-}
-
 /** Finds spent tokens too, but none of a revoked connection. */
 export async function findRefreshToken(
   db: Database,
@@ -70,8 +63,8 @@ export async function findRefreshToken(
   const [found] = await rowsOf(
     db,
     sql<RefreshToken>`
-    select connection_id, client_id, wiki_id, scope, salt, spent_at is not null as is_spent,
-      coalesce(spent_at > now() - ${RACE_WINDOW} and replaced_expired, false) as is_racing
+    select connection_id, client_id, wiki_id, scope, spent_at is not null as is_spent,
+      case when spent_at > now() - ${GRACE} then salt end as salt
     from oauth_refresh_tokens join agent_connections c on c.id = connection_id
     where oauth_refresh_tokens.token_hash = ${hashToken(token)} and expires_at > now() and revoked_at is null`,
   );
@@ -82,14 +75,14 @@ async function spend(db: Database, token: string, connectionId: string): Promise
   const salt = randomBytes(16).toString("base64url");
   await sql`
     update oauth_refresh_tokens set salt = null
-    where connection_id = ${connectionId} and salt is not null and spent_at < now() - ${RACE_WINDOW}
+    where connection_id = ${connectionId} and salt is not null and spent_at < now() - ${GRACE}
   `.execute(db);
   await sql`
-    update oauth_refresh_tokens set spent_at = now(), salt = ${salt},
-      replaced_expired = (select token_expires_at <= now() from agent_connections where id = ${connectionId})
-        or exists (select from oauth_refresh_tokens
-          where connection_id = ${connectionId} and replaced_expired and spent_at > now() - ${RACE_WINDOW})
-    where token_hash = ${hashToken(token)}
+    update oauth_refresh_tokens set spent_at = now(), salt = ${salt} where token_hash = ${hashToken(token)}
+  `.execute(db);
+  await sql`
+    insert into replaced_access_tokens (token_hash, connection_id, expires_at)
+    select token_hash, id, least(token_expires_at, now() + ${GRACE}) from agent_connections where id = ${connectionId}
   `.execute(db);
   return derivePair(token, salt);
 }
@@ -102,26 +95,24 @@ async function latestPair(db: Database, token: string, salt: string): Promise<To
 }
 
 /**
- * A refresh token makes one new pair, ever. Calls that raced it on finding the access token expired
- * get the live pair. Any other reuse means that two parties hold the token, and ends the connection.
+ * A refresh token makes one new pair, ever, and a repeat within the grace gets the live pair. A later
+ * one means that two parties hold the token, and ends the connection.
  */
 export async function rotateTokens(
   db: Database,
   token: string,
-  holder: Holder,
+  holder: RefreshToken,
 ): Promise<TokenPair> {
   const { connection_id: id } = holder;
   const pair = await db.transaction().execute(async (tx) => {
     await sql`select from agent_connections where id = ${id} for no key update`.execute(tx);
     const found = await findRefreshToken(tx, token);
-    if (!found) return undefined;
+    if (!found) throw refusal("invalid_grant", "The connection has been revoked.");
     if (!found.is_spent) return storePair(tx, holder, await spend(tx, token, id));
-    if (found.salt !== null && found.is_racing)
-      return storePair(tx, holder, await latestPair(tx, token, found.salt));
-    await revokeConnection(tx, found.wiki_id, id);
-    return undefined;
+    return found.salt && storePair(tx, holder, await latestPair(tx, token, found.salt));
   });
   if (pair) return pair;
+  await disconnect(db, holder.wiki_id, id);
   throw refusal(
     "invalid_grant",
     "The refresh token was used before, so its connection is revoked.",
