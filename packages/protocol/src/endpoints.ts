@@ -29,6 +29,7 @@ import {
 import { httpChangeRequestSchema, changeResultSchema, requestIdSchema } from "./operations";
 import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
 import { storableText } from "./text";
+import { wholeNumber } from "./whole-number";
 import {
   connectionSchema,
   connectionSettingsSchema,
@@ -68,11 +69,6 @@ function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
 
 export function takesBody(method: Method): boolean {
   return method === "POST" || method === "PATCH";
-}
-
-function wholeNumber(min: number, max: number): z.ZodCoercedNumber<number | string> {
-  const rule = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number<number | string>(rule).int(rule).min(min, rule).max(max, rule);
 }
 
 const W = "/api/wikis/:wiki_id";

@@ -23,6 +23,8 @@ export interface ServerOptions {
   /** The app's web build. */
   webDir?: string | undefined;
   logger?: Logger | undefined;
+  /** Whether the database's disk has room for writes, where this machine can tell. */
+  hasRoom?: (() => boolean) | undefined;
 }
 
 export interface RunningServer {

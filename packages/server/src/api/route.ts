@@ -8,7 +8,7 @@ import { type Access, type Action, requirePermission } from "../access/permissio
 import type { Database } from "../database/connect";
 import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { readJsonBody, readSmallJsonBody } from "../http/json-body";
-import { isRecord, readInput } from "../read-input";
+import { dropNulls, isRecord, readInput } from "../read-input";
 
 export interface Route {
   endpoint: Endpoint;
@@ -31,10 +31,6 @@ interface Call<Input> {
 type Handler<Input extends z.ZodObject, Output extends z.ZodType, Extra> = (
   call: Call<z.output<Input>> & Extra,
 ) => Promise<z.input<Output> | typeof STREAMED>;
-
-function dropNulls(fields: Record<string, unknown>): Record<string, unknown> {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
-}
 
 /** Null stands for a field that was left out, in a request and in each of its operations. */
 function withoutNulls(fields: Record<string, unknown>): Record<string, unknown> {

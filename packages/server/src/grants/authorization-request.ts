@@ -1,3 +1,4 @@
+import { isLoopback } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Consent, Scope } from "@aiwiki/protocol/wikis";
 import { z } from "zod";
@@ -6,7 +7,7 @@ import { readInput } from "../read-input";
 import { type Client, findClient } from "./clients";
 import { isOwnResource } from "./offer";
 import { parametersOf } from "./parameters";
-import { isLoopback, isRegisteredRedirect } from "./redirects";
+import { isRegisteredRedirect } from "./redirects";
 
 /** What a client asks of an owner, checked against its registration. */
 export interface AuthorizationRequest {

@@ -1,21 +1,23 @@
-const LOOPBACK = /^(http:\/\/(?:localhost|127\.0\.0\.1|\[::1\]))(?::\d{1,5})?(?=[/?]|$)/;
+import { isLoopback } from "@aiwiki/protocol/addresses";
 
 // Printable ASCII, without the "#" of a fragment or the backslash that browsers read as a slash.
 const PLAIN_ADDRESS = /^[!"$-[\]-~]{1,500}$/;
 
-export function isLoopback(address: string): boolean {
-  return LOOPBACK.test(address);
+function isLocalHttp(address: string): boolean {
+  return address.startsWith("http://") && isLoopback(address);
 }
 
 /** MCP allows HTTPS, and plain HTTP to the person's own machine. */
 export function isAllowedRedirect(address: string): boolean {
   if (!PLAIN_ADDRESS.test(address) || !URL.canParse(address)) return false;
   const { username, password } = new URL(address);
-  return username + password === "" && (address.startsWith("https://") || isLoopback(address));
+  return username + password === "" && (address.startsWith("https://") || isLocalHttp(address));
 }
 
 function withoutLoopbackPort(address: string): string {
-  return address.replace(LOOPBACK, "$1");
+  return isLocalHttp(address)
+    ? address.replace(/^(http:\/\/[^/?]+?):\d+(?=[/?]|$)/, "$1")
+    : address;
 }
 
 /** Character for character, but that a desktop program listens on whichever port is free. */

@@ -116,6 +116,7 @@ describe("a refresh token", () => {
     const busy = await client.connect(own);
     await own.createToken();
     await passTime(server.db, "60 days");
+    await own.read(own.rootId);
     const renewed = await client.refresh(busy);
     await passTime(server.db, "31 days");
     expect(await client.refresh(idle)).toMatchObject(REFUSED);

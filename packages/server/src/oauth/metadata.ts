@@ -39,5 +39,3 @@ export function serverMetadata(origin: string): object {
     authorization_response_iss_parameter_supported: true,
   };
 }
-
-export { challengeFor } from "../http/challenge";

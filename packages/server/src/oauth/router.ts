@@ -18,6 +18,7 @@ const CODES_BY_STATUS: Record<number, string> = {
   429: "too_many_requests",
   500: "server_error",
   503: "temporarily_unavailable",
+  507: "temporarily_unavailable",
 };
 
 const parseForm = text({ type: "application/x-www-form-urlencoded", limit: "16kb" });

@@ -6,8 +6,9 @@ import { codeOf } from "../../testing/outcome";
 import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../../testing/test-wiki";
 
-const server = await serverForFile();
-const second = await serverForFile({ databaseUrl: server.databaseUrl });
+const publicUrl = "https://wiki.example";
+const server = await serverForFile({ publicUrl });
+const second = await serverForFile({ publicUrl, databaseUrl: server.databaseUrl });
 const guest = await signUpPerson(server);
 
 test.each([
