@@ -61,6 +61,34 @@ test("links across changes work both ways, and the import is undone as one run",
   expect(await topNodes()).toEqual([]);
 });
 
+test("the same token's edits before, during and after an import stay when it is undone", async () => {
+  const { wiki, call, topNodes, options } = await setUp();
+  const add = (title) =>
+    options.client.call(endpoints.applyChange, {
+      wiki_id: wiki.id,
+      operations: [{ op: "add", title }],
+    });
+  await add("Before");
+  const client = interrupted(options.client, 1, async () => {
+    await add("During");
+    throw unexpectedReply(502);
+  });
+  await importMarkdown({ ...options, client });
+  await add("After");
+  const { runs } = await call(endpoints.listRuns, { actor_kind: "agent" });
+  expect(runs).toMatchObject([{ change_count: 3, note: null }, { change_count: 3 }]);
+  await call(endpoints.undo, { run_id: runs[1].id });
+  expect((await topNodes()).map(({ title }) => title)).toEqual(["Before", "During", "After"]);
+});
+
+test("two imports in a row are two runs", async () => {
+  const { call, options } = await setUp();
+  for (const name of ["a.md", "z.md"])
+    await importMarkdown({ ...options, source: path.join(options.source, name) });
+  const { runs } = await call(endpoints.listRuns, { actor_kind: "agent" });
+  expect(runs.map(({ note }) => note)).toEqual(["Import z.md", "Import a.md"]);
+});
+
 test.each([
   ["a lost reply", new CallError("unreachable", "Server not reachable.", null)],
   ["a proxy's error page", unexpectedReply(502)],

@@ -1,8 +1,8 @@
 import { basename, resolve } from "node:path";
-import { CallError } from "@aiwiki/client/call-error";
+import { CallError, isUnanswered } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { createChangeSender, isUnanswered } from "./change-sender";
+import { createChangeSender } from "./change-sender";
 import { ImportError } from "./import-error";
 import { planImport } from "./plan";
 import { type FileNotice, readSource } from "./source";
@@ -30,7 +30,7 @@ export interface ImportReport {
   warnings: FileNotice[];
 }
 
-/** Imports markdown through the API, as consecutive changes that make one run. */
+/** Imports markdown through the API, as a run of its own. */
 export async function importMarkdown(options: ImportOptions): Promise<ImportReport> {
   const { client, wikiId, source, under, onProgress, onSkip } = options;
   const wiki = await client.call(endpoints.readWiki, { wiki_id: wikiId });
