@@ -155,7 +155,7 @@ describe.each(MCP_CLIENTS)("edits through $name", ({ connect }) => {
     }
   });
 
-  test("undoing a run skips and lists a node that a person edited in between", async () => {
+  test("undoing a run keeps what a person wrote in between, and says so", async () => {
     const b = await wiki.add("B");
     await agent.call("append_to_node", { node_id: b, text: "agent" });
     await wiki.change({ op: "append", node_id: b, text: "person" });
@@ -168,10 +168,13 @@ describe.each(MCP_CLIENTS)("edits through $name", ({ connect }) => {
     expect(
       await owner.client.call(endpoints.undo, { wiki_id: wiki.id, run_id: runs[0].id }),
     ).toMatchObject({
-      undone: [{ title: "Extra", effect: "deleted" }],
-      skipped: [{ id: b, reason: "changed_since" }],
+      undone: [
+        { id: b, effect: "reverted", partly: "changed_since" },
+        { title: "Extra", effect: "deleted" },
+      ],
+      skipped: [],
     });
-    expect(await body(b)).toBe("agent\n\nperson\n\nagent again");
+    expect(await body(b)).toBe("agent\n\nperson");
   });
 
   test.each([

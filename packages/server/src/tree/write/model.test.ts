@@ -21,47 +21,50 @@ const server = await serverForFile();
 const { db } = server;
 const person = await signUpPerson(server);
 
-const KINDS = [
-  "add",
-  "add",
-  "add",
-  "move",
-  "move",
-  "move",
-  "rewrite",
-  "patch",
-  "append",
-  "rename",
-  "delete",
-  "restore",
-  "restore",
-];
 const pick = fc.noBias(fc.nat(9999));
-const intent = fc.record({
-  kind: fc.constantFrom(...KINDS),
-  node: pick,
-  other: pick,
-  sibling: pick,
-  side: fc.constantFrom(undefined, "after_id", "before_id"),
-  word: fc.constantFrom("alpha", "beta", "gamma"),
-  flag: fc.boolean(),
-});
+const weighted = (choices) =>
+  fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+
+/** What an operation is made from, with its kinds weighted as given. */
+function intent(kinds) {
+  return fc.record({
+    kind: weighted(Object.entries(kinds).map(([kind, weight]) => [weight, fc.constant(kind)])),
+    node: pick,
+    other: pick,
+    sibling: pick,
+    side: fc.constantFrom(undefined, "after_id", "before_id"),
+    word: fc.constantFrom("alpha", "beta", "gamma"),
+    flag: fc.boolean(),
+  });
+}
+
+const batchOf = (kinds, maxLength) =>
+  fc.record({ batch: fc.array(intent(kinds), { minLength: 1, maxLength }), actor: pick });
+
 // An undo takes a run, or any few changes.
-const target = fc.oneof(
-  { weight: 2, arbitrary: fc.record({ run: pick }) },
-  { weight: 1, arbitrary: fc.record({ changes: fc.array(pick, { minLength: 1, maxLength: 3 }) }) },
-);
-const anyAction = fc.oneof(
-  ...[
-    [10, { batch: fc.array(intent, { minLength: 1, maxLength: 4 }), actor: pick }],
-    [2, { batch: fc.tuple(intent.map((each) => ({ ...each, kind: "delete" }))), actor: pick }],
-    [3, { revive: pick }],
-    [3, { undo: target }],
-    [1, { undo: fc.constant({ changes: [-1] }) }],
-    [3, { preview: target }],
-  ].map(([weight, fields]) => ({ weight, arbitrary: fc.record(fields) })),
-);
-const step = fc.record({ action: anyAction, goesBackAndForth: fc.boolean() });
+const target = weighted([
+  [2, fc.record({ run: pick })],
+  [1, fc.record({ changes: fc.array(pick, { minLength: 1, maxLength: 3 }) })],
+]);
+
+/** A few adds, and then batches like these among deletes, restores, undos and previews. */
+function stepsAround(batches) {
+  const action = weighted([
+    [12, batches],
+    [1, batchOf({ delete: 1 }, 1)],
+    [2, fc.record({ revive: pick })],
+    [2, fc.record({ undo: target })],
+    [1, fc.constant({ undo: { changes: [-1] } })],
+    [3, fc.record({ preview: target })],
+  ]);
+  const goesBackAndForth = fc.constantFrom(false, false, true);
+  const adds = fc.array(fc.record({ action: batchOf({ add: 1 }, 2) }), {
+    minLength: 3,
+    maxLength: 3,
+  });
+  const rest = fc.array(fc.record({ action, goesBackAndForth }), { minLength: 24, maxLength: 40 });
+  return fc.tuple(adds, rest).map((parts) => parts.flat());
+}
 
 const from = (list, number) => list.at(number % list.length);
 
@@ -291,11 +294,21 @@ async function check(steps) {
   expect(results.map(({ id }) => id).sort()).toEqual(holders.map(({ id }) => id).sort());
 }
 
-test(
-  "random operations, restores and undos by several actors do what a simple model does, and what they said",
+test.each([
+  [
+    "any operations",
+    batchOf(
+      { add: 3, move: 3, rewrite: 1, patch: 1, append: 1, rename: 1, delete: 1, restore: 2 },
+      4,
+    ),
+  ],
+  // Only in a small tree do moves and deletes often get in the way of each other's undoing.
+  ["moves of a few nodes", batchOf({ move: 12, rewrite: 1, delete: 1, restore: 1 }, 1)],
+])(
+  "%s, restores and undos by several actors do what a simple model does, and what they said",
   { timeout: numRuns * 10_000 },
-  async () => {
-    const steps = fc.array(step, { minLength: 20, maxLength: 36 });
-    await fc.assert(fc.asyncProperty(steps, check), { numRuns, seed, endOnFailure: true });
+  async (_, batches) => {
+    const property = fc.asyncProperty(stepsAround(batches), check);
+    await fc.assert(property, { numRuns, seed, endOnFailure: true });
   },
 );
