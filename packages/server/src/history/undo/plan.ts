@@ -172,7 +172,7 @@ class TreeAfter {
     for (const [id, steps] of this.#steps) {
       const firstMove = steps.findIndex(({ moved }) => moved);
       if (firstMove < 0) continue;
-      let above = this.#parent(id);
+      let above = this.#oldParent(id);
       if (above === this.#node(id).parent_id) continue;
       const seen = new Set([id]);
       while (above !== null && !seen.has(above)) {
