@@ -1,5 +1,6 @@
 import type { PartialReason, SkipReason } from "@aiwiki/protocol/history";
 import type { KnownNode, PastStep, UndoFacts } from "./facts";
+import { knownNode, Narrowing, type Obstacle, parentBefore } from "./narrowing";
 import { standingOf } from "./standing-steps";
 
 /** How one node goes back. */
@@ -23,15 +24,6 @@ export interface UndoPlan {
   skipped: { node: KnownNode; reason: SkipReason }[];
 }
 
-type Obstacle = Exclude<SkipReason, "already_undone">;
-
-// The group of nodes that are deleted because they had not been added yet.
-const NOT_YET_ADDED = "not yet added";
-
-function isAbsentBefore({ op, snapshot_deleted_with }: PastStep): boolean {
-  return op === "create" || snapshot_deleted_with !== null;
-}
-
 function textSource(steps: readonly PastStep[]): number | null {
   // An undo's delete may also have put back older text.
   const changesText = steps.some(
@@ -41,152 +33,84 @@ function textSource(steps: readonly PastStep[]): number | null {
   return changesText && steps[0] && steps[0].op !== "create" ? steps[0].version : null;
 }
 
-/** The tree as it would be after the undo, while the steps to take back are narrowed to make it sound. */
-class TreeAfter {
-  readonly #facts: UndoFacts;
-  /** For each touched node, the steps to take back. */
-  readonly #steps = new Map<string, PastStep[]>();
-  readonly #obstacles = new Map<string, Obstacle>();
-  #isSound = false;
+interface Outcome {
+  /** The nodes afterwards. */
+  nodes: Map<string, KnownNode>;
+  /** For each node, the steps that stay for an obstacle. */
+  held: Map<string, PastStep[]>;
+  obstacles: ReadonlyMap<string, Obstacle>;
+}
 
-  constructor(facts: UndoFacts) {
-    this.#facts = facts;
-    for (const [id, history] of facts.steps) {
-      const { steps, isCovered } = standingOf(history, facts.chosen);
-      this.#steps.set(id, steps);
-      if (isCovered) this.#obstacles.set(id, "changed_since");
+/**
+ * Takes back as many of the steps as the tree allows. What was in one node's way may be gone once
+ * others have gone back, so the held steps are tried again until a second undo would find nothing.
+ */
+function takeBack(facts: UndoFacts, standing: Map<string, PastStep[]>): Outcome {
+  const nodes = new Map(facts.nodes);
+  let asked = standing;
+  for (;;) {
+    const round = new Narrowing(nodes, facts.rootId, asked);
+    const held = new Map<string, PastStep[]>();
+    const changed: KnownNode[] = [];
+    for (const [id, steps] of asked) {
+      const takenCount = round.steps.get(id)?.length ?? 0;
+      if (takenCount > 0) changed.push(round.nodeAfter(id));
+      if (takenCount < steps.length) held.set(id, steps.slice(0, steps.length - takenCount));
     }
-    // Holding one node back can strand another, so this goes on until a pass holds none back.
-    while (!this.#isSound) {
-      this.#isSound = true;
-      this.#breakCycles();
-      if (this.#isSound) this.#keepParentsOfLiveNodes();
-    }
-  }
-
-  toPlan(): UndoPlan {
-    const reversals: Reversal[] = [];
-    const skipped: UndoPlan["skipped"] = [];
-    const holders: UndoPlan["skipped"] = [];
-    for (const [id, steps] of this.#steps) {
-      const node = this.#node(id);
-      const obstacle = this.#obstacles.get(id);
-      if (!steps[0]) {
-        const list = obstacle === "holds_kept_nodes" ? holders : skipped;
-        list.push({ node, reason: obstacle ?? "already_undone" });
-        continue;
-      }
-      const parentId = this.#parent(id);
-      reversals.push({
-        node,
-        steps,
-        textFrom: textSource(steps),
-        version: steps[0].version,
-        parentId,
-        deletedWith: this.#deletedWith(id),
-        partly: obstacle ?? (parentId === this.#oldParent(id) ? undefined : "parent_deleted"),
-      });
-    }
-    // Holders follow the nodes that they stay for, so the ones added last, further in, come first.
-    return { reversals, skipped: [...skipped, ...holders.reverse()] };
-  }
-
-  #node(id: string): KnownNode {
-    const node = this.#facts.nodes.get(id);
-    if (!node) throw new Error("An undo's facts lack a node");
-    return node;
-  }
-
-  #stepsOf(id: string): PastStep[] {
-    return this.#steps.get(id) ?? [];
-  }
-
-  #oldParent(id: string): string | null {
-    const firstMove = this.#stepsOf(id).find(({ moved }) => moved);
-    return firstMove?.snapshot_parent_id ?? this.#node(id).parent_id;
-  }
-
-  /** The old parent, or the root where that one is deleted and stays so. */
-  #parent(id: string): string | null {
-    const oldParentId = this.#oldParent(id);
-    const isGone =
-      oldParentId !== null &&
-      this.#node(oldParentId).deleted_with !== null &&
-      this.#isDeleted(oldParentId);
-    return isGone && !this.#isDeleted(id) ? this.#facts.rootId : oldParentId;
-  }
-
-  #group(id: string): string | null {
-    const [first] = this.#stepsOf(id);
-    if (!first) return this.#node(id).deleted_with;
-    return first.op === "create" ? NOT_YET_ADDED : first.snapshot_deleted_with;
-  }
-
-  #isDeleted(id: string): boolean {
-    return this.#group(id) !== null;
-  }
-
-  #deletedWith(id: string): string | null {
-    const group = this.#group(id);
-    if (group === null || this.#stepsOf(id).length === 0) return group;
-    const parentId = this.#parent(id);
-    const joinsParent = group !== id && parentId !== null && this.#group(parentId) === group;
-    return joinsParent ? this.#deletedWith(parentId) : id;
-  }
-
-  /** Leaves a node's `count` oldest steps standing. */
-  #holdBack(id: string, count: number, obstacle: Obstacle): void {
-    this.#steps.set(id, this.#stepsOf(id).slice(count));
-    this.#obstacles.set(id, obstacle);
-    this.#isSound = false;
-  }
-
-  /** How many steps must stand for the node to be live, if any number will do. */
-  #stepsToStayLive(id: string): number | undefined {
-    const steps = this.#stepsOf(id);
-    const isLive = this.#node(id).deleted_with === null;
-    // An added node that stays has no text from before the changes, so it keeps its latest.
-    const wasAdded = steps[0]?.op === "create";
-    if (wasAdded && isLive) return steps.length;
-    const index = wasAdded
-      ? steps.findLastIndex((step) => !isAbsentBefore(step))
-      : steps.findIndex((step) => !isAbsentBefore(step));
-    if (index >= 0) return index;
-    return isLive ? steps.length : undefined;
-  }
-
-  #keepParentsOfLiveNodes(): void {
-    for (const id of this.#facts.nodes.keys()) {
-      if (this.#isDeleted(id)) continue;
-      let parentId = this.#oldParent(id);
-      while (parentId !== null && this.#isDeleted(parentId)) {
-        const count = this.#stepsToStayLive(parentId);
-        if (count === undefined) break;
-        this.#holdBack(parentId, count, "holds_kept_nodes");
-        parentId = this.#oldParent(parentId);
-      }
-    }
-  }
-
-  #breakCycles(): void {
-    for (const [id, steps] of this.#steps) {
-      const firstMove = steps.findIndex(({ moved }) => moved);
-      if (firstMove < 0) continue;
-      let above = this.#oldParent(id);
-      if (above === this.#node(id).parent_id) continue;
-      const seen = new Set([id]);
-      while (above !== null && !seen.has(above)) {
-        seen.add(above);
-        above = this.#parent(above);
-      }
-      if (above === id) this.#holdBack(id, firstMove + 1, "would_cycle");
-    }
+    for (const node of changed) nodes.set(node.id, node);
+    if (changed.length === 0 || held.size === 0) return { nodes, held, obstacles: round.obstacles };
+    asked = held;
   }
 }
 
 /** Decides how far each node goes back, and where it ends up. It reads and writes nothing. */
 export function planUndo(facts: UndoFacts): UndoPlan {
-  return new TreeAfter(facts).toPlan();
+  const standing = new Map<string, PastStep[]>();
+  const covered = new Set<string>();
+  for (const [id, history] of facts.steps) {
+    const { steps, isCovered } = standingOf(history, facts.chosen);
+    standing.set(id, steps);
+    if (isCovered) covered.add(id);
+  }
+  const { nodes, held, obstacles } = takeBack(facts, standing);
+
+  function goesBack(id: string): boolean {
+    return (standing.get(id)?.length ?? 0) > (held.get(id)?.length ?? 0);
+  }
+
+  function deletedWith(id: string): string | null {
+    const { parent_id: parentId, deleted_with: group } = knownNode(nodes, id);
+    if (group === null || !goesBack(id)) return group;
+    const joinsParent =
+      group !== id && parentId !== null && knownNode(nodes, parentId).deleted_with === group;
+    return joinsParent ? deletedWith(parentId) : id;
+  }
+
+  const reversals: Reversal[] = [];
+  const skipped: UndoPlan["skipped"] = [];
+  const holders: UndoPlan["skipped"] = [];
+  for (const [id, asked] of standing) {
+    const node = knownNode(facts.nodes, id);
+    const steps = asked.slice(held.get(id)?.length);
+    const reason = obstacles.get(id) ?? (covered.has(id) ? "changed_since" : undefined);
+    if (!steps[0]) {
+      const list = reason === "holds_kept_nodes" ? holders : skipped;
+      list.push({ node, reason: reason ?? "already_undone" });
+      continue;
+    }
+    const parentId = knownNode(nodes, id).parent_id;
+    reversals.push({
+      node,
+      steps,
+      textFrom: textSource(steps),
+      version: steps[0].version,
+      parentId,
+      deletedWith: deletedWith(id),
+      partly: reason ?? (parentId === parentBefore(node, steps) ? undefined : "parent_deleted"),
+    });
+  }
+  // Holders follow the nodes that they stay for, so the ones added last, further in, come first.
+  return { reversals, skipped: [...skipped, ...holders.reverse()] };
 }
 
 /** Whether two plans take back the same steps with the same outcome, and leave the same nodes alone. */

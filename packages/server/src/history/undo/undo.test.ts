@@ -102,6 +102,25 @@ describe("what still stands on top is taken back", () => {
     expect(await tree()).toEqual(["Root", "  Folder", "    Mine"]);
   });
 
+  test("so an added page that stays for a person's subpage gets back the text that was wiped", async () => {
+    const folder = await agent.add("Folder", { body_md: "text" });
+    await wiki.add("Mine", { parent_id: folder });
+    await byAgent("rewrite", folder, { body_md: "" });
+    expect(told(await undoAll())).toEqual(["Folder reverted holds_kept_nodes"]);
+    expect(await tree()).toEqual(["Root", "  Folder: text", "    Mine"]);
+  });
+
+  test("in one press, also where one node's obstacle goes once another has gone back", async () => {
+    const a = await wiki.add("A");
+    const b = await agent.add("B", { parent_id: a });
+    const mine = await wiki.add("Mine", { parent_id: await agent.add("C", { parent_id: b }) });
+    await byAgent("move", mine, { parent_id: wiki.rootId });
+    await byOwner("move", a, { parent_id: mine });
+    await byAgent("move", b, { parent_id: mine });
+    expect(told(await undoAll())).toEqual(["B deleted", "C deleted", "Mine would_cycle"]);
+    expect((await undoAll()).undone).toEqual([]);
+  });
+
   test("and a page that cannot return to its deleted parent is reported so", async () => {
     const a = await wiki.add("A");
     await byAgent("delete", await wiki.add("B", { parent_id: a }));
