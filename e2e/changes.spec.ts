@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { expectAccessible, test } from "./fixtures";
-import { button, loseNextReply, sheet, shown } from "./steps";
+import { button, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
 function runs(page) {
   return page.getByTestId("run");
@@ -97,6 +97,82 @@ test("a run is undone after a preview, once, sparing a person's edit", async ({
   await button(page, "Undo all 4 changes").click();
   await expect(sheet(page)).toContainText("nothing left to undo");
   await expect(button(sheet(page), "Undo")).toBeDisabled();
+});
+
+test("a page that goes back only to a person's edit is shown and reported so", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  const node_id = await wiki.add("Budget");
+  await agent.call("append_to_node", { node_id, text: "Agent" });
+  await wiki.change({ op: "rewrite", node_id, expected_version: 2, body_md: "Person" });
+  await agent.call("rewrite_node", { node_id, expected_version: 3, body_md: "" });
+  await openAgentRun(page, wiki);
+  await button(page, "Undo all 2 changes").click();
+  await expect(sheet(page)).toContainText(/be reverted.*Budget.*Only in part/);
+  await button(sheet(page), "Undo").click();
+  await expect(shown(page, /^1 page was undone only in part/)).toBeVisible();
+  expect((await wiki.read(node_id)).body_md).toBe("Person");
+});
+
+test("an undo that would do more than its preview showed is previewed anew", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  for (const title of ["One", "Two"]) await agent.add(title);
+  await openAgentRun(page, wiki);
+  await button(page, "Undo all 2 changes").click();
+  await expect(sheet(page)).toContainText("2 pages will be deleted");
+  const held = holdRequest(page, /\/undo$/);
+  await button(sheet(page), "Undo").click();
+  const confirmation = await held;
+  await agent.add("Late");
+  await confirmation.continue();
+  await expect(page.getByRole("alert")).toContainText("changed since this preview");
+  await expect(sheet(page)).toContainText(/3 pages will be deleted.*Late/);
+  expect((await wiki.read(wiki.rootId)).child_count).toBe(3);
+  await button(sheet(page), "Undo").click();
+  await expect(shown(page, "Undone on 3 pages.")).toBeVisible();
+});
+
+test("Retry after a lost reply reports the undo, though the preview has moved on", async ({
+  page,
+  wiki,
+  agent,
+}) => {
+  for (const title of ["One", "Two"]) await agent.add(title);
+  await openAgentRun(page, wiki);
+  await button(page, "Undo all 2 changes").click();
+  await loseNextReply(page, /\/undo$/);
+  await button(sheet(page), "Undo").click();
+  await expect(sheet(page)).toContainText("nothing left to undo");
+  await button(page, "Retry").click();
+  await expect(shown(page, "Undone on 2 pages.")).toBeVisible();
+});
+
+test("the Deleted list says where a page would come back, and follows a second tab", async ({
+  page,
+  wiki,
+}) => {
+  const b = await wiki.add("B");
+  const c = await wiki.add("C", { parent_id: b });
+  for (const node_id of [c, b]) await wiki.change({ op: "delete", node_id, expected_version: 1 });
+  const other = await page.context().newPage();
+  for (const tab of [page, other]) {
+    await tab.goto(`/wikis/${wiki.id}/changes`);
+    await button(tab, "Deleted").click();
+    await expect(shown(tab, "come back under the root")).toHaveCount(1);
+    await button(tab, "Restore B").click();
+  }
+  await button(sheet(other), "Restore").click();
+  await expect(shown(other, "Restored “B”")).toBeVisible();
+  await button(sheet(page), "Restore").click();
+  await expect(page.getByRole("alert")).toContainText("Someone changed this page");
+  await expect(button(page, "Restore B")).toBeHidden();
+  await expect(shown(page, "come back under the root")).toHaveCount(0);
+  expect((await wiki.read(b)).version).toBe(3);
 });
 
 test("one change of thousands of pages is listed in parts, and undone alone", async ({

@@ -66,6 +66,15 @@ test("Restore makes one new version, however it is retried", async ({ page, wiki
   expect(await wiki.read(b)).toMatchObject({ version: 3, body_md: "Good" });
 });
 
+test("Restore's toast names the title that came back", async ({ page, wiki, agent }) => {
+  const b = await wiki.add("Budget");
+  await agent.call("rename_node", { node_id: b, expected_version: 1, title: "Misnamed" });
+  await page.goto(`${pageOf(wiki, b)}/history/1`);
+  await button(page, "Restore version 1").click();
+  await button(sheet(page), "Restore").click();
+  await expect(shown(page, "Restored “Budget”")).toBeVisible();
+});
+
 test("Restore doesn't overwrite an edit that the owner hasn't seen", async ({
   page,
   wiki,

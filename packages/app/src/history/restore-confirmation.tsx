@@ -1,16 +1,17 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { VersionList } from "@aiwiki/protocol/history";
+import type { Operation } from "@aiwiki/protocol/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "../components/ui/confirmation";
 import { showToast } from "../components/ui/toast-store";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
-import { refreshQueries } from "../data/query-client";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
 import { errorText } from "../i18n/error-text";
 import { useAnnounce } from "../node-actions/use-announce";
-import { conflictOf, writeNode } from "../node-actions/write-node";
+import { conflictOf, LONG_WRITE } from "../node-actions/write-node";
 import { useWhileOpen } from "../node-actions/use-while-open";
 
 export interface Restoration {
@@ -42,34 +43,40 @@ export function RestoreConfirmation({
   const { wiki } = useWiki();
   const whileOpen = useWhileOpen();
   const announce = useAnnounce();
+  const operation: Operation = {
+    op: "restore",
+    node_id: node.id,
+    expected_version: node.version,
+    version,
+  };
   const restore = useAction(
-    (_: void, requestId) =>
-      writeNode(api(), {
-        wikiId: wiki.id,
-        requestId,
-        operation: { op: "restore", node_id: node.id, expected_version: node.version, version },
-        holdsOn: () => false,
-      }),
+    (_: void, request_id) =>
+      api().call(
+        endpoints.applyChange,
+        { wiki_id: wiki.id, operations: [operation], request_id },
+        LONG_WRITE,
+      ),
     {
-      onSuccess(changeId) {
+      onSuccess({ change_id, nodes: [restored = node] }) {
         whileOpen(() => {
           onClose();
           onRestored?.();
         });
-        announce(t("restored", { title: node.title }), changeId);
+        announce(t("restored", { title: restored.title }), change_id);
       },
       onError(error) {
         if (!conflictOf(error)) return false;
         whileOpen(onClose);
         showToast({ text: errorText(error), failed: true });
-        void refreshQueries(wiki.id);
         return true;
       },
     },
   );
+  // A page that comes back from its deletion stays where it lies.
+  const isRevival = node.deleted && version === node.version - 1;
   const message = [
     node.deleted ? t("reviveMessage") : t("restoreMessage", { version, next: node.version + 1 }),
-    moved && t("restoreMoves"),
+    moved && !isRevival && t("restoreMoves"),
   ];
   return (
     <Confirmation

@@ -39,6 +39,8 @@ export const nodeActionStrings = defineStrings({
     undo: "Undo",
     undone_one: "Undone on {{count}} page.",
     undone_other: "Undone on {{count}} pages.",
+    undoneInPart_one: "{{count}} page was undone only in part.",
+    undoneInPart_other: "{{count}} pages were undone only in part.",
     youCanRestore: "You can restore it from Recent changes.",
   },
   es: {
@@ -82,6 +84,8 @@ export const nodeActionStrings = defineStrings({
     undo: "Deshacer",
     undone_one: "Deshecho en {{count}} página.",
     undone_other: "Deshecho en {{count}} páginas.",
+    undoneInPart_one: "{{count}} página se deshizo solo en parte.",
+    undoneInPart_other: "{{count}} páginas se deshicieron solo en parte.",
     youCanRestore: "Puedes restaurarla desde Cambios recientes.",
   },
   "pt-BR": {
@@ -125,6 +129,8 @@ export const nodeActionStrings = defineStrings({
     undo: "Desfazer",
     undone_one: "Desfeito em {{count}} página.",
     undone_other: "Desfeito em {{count}} páginas.",
+    undoneInPart_one: "{{count}} página foi desfeita só em parte.",
+    undoneInPart_other: "{{count}} páginas foram desfeitas só em parte.",
     youCanRestore: "Você pode restaurá-la em Alterações recentes.",
   },
 });

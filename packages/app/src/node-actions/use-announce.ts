@@ -16,8 +16,11 @@ export function callUndo(wikiId: string, request: UndoRequest): Promise<UndoResu
 
 export function undoReport({ undone, skipped }: UndoResult): string {
   const ns = "nodeActions";
+  const inPart = undone.filter(({ partly }) => partly).length;
   const parts = [
-    undone.length > 0 ? t("undone", { ns, count: undone.length }) : t("nothingUndone", { ns }),
+    undone.length === 0 && t("nothingUndone", { ns }),
+    undone.length > inPart && t("undone", { ns, count: undone.length - inPart }),
+    inPart > 0 && t("undoneInPart", { ns, count: inPart }),
     skipped.length > 0 && t("skipped", { ns, count: skipped.length }),
   ];
   return parts.filter(Boolean).join(" ");

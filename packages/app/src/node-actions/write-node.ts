@@ -32,7 +32,7 @@ interface Write {
 /** Makes one operation, and gives its change's id: null if it changed nothing or was made before. */
 export async function writeNode(client: WikiClient, write: Write): Promise<string | null> {
   let { operation } = write;
-  const options = operation.op === "restore" || operation.op === "delete" ? LONG_WRITE : {};
+  const options = operation.op === "delete" ? LONG_WRITE : {};
   for (let tries = 1; ; tries++) {
     try {
       const input = { wiki_id: write.wikiId, operations: [operation], request_id: write.requestId };

@@ -61,6 +61,11 @@ function DeletedRow({ node, onRestore }: { node: DeletedNode; onRestore: () => v
           <Text kind="small" tone="quiet">
             {`${t("deletedBy", { name: node.deleted_by.name })} · ${time}`}
           </Text>
+          {node.parent_deleted && (
+            <Text kind="small" tone="quiet">
+              {t("parentDeleted")}
+            </Text>
+          )}
           {node.descendants > 0 && (
             <Text kind="small" tone="quiet">
               {t("withPages", { count: node.descendants })}

@@ -41,6 +41,13 @@ export const feedStrings = defineStrings({
     noDeleted: "No page is deleted.",
     nothingToUndo:
       "There is nothing left to undo here. A page's History can still restore any of its versions.",
+    parentDeleted: "Its parent is deleted too, so it would come back under the root",
+    partly: {
+      changed_since: "Only in part: it keeps another edit, and what came before that",
+      holds_kept_nodes: "Only in part: it holds pages that stay",
+      parent_deleted: "Its old parent is deleted, so it goes under the root",
+      would_cycle: "Only in part: it stays in place, as its old parent is now under it",
+    },
     reasons: {
       already_undone: "It is already undone",
       changed_since: "It was changed again afterwards",
@@ -100,6 +107,14 @@ export const feedStrings = defineStrings({
     noDeleted: "No hay páginas eliminadas.",
     nothingToUndo:
       "Aquí no queda nada que deshacer. El historial de cada página aún puede restaurar cualquiera de sus versiones.",
+    parentDeleted: "Su página superior también está eliminada, así que volvería bajo la raíz",
+    partly: {
+      changed_since: "Solo en parte: conserva otra edición y lo anterior a ella",
+      holds_kept_nodes: "Solo en parte: contiene páginas que se quedan",
+      parent_deleted: "Su antigua página superior está eliminada, así que irá bajo la raíz",
+      would_cycle:
+        "Solo en parte: no se mueve, porque su antigua página superior está ahora dentro de ella",
+    },
     reasons: {
       already_undone: "Ya se deshizo",
       changed_since: "Se volvió a cambiar después",
@@ -159,6 +174,14 @@ export const feedStrings = defineStrings({
     noDeleted: "Não há páginas excluídas.",
     nothingToUndo:
       "Não há mais nada para desfazer aqui. O histórico de cada página ainda pode restaurar qualquer versão dela.",
+    parentDeleted: "A página superior também está excluída, então ela voltaria sob a raiz",
+    partly: {
+      changed_since: "Só em parte: mantém outra edição e o que veio antes dela",
+      holds_kept_nodes: "Só em parte: contém páginas que ficam",
+      parent_deleted: "A antiga página superior está excluída, então ela vai para baixo da raiz",
+      would_cycle:
+        "Só em parte: não muda de lugar, pois a antiga página superior agora está dentro dela",
+    },
     reasons: {
       already_undone: "Já foi desfeita",
       changed_since: "Foi alterada de novo depois",

@@ -14,3 +14,14 @@ test("skipped pages come first, and groups with no page are left out", () => {
     "1 skipped: D 1 deleted: B 2 reverted: A C",
   );
 });
+
+test("a page that goes back only in part leads its group", () => {
+  const { rows } = previewOf({
+    undone: [
+      { id: "a", title: "A", effect: "reverted" },
+      { id: "b", title: "B", effect: "reverted", partly: "changed_since" },
+    ],
+    skipped: [],
+  });
+  expect(rows.slice(1)).toMatchObject([{ title: "B", partly: "changed_since" }, { title: "A" }]);
+});

@@ -1,12 +1,12 @@
-import type { SkipReason, UndoResult } from "@aiwiki/protocol/history";
+import type { PartialReason, SkipReason, UndoResult } from "@aiwiki/protocol/history";
 
 type Group = "skipped" | UndoResult["undone"][number]["effect"];
 
 export type PreviewRow =
   | { key: string; group: Group; count: number }
-  | { key: string; title: string; reason?: SkipReason };
+  | { key: string; title: string; reason?: SkipReason; partly?: PartialReason | undefined };
 
-/** What could surprise comes first. */
+/** What could surprise comes first, as do the pages of a group that go back only in part. */
 const GROUPS: Group[] = ["skipped", "deleted", "revived", "reverted"];
 
 export interface Preview {
@@ -24,7 +24,8 @@ export function previewOf({ undone, skipped }: Pick<UndoResult, "undone" | "skip
         ? skipped.map(({ id, title, reason }) => ({ key: id, title, reason }))
         : undone
             .filter(({ effect }) => effect === group)
-            .map(({ id, title }) => ({ key: id, title })),
+            .map(({ id, title, partly }) => ({ key: id, title, partly }))
+            .sort((a, b) => Number(!a.partly) - Number(!b.partly)),
   })).filter(({ pages }) => pages.length > 0);
   return {
     counts: groups.map(({ group, pages }) => ({ group, count: pages.length })),

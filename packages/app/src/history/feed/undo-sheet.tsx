@@ -1,7 +1,7 @@
 import type { UndoRequest } from "@aiwiki/protocol/history";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -24,7 +24,7 @@ export type UndoTarget = Pick<UndoRequest, "change_ids" | "run_id">;
 /** A longer preview is virtualised, in a tall sheet. */
 const MOST_PLAIN_ROWS = 12;
 
-/** Shows what an undo would do, kept current, and does it when confirmed. */
+/** Shows what an undo would do, kept current. Confirmed, it does what was shown or nothing. */
 export function UndoSheet({
   target,
   onClose,
@@ -39,12 +39,22 @@ export function UndoSheet({
   const announce = useAnnounce();
   // An earlier toast may offer an Undo of its own, of something else.
   useEffect(dismissToast, []);
-  const undo = useAction((_: void, request_id) => callUndo(wiki.id, { ...target, request_id }), {
-    onSuccess(result) {
-      whileOpen(onClose);
-      announce(undoReport(result), result.change_id);
+  const confirmed = useRef(0);
+  const undo = useAction(
+    (revision: number, request_id) => callUndo(wiki.id, { ...target, revision, request_id }),
+    {
+      onSuccess(result) {
+        whileOpen(onClose);
+        announce(undoReport(result), result.change_id);
+      },
+      // After a lost reply the preview moves on, but Retry is about the one that was confirmed.
+      retry: () => confirm(confirmed.current),
     },
-  });
+  );
+  function confirm(revision: number): void {
+    confirmed.current = revision;
+    undo.run(revision);
+  }
   const dryRun = useQuery({
     queryKey: [wiki.id, "undo preview", target],
     queryFn: () => callUndo(wiki.id, { ...target, dry_run: true }),
@@ -69,7 +79,7 @@ export function UndoSheet({
             label={t("nodeActions:undo")}
             pending={undo.pending}
             disabled={!possible || !online}
-            onPress={undo.run}
+            onPress={() => dryRun.data && confirm(dryRun.data.revision)}
           />
         </>
       }
@@ -130,14 +140,15 @@ function PreviewLine({ row }: { row: PreviewRow }): ReactNode {
       </Text>
     );
   }
+  const remark = row.partly ? t(`partly.${row.partly}`) : row.reason && t(`reasons.${row.reason}`);
   return (
     <View style={styles.page}>
       <Text kind="small" numberOfLines={2}>
         {row.title}
       </Text>
-      {row.reason && (
+      {remark && (
         <Text kind="caption" tone="quiet">
-          {t(`reasons.${row.reason}`)}
+          {remark}
         </Text>
       )}
     </View>
