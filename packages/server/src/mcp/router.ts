@@ -5,7 +5,7 @@ import { type Request, type RequestHandler, type Response, Router } from "expres
 import { authenticateAgent } from "../access/authenticate";
 import { type Access, requirePermission } from "../access/permissions";
 import { challengeFor } from "../http/challenge";
-import { bearerToken, originOf, type ServerContext } from "../http/context";
+import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { allowAnyOrigin } from "../http/cors";
 import { readJsonBody } from "../http/json-body";
 import { isRecord } from "../read-input";
@@ -49,7 +49,7 @@ async function admit(
     const access = await authenticateAgent(context.db, bearerToken(request));
     const message = await readJsonBody(request, response);
     if ([message].flat().some(callsWritingTool)) requirePermission(access, "write");
-    return { access, message };
+    return { access: { ...access, hungUp: hangUpSignal(response) }, message };
   } catch (error) {
     const challenge =
       error instanceof WikiError &&
