@@ -52,6 +52,16 @@ test("markup in a title or body stays text", async ({ page, wiki }) => {
   await expect(page.getByRole("link", { name: "run" })).toHaveCount(0);
 });
 
+test("this server's own addresses are links, and other paths are text", async ({ page, wiki }) => {
+  const id = await wiki.add("B");
+  await show(page, wiki, `[public](/w/handbook), [file](other.md) and [node](/n/${id})`);
+  const address = `${wiki.wiki.origin}/w/handbook`;
+  await expect(page.getByRole("link", { name: "public" })).toHaveAttribute("href", address);
+  await expect(page.getByRole("link", { name: "file" })).toHaveCount(0);
+  await page.getByRole("link", { name: "node" }).click();
+  await expect(page.getByRole("heading", { name: "B", exact: true })).toBeVisible();
+});
+
 test("a link's pipe doesn't split a table cell", async ({ page, wiki }) => {
   const id = await wiki.add("B");
   const rows = `| [[node:${id}|Boss]] | 40 |\n| [[node:${id.toUpperCase()}\\|Chief]] | 50 |`;

@@ -7,10 +7,6 @@ export function failureCode(error: unknown): FailureCode {
   return error instanceof CallError ? error.code : "internal";
 }
 
-export function isConnectionFailure(error: unknown): boolean {
-  return isUnanswered(error);
-}
-
 export function isGone(error: unknown): boolean {
   const code = failureCode(error);
   return code === "not_found" || code === "node_deleted";

@@ -1,6 +1,7 @@
+import { isUnanswered } from "@aiwiki/client/call-error";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
-import { isConnectionFailure, isGone } from "../data/failure";
+import { isGone } from "../data/failure";
 import { useConnection } from "../data/online";
 import { queryClient, queryKeyOf, refreshQueries } from "../data/query-client";
 import { type Account, useSession } from "../data/session";
@@ -23,7 +24,7 @@ export async function check(account: Account, wikiId: string | null): Promise<vo
     failure = error;
   }
   if (useSession.getState().account !== account) return;
-  if (isConnectionFailure(failure)) return goOffline();
+  if (isUnanswered(failure)) return goOffline();
   catchUp();
   if (wiki) noteRevision(wiki);
   else if (wikiId !== null && isGone(failure)) await dropWiki(wikiId);

@@ -1,56 +1,36 @@
-import { createContext, type ReactNode, use } from "react";
-import type { ASTNode } from "react-native-markdown-display";
+import type { Span } from "@aiwiki/protocol/presentation/model";
+import type { ReactNode } from "react";
 import { Box, Words, type WordsProps } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
 import { prose } from "./prose";
 
-/** The level of the heading that a body stands under. The body's own headings rank below it. */
-export const HeadingLevel = createContext(1);
-
 const SPANS_PER_STEP = 200;
 
-interface Props {
-  node: ASTNode;
-  /** The paragraph, heading or cell that holds the text. */
-  parent: ASTNode | undefined;
+interface Props extends WordsProps {
+  spans: readonly Span[];
+  /** The spans, drawn. */
   children: ReactNode[];
 }
 
-function textProps(parent: ASTNode | undefined, under: number): WordsProps {
-  if (parent?.type.startsWith("heading")) {
-    const written = Number(parent.type.at(-1));
-    const level = Math.min(6, under + Math.max(1, written - 1));
-    return { role: "heading", "aria-level": level, style: prose.heading(level) };
-  }
-  if (parent?.type !== "th" && parent?.type !== "td") return { style: prose.text };
-  const written = String(parent.attributes.style);
-  const align = (["center", "right"] as const).find((side) => written.endsWith(side)) ?? "auto";
-  return { style: prose.cell(parent.type === "th", align) };
-}
-
 /** A run of text. An image can't flow in it, so each one gets a line of its own. */
-export function Inline({ node, parent, children }: Props): ReactNode {
-  const props = textProps(parent, use(HeadingLevel));
+export function Inline({ spans, children, ...look }: Props): ReactNode {
   const parts: ReactNode[] = [];
   let from = 0;
   function endRun(to: number): void {
-    const spans = children.slice(from, to);
-    const blank = node.children
-      .slice(from, to)
-      .every(({ type, content }) => type === "softbreak" || (type === "text" && !content.trim()));
-    if (blank) return;
+    if (spans.slice(from, to).every((span) => span.kind === "text" && !span.text.trim())) return;
+    const run = children.slice(from, to);
     parts.push(
-      <Words key={`run ${from}`} selectable {...props}>
-        {spans.length > SPANS_PER_STEP ? <Gradual step={SPANS_PER_STEP}>{spans}</Gradual> : spans}
+      <Words key={`run ${from}`} selectable {...look}>
+        {run.length > SPANS_PER_STEP ? <Gradual step={SPANS_PER_STEP}>{run}</Gradual> : run}
       </Words>,
     );
   }
-  node.children.forEach((child, index) => {
-    if (child.type !== "image") return;
+  spans.forEach((span, index) => {
+    if (span.kind !== "image") return;
     endRun(index);
     parts.push(children[index]);
     from = index + 1;
   });
-  endRun(children.length);
+  endRun(spans.length);
   return parts.length > 1 ? <Box style={prose.stack}>{parts}</Box> : parts;
 }

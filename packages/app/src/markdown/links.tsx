@@ -1,4 +1,5 @@
-import { isUuid, readNodeId } from "@aiwiki/protocol/addresses";
+import { type LinkTitles as Titles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
+import type { Destination, NodeLink } from "@aiwiki/protocol/presentation/model";
 import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
@@ -9,16 +10,17 @@ import { links } from "../shell/links";
 import { usePageLink } from "../shell/use-page-link";
 import { Highlighted } from "./highlight";
 
-/** The current title of each live node that is linked to; null until that is known. */
-export const LinkTitles = createContext<Readonly<Record<string, string>> | null>(null);
+/** Null until they are known. */
+export const LinkTitles = createContext<Titles | null>(null);
 
-export function NodeLink({ target, label }: { target: string; label: string }): ReactNode {
+export function NodeLinkView({ link }: { link: NodeLink }): ReactNode {
   const linkTo = usePageLink();
   const titles = use(LinkTitles);
-  if (titles && !Object.hasOwn(titles, target)) return <MissingLink label={label} />;
+  const live = titles ? resolveNodeLink(link, titles) : { text: link.label || "…" };
+  if (!live) return <MissingLink label={link.label} />;
   return (
-    <Words {...linkTo(target)} style={linkStyles.link}>
-      <Highlighted text={label || (titles?.[target] ?? "…")} />
+    <Words {...linkTo(link.id)} style={linkStyles.link}>
+      <Highlighted text={live.text} />
     </Words>
   );
 }
@@ -33,14 +35,29 @@ function MissingLink({ label }: { label: string }): ReactNode {
   );
 }
 
-/** An ordinary link. A relative one has nothing to be relative to, so it stays text. */
-export function WebLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
-  const { wiki } = useWiki();
-  const ours = href.startsWith(`${wiki.origin}/n/`) || href.startsWith("/n/");
-  const nodeId = ours ? readNodeId(href) : null;
-  if (nodeId && isUuid(nodeId)) return <TextLink href={links.node(nodeId)}>{children}</TextLink>;
-  if (!/^(?:https?|mailto|tel):/i.test(href)) return children;
-  return <TextLink href={href}>{children}</TextLink>;
+export function LinkView({
+  destination,
+  children,
+}: {
+  destination: Destination;
+  children: ReactNode;
+}): ReactNode {
+  const href = hrefOf(destination, useWiki().wiki.origin);
+  return href === null ? children : <TextLink href={href}>{children}</TextLink>;
+}
+
+function hrefOf(destination: Destination, origin: string): string | null {
+  switch (destination.kind) {
+    case "outside":
+      return destination.url;
+    case "node":
+      return links.node(destination.id);
+    case "public-page":
+      return origin + destination.path;
+    // A page here has no anchors to scroll to.
+    case "heading":
+      return null;
+  }
 }
 
 const styles = StyleSheet.create((theme) => ({

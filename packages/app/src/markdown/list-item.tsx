@@ -1,30 +1,29 @@
+import type { ListItem } from "@aiwiki/protocol/presentation/model";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { ASTNode } from "react-native-markdown-display";
 import { Box, Words } from "../components/ui/bare";
 import { Icon } from "../components/ui/icon";
 import { prose } from "./prose";
 
 interface Props {
-  node: ASTNode;
-  list: ASTNode | undefined;
+  task: ListItem["task"];
+  /** Null for a bullet. */
+  number: number | null;
   children: ReactNode;
 }
 
-export function ListItem({ node, list, children }: Props): ReactNode {
-  const first = node.children[0]?.children[0]?.children[0];
-  const task = first?.type === "task_box";
-  const ordered = list?.type === "ordered_list";
+export function ListItemView({ task, number, children }: Props): ReactNode {
+  const ordered = number !== null;
   return (
     <Box role="listitem" style={prose.item}>
       {(ordered || !task) && (
         <Words aria-hidden={!ordered} style={prose.marker}>
-          {ordered ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•"}
+          {ordered ? `${number}.` : "•"}
         </Words>
       )}
-      {task && <TaskBox done={first.attributes.state === "done"} />}
+      {task && <TaskBox done={task === "done"} />}
       <Box style={prose.itemBody}>{children}</Box>
     </Box>
   );

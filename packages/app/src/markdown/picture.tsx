@@ -1,3 +1,4 @@
+import type { Image as BodyImage } from "@aiwiki/protocol/presentation/model";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,19 +12,11 @@ import { size, space } from "../styles/theme";
 
 type State = "waiting" | "loading" | "failed" | { width: number; height: number };
 
-function hostOf(src: string): string | null {
-  try {
-    return /^https?:/i.test(src) ? new URL(src).host : null;
-  } catch {
-    return null;
-  }
-}
-
-/** A remote image loads only when asked: its address could carry private text to another host. */
-export function Picture({ src, alt }: { src: string; alt: string }): ReactNode {
+export function Picture({ image }: { image: BodyImage }): ReactNode {
+  const { url: src, alt, loading } = image;
   const { t } = useTranslation("markdown");
-  const host = hostOf(src);
-  const [state, setState] = useState<State>(/^data:/i.test(src) ? "loading" : "waiting");
+  const host = loading.when === "on-request" ? loading.host : null;
+  const [state, setState] = useState<State>(loading.when === "at-once" ? "loading" : "waiting");
   useEffect(() => {
     if (state !== "loading") return;
     Image.getSize(

@@ -1,150 +1,148 @@
-import { Fragment, type ReactNode } from "react";
-import type { ASTNode, RenderRules } from "react-native-markdown-display";
+import type { Cell, Image, ListItem } from "@aiwiki/protocol/presentation/model";
+import type { ReactNode } from "react";
 import { Box, Words } from "../components/ui/bare";
 import { Gradual } from "../components/ui/gradual";
+import { TextLink } from "../components/ui/text-link";
 import { Highlighted } from "./highlight";
 import { Inline } from "./inline";
-import { NodeLink, WebLink } from "./links";
-import { ListItem } from "./list-item";
+import { LinkView, NodeLinkView } from "./links";
+import { ListItemView } from "./list-item";
 import { Picture } from "./picture";
 import { prose } from "./prose";
+import type { Part, Place, Rules } from "./renderer";
 import { Sideways } from "./sideways";
-import { nodeText, Table, TableCell, TableRow } from "./table";
+import { TableCell, TableRow, TableView } from "./table";
 
 const ROWS_PER_STEP = 20;
 
-function contents(node: ASTNode, children: ReactNode[]): ReactNode {
-  return <Fragment key={node.index}>{children}</Fragment>;
-}
-
-function rows(node: ASTNode, children: ReactNode[]): ReactNode {
-  return (
-    <Gradual key={node.index} step={ROWS_PER_STEP}>
-      {children}
-    </Gradual>
+function isInTableHead(ancestors: readonly Part[]): boolean {
+  return ancestors.some(
+    (part, index) => part.kind === "table" && part.head === ancestors[index - 1],
   );
 }
 
-function list(node: ASTNode, children: ReactNode[]): ReactNode {
+function item({ task }: ListItem, { index, children, ancestors }: Place): ReactNode {
+  const [list] = ancestors();
+  const start = list?.kind === "list" ? list.start : null;
   return (
-    <Box key={node.index} role="list" style={prose.stack}>
-      {rows(node, children)}
-    </Box>
+    <ListItemView key={index} task={task} number={start === null ? null : start + index}>
+      {children}
+    </ListItemView>
   );
 }
 
-function cell(node: ASTNode, children: ReactNode[]): ReactNode {
+function cell({ align, spans }: Cell, { index, children, ancestors }: Place): ReactNode {
+  const head = isInTableHead(ancestors());
   return (
-    <TableCell key={node.index} node={node}>
-      {children}
+    <TableCell key={index} column={index} head={head}>
+      <Inline spans={spans} style={prose.cell(head, align ?? "auto")}>
+        {children}
+      </Inline>
     </TableCell>
   );
 }
 
-function codeBlock(node: ASTNode): ReactNode {
-  return (
-    <Box key={node.index} style={prose.codeBlock}>
-      <Sideways>
-        <Words selectable style={prose.code}>
-          <Highlighted text={node.content.replace(/\n$/, "")} />
-        </Words>
-      </Sideways>
-    </Box>
-  );
-}
-
 /** Each weight and slant is a font of its own, so one can't be inherited under the other. */
-function emphasis(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactNode {
-  const types = [node, ...parents].map(({ type }) => type);
-  const strong = types.some((type) => /^(?:strong|th|heading\d)$/.test(type));
+function emphasis(part: Part, { index, children, ancestors }: Place): ReactNode {
+  const parts = [part, ...ancestors()];
+  const kinds = parts.map(({ kind }) => kind);
+  const strong = kinds.includes("strong") || kinds.includes("heading") || isInTableHead(parts);
   const slanted = strong ? prose.strongItalic : prose.italic;
   return (
-    <Words key={node.index} style={types.includes("em") ? slanted : prose.strong}>
+    <Words key={index} style={kinds.includes("italic") ? slanted : prose.strong}>
       {children}
     </Words>
   );
 }
 
-function image(node: ASTNode, _: ReactNode[], parents: ASTNode[]): ReactNode {
-  const src = String(node.attributes.src);
-  const alt = nodeText(node);
-  if (parents[0]?.type === "inline") return <Picture key={node.index} src={src} alt={alt} />;
+function image(part: Image, { index, ancestors }: Place): ReactNode {
+  const kinds = ancestors().map(({ kind }) => kind);
+  const [holder] = kinds;
+  if (holder === "paragraph" || holder === "heading" || holder === "cell") {
+    return <Picture key={index} image={part} />;
+  }
   // Inside a link or emphasis there is room for text only.
-  if (parents.some(({ type }) => type === "link")) return alt || src;
+  const text = part.alt || part.url;
+  if (kinds.includes("link") || part.loading.when !== "on-request") return text;
   return (
-    <WebLink key={node.index} href={src}>
-      {alt || src}
-    </WebLink>
+    <TextLink key={index} href={part.url}>
+      {text}
+    </TextLink>
   );
 }
 
-/** How each token of the wiki's dialect is drawn. */
-export const rules: RenderRules = {
-  paragraph: contents,
-  ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, contents])),
-  inline: (node, children, parents) => (
-    <Inline key={node.index} node={node} parent={parents[0]}>
+/** How each part of the presentation model is drawn. */
+export const rules: Rules = {
+  paragraph: ({ spans }, { index, children }) => (
+    <Inline key={index} spans={spans} style={prose.text}>
       {children}
     </Inline>
   ),
-  blockquote: (node, children) => (
-    <Box key={node.index} style={prose.quote}>
-      {rows(node, children)}
+  heading: ({ level, spans }, { index, children }) => (
+    <Inline
+      key={index}
+      spans={spans}
+      role="heading"
+      aria-level={level}
+      style={prose.heading(level)}
+    >
+      {children}
+    </Inline>
+  ),
+  quote: (_, { index, children }) => (
+    <Box key={index} style={prose.quote}>
+      <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
     </Box>
   ),
-  hr: (node) => <Box key={node.index} role="separator" style={prose.rule} />,
-  fence: codeBlock,
-  code_block: codeBlock,
-
-  bullet_list: list,
-  ordered_list: list,
-  list_item: (node, children, parents) => (
-    <ListItem key={node.index} node={node} list={parents[0]}>
-      {children}
-    </ListItem>
+  rule: (_, { index }) => <Box key={index} role="separator" style={prose.rule} />,
+  "code-block": ({ text }, { index }) => (
+    <Box key={index} style={prose.codeBlock}>
+      <Sideways>
+        <Words selectable style={prose.code}>
+          <Highlighted text={text} />
+        </Words>
+      </Sideways>
+    </Box>
   ),
-  // Its list item draws it, in place of the bullet.
-  task_box: () => null,
 
-  table: (node, children) => (
-    <Table key={node.index} node={node}>
-      {children}
-    </Table>
+  list: (_, { index, children }) => (
+    <Box key={index} role="list" style={prose.stack}>
+      <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
+    </Box>
   ),
-  thead: contents,
-  tbody: rows,
-  tr: (node, children, parents) => (
-    <TableRow key={node.index} head={parents[0]?.type === "thead"}>
+  item,
+
+  table: (table, { index, children }) => (
+    <TableView key={index} table={table}>
+      <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
+    </TableView>
+  ),
+  row: (_, { index, children }) => (
+    <TableRow key={index} head={index === 0}>
       {children}
     </TableRow>
   ),
-  th: cell,
-  td: cell,
+  cell,
 
-  text: (node) => <Highlighted key={node.index} text={node.content} />,
-  // An escape or entity in an image's description.
-  text_special: (node) => node.content,
-  softbreak: () => " ",
-  hardbreak: () => "\n",
+  text: ({ text }, { index }) => <Highlighted key={index} text={text} />,
+  break: () => "\n",
   strong: emphasis,
-  em: emphasis,
-  s: (node, children) => (
-    <Words key={node.index} style={prose.struck}>
+  italic: emphasis,
+  struck: (_, { index, children }) => (
+    <Words key={index} style={prose.struck}>
       {children}
     </Words>
   ),
-  code_inline: (node) => (
-    <Words key={node.index} style={prose.inlineCode}>
-      <Highlighted text={node.content} />
+  code: ({ text }, { index }) => (
+    <Words key={index} style={prose.inlineCode}>
+      <Highlighted text={text} />
     </Words>
   ),
-  link: (node, children) => (
-    <WebLink key={node.index} href={String(node.attributes.href)}>
+  link: ({ destination }, { index, children }) => (
+    <LinkView key={index} destination={destination}>
       {children}
-    </WebLink>
+    </LinkView>
   ),
-  node_link: (node) => (
-    <NodeLink key={node.index} target={String(node.attributes.target)} label={node.content} />
-  ),
+  "node-link": (link, { index }) => <NodeLinkView key={index} link={link} />,
   image,
 };

@@ -1,5 +1,6 @@
+import type { Table } from "@aiwiki/protocol/presentation/model";
+import { spansText, type TextOptions } from "@aiwiki/protocol/presentation/text";
 import { createContext, type ReactNode, use } from "react";
-import type { ASTNode } from "react-native-markdown-display";
 import { StyleSheet } from "react-native-unistyles";
 import { Box } from "../components/ui/bare";
 import { size, space } from "../styles/theme";
@@ -7,22 +8,17 @@ import { Sideways } from "./sideways";
 
 const CHARACTER_WIDTH = 8.5;
 const WIDTH_STEP = 32;
-/** Stands in for a title, which the link doesn't hold. */
-const TYPICAL_TITLE = "A page of this wiki";
+/** A link doesn't hold its title, so a typical one stands in. */
+const MEASURED_TEXT: TextOptions = { titleOf: () => "A page of this wiki", images: true };
 
 const Widths = createContext<readonly number[]>([]);
 
-export function nodeText(node: ASTNode): string {
-  if (node.type === "node_link") return node.content || TYPICAL_TITLE;
-  return node.children.length > 0 ? node.children.map(nodeText).join("") : node.content;
-}
-
 /** Rows are laid out apart from each other, so each column's width is estimated from its text. */
-function columnWidths(table: ASTNode): number[] {
+function columnWidths({ head, rows }: Table): number[] {
   const lengths: number[] = [];
-  for (const row of table.children.flatMap((group) => group.children)) {
-    row.children.forEach((cell, column) => {
-      const text = nodeText(cell);
+  for (const row of [head, ...rows]) {
+    row.cells.forEach((cell, column) => {
+      const text = spansText(cell.spans, MEASURED_TEXT);
       const longestWord = text.split(" ").reduce((most, word) => Math.max(most, word.length), 0);
       const wanted = Math.max(Math.min(text.length, 26), Math.min(longestWord, 40));
       lengths[column] = Math.max(lengths[column] ?? 0, wanted);
@@ -33,12 +29,12 @@ function columnWidths(table: ASTNode): number[] {
   );
 }
 
-export function Table({ node, children }: { node: ASTNode; children: ReactNode }): ReactNode {
+export function TableView({ table, children }: { table: Table; children: ReactNode }): ReactNode {
   return (
     <Box style={styles.frame}>
       <Sideways>
         <Box role="table" style={styles.table}>
-          <Widths value={columnWidths(node)}>{children}</Widths>
+          <Widths value={columnWidths(table)}>{children}</Widths>
         </Box>
       </Sideways>
     </Box>
@@ -53,11 +49,15 @@ export function TableRow({ head, children }: { head: boolean; children: ReactNod
   );
 }
 
-export function TableCell({ node, children }: { node: ASTNode; children: ReactNode }): ReactNode {
-  const width = use(Widths)[node.index] ?? WIDTH_STEP;
+export function TableCell(props: {
+  column: number;
+  head: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const width = use(Widths)[props.column] ?? WIDTH_STEP;
   return (
-    <Box role={node.type === "th" ? "columnheader" : "cell"} style={styles.cell(width)}>
-      {children}
+    <Box role={props.head ? "columnheader" : "cell"} style={styles.cell(width)}>
+      {props.children}
     </Box>
   );
 }

@@ -1,7 +1,7 @@
-import { CallError } from "@aiwiki/client/call-error";
+import { CallError, isUnanswered } from "@aiwiki/client/call-error";
 import { type Endpoint, endpoints } from "@aiwiki/protocol/endpoints";
 import type { z } from "zod";
-import { failureCode, isConnectionFailure, isGone } from "../data/failure";
+import { failureCode, isGone } from "../data/failure";
 import { useConnection } from "../data/online";
 import { currentAccount } from "../data/session";
 import { forgetOtherWikis, forgetPage, forgetWiki } from "./forget";
@@ -28,7 +28,7 @@ export async function readOrRecall<Input extends z.ZodObject, Output extends z.Z
     if (!useConnection.getState().online) throw new CallError("unreachable", "Offline.", null);
     return await readFromServer(endpoint, input, signal);
   } catch (error) {
-    if (!isConnectionFailure(error)) throw error;
+    if (!isUnanswered(error)) throw error;
     const recalled = await recall();
     if (recalled === undefined) throw error;
     useConnection.setState({ behind: true });

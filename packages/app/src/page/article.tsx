@@ -1,3 +1,4 @@
+import { findTerms } from "@aiwiki/protocol/matching/find";
 import type { Section } from "@aiwiki/protocol/nodes";
 import { memo, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,6 @@ import { useGradual } from "../components/ui/gradual";
 import type { Menu } from "../components/ui/menu";
 import { Text } from "../components/ui/text";
 import { Body } from "../markdown/body";
-import { findTerms } from "../markdown/find";
 import { Terms } from "../markdown/highlight";
 import { LinkTitles } from "../markdown/links";
 import type { ReadableNode, ReadablePage } from "../offline/stored-wiki";

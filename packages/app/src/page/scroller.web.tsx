@@ -1,23 +1,23 @@
 import { memo, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { readingColumn } from "../components/ui/column";
-import { Doublings } from "../components/ui/gradual";
+import { TimesUnfilled } from "../components/ui/gradual";
 import { classOf } from "../components/ui/style-class";
 import { size, space } from "../styles/theme";
 import type { ScrollerProps } from "./scroller";
 
-const MOST_DOUBLINGS = 3;
+const MOST_TIMES_UNFILLED = 3;
 
 /** A browser holds the reader's place by itself when text above it changes. */
 export const Scroller = memo(function Scroller({ position, children }: ScrollerProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
-  const [doublings, setDoublings] = useState(0);
+  const [timesUnfilled, setTimesUnfilled] = useState(0);
   // How much text fills a screen can only be guessed, so the guess is checked before it is painted.
   useLayoutEffect(() => {
     const scroll = frame.current;
     const unfilled = scroll && scroll.scrollHeight <= scroll.clientHeight;
-    if (unfilled && doublings < MOST_DOUBLINGS) setDoublings(doublings + 1);
-  }, [doublings]);
+    if (unfilled && timesUnfilled < MOST_TIMES_UNFILLED) setTimesUnfilled(timesUnfilled + 1);
+  }, [timesUnfilled]);
   useEffect(() => {
     const scroll = frame.current;
     if (!scroll?.firstElementChild) return undefined;
@@ -45,7 +45,7 @@ export const Scroller = memo(function Scroller({ position, children }: ScrollerP
       }}
     >
       <div className={classOf([styles.column, readingColumn.roomBelow])}>
-        <Doublings value={doublings}>{children}</Doublings>
+        <TimesUnfilled value={timesUnfilled}>{children}</TimesUnfilled>
       </div>
     </div>
   );

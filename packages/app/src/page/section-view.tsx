@@ -1,11 +1,11 @@
 import type { Section } from "@aiwiki/protocol/nodes";
+import { titleLevel } from "@aiwiki/protocol/presentation/headings";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Box, Words } from "../components/ui/bare";
 import { type Menu, MenuButton } from "../components/ui/menu";
 import { Body } from "../markdown/body";
-import { HeadingLevel } from "../markdown/inline";
 import { prose } from "../markdown/prose";
 import { usePageLink } from "../shell/use-page-link";
 import { space } from "../styles/theme";
@@ -19,9 +19,9 @@ interface Props {
 /** A descendant, read as part of the page. Its heading opens it as a page of its own. */
 export const SectionView = memo(function SectionView({ section, menuFor }: Props): ReactNode {
   const linkTo = usePageLink();
-  const level = Math.min(6, section.depth + 1);
+  const level = titleLevel(section.depth);
   return (
-    <HeadingLevel value={level}>
+    <>
       <Box collapsable={false} style={styles.head(level === 2)}>
         <Words role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
           <Words {...linkTo(section.id)} style={styles.titleLink}>
@@ -30,9 +30,9 @@ export const SectionView = memo(function SectionView({ section, menuFor }: Props
         </Words>
         <MenuButton menu={menuFor(section)} />
       </Box>
-      <Body source={section.body_md} />
+      <Body source={section.body_md} level={level} />
       <Subpages section={section} />
-    </HeadingLevel>
+    </>
   );
 });
 

@@ -1,19 +1,10 @@
+import { highlightsOf } from "@aiwiki/protocol/matching/hits";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import type { SearchHit } from "@aiwiki/protocol/search";
 
-export type HitGroup = "title" | "body" | "partial";
-
-export function groupOf(hit: SearchHit): HitGroup {
-  return hit.partial ? "partial" : hit.match;
-}
-
 /** The words for the Page to highlight: those that matched, which can differ from those typed. */
-export function matchedWords({ title, title_ranges, snippet }: SearchHit, query: string): string {
-  const words = [
-    ...title_ranges.map(([start, end]) => title.slice(start, end)),
-    ...snippet.ranges.map(([start, end]) => snippet.text.slice(start, end)),
-  ];
-  return [...new Set(words.map((word) => word.toLowerCase()))].join(" ") || query;
+export function matchedWords(hit: SearchHit, query: string): string {
+  return [...new Set(highlightsOf(hit).map((word) => word.toLowerCase()))].join(" ") || query;
 }
 
 export function pathText(path: readonly NodeLabel[]): string {

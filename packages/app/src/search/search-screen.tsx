@@ -1,4 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import { groupOf } from "@aiwiki/protocol/matching/hits";
 import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
 import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from "expo-router";
 import { Fragment, type ReactNode, useCallback, useRef, useState } from "react";
@@ -22,7 +23,7 @@ import { links } from "../shell/links";
 import { space } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
 import { HitRow } from "./hit-row";
-import { groupOf, matchedWords } from "./hits";
+import { matchedWords } from "./hits";
 import { RecentQueries } from "./recent-queries";
 import { SearchField } from "./search-field";
 import { useChoice } from "./use-choice";

@@ -1,5 +1,6 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { frontMatterAsCode, splitFrontMatter } from "@aiwiki/protocol/markdown/front-matter";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import { parseDocument } from "yaml";
 import { z } from "zod";
@@ -15,8 +16,6 @@ export interface FrontMatter {
   body: string;
 }
 
-const FRONT_MATTER = /^---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
-const STARTS_WITH_FIELD = /^(?:(?:#[^\n]*)?\n)*(?:["']?[\p{L}\d_][\p{L}\d_ .-]*["']?:\s|$)/u;
 const ONE_LINE_TITLE = /^title:[^\n]*\n(?![ \t])/m;
 const EXPORTED_FIELD = /^(?:id|title|order):[^\n]*\n(?![ \t])/gm;
 
@@ -48,20 +47,19 @@ function readFields(yaml: string): z.infer<typeof fieldsSchema> {
 
 function keep(yaml: string): string {
   if (yaml.trim() === "") return "";
-  return yaml.includes("-->") ? `~~~~yaml\n${yaml}~~~~\n\n` : `<!--\n${yaml}-->\n\n`;
+  return yaml.includes("-->") ? `${frontMatterAsCode(yaml)}\n` : `<!--\n${yaml}-->\n\n`;
 }
 
 export function readFrontMatter(markdown: string): FrontMatter {
-  const [whole, yaml] = FRONT_MATTER.exec(markdown) ?? [];
-  // A document may also open with a rule, and have another further down.
-  if (whole === undefined || yaml === undefined || !STARTS_WITH_FIELD.test(yaml)) {
+  const split = splitFrontMatter(markdown);
+  if (!split) {
     return { title: null, order: null, aliases: [], exported: null, rest: "", body: markdown };
   }
+  const { yaml, body } = split;
   const fields = readFields(yaml);
   const { id = "", title = null, aliases } = fields;
   const order =
     fields.order ?? fields.sidebar_position ?? fields.nav_order ?? fields.weight ?? null;
-  const body = markdown.slice(whole.length);
   if (isUuid(id) && title !== null && fields.order !== undefined) {
     return {
       title,

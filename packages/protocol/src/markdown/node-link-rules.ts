@@ -42,7 +42,6 @@ function nodeLink(state: StateInline, silent: boolean): boolean {
   if (state.pos + link.length > state.posMax) return false;
   if (!silent) {
     const token = state.push("node_link", "", 0);
-    token.attrSet("target", canonicalTarget(target));
     token.info = canonicalTarget(target);
     token.content = label.replaceAll("\\|", "|").trim();
   }
@@ -50,7 +49,7 @@ function nodeLink(state: StateInline, silent: boolean): boolean {
   return true;
 }
 
-/** Adds `node_link` tokens: `info` and the `target` attribute hold the id, `content` the label or "". */
+/** Adds `node_link` tokens: `info` holds the id, `content` the label or "". */
 export function nodeLinkRules(parser: MarkdownIt): void {
   parser.core.ruler.before("block", "hide_link_pipes", hidePipes);
   parser.core.ruler.after("block", "reveal_link_pipes", revealPipes);

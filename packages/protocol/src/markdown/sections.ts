@@ -1,6 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
 import { byteLength, composeUpTo, firstCharacters, fitsInBytes, foldText } from "../text";
+import { frontMatterAsCode, splitFrontMatter } from "./front-matter";
 import { NODE_LINK_PATTERN } from "./node-link-rules";
 import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
@@ -23,9 +24,6 @@ interface Heading {
   start: number;
   end: number;
 }
-
-// No line may fit two branches, or front matter that never closes takes exponential time.
-const FRONT_MATTER = /^---\n((?:[\w-]+:.*\n)(?:(?:\w[\w-]*:|[ #-]).*\n|\n)*?)---(?:\n|$)/;
 
 const COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
 
@@ -104,6 +102,12 @@ function withoutBlankEdges(lines: readonly (string | null)[]): string {
     .trimEnd();
 }
 
+/** Its fields would otherwise read as a rule and an underlined heading. */
+function fenceFrontMatter(markdown: string): string {
+  const split = splitFrontMatter(markdown);
+  return split?.hasFields ? frontMatterAsCode(split.yaml) + split.body : markdown;
+}
+
 function continuationTitle(title: string, part: number): string {
   const suffix = ` (${part})`;
   return firstCharacters(title, LIMITS.titleCharacters - suffix.length) + suffix;
@@ -117,14 +121,12 @@ function continuationTitle(title: string, part: number): string {
 export function splitDocument(
   title: string,
   markdown: string,
-  maxBlocks = Infinity,
+  maxBlocks?: number,
 ): DocumentSection[] {
-  // Front matter would otherwise read as a rule and an underlined heading.
-  const source = markdown
-    .replace(/^\uFEFF/, "")
-    .replace(FRONT_MATTER, (_, fields: string) => `~~~~yaml\n${fields}~~~~\n`);
+  const source = fenceFrontMatter(markdown.replace(/^\uFEFF/, ""));
   const env: Env = {};
-  const tokens = parseBlocks(source, env, maxBlocks);
+  const tokens =
+    maxBlocks === undefined ? blockParser.parse(source, env) : parseBlocks(source, env, maxBlocks);
   const headings = findHeadings(tokens);
   const { lines, definitionsFor } = liftDefinitions(source, tokens, env);
   const sections: DocumentSection[] = [];

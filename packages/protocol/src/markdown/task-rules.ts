@@ -11,13 +11,12 @@ function markTasks(state: StateCore): void {
     if (!mark) return;
     const box = new state.Token("task_box", "", 0);
     box.info = mark[1] === " " ? "open" : "done";
-    box.attrSet("state", box.info);
     token.content = token.content.slice(mark[0].length);
     token.children = [box];
   });
 }
 
-/** Starts a task's text with a `task_box` token, whose `info` and `state` are "open" or "done". */
+/** Starts a task's text with a `task_box` token, whose `info` is "open" or "done". */
 export function taskRules(parser: MarkdownIt): void {
   parser.core.ruler.before("inline", "task_boxes", markTasks);
 }

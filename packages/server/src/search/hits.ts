@@ -1,3 +1,4 @@
+import { rangesOf } from "@aiwiki/protocol/matching/matches";
 import type { SearchHit } from "@aiwiki/protocol/search";
 import { sql } from "kysely";
 import { createBreather } from "../breather";
@@ -5,7 +6,7 @@ import { type Database, rowsOf } from "../database/connect";
 import { pathTo } from "../tree/fragments";
 import { possibleTargets, readLinkTitles } from "../tree/links";
 import { bodyText } from "./body-text";
-import { marksIn, rangesOf } from "./marks";
+import { marksIn } from "./marks";
 import type { Candidate } from "./ranking";
 import { snippetOf } from "./snippet";
 import type { Term } from "./terms";

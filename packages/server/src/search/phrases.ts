@@ -1,7 +1,7 @@
+import { isUnspaced } from "@aiwiki/protocol/matching/words";
 import { type RawBuilder, sql } from "kysely";
 import { allOf, lexeme } from "./lexemes";
 import type { QueryWord } from "./query";
-import { isUnspaced } from "./words";
 
 /** A quoted phrase, as tsqueries. */
 export interface Phrase {

@@ -1,5 +1,11 @@
+import {
+  isLoneCharacter,
+  isUnspaced,
+  repeatsPair,
+  type Word,
+  wordsOf,
+} from "@aiwiki/protocol/matching/words";
 import { stopWordsAmong } from "./stop-words";
-import { isUnspaced, type Word, wordsOf } from "./words";
 
 export interface QueryWord {
   text: string;
@@ -41,15 +47,14 @@ export function parseQuery(query: string): QueryWord[] {
   const hasLowerCase = /\p{Ll}/u.test(query);
   const parsed = words.flatMap((word, position): QueryWord[] => {
     const { text, start, end } = word;
-    // The last character of an unspaced run is already in the pair before it.
-    if (words[position - 1]?.end === end) return [];
+    if (repeatsPair(word, words[position - 1])) return [];
     const written = query.slice(start, end);
     const quoted = phrases.findIndex(
       ({ 0: phrase, index }) => start > index && start < index + phrase.length,
     );
     const isStopWord = stopWords.has(text) && !(hasLowerCase && ACRONYM.test(written));
     const isPrefix = isUnspaced(text)
-      ? /^\P{M}\p{M}*$/u.test(text)
+      ? isLoneCharacter(text)
       : quoted === -1 && end === query.trimEnd().length;
     const phrase = quoted === -1 ? null : quoted;
     const parts = piecesOf(word);

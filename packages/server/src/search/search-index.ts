@@ -1,3 +1,4 @@
+import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
 import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
@@ -5,7 +6,6 @@ import { bodyText } from "./body-text";
 import { wikiKey } from "./lexemes";
 import { vectorsOf } from "./vectors";
 import { isVocabulary } from "./vocabulary";
-import { titleKey, wordsOf } from "./words";
 
 interface IndexedNode {
   id: string;

@@ -1,8 +1,8 @@
+import { highlightsOf } from "@aiwiki/protocol/matching/hits";
 import { describe, expect, test } from "vitest";
 import { searchIn, titlesFound } from "../testing/search-in";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../testing/test-wiki";
-import { highlightsOf } from "./marks";
 
 const server = await serverForFile();
 const owner = await signUpPerson(server);

@@ -1,3 +1,4 @@
+import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import type { SearchResults } from "@aiwiki/protocol/search";
 import type { Database } from "../database/connect";
 import { findCandidates } from "./candidates";
@@ -10,7 +11,6 @@ import { findScope } from "./scope";
 import type { Search } from "./shortlist";
 import { respell, withAccents } from "./spelling";
 import { type Term, weighWords } from "./terms";
-import { titleKey, wordsOf } from "./words";
 
 export interface SearchRequest {
   query: string;

@@ -1,5 +1,6 @@
+import { rangesOf } from "@aiwiki/protocol/matching/matches";
 import type { SearchHit } from "@aiwiki/protocol/search";
-import { type Mark, marksIn, rangesOf } from "./marks";
+import { type Mark, marksIn } from "./marks";
 import type { Term } from "./terms";
 
 type Snippet = SearchHit["snippet"];

@@ -1,10 +1,10 @@
+import { highlightsOf } from "@aiwiki/protocol/matching/hits";
 import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
 import { foldText } from "@aiwiki/protocol/text";
 import editDistance from "damerau-levenshtein";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { lexeme, wikiKey } from "./lexemes";
-import { highlightsOf } from "./marks";
 import type { QueryWord } from "./query";
 import { countMatches, type Term } from "./terms";
 import { isVocabulary } from "./vocabulary";

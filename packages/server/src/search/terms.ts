@@ -1,9 +1,9 @@
+import { isUnspaced } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { anyOf, inWiki, lexeme, wikiKey } from "./lexemes";
 import type { QueryWord } from "./query";
 import { findRelatives } from "./vocabulary";
-import { isUnspaced } from "./words";
 
 /** A query's word, with what the wiki holds of it. */
 export interface Term extends QueryWord {

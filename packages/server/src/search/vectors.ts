@@ -1,6 +1,6 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
+import type { Word } from "@aiwiki/protocol/matching/words";
 import { lexeme } from "./lexemes";
-import type { Word } from "./words";
 
 // What a tsvector can hold. Positions start at 1, and all past the last are stored as the last.
 const LAST_POSITION = 16_383;

@@ -1,9 +1,9 @@
-import { publicPagePath } from "@aiwiki/protocol/addresses";
-import { createMarkdownParser } from "@aiwiki/protocol/markdown/parser";
-import { inlineText } from "@aiwiki/protocol/markdown/plain-text";
-import Slugger from "github-slugger";
-import type { Token } from "markdown-it";
-import type { Labels } from "./labels";
+import { createAnchors } from "@aiwiki/protocol/presentation/headings";
+import { linkTitle } from "@aiwiki/protocol/presentation/links";
+import type { Block, List, ListItem, Row, Span, Table } from "@aiwiki/protocol/presentation/model";
+import { presentBody } from "@aiwiki/protocol/presentation/present";
+import { spansText } from "@aiwiki/protocol/presentation/text";
+import { concat, escapeHtml, type PageLinks, spansHtml } from "./span-html";
 
 export interface Prose {
   html: string;
@@ -11,115 +11,97 @@ export interface Prose {
   opening: string;
 }
 
-export interface ProseWriter {
-  /** Renders a body that stands under a heading of this level. */
-  write(markdown: string, level: number): Prose;
-  /** An id for a heading, unique on the page. */
-  anchorFor(title: string): string;
-}
-
-interface PageLinks {
-  wikiSlug: string;
-  titles: Readonly<Record<string, string>>;
-  labels: Labels;
-}
-
-// A relative link has nothing to be relative to, so it stays text, as in the app.
-const FOLLOWABLE = /^(?:https?:|mailto:|tel:|#|\/n\/|\/w\/)/i;
-const LOADABLE = /^(?:https:|data:image\/)/i;
 const OPENING_CHARACTERS = 300;
 
-const parser = createMarkdownParser();
-const { escapeHtml } = parser.utils;
+/** Draws the bodies of one page as HTML, in reading order. */
+export class ProseWriter {
+  /** An id for a heading, unique on the page. */
+  readonly anchorFor = createAnchors();
+  private readonly origin: string;
+  private readonly page: PageLinks;
+  private opening = "";
 
-/** The parser escapes users' text. This is the only way in which other HTML gets into a body. */
-function writeAs(token: Token, html: string): void {
-  token.type = "html_inline";
-  token.content = html;
-}
-
-function nodeLinkHtml({ info: id, content: label }: Token, page: PageLinks): string {
-  const title = Object.hasOwn(page.titles, id) ? page.titles[id] : undefined;
-  if (title !== undefined) {
-    const href = publicPagePath(page.wikiSlug, { id, title });
-    return `<a href="${escapeHtml(href)}">${escapeHtml(label || title)}</a>`;
+  constructor(origin: string, page: PageLinks) {
+    this.origin = origin;
+    this.page = page;
   }
-  const { missing } = page.labels;
-  return `<span class="missing"><s>${escapeHtml(label || missing)}</s>${label && ` (${missing})`}</span>`;
-}
 
-function imageHtml(token: Token, labels: Labels): string {
-  const source = String(token.attrGet("src"));
-  const alt = escapeHtml(inlineText(token.children ?? []));
-  return LOADABLE.test(source)
-    ? `<img src="${escapeHtml(source)}" alt="${alt}" loading="lazy" referrerpolicy="no-referrer">`
-    : `<span class="missing">[${alt || labels.image}]</span>`;
-}
+  /** Draws a body that stands under a heading of this level. */
+  write(markdown: string, level: number): Prose {
+    this.opening = "";
+    const blocks = presentBody(markdown, { level, origin: this.origin, audience: "public" });
+    return { html: this.blocks(blocks), opening: this.opening };
+  }
 
-function adaptInline(tokens: Token[], page: PageLinks): void {
-  let isFollowable = true;
-  for (const token of tokens) {
-    if (token.type === "link_open") isFollowable = FOLLOWABLE.test(String(token.attrGet("href")));
-    if (token.tag === "a" && !isFollowable) writeAs(token, "");
-    else if (token.type === "node_link") writeAs(token, nodeLinkHtml(token, page));
-    else if (token.type === "image") writeAs(token, imageHtml(token, page.labels));
-    else if (token.type === "task_box") {
-      const [state, label] =
-        token.info === "done" ? [" checked", page.labels.done] : ["", page.labels.toDo];
-      writeAs(token, `<input type="checkbox" disabled${state} aria-label="${label}">`);
+  private blocks(blocks: readonly Block[]): string {
+    return concat(blocks, (block) => this.block(block));
+  }
+
+  private block(block: Block): string {
+    switch (block.kind) {
+      case "paragraph":
+        return `<p>${this.prose(block.spans)}</p>\n`;
+      case "heading": {
+        const id = escapeHtml(this.anchorFor(this.textOf(block.spans)));
+        return `<h${block.level} id="${id}">${spansHtml(block.spans, this.page)}</h${block.level}>\n`;
+      }
+      case "code-block":
+        return `<pre tabindex="0" dir="ltr"><code>${escapeHtml(block.text)}\n</code></pre>`;
+      case "quote":
+        return `<blockquote>${this.blocks(block.blocks)}</blockquote>\n`;
+      case "rule":
+        return "<hr>\n";
+      case "list":
+        return this.list(block);
+      case "table":
+        return this.table(block);
     }
   }
-}
 
-function adaptBlock(token: Token, level: number): void {
-  if (token.type === "heading_open" || token.type === "heading_close") {
-    token.tag = `h${Math.min(6, level + Math.max(1, Number(token.tag.slice(1)) - 1))}`;
-  } else if (token.type === "table_open") {
-    writeAs(token, '<div class="table" tabindex="0"><table>');
-  } else if (token.type === "table_close") {
-    writeAs(token, "</table></div>");
-  } else if (token.type === "fence" || token.type === "code_block") {
-    writeAs(token, `<pre tabindex="0" dir="ltr"><code>${escapeHtml(token.content)}</code></pre>`);
-  } else if (token.type === "th_open" || token.type === "td_open") {
-    // The Content-Security-Policy allows no style attribute.
-    const side = /center|right/.exec(String(token.attrGet("style")))?.[0];
-    token.attrs = side ? [["class", side]] : null;
-  }
-}
-
-function textOf(tokens: Token[], { titles }: PageLinks): string {
-  return tokens
-    .map((token) => {
-      if (token.type === "image") return "";
-      const isTitled = token.type === "node_link" && Object.hasOwn(titles, token.info);
-      return inlineText([token]) || (isTitled ? titles[token.info] : "");
-    })
-    .join("");
-}
-
-/** Renders the bodies of one page. */
-export function createProseWriter(page: PageLinks): ProseWriter {
-  const slugger = new Slugger();
-  function anchorFor(title: string): string {
-    return slugger.slug(title) || slugger.slug("section");
+  private prose(spans: readonly Span[]): string {
+    if (this.opening.length < OPENING_CHARACTERS) this.opening += `${this.textOf(spans)} `;
+    return spansHtml(spans, this.page);
   }
 
-  function write(markdown: string, level: number): Prose {
-    const tokens = parser.parse(markdown, {});
-    let opening = "";
-    tokens.forEach((token, index) => {
-      adaptBlock(token, level);
-      const holder = tokens[index - 1];
-      if (!token.children || !holder) return;
-      if (holder.type === "heading_open") {
-        holder.attrSet("id", anchorFor(textOf(token.children, page)));
-      } else if (holder.type === "paragraph_open" && opening.length < OPENING_CHARACTERS) {
-        opening += `${textOf(token.children, page)} `;
-      }
-      adaptInline(token.children, page);
+  private list({ start, tight, items }: List): string {
+    const html = concat(items, (item) => `<li>${this.item(item, tight)}</li>\n`);
+    if (start === null) return `<ul>${html}</ul>\n`;
+    return `<ol${start === 1 ? "" : ` start="${start}"`}>${html}</ol>\n`;
+  }
+
+  private item({ task, blocks }: ListItem, tight: boolean): string {
+    return concat(blocks, (block) => {
+      if (block.kind !== "paragraph") return this.block(block);
+      const text =
+        (block === blocks[0] && task ? this.taskBox(task) : "") + this.prose(block.spans);
+      return tight ? `${text}\n` : `<p>${text}</p>\n`;
     });
-    return { html: parser.renderer.render(tokens, parser.options, {}), opening };
   }
 
-  return { write, anchorFor };
+  private taskBox(task: "open" | "done"): string {
+    const { done, toDo } = this.page.labels;
+    return task === "done"
+      ? `<input type="checkbox" disabled checked aria-label="${done}">`
+      : `<input type="checkbox" disabled aria-label="${toDo}">`;
+  }
+
+  private table({ head, rows }: Table): string {
+    const body = concat(rows, (row) => this.row(row, "td"));
+    return `<div class="table" tabindex="0"><table><thead>${this.row(head, "th")}</thead>${body && `<tbody>${body}</tbody>`}</table></div>`;
+  }
+
+  private row({ cells }: Row, tag: "th" | "td"): string {
+    // The Content-Security-Policy allows no style attribute.
+    const html = concat(
+      cells,
+      ({ align, spans }) =>
+        `<${tag}${align ? ` class="${align}"` : ""}>${spansHtml(spans, this.page)}</${tag}>`,
+    );
+    return `<tr>${html}</tr>\n`;
+  }
+
+  private textOf(spans: readonly Span[]): string {
+    const titleOf = (id: string): string => linkTitle(id, this.page.titles) ?? "";
+    return spansText(spans, { titleOf, images: false });
+  }
 }

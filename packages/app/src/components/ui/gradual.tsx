@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, startTransition, use, useEffect, useState } from "react";
 import { afterPaint } from "./after-paint";
 
-/** Raised by a scroll view that finds its first screen unfilled. Each rise doubles what is drawn. */
-export const Doublings = createContext(0);
+/** How often a scroll view has found its first screen unfilled. Each time doubles what is drawn. */
+export const TimesUnfilled = createContext(0);
 
 /**
  * How much of something long to draw now. It starts at one `step` and grows by another after each
@@ -10,10 +10,10 @@ export const Doublings = createContext(0);
  * that a live edit doesn't take the end away for a moment.
  */
 function useDrawBudget(total: number, step: number): number {
-  const doublings = use(Doublings);
-  const [doublingsAtFirst] = useState(doublings);
+  const timesUnfilled = use(TimesUnfilled);
+  const [timesAtFirst] = useState(timesUnfilled);
   const [grown, setGrown] = useState(total <= step ? total + step : step);
-  const budget = Math.max(grown, step * 2 ** (doublings - doublingsAtFirst));
+  const budget = Math.max(grown, step * 2 ** (timesUnfilled - timesAtFirst));
   useEffect(() => {
     if (budget >= total) return undefined;
     const next = budget + step >= total ? total + step : budget + step;

@@ -1,3 +1,4 @@
+import { markRanges } from "@aiwiki/protocol/matching/matches";
 import type { ReactNode } from "react";
 import { Words, type WordsProps } from "./bare";
 
@@ -11,16 +12,9 @@ interface Props {
 
 /** Text inside a `Text`, with some stretches of it styled. */
 export function Marked({ text, ranges, style, testID }: Props): ReactNode {
-  const parts: ReactNode[] = [];
-  let from = 0;
-  for (const [start, end] of ranges) {
-    parts.push(
-      text.slice(from, start),
-      <Words key={start} testID={testID} style={style}>
-        {text.slice(start, end)}
-      </Words>,
-    );
-    from = end;
-  }
-  return [...parts, text.slice(from)];
+  return markRanges(text, ranges, (stretch, start) => (
+    <Words key={start} testID={testID} style={style}>
+      {stretch}
+    </Words>
+  ));
 }

@@ -1,9 +1,10 @@
 import { publicPagePath } from "@aiwiki/protocol/addresses";
 import type { Page, Section } from "@aiwiki/protocol/nodes";
+import { titleLevel } from "@aiwiki/protocol/presentation/headings";
 import { createElement, type ReactNode } from "react";
-import { LABELS, type Labels } from "../labels";
-import { createProseWriter, type Prose } from "../prose";
 import type { PublicWiki } from "../../publishing/public-wiki";
+import { LABELS, type Labels } from "../labels";
+import { type Prose, ProseWriter } from "../prose";
 import { ArticleHead } from "./article-head";
 import { Frame, LinkItems, type Setting } from "./frame";
 
@@ -28,20 +29,16 @@ interface Props {
   from: Continuation;
 }
 
-function levelOf({ depth }: Section): number {
-  return Math.min(6, depth + 1);
-}
-
 export function ArticlePage({ setting, origin, wiki, page, from }: Props): ReactNode {
   const { node, next_cursor, link_titles } = page;
   const labels = LABELS[setting.language];
   const path = publicPagePath(wiki.slug, node);
-  const writer = createProseWriter({ wikiSlug: wiki.slug, titles: link_titles, labels });
+  const writer = new ProseWriter(origin, { wikiSlug: wiki.slug, titles: link_titles, labels });
   const body = writer.write(from.after === undefined ? node.body_md : "", 1);
   const sections = page.sections.map((section) => ({
     section,
     anchor: writer.anchorFor(section.title),
-    prose: writer.write(section.body_md, levelOf(section)),
+    prose: writer.write(section.body_md, titleLevel(section.depth)),
   }));
   const head = (
     <ArticleHead
@@ -121,7 +118,11 @@ function SectionView({ wiki, labels, section, anchor, prose }: SectionProps): Re
   return (
     <section id={section.id}>
       <div className="head" dir="auto">
-        {createElement(`h${levelOf(section)}`, { id: anchor }, <a href={href}>{section.title}</a>)}
+        {createElement(
+          `h${titleLevel(section.depth)}`,
+          { id: anchor },
+          <a href={href}>{section.title}</a>,
+        )}
         <a className="anchor" href={`#${section.id}`} aria-label={labels.sectionLink}>
           #
         </a>

@@ -1,5 +1,7 @@
+import { groupOf, HIT_GROUPS } from "@aiwiki/protocol/matching/hits";
 import { publicPagePath } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { markRanges } from "@aiwiki/protocol/matching/matches";
 import type { MatchRanges, SearchHit, SearchResults } from "@aiwiki/protocol/search";
 import type { ReactNode } from "react";
 import { LABELS } from "../labels";
@@ -14,12 +16,11 @@ interface Props {
   found: SearchResults | null;
 }
 
-const GROUPS = ["titleMatches", "textMatches", "partialMatches"] as const;
-
-function groupOf({ match, partial }: SearchHit): (typeof GROUPS)[number] {
-  if (partial) return "partialMatches";
-  return match === "title" ? "titleMatches" : "textMatches";
-}
+const GROUP_LABELS = {
+  title: "titleMatches",
+  body: "textMatches",
+  partial: "partialMatches",
+} as const;
 
 export function SearchPage({ setting, wiki, query, found }: Props): ReactNode {
   const labels = LABELS[setting.language];
@@ -35,10 +36,12 @@ export function SearchPage({ setting, wiki, query, found }: Props): ReactNode {
           {labels.searchedFor(from, to)}
         </p>
       ))}
-      {GROUPS.map((group) => {
+      {HIT_GROUPS.map((group) => {
         const hits = found?.results.filter((hit) => groupOf(hit) === group) ?? [];
         return (
-          hits.length > 0 && <Hits key={group} wiki={wiki} label={labels[group]} hits={hits} />
+          hits.length > 0 && (
+            <Hits key={group} wiki={wiki} label={labels[GROUP_LABELS[group]]} hits={hits} />
+          )
         );
       })}
     </Frame>
@@ -77,9 +80,5 @@ function Hits({
 }
 
 function Marked({ text, ranges }: { text: string; ranges: MatchRanges }): ReactNode {
-  const parts = ranges.flatMap(([start, end], index) => [
-    text.slice(ranges[index - 1]?.[1] ?? 0, start),
-    <mark key={start}>{text.slice(start, end)}</mark>,
-  ]);
-  return [...parts, text.slice(ranges.at(-1)?.[1] ?? 0)];
+  return markRanges(text, ranges, (stretch, start) => <mark key={start}>{stretch}</mark>);
 }

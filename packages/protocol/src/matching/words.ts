@@ -1,4 +1,4 @@
-import { foldText } from "@aiwiki/protocol/text";
+import { foldText } from "../text";
 
 /** A word of a text, without case or accents, and its offsets in that text. */
 export interface Word {
@@ -13,17 +13,20 @@ const MAX_WORD_LENGTH = 64;
 const MAX_PARTS = 6;
 const NO_PARTS: readonly Word[] = [];
 
-const UNSPACED = String.raw`[[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]&&[\p{L}\p{Nl}]]`;
+// Phones' JavaScript engine lacks the v flag, so lookaheads stand in for set operations.
+const UNSPACED_SCRIPT = String.raw`[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]`;
+const UNSPACED = String.raw`(?=[\p{L}\p{Nl}])${UNSPACED_SCRIPT}`;
 // With its marks, the rest of a decomposed Korean syllable, or a half-width voicing sign.
 const CHARACTER = String.raw`${UNSPACED}[\p{M}\u1160-\u11FF\uFF9E\uFF9F]*`;
-const LETTER = String.raw`[[\p{L}\p{N}]--${UNSPACED}]`;
+// Any other letter or digit. ASCII comes first, for speed.
+const LETTER = String.raw`[a-zA-Z]+|[\p{Nd}\p{No}]|(?!${UNSPACED_SCRIPT})[\p{L}\p{Nl}]`;
 // A run of letters and digits, as in `c++` too; a character of a script written without spaces
 // (group 1) and the one after it (group 2); or an emoji.
 const WORD = new RegExp(
-  String.raw`${LETTER}[${LETTER}\p{M}\xAD]*(?:\+\+(?![a-zA-Z+])|#(?![\w#]))?|(${CHARACTER})(?=(${CHARACTER})|)|\p{Extended_Pictographic}`,
-  "gv",
+  String.raw`(?:${LETTER})(?:${LETTER}|[\p{M}\xAD])*(?:\+\+(?![a-zA-Z+])|#(?![\w#]))?|(${CHARACTER})(?=(${CHARACTER})|)|\p{Extended_Pictographic}`,
+  "gu",
 );
-const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "v");
+const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, "u");
 const PART = /(?:\p{Lu}\p{M}*){2,}s?(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{M}]+|\p{Lu}|\p{N}+/gu;
 // Most words need only lower case, which is many times quicker than folding and splitting.
 const SIMPLE = /^(?:[A-Z]?[a-z]+|[A-Z]+|\d+|[\u4E00-\u9FFF]+)$/;
@@ -56,6 +59,16 @@ export function isUnspaced(word: string): boolean {
   return STARTS_UNSPACED.test(word);
 }
 
+/** One character of an unspaced script, which is sought as the start of a pair. */
+export function isLoneCharacter(word: string): boolean {
+  return /^\P{M}\p{M}*$/u.test(word);
+}
+
+/** The last character of an unspaced run is already in the pair before it, so a query leaves it out. */
+export function repeatsPair(word: Word, previous: Word | undefined): boolean {
+  return previous?.end === word.end;
+}
+
 /** Splits text the one way that the index, queries and highlighting share. */
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
@@ -69,7 +82,7 @@ export function wordsOf(text: string): Word[] {
     const isSimple = SIMPLE.test(written);
     const folded = isSimple ? written.toLowerCase() : foldWord(written);
     if (folded.length > MAX_WORD_LENGTH) {
-      const head = folded.slice(0, MAX_WORD_LENGTH).toWellFormed();
+      const head = folded.slice(0, MAX_WORD_LENGTH).replace(/[\uD800-\uDBFF]$/, "\uFFFD");
       words.push({ text: head, start, end, parts: NO_PARTS });
     } else if (folded !== "") {
       const parts = isSimple ? NO_PARTS : partsOf(written, start, folded);

@@ -1,37 +1,28 @@
-import { blockParser, parseInlines } from "@aiwiki/protocol/markdown/parser";
-import { inlineText } from "@aiwiki/protocol/markdown/plain-text";
-import { LRUCache } from "lru-cache";
-
-type Tokens = ReturnType<typeof parseInlines>;
+import type { Env, Token } from "markdown-it";
+import { blockParser, markdownParser, parseInlines } from "../markdown/parser";
+import type { Block, Surroundings } from "./model";
+import { readBlocks } from "./read-blocks";
 
 const CHARACTERS_PER_LINE = 80;
-/** Some dozens of pages. Their tokens take many times the room of their text. */
-const CHARACTERS_REMEMBERED = 500_000;
 
-/** A top-level paragraph, list, table or the like. */
-export interface Block {
+/** A whole body at once. */
+export function presentBody(markdown: string, surroundings: Surroundings): Block[] {
+  return readBlocks(markdownParser.parse(markdown, {}), surroundings);
+}
+
+/** A top-level block whose text is not parsed until it is needed. */
+export interface LazyBlock {
   /** The same for as long as the block reads the same, whatever is edited around it. */
   key: string;
-  /** Parses the block's text when first called, so that a long body needn't be parsed at once. */
-  tokens: () => Tokens;
   /** Roughly how many lines it takes. */
   lines: number;
+  present: (surroundings: Surroundings) => Block[];
 }
 
-const remembered = new LRUCache<string, Block[]>({
-  maxSize: CHARACTERS_REMEMBERED,
-  sizeCalculation: (_, source) => source.length + 1,
-  memoMethod: splitIntoBlocks,
-});
-
-/** A body that was read a short while ago is not parsed again. */
-export function blocksOf(source: string): Block[] {
-  return remembered.memo(source);
-}
-
-function splitIntoBlocks(source: string): Block[] {
-  const env: Parameters<typeof parseInlines>[1] = {};
-  const tokens = blockParser.parse(source, env);
+/** The same blocks as `presentBody` gives, for drawing a long body a screenful at a time. */
+export function presentLazily(markdown: string): LazyBlock[] {
+  const env: Env = {};
+  const tokens = blockParser.parse(markdown, env);
   // Link definitions reach across blocks, and the parser bounds their use per call.
   const atOnce = env.references !== undefined;
   const repeats = new Map<string, number>();
@@ -42,14 +33,14 @@ function splitIntoBlocks(source: string): Block[] {
     let parsed = atOnce ? group : undefined;
     return {
       key: `${repeat} ${content}`,
-      tokens: () => (parsed ??= parseInlines(group, env)),
       lines: Math.max(1, countLines(group)),
+      present: (surroundings) => readBlocks((parsed ??= parseInlines(group, env)), surroundings),
     };
   });
 }
 
-function groupTopLevel(tokens: Tokens): Tokens[] {
-  const groups: Tokens[] = [];
+function groupTopLevel(tokens: Token[]): Token[][] {
+  const groups: Token[][] = [];
   for (const token of tokens) {
     if (token.level === 0 && token.nesting >= 0) groups.push([]);
     groups.at(-1)?.push(token);
@@ -58,7 +49,7 @@ function groupTopLevel(tokens: Tokens): Tokens[] {
 }
 
 /** Includes link targets, which a definition elsewhere in the body can change. */
-function signature(tokens: Tokens): string {
+function signature(tokens: Token[]): string {
   let text = "";
   for (const { tag, nesting, attrs, content, children } of tokens) {
     text += `<${tag}${nesting}${attrs?.join() ?? ""}>${content}`;
@@ -67,7 +58,7 @@ function signature(tokens: Tokens): string {
   return text;
 }
 
-function countLines(tokens: Tokens): number {
+function countLines(tokens: Token[]): number {
   let lines = 0;
   for (const { type, content } of tokens) {
     if (type === "inline") lines += 1 + content.length / CHARACTERS_PER_LINE;
@@ -75,12 +66,4 @@ function countLines(tokens: Tokens): number {
     else if (content) lines += content.split("\n").length / 2;
   }
   return lines;
-}
-
-/** What a reader sees of a block. */
-export function blockText(block: Block): string {
-  return block
-    .tokens()
-    .map(({ children, content }) => (children ? inlineText(children) : content))
-    .join(" ");
 }

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
-import { bestMatch, findTerms, matchRanges } from "./find";
+import { bestMatch, findMatches, findTerms } from "./find";
 
 function marked(text, find) {
-  return matchRanges(text, findTerms(find)).map(([start, end]) => text.slice(start, end));
+  return findMatches(text, findTerms(find)).map(({ start, end }) => text.slice(start, end));
 }
 
 test.each([
@@ -14,6 +14,10 @@ test.each([
   ["我们的备份策略很简单", "备份", ["备份"]],
   ["IT fixed its items", "IT", ["IT"]],
   ["a concatenated cat", "cat", ["cat"]],
+  ["in C, and in C++", "c++", ["C++"]],
+  ["⚠️ Mind the gap", "⚠️", ["⚠"]],
+  ["备份的份额", "备份", ["备份"]],
+  ["备份的份额", "额", ["额"]],
   ["anything", "( | !", []],
 ])("in %j, %j marks %j", (text, find, expected) => {
   expect(marked(text, find)).toEqual(expected);

@@ -1,0 +1,83 @@
+import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
+import { markdownParser } from "@aiwiki/protocol/markdown/parser";
+import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
+import type { Destination, Image, Link, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
+import type { Labels } from "./labels";
+
+/** Every text and attribute of the model passes through this. */
+export const { escapeHtml } = markdownParser.utils;
+
+export interface PageLinks {
+  wikiSlug: string;
+  titles: LinkTitles;
+  labels: Labels;
+}
+
+function hrefOf(destination: Destination): string {
+  switch (destination.kind) {
+    case "outside":
+      return destination.url;
+    case "node":
+      return nodePath(destination.id);
+    case "public-page":
+      return destination.path;
+    case "heading":
+      return `#${destination.anchor}`;
+  }
+}
+
+function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
+  const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
+  return `<a href="${escapeHtml(hrefOf(destination))}"${tooltip}>${spansHtml(spans, page)}</a>`;
+}
+
+function nodeLinkHtml(link: NodeLink, { wikiSlug, titles, labels }: PageLinks): string {
+  const { id, label } = link;
+  const live = resolveNodeLink(link, titles);
+  if (live) {
+    const href = publicPagePath(wikiSlug, { id, title: live.title });
+    return `<a href="${escapeHtml(href)}">${escapeHtml(live.text)}</a>`;
+  }
+  const { missing } = labels;
+  return `<span class="missing"><s>${escapeHtml(label || missing)}</s>${label && ` (${missing})`}</span>`;
+}
+
+function imageHtml({ url, alt, loading }: Image, labels: Labels): string {
+  return loading.when === "at-once"
+    ? `<img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}" loading="lazy" referrerpolicy="no-referrer">`
+    : `<span class="missing">[${escapeHtml(alt) || labels.image}]</span>`;
+}
+
+function spanHtml(span: Span, page: PageLinks): string {
+  switch (span.kind) {
+    case "text":
+      return escapeHtml(span.text);
+    case "code":
+      return `<code>${escapeHtml(span.text)}</code>`;
+    case "break":
+      return "<br>";
+    case "strong":
+      return `<strong>${spansHtml(span.spans, page)}</strong>`;
+    case "italic":
+      return `<em>${spansHtml(span.spans, page)}</em>`;
+    case "struck":
+      return `<s>${spansHtml(span.spans, page)}</s>`;
+    case "link":
+      return linkHtml(span, page);
+    case "node-link":
+      return nodeLinkHtml(span, page);
+    case "image":
+      return imageHtml(span, page.labels);
+  }
+}
+
+export function spansHtml(spans: readonly Span[], page: PageLinks): string {
+  return concat(spans, (span) => spanHtml(span, page));
+}
+
+/** Unlike `join`, this doesn't copy the text again at each level of nesting. */
+export function concat<Part>(parts: readonly Part[], draw: (part: Part) => string): string {
+  let html = "";
+  for (const part of parts) html += draw(part);
+  return html;
+}
