@@ -11,7 +11,11 @@ interface Props {
 
 export function RefusalPage({ setting, wiki, status }: Props): ReactNode {
   const labels = LABELS[setting.language];
-  const titles: Record<number, string> = { 410: labels.gone, 429: labels.tooManySearches };
+  const titles: Record<number, string> = {
+    410: labels.gone,
+    429: labels.tooManySearches,
+    507: labels.storageFull,
+  };
   const title = titles[status] ?? (status < 500 ? labels.notFound : labels.unavailable);
   return (
     <Frame setting={setting} wiki={wiki} title={title}>
