@@ -1,4 +1,5 @@
 import { querySchema } from "@aiwiki/protocol/search";
+import { addressOf } from "../http/context";
 import { searchPublicWiki } from "../publishing/reading";
 import { preparePage } from "./pages/frame";
 import { SearchPage } from "./pages/search-page";
@@ -10,7 +11,8 @@ export async function showSearch(visit: Visit): Promise<void> {
   const { q } = request.query;
   const typed = typeof q === "string" ? q : "";
   const query = querySchema.safeParse(typed).data;
-  const found = query === undefined ? null : await searchPublicWiki(visit, query, request.ip ?? "");
+  const found =
+    query === undefined ? null : await searchPublicWiki(visit, query, addressOf(request));
   const page = <SearchPage setting={setting} wiki={wiki} query={query ?? typed} found={found} />;
   send(request, response.status(found || typed === "" ? 200 : 400), preparePage(page));
 }
