@@ -16,6 +16,8 @@ export class ReadingPosition {
   private viewport = 0;
   private wanted: number | null = null;
   private matchShown = false;
+  /** Where the match is, until the viewport is known to say whether that is in view. */
+  private matchTop: number | null = null;
   private onNearEnd: (() => unknown) | null = null;
 
   constructor(onPastTitle: (past: boolean) => void) {
@@ -52,8 +54,7 @@ export class ReadingPosition {
     requestAnimationFrame(() =>
       block.measure((_x, top) => {
         this.matchShown = true;
-        if (top < this.viewport / 2) return;
-        this.wanted = Math.max(0, top - MATCH_MARGIN);
+        this.matchTop = top;
         this.seek();
       }),
     );
@@ -76,6 +77,11 @@ export class ReadingPosition {
   }
 
   private seek(): void {
+    if (this.matchTop !== null && this.viewport > 0) {
+      if (this.matchTop >= this.viewport / 2)
+        this.wanted = Math.max(0, this.matchTop - MATCH_MARGIN);
+      this.matchTop = null;
+    }
     if (this.wanted === null || this.content === 0) return;
     this.offset = Math.min(this.wanted, this.reachable());
     this.scrollTo?.(this.offset);
