@@ -46,3 +46,19 @@ test("a run is undone from Recent changes, after a preview", async () => {
   await screen.findByText("Undone on 1 page.");
   expect((await wiki.read(b)).body_md).toBe("Good");
 });
+
+test("an undo that stops at a person's edit says so, before and after", async () => {
+  const wiki = await newWiki();
+  const agent = await wiki.connectAgent();
+  const node_id = await wiki.add("B");
+  await agent.call("append_to_node", { node_id, text: "Agent" });
+  await wiki.change({ op: "rewrite", node_id, expected_version: 2, body_md: "Person" });
+  await agent.call("rewrite_node", { node_id, expected_version: 3, body_md: "" });
+  await openApp(links.changes(wiki.id), wiki.owner);
+  await press(/^Claude/);
+  await press("Undo all 2 changes");
+  await screen.findByText(/^Only in part/);
+  await press("Undo");
+  await screen.findByText("1 page was undone only in part.");
+  expect((await wiki.read(node_id)).body_md).toBe("Person");
+});
