@@ -8,6 +8,7 @@ import { Button } from "../components/ui/button";
 import { Confirmation } from "../components/ui/confirmation";
 import { useRelativeTime } from "../components/ui/relative-time";
 import { Row } from "../components/ui/row";
+import { Text } from "../components/ui/text";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
 import { api } from "../data/session";
@@ -17,15 +18,23 @@ export function ConnectionRow({ connection }: { connection: Connection }): React
   const { t } = useTranslation("connections");
   const { wiki } = useWiki();
   const online = useOnline();
-  const { id, name, scope, created_at, last_used_at, revoked_at } = connection;
+  const { id, name, scope, created_at, created_by, last_used_at, revoked_at } = connection;
   const when = useRelativeTime(revoked_at ?? last_used_at ?? created_at);
   const [asking, setAsking] = useState(false);
   const revocation = useAction(
     () => api().call(endpoints.revokeConnection, { wiki_id: wiki.id, connection_id: id }),
     { onSuccess: () => setAsking(false) },
   );
+  function withMaker(state: string): ReactNode {
+    const lines = created_by ? [state, t("madeBy", { name: created_by.display_name })] : [state];
+    return lines.map((line) => (
+      <Text key={line} kind="small" tone="quiet">
+        {line}
+      </Text>
+    ));
+  }
   if (revoked_at !== null) {
-    return <Row icon={BotOff} title={name} detail={t("revokedAt", { when })} />;
+    return <Row icon={BotOff} title={name} detail={withMaker(t("revokedAt", { when }))} />;
   }
   const use = last_used_at === null ? t("neverUsed") : t("lastUsed", { when });
   return (
@@ -33,7 +42,7 @@ export function ConnectionRow({ connection }: { connection: Connection }): React
       <Row
         icon={Bot}
         title={name}
-        detail={`${t(`scope.${scope}`)} · ${use}`}
+        detail={withMaker(`${t(`scope.${scope}`)} · ${use}`)}
         action={
           <Button
             compact

@@ -32,9 +32,17 @@ export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
   });
   const scope = useWatch({ control: form.control, name: "scope" });
   const creation = useAction(
-    (settings: ConnectionSettings) =>
-      api().call(endpoints.createConnection, { wiki_id: wiki.id, ...settings }),
-    { onSuccess: onCreated },
+    (settings: ConnectionSettings, request_id) =>
+      api().call(endpoints.createConnection, { wiki_id: wiki.id, request_id, ...settings }),
+    {
+      onSuccess: onCreated,
+      retry: () => submit(),
+      // A connection can't be changed, and nobody has seen the earlier one's token.
+      async amend({ id }) {
+        await api().call(endpoints.revokeConnection, { wiki_id: wiki.id, connection_id: id });
+        return null;
+      },
+    },
   );
   const submit = (): void => void form.handleSubmit(creation.run)();
   return (
