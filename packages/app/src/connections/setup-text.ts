@@ -30,7 +30,7 @@ function json(value: object): string {
   return JSON.stringify(value, null, 2);
 }
 
-/** One command, whose new files only their owner can read. Shells of Windows run none of it. */
+/** One command, whose new files only their owner can read. */
 function privately(commands: readonly string[]): string {
   return `(umask 077 && ${commands.join(" &&\n")})`;
 }

@@ -77,6 +77,13 @@ test.each(["[[node:ID | the boss]]", "[[node: ID]]", "[[node: ID ]]"])(
   },
 );
 
+test.each([
+  [{ after_id: wiki.rootId, before_id: wiki.rootId }, "before_id: cannot be given together"],
+  [{ body_md: "a".repeat(102_401) }, "body_md: must be at most 102400 bytes"],
+])("a single tool checks the rules between its fields (%#)", async (fields, refusal) => {
+  await expect(agent.add("A", fields)).rejects.toThrow(`400 invalid_input: ${refusal}`);
+});
+
 test("JSON that nests without end is refused as bad input", async () => {
   const { token } = await wiki.createToken();
   const reply = await fetch(`${server.url}/mcp`, {

@@ -1,5 +1,3 @@
-import { byteLength } from "@aiwiki/protocol/text";
-
 // A reply's content fits its room. The lines that say where it stops may add a few hundred bytes.
 const USUAL_ROOM = 24_000;
 // Codex drops the middle of a reply: past 48,000 bytes with most models, and 12,000 with the rest.
@@ -13,7 +11,8 @@ export function roomFor(userAgent: string | undefined): number {
 
 /** The room that a text takes: its bytes as JSON, the form in which some clients count it. */
 export function sizeOf(text: string): number {
-  return Math.max(byteLength(JSON.stringify(text)), text.split("\n").length * LEAST_LINE_SIZE);
+  const bytes = Buffer.byteLength(JSON.stringify(text));
+  return Math.max(bytes, text.split("\n").length * LEAST_LINE_SIZE);
 }
 
 /** The first of the texts that together fit, and at least one. The quotes of each pay for a separator. */

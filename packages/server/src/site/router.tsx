@@ -1,9 +1,9 @@
 import { type Request, type Response, Router } from "express";
 import { originOf, type ServerContext } from "../http/context";
 import { toRefusal } from "../http/failures";
+import { languageOf } from "../http/language";
 import { createWikiFinder, noSuchPage, type PublicWiki } from "../publishing/public-wiki";
 import { loadAssets } from "./assets";
-import { languageOf } from "./labels";
 import { preparePage } from "./pages/frame";
 import { RefusalPage } from "./pages/refusal-page";
 import { createReplyCache, redirect, send } from "./replies";
