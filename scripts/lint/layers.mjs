@@ -1,0 +1,65 @@
+// An oxlint rule that holds the direction of imports. A package's `layers.json` lists the parts of
+// its `src`, top layer first. A part may import itself and the layers below, but not its neighbours.
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+/** @typedef {{ name: string, layer: number }} Part */
+/** @typedef {{ source?: { value?: unknown } | null }} Import */
+/** @typedef {{ filename: string, report(fault: { node: Import, message: string }): void }} Context */
+
+/**
+ * @param {string[][]} layers
+ * @param {string} file Relative to `src`.
+ * @returns {Part | undefined}
+ */
+function partOf(layers, file) {
+  const bare = file.replace(/(?:\.web)?\.\w+$/, "");
+  const parts = layers.flatMap((names, layer) => names.map((name) => ({ name, layer })));
+  return parts
+    .filter(({ name }) => `${bare}/`.startsWith(`${name}/`))
+    .sort((one, other) => other.name.length - one.name.length)[0];
+}
+
+/**
+ * What is wrong with one import, if anything.
+ * @param {string[][]} layers
+ * @param {string} file Relative to `src`.
+ * @param {string} specifier
+ * @returns {string | undefined}
+ */
+function faultOf(layers, file, specifier) {
+  if (!/^(?:\.|@\/)/.test(specifier)) return undefined;
+  const target = specifier.startsWith("@/")
+    ? specifier.slice(2)
+    : path.posix.join(path.posix.dirname(file), specifier);
+  if (target.startsWith("../")) return undefined;
+  const [from, to] = [partOf(layers, file), partOf(layers, target)];
+  if (!from || !to) return `Give ${from ? target : file} its place in layers.json.`;
+  if (from.name === to.name || from.layer < to.layer) return undefined;
+  return `${from.name} may not import ${to.name}, which is not below it in layers.json.`;
+}
+
+const direction = {
+  /** @param {Context} context */
+  create(context) {
+    const filename = context.filename.replaceAll(path.sep, "/");
+    const [, home, file = ""] = /^(.*\/packages\/[^/]+)\/src\/(.*)$/.exec(filename) ?? [];
+    const table = `${home}/layers.json`;
+    if (!existsSync(table)) return {};
+    const layers = JSON.parse(readFileSync(table, "utf8"));
+    /** @param {Import} node */
+    function check(node) {
+      const specifier = node.source?.value;
+      const message = typeof specifier === "string" && faultOf(layers, file, specifier);
+      if (message) context.report({ node, message });
+    }
+    return {
+      ImportDeclaration: check,
+      ImportExpression: check,
+      ExportNamedDeclaration: check,
+      ExportAllDeclaration: check,
+    };
+  },
+};
+
+export default { meta: { name: "layers" }, rules: { direction } };
