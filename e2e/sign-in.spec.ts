@@ -130,14 +130,26 @@ test.describe("signed out", () => {
     await expect(button(page, "Create your first wiki")).toBeVisible();
   });
 
-  test("Create account ends well after a lost reply", async ({ page, server, owner }) => {
-    await page.goto(`/sign-up?code=${server.signUpCode}`);
-    await loseNextReply(page, new RegExp(`${endpoints.signUp.path}$`));
-    await submit(page, "Create account", `${owner.user.handle}-2`);
-    await expect(page.getByRole("alert")).toHaveText("Server not reachable");
-    await button(page, "Create account").click();
-    await expect(button(page, "Create your first wiki")).toBeVisible();
-  });
+  for (const password of ["the first choice", "a second thought"]) {
+    test(`after a lost reply, Create account ends with "${password}"`, async ({
+      page,
+      server,
+      owner,
+    }) => {
+      const handle = `${owner.user.handle}-2`;
+      await page.goto(`/sign-up?code=${server.signUpCode}`);
+      await loseNextReply(page, new RegExp(`${endpoints.signUp.path}$`));
+      await submit(page, "Create account", handle, "the first choice");
+      await expect(page.getByRole("alert")).toHaveText("Server not reachable");
+      await submit(page, "Create account", handle, password);
+      await expect(button(page, "Create your first wiki")).toBeVisible();
+      const session = await createWikiClient({ server: server.url }).call(endpoints.signIn, {
+        handle,
+        password,
+      });
+      expect(session.user.handle).toBe(handle);
+    });
+  }
 
   test("Retry signs in with what the form holds then", async ({ page, owner }) => {
     await page.goto("/sign-in");

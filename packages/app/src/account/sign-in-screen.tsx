@@ -1,3 +1,4 @@
+import { createWikiClient } from "@aiwiki/client/wiki-client";
 import { signInSchema } from "@aiwiki/protocol/accounts";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -24,7 +25,8 @@ export function SignInScreen(): ReactNode {
     defaultValues: { handle, password },
   });
   const { enter, pending, unreachable } = useEntrance(
-    (client, values: z.output<typeof signInSchema>) => client.call(endpoints.signIn, values),
+    (server, values: z.output<typeof signInSchema>) =>
+      createWikiClient({ server }).call(endpoints.signIn, values),
     {
       onRefusal: (error) =>
         showRefusal(form, error, { wrong_credentials: "password", rate_limited: "password" }),

@@ -1,6 +1,5 @@
 import { signUpSchema } from "@aiwiki/protocol/accounts";
 import { isLoopback } from "@aiwiki/protocol/addresses";
-import { endpoints } from "@aiwiki/protocol/endpoints";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
@@ -11,6 +10,7 @@ import { z } from "zod";
 import { FormField, showRefusal, VERBATIM } from "../components/ui/form-field";
 import { failureCode } from "../data/failure";
 import { links } from "../shell/links";
+import { createAccount } from "./create-account";
 import { CredentialFields } from "./credential-fields";
 import { EntranceFrame } from "./entrance-frame";
 import { findServer } from "./find-server";
@@ -46,16 +46,13 @@ export function SignUpScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { handle, password, code: typedCode || linkedCode },
   });
-  const { enter, pending, unreachable } = useEntrance(
-    (client, values: z.output<typeof formSchema>) => client.call(endpoints.signUp, values),
-    {
-      retry: submit,
-      onRefusal(error) {
-        if (failureCode(error) === "wrong_sign_up_code") setCodeRefused(true);
-        return showRefusal(form, error, { handle_taken: "handle", wrong_sign_up_code: "code" });
-      },
+  const { enter, pending, unreachable } = useEntrance(createAccount, {
+    retry: submit,
+    onRefusal(error) {
+      if (failureCode(error) === "wrong_sign_up_code") setCodeRefused(true);
+      return showRefusal(form, error, { handle_taken: "handle", wrong_sign_up_code: "code" });
     },
-  );
+  });
 
   function submit(): void {
     void form.handleSubmit(enter, (errors) => errors.code && setCodeRefused(true))();

@@ -1,4 +1,3 @@
-import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
 import type { Session } from "@aiwiki/protocol/accounts";
 import { useState } from "react";
 import { failureCode } from "../data/failure";
@@ -16,16 +15,19 @@ interface Entrance<Values> {
 
 /** Gets a session from the chosen server, by signing in or up, and starts it. */
 export function useEntrance<Values>(
-  request: (client: WikiClient, values: Values) => Promise<Session>,
+  request: (server: string, values: Values, unconfirmed: readonly Values[]) => Promise<Session>,
   { onRefusal, retry }: { onRefusal: (error: unknown) => boolean; retry: () => void },
 ): Entrance<Values> {
   const address = addressOf(useServerChoice());
   const [deadAddress, setDeadAddress] = useState<string | null>(null);
   const { run, pending } = useAction(
-    async (attempt: { address: string; values: Values }) => {
+    async (attempt: { address: string; values: Values }, _requestId, unconfirmed) => {
       setDeadAddress(null);
       const { origin } = await findServer(attempt.address);
-      const session = await request(createWikiClient({ server: origin }), attempt.values);
+      const earlier = unconfirmed
+        .filter((other) => other.address === attempt.address)
+        .map(({ values }) => values);
+      const session = await request(origin, attempt.values, earlier);
       await startSession(origin, session);
     },
     {

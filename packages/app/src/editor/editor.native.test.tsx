@@ -53,3 +53,15 @@ test("a draft survives closing the app", async () => {
     expect(screen.getByLabelText("Markdown")).toHaveDisplayValue("Not saved yet"),
   );
 });
+
+test("Keep mine leaves a title that only the other side changed", async () => {
+  const wiki = await newWiki();
+  const b = await wiki.add("Old name");
+  await openApp(links.editSource(wiki.id, b), wiki.owner);
+  await type("Markdown", "Mine");
+  await wiki.change({ op: "rename", node_id: b, expected_version: 1, title: "New name" });
+  await press("Save");
+  await press("Keep mine");
+  await screen.findByText("Saved");
+  expect(await wiki.read(b)).toMatchObject({ title: "New name", body_md: "Mine" });
+});
