@@ -9,7 +9,9 @@ import { createTestWiki, TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki"
 import { Client, StreamableHTTPClientTransport } from "@modelcontextprotocol/client";
 import { expect, type Page } from "@playwright/test";
 import { z } from "zod";
+import { SMALL_PHONE } from "./devices";
 import { expectAccessible, test as base } from "./fixtures";
+import { button } from "./steps";
 
 interface Fixtures {
   /** The assistant's own site, on loopback. */
@@ -126,12 +128,14 @@ test("an editor is offered only a wiki of their own making", async ({
   wiki,
 }) => {
   const page = await openDevice(await wiki.addMember("editor"));
+  await page.setViewportSize(SMALL_PHONE);
   await page.goto(asking.url);
   await expect(page.getByText("Only a wiki’s owner can connect an agent")).toBeVisible();
   await expect(page.getByRole("button", { name: "Allow" })).toHaveCount(0);
 
   await page.getByLabel("Title").fill(`Own ${wiki.wiki.slug}`);
-  await page.getByRole("button", { name: "Save" }).click();
+  await expect(button(page, "Save")).toBeInViewport({ ratio: 1 });
+  await button(page, "Save").click();
   await expect(page.getByRole("radio", { name: `Own ${wiki.wiki.slug}` })).toBeChecked();
   await expect(page.getByRole("radio", { name: "Field Notes" })).toHaveCount(0);
   await expect(page.getByRole("button", { name: "Allow" })).toBeEnabled();
@@ -140,6 +144,52 @@ test("an editor is offered only a wiki of their own making", async ({
 test("a request that does not hold says how to start again", async ({ page }) => {
   await page.goto("/connect?request=nonsense");
   await expect(page.getByText("This request is no longer valid.")).toBeVisible();
+});
+
+test("a request that stops holding while the sheet is open says the same", async ({
+  page,
+  asking,
+  wiki,
+}) => {
+  await page.goto(asking.url);
+  await expect(page.getByRole("radio", { name: wiki.wiki.title })).toBeChecked();
+  await page.route("**/consent", (route) =>
+    route.continue({ postData: { request: "nonsense", scope: "read" } }),
+  );
+  await button(page, "Allow").click();
+  await expect(page.getByText("This request is no longer valid.")).toBeVisible();
+});
+
+test("the sheet follows the list of wikis, and never changes the choice", async ({
+  page,
+  server,
+  asking,
+  wiki,
+}) => {
+  await page.goto(asking.url);
+  await expect(page.getByRole("radio", { name: "Field Notes" })).toBeChecked();
+  await createTestWiki(server, { title: "Recipes" }, wiki.owner);
+  await wiki.owner.client.call(endpoints.deleteWiki, { wiki_id: wiki.id, slug: wiki.wiki.slug });
+  await expect(page.getByRole("radio", { name: "Field Notes" })).toHaveCount(0);
+  await expect(page.getByRole("radio", { name: "Recipes" })).not.toBeChecked();
+  await expect(button(page, "Allow")).toBeDisabled();
+});
+
+test("someone signed in to the wrong account switches, and answers the same request", async ({
+  openDevice,
+  site,
+  asking,
+  wiki,
+}) => {
+  const page = await openDevice(await wiki.addMember("editor"));
+  await page.goto(asking.url);
+  await button(page, "Use another account").click();
+  await button(page, "Sign out").click();
+  await page.getByLabel("Handle").fill(wiki.owner.user.handle);
+  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
+  await button(page, "Sign in").click();
+  await button(page, "Allow").click();
+  expect((await answerAt(page, site)).get("state")).toBe("s1");
 });
 
 test("another site cannot frame the consent screen", async ({ page, site, asking }) => {

@@ -126,6 +126,12 @@ for (const language of ["pt-BR", "es"]) {
       await expect(page.getByText(say.members.invite)).toBeVisible();
       await inspect("Unknown handle");
       await visit("Member", `${tree}/members`, editor.user.handle);
+      await wiki.addMember("owner");
+      await page.goto(tree);
+      await button(page, say.shell.wikiMenu.replace("{{title}}", "Field Notes")).click();
+      await page.getByRole("menuitem", { name: say.members.leave }).click();
+      await expect(page.getByText(say.members.ending)).toBeVisible();
+      await inspect("Leave wiki");
       await visit("Export", `${tree}/export`);
       await visit("Settings", "/settings", say.settings.changePassword);
       await visit("Connect an agent", `/connect?request=${encodeURIComponent(request)}`);

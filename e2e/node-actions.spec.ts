@@ -1,5 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
+import { DESKTOP } from "./devices";
 import { addMany, expectAccessible, pageOf, test } from "./fixtures";
 import { button, chooseFromMenu, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
@@ -173,4 +174,94 @@ test("the root can't be moved or deleted, and a viewer has only History", async 
   }
   await expect(page.getByRole("menuitem")).toHaveText(["Add page", "Rename", "History"]);
   await expect(viewer.getByRole("menuitem")).toHaveText(["History"]);
+});
+
+test("Add page makes one page with the title that is on screen at Retry", async ({
+  page,
+  wiki,
+}) => {
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "Field Notes", "Add page");
+  await page.getByRole("textbox", { name: "Title" }).fill("Idaes");
+  await loseNextReply(page, /\/changes$/);
+  await button(sheet(page), "Add").click();
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.getByRole("textbox", { name: "Title" }).fill("Ideas");
+  await button(page, "Retry").click();
+  await expect(page.getByRole("textbox", { name: "Markdown" })).toBeVisible();
+  expect(await outline(wiki)).toBe("Ideas");
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Ideas");
+});
+
+test("Rename takes its own lost try for no conflict", async ({ page, wiki }) => {
+  await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "B", "Rename");
+  await page.getByRole("textbox", { name: "Title" }).fill("Bugdet");
+  await loseNextReply(page, /\/changes$/);
+  await button(sheet(page), "Rename").click();
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.getByRole("textbox", { name: "Title" }).fill("Budget");
+  await button(page, "Retry").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect(await outline(wiki)).toBe("Budget");
+});
+
+test("an open sheet follows its page as that is renamed and deleted", async ({ page, wiki }) => {
+  const b = await wiki.add("T1");
+  const rename = (version) =>
+    wiki.change({ op: "rename", node_id: b, expected_version: version, title: `T${version + 1}` });
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "T1", "Rename");
+  await rename(1);
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("T2");
+  await button(sheet(page), "Rename").click();
+
+  await chooseFromMenu(page, "T2", "Move");
+  await rename(2);
+  await expect(sheet(page)).toContainText("Move “T3”");
+  await page.keyboard.press("Escape");
+
+  await chooseFromMenu(page, "T3", "Delete");
+  await rename(3);
+  await expect(sheet(page)).toContainText("Delete “T4”?");
+  await wiki.change({ op: "delete", node_id: b, expected_version: 4 });
+  await button(sheet(page), "Delete").click();
+  await expect(shown(page, "“T4” was already deleted")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a move that changes nothing doesn't say Moved", async ({ page, wiki }) => {
+  await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "B", "Move");
+  await button(sheet(page), "Field Notes").click();
+  await button(sheet(page), "Move").click();
+  await expect(shown(page, "“B” is already there")).toBeVisible();
+});
+
+test("deleting a page doesn't go back to its deleted subpage", async ({ page, wiki }) => {
+  const a = await wiki.add("A");
+  const b = await wiki.add("B", { parent_id: a });
+  await page.goto(pageOf(wiki, await wiki.add("Inside", { parent_id: b })));
+  await page.getByRole("link", { name: "B", exact: true }).click();
+  await expect(page).toHaveURL(pageOf(wiki, b));
+  await button(page, "More actions").click();
+  await page.getByRole("menuitem", { name: "Delete" }).click();
+  await button(sheet(page), "Delete").click();
+  await expect(page).toHaveURL(pageOf(wiki, a));
+  await expect(page.getByRole("heading", { name: "A", exact: true })).toBeVisible();
+});
+
+test("deleting a page from the sidebar leaves its open subpage", async ({ page, wiki }) => {
+  const a = await wiki.add("A");
+  await wiki.add("Inside", { parent_id: await wiki.add("B") });
+  await page.setViewportSize(DESKTOP);
+  await page.goto(pageOf(wiki, a));
+  await button(page, "Expand B").click();
+  await page.getByRole("link", { name: "Inside" }).click();
+  await page.getByTestId("tree").getByRole("link", { name: /^B/ }).click({ button: "right" });
+  await page.getByRole("menuitem", { name: "Delete" }).click();
+  await button(sheet(page), "Delete").click();
+  await expect(page).toHaveURL(pageOf(wiki, a));
 });

@@ -1,10 +1,14 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
-import { expectAccessible, test } from "./fixtures";
-import { button } from "./steps";
+import { expectAccessible, pageOf, test } from "./fixtures";
+import { button, chooseFromWikiMenu, freezeChecks, loseNextReply, shown } from "./steps";
 
 function settingsOf(wiki) {
   return wiki.owner.client.call(endpoints.readWiki, { wiki_id: wiki.id });
+}
+
+function update(wiki, settings) {
+  return wiki.owner.client.call(endpoints.updateWiki, { wiki_id: wiki.id, ...settings });
 }
 
 test("acceptance check 1: create a wiki", async ({ page }) => {
@@ -51,12 +55,10 @@ test("making a wiki public asks first", async ({ page, wiki }) => {
 });
 
 test("a new title doesn't republish a wiki that was just made private", async ({ page, wiki }) => {
-  const show = (visibility) =>
-    wiki.owner.client.call(endpoints.updateWiki, { wiki_id: wiki.id, visibility });
-  await show("public");
+  await update(wiki, { visibility: "public" });
   await page.goto(`/wikis/${wiki.id}/edit`);
   await page.getByLabel("Title").fill("Handbook");
-  await show("team");
+  await update(wiki, { visibility: "team" });
   await button(page, "Save").click();
   await expect
     .poll(() => settingsOf(wiki))
@@ -84,4 +86,126 @@ test("an editor who follows a link to an owner's screen is told why not", async 
     await editor.goto(`/wikis/${wiki.id}/${screen}`);
     await expect(editor.getByText("Only an owner of this wiki can open this.")).toBeVisible();
   }
+});
+
+for (const noticed of [true, false]) {
+  test(`choosing Team makes private a wiki made public elsewhere, ${noticed ? "after" : "before"} the form learns of that`, async ({
+    page,
+    wiki,
+  }) => {
+    await page.goto(`/wikis/${wiki.id}/edit`);
+    await expect(page.getByRole("radio", { name: /^Team/ })).toBeChecked();
+    if (!noticed) await freezeChecks(page, wiki);
+    await update(wiki, { visibility: "public" });
+    if (noticed) await expect(page.getByRole("radio", { name: /^Public/ })).toBeChecked();
+    await page.getByRole("radio", { name: /^Team/ }).click();
+    await button(page, "Save").click();
+    await expect(page).toHaveURL(`/wikis/${wiki.id}`);
+    expect((await settingsOf(wiki)).visibility).toBe("team");
+    await expect(shown(page, "Only members and their agents can read this wiki")).toBeVisible();
+  });
+}
+
+test("untouched fields follow the server, and the toast tells what the reply says", async ({
+  page,
+  wiki,
+}) => {
+  const slug = `${wiki.wiki.slug}-2`;
+  await page.goto(`/wikis/${wiki.id}/edit`);
+  await page.getByLabel("Title").fill("Mine");
+  await update(wiki, { title: "Theirs", slug });
+  await expect(page.getByLabel("Slug")).toHaveValue(slug);
+  await expect(page.getByLabel("Title")).toHaveValue("Mine");
+
+  await freezeChecks(page, wiki);
+  await update(wiki, { visibility: "public" });
+  const sent = page.waitForRequest((request) => request.method() === "PATCH");
+  await button(page, "Save").click();
+  expect((await sent).postDataJSON()).toEqual({ title: "Mine" });
+  await expect(shown(page, `This wiki is public at ${wiki.wiki.origin}/w/${slug}`)).toBeVisible();
+});
+
+test("a public wiki shows that it is, and its address", async ({ page, wiki }) => {
+  const address = `${wiki.wiki.origin}/w/${wiki.wiki.slug}`;
+  await page.goto(`/wikis/${wiki.id}/edit`);
+  await page.getByRole("radio", { name: /^Public/ }).click();
+  await button(page, "Save").click();
+  await button(page, "Make public").click();
+  await expect(shown(page, `This wiki is public at ${address}`)).toBeVisible();
+  await expect(shown(page, /^Public$/)).toBeVisible();
+  await button(page, "Dismiss").click();
+  await chooseFromWikiMenu(page, "Edit wiki");
+  await expect(shown(page, address)).toBeVisible();
+  await expectAccessible(page);
+  expect((await page.request.get(address)).ok()).toBe(true);
+});
+
+for (const changed of [false, true]) {
+  test(`a lost reply and Retry create one wiki, with the form ${changed ? "changed" : "as it was"}`, async ({
+    page,
+    owner,
+  }) => {
+    await page.goto("/new");
+    await page.getByLabel("Title").fill(`First ${owner.user.handle}`);
+    await loseNextReply(page, /\/api\/wikis$/);
+    await button(page, "Save").click();
+    await expect(button(page, "Retry")).toBeVisible();
+    if (changed) await page.getByLabel("Title").fill(`Second ${owner.user.handle}`);
+    const title = await page.getByLabel("Title").inputValue();
+    const slug = await page.getByLabel("Slug").inputValue();
+    await button(page, "Retry").click();
+    await expect(page.getByTestId("tree").getByRole("link")).toHaveText([title]);
+    expect((await owner.client.call(endpoints.listWikis, {})).wikis).toMatchObject([
+      { title, slug },
+    ]);
+  });
+}
+
+for (const ending of ["Retry", "the next check"]) {
+  test(`a deletion whose reply was lost ends as done, by ${ending}`, async ({ page, wiki }) => {
+    await page.goto(`/wikis/${wiki.id}/edit`);
+    await page.getByLabel("Title").fill("Typed before");
+    await page.getByRole("button", { name: /^Delete wiki/ }).click();
+    await page.getByLabel(`Type ${wiki.wiki.slug} to confirm`).fill(wiki.wiki.slug);
+    if (ending === "Retry") await freezeChecks(page, wiki);
+    await loseNextReply(page, /\?slug=/);
+    await button(page, "Delete for good").click();
+    if (ending === "Retry") await button(page, "Retry").click();
+    await expect(shown(page, "Deleted “Field Notes”")).toBeVisible();
+    await expect(button(page, "Create your first wiki")).toBeVisible();
+    await expect(page).toHaveURL("/");
+  });
+}
+
+test("a new title shows in the tree, the breadcrumbs and the export", async ({ page, wiki }) => {
+  const b = await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromWikiMenu(page, "Edit wiki");
+  await page.getByLabel("Title").fill("Handbook");
+  await button(page, "Save").click();
+  await expect(page.getByTestId("tree").getByRole("link")).toHaveText(["Handbook", "B"]);
+  await page.getByRole("link", { name: "B", exact: true }).click();
+  await expect(page).toHaveURL(pageOf(wiki, b));
+  await expect(page.getByRole("link", { name: "Handbook" })).toBeVisible();
+  const { files } = await wiki.owner.client.call(endpoints.exportWiki, { wiki_id: wiki.id });
+  expect(files.map(({ path }) => path).sort()).toEqual(["Handbook.md", "Handbook/B.md"]);
+});
+
+test("“---” is no new slug, and a wiki that has it can still be renamed", async ({
+  page,
+  server,
+  wiki,
+}) => {
+  await page.goto("/new");
+  await page.getByLabel("Title").fill("Dashes");
+  await page.getByLabel("Slug").fill("---");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("at least one letter or digit");
+
+  await server.db.updateTable("wikis").set({ slug: "----" }).where("id", "=", wiki.id).execute();
+  page.on("dialog", (dialog) => dialog.accept());
+  await page.goto(`/wikis/${wiki.id}/edit`);
+  await page.getByLabel("Title").fill("Handbook");
+  await button(page, "Save").click();
+  await expect.poll(() => settingsOf(wiki)).toMatchObject({ title: "Handbook", slug: "----" });
 });

@@ -2,14 +2,19 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SignOutConfirmation } from "../account/sign-out-confirmation";
 import { Button } from "../components/ui/button";
 import { Screen } from "../components/ui/screen";
 import { Empty, QueryState } from "../components/ui/states";
 import { failureCode } from "../data/failure";
 import { useRead } from "../data/queries";
 import { links } from "../shell/links";
+import { useWikiForm } from "../wikis/use-wiki-form";
+import { useWikiList } from "../wikis/use-wiki-list";
 import { ConsentSheet } from "./consent-sheet";
 import { returnToClient } from "./return-to-client";
+
+type Stage = "asking" | "put-aside" | "switching" | "answered" | "invalid";
 
 export function ConsentScreen(): ReactNode {
   const { t } = useTranslation("consent");
@@ -24,15 +29,21 @@ export function ConsentScreen(): ReactNode {
 function Request({ request }: { request: string }): ReactNode {
   const { t } = useTranslation("consent");
   const consentQuery = useRead(endpoints.readConsent, { request });
-  const wikisQuery = useRead(endpoints.listWikis, {});
-  const [stage, setStage] = useState<"asking" | "put-aside" | "answered">("asking");
+  const wikisQuery = useWikiList();
+  const [stage, setStage] = useState<Stage>("asking");
+  const [chosenId, setChosenId] = useState<string>();
+  // Held here, so that what is typed outlasts the sheet.
+  const newWiki = useWikiForm(({ id }) => setChosenId(id));
 
-  if (failureCode(consentQuery.error) === "invalid_input") return <Empty text={t("invalid")} />;
+  if (stage === "invalid" || failureCode(consentQuery.error) === "invalid_input") {
+    return <Empty text={t("invalid")} />;
+  }
   if (!consentQuery.data) return <QueryState query={consentQuery} />;
   if (!wikisQuery.data) return <QueryState query={wikisQuery} />;
   const consent = consentQuery.data;
   const name = consent.client_name;
   if (stage === "answered") return <Empty text={t("returning", { name })} />;
+  if (stage === "switching") return <SignOutConfirmation onClose={() => setStage("asking")} />;
 
   function answer(url: string): void {
     setStage("answered");
@@ -45,7 +56,12 @@ function Request({ request }: { request: string }): ReactNode {
       request={request}
       consent={consent}
       wikis={wikisQuery.data.wikis.filter(({ role }) => role === "owner")}
+      chosenId={chosenId}
+      newWiki={newWiki}
+      onChoose={setChosenId}
       onAnswer={answer}
+      onInvalid={() => setStage("invalid")}
+      onSwitchAccount={() => setStage("switching")}
       onClose={() => setStage("put-aside")}
     />
   ) : (

@@ -2,39 +2,65 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Consent, Scope, Wiki } from "@aiwiki/protocol/wikis";
 import Globe from "lucide-react-native/icons/globe";
 import Monitor from "lucide-react-native/icons/monitor";
+import User from "lucide-react-native/icons/user";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../components/ui/banner";
 import { Button } from "../components/ui/button";
+import { Card } from "../components/ui/card";
 import { Choices } from "../components/ui/choices";
+import { Row } from "../components/ui/row";
 import { Sheet } from "../components/ui/sheet";
 import { Text } from "../components/ui/text";
 import { ScopeChoices } from "../connections/scope-choices";
+import { failureCode } from "../data/failure";
 import { api, useSession } from "../data/session";
 import { useAction } from "../data/use-action";
-import { WikiForm } from "../wikis/wiki-form";
+import type { WikiForm } from "../wikis/use-wiki-form";
+import { WikiFields } from "../wikis/wiki-fields";
 
 interface Props {
   request: string;
   consent: Consent;
   /** Those that the person owns. */
   wikis: Wiki[];
+  chosenId: string | undefined;
+  /** For someone who owns none. */
+  newWiki: WikiForm;
+  onChoose: (wikiId: string) => void;
   /** Takes the address that carries the answer to the client. */
   onAnswer: (url: string) => void;
+  onInvalid: () => void;
+  onSwitchAccount: () => void;
   onClose: () => void;
 }
 
-export function ConsentSheet({ request, consent, wikis, onAnswer, onClose }: Props): ReactNode {
-  const { t } = useTranslation("consent");
+export function ConsentSheet(props: Props): ReactNode {
+  const { request, consent, wikis, newWiki, onAnswer, onClose } = props;
+  const { t } = useTranslation(["consent", "common"]);
   const handle = useSession((state) => state.account?.user.handle ?? "");
-  const [chosenId, setChosenId] = useState<string>();
+  // Fixed when the sheet opens, so that a list that changes never changes the choice.
+  const [onlyId] = useState(wikis.length === 1 ? wikis[0]?.id : undefined);
   const [scope, setScope] = useState(consent.scope);
-  const wiki = wikis.length === 1 ? wikis[0] : wikis.find(({ id }) => id === chosenId);
+  const wiki = wikis.find(({ id }) => id === (props.chosenId ?? onlyId));
   const allow = useAction(
     (choice: { wiki_id: string; scope: Scope }) =>
       api().call(endpoints.giveConsent, { request, ...choice }),
-    { onSuccess: ({ redirect_url }) => onAnswer(redirect_url), refresh: false },
+    {
+      refresh: false,
+      retry: submit,
+      onSuccess: ({ redirect_url }) => onAnswer(redirect_url),
+      onError(error) {
+        if (failureCode(error) !== "invalid_input") return false;
+        props.onInvalid();
+        return true;
+      },
+    },
   );
+
+  function submit(): void {
+    if (wiki) allow.run({ wiki_id: wiki.id, scope });
+  }
 
   return (
     <Sheet
@@ -47,13 +73,20 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, onClose }: Pro
             disabled={allow.pending}
             onPress={() => onAnswer(consent.decline_url)}
           />
-          {wikis.length > 0 && (
+          {wikis.length === 0 ? (
+            <Button
+              kind="primary"
+              label={t("common:save")}
+              pending={newWiki.pending}
+              onPress={newWiki.submit}
+            />
+          ) : (
             <Button
               kind="primary"
               label={t("allow")}
               pending={allow.pending}
               disabled={!wiki}
-              onPress={() => wiki && allow.run({ wiki_id: wiki.id, scope })}
+              onPress={submit}
             />
           )}
         </>
@@ -64,15 +97,26 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, onClose }: Pro
         title={t("returnsTo", { host: consent.return_host })}
         detail={t(consent.returns_to_device ? "checkDevice" : "checkHost")}
       />
+      <Card>
+        <Row
+          icon={User}
+          title={handle}
+          action={
+            <Button
+              compact
+              kind="outline"
+              label={t("switchAccount")}
+              onPress={props.onSwitchAccount}
+            />
+          }
+        />
+      </Card>
       {wikis.length === 0 ? (
         <>
           <Text kind="small" tone="quiet">
             {t("noWikis", { handle })}
           </Text>
-          <WikiForm
-            save={(settings) => api().call(endpoints.createWiki, settings)}
-            onSaved={({ id }) => setChosenId(id)}
-          />
+          <WikiFields form={newWiki} />
         </>
       ) : (
         <>
@@ -87,7 +131,7 @@ export function ConsentSheet({ request, consent, wikis, onAnswer, onClose }: Pro
               detail: visibility === "public" ? t("publicWiki", { slug }) : slug,
             }))}
             value={wiki?.id ?? ""}
-            onChange={setChosenId}
+            onChange={props.onChoose}
           />
         </>
       )}

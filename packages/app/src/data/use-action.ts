@@ -6,7 +6,7 @@ import { type Amend, Attempts, type Perform } from "./attempts";
 import { failureCode, mayPass } from "./failure";
 import { refreshQueries } from "./query-client";
 
-interface Options<Input, Result> {
+export interface ActionOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
   /** Return true if the screen shows this error itself, as under a field; then there is no toast. */
   onError?: (error: unknown, input: Input) => boolean;
@@ -29,7 +29,7 @@ export interface Action<Input> {
  */
 export function useAction<Input = void, Result = unknown>(
   perform: Perform<Input, Result>,
-  { onSuccess, onError, retry, amend, refresh = true }: Options<Input, Result> = {},
+  { onSuccess, onError, retry, amend, refresh = true }: ActionOptions<Input, Result> = {},
 ): Action<Input> {
   const [attempts] = useState(() => new Attempts<Input, Result>(newRequestId));
   const running = useRef(false);

@@ -11,9 +11,10 @@ import { useWiki } from "../data/current-wiki";
 import { failureCode } from "../data/failure";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
+import { useWhileOpen } from "../node-actions/use-while-open";
 import { RoleChoices } from "./role-choices";
 
-const formSchema = endpoints.addMember.input.omit({ wiki_id: true });
+const formSchema = endpoints.addMember.input.pick({ handle: true, role: true });
 type Values = z.output<typeof formSchema>;
 
 export function AddMemberSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -23,24 +24,36 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }): ReactNode 
     resolver: zodResolver(formSchema),
     defaultValues: { handle: "", role: "editor" },
   });
-  const role = useWatch({ control: form.control, name: "role" });
+  const [handle, role] = useWatch({ control: form.control, name: ["handle", "role"] });
+  const whileOpen = useWhileOpen();
   const [isUnknown, setUnknown] = useState(false);
   const adding = useAction(
-    (values: Values) => api().call(endpoints.addMember, { wiki_id: wiki.id, ...values }),
+    (values: Values, request_id) =>
+      api().call(endpoints.addMember, { wiki_id: wiki.id, ...values, request_id }),
     {
-      onSuccess: onClose,
+      retry: submit,
+      async amend({ user_id }) {
+        await api().call(endpoints.removeMember, { wiki_id: wiki.id, user_id });
+        return null;
+      },
+      onSuccess: () => whileOpen(onClose),
       onError(error) {
         setUnknown(failureCode(error) === "unknown_handle");
         return showRefusal(form, error, { unknown_handle: "handle", already_member: "handle" });
       },
     },
   );
-  const submit = (): void => void form.handleSubmit(adding.run)();
+
+  function submit(): void {
+    void form.handleSubmit(adding.run)();
+  }
+
   return (
     <FormSheet
       title={t("add")}
       submitLabel={t("addConfirm")}
       pending={adding.pending}
+      edited={handle !== ""}
       onSubmit={submit}
       onClose={onClose}
     >

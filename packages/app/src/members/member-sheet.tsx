@@ -1,84 +1,102 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Member, Role } from "@aiwiki/protocol/wikis";
-import { router } from "expo-router";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../components/ui/banner";
 import { Card } from "../components/ui/card";
-import { Confirmation } from "../components/ui/confirmation";
 import { FormSheet } from "../components/ui/form-sheet";
 import { Row } from "../components/ui/row";
+import { removing } from "../data/attempts";
 import { useWiki } from "../data/current-wiki";
-import { failureCode } from "../data/failure";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
-import { links } from "../shell/links";
+import { useWhileOpen } from "../node-actions/use-while-open";
+import { LeaveConfirmation } from "./leave-confirmation";
+import { MemberConfirmation } from "./member-confirmation";
 import { RoleChoices } from "./role-choices";
 
 interface Props {
+  /** As the server has them now. */
   member: Member;
   isMe: boolean;
+  isLastOwner: boolean;
   onClose: () => void;
 }
 
-export function MemberSheet({ member, isMe, onClose }: Props): ReactNode {
+export function MemberSheet({ member, isMe, isLastOwner, onClose }: Props): ReactNode {
   const { t } = useTranslation(["members", "common", "errors"]);
   const { wiki } = useWiki();
-  const [role, setRole] = useState(member.role);
-  const [asking, setAsking] = useState(false);
-  const [isLastOwner, setLastOwner] = useState(false);
+  const whileOpen = useWhileOpen();
+  // Until the person chooses a role, the sheet follows the server and has nothing to send.
+  const [chosen, setChosen] = useState<Role>();
+  const [asking, setAsking] = useState<"removal" | "demotion" | null>(null);
+  const role = chosen ?? member.role;
+  const demotes = member.role === "owner" && role !== "owner";
   const who = { wiki_id: wiki.id, user_id: member.user_id };
+  const name = member.display_name;
 
-  function onError(error: unknown): boolean {
-    if (failureCode(error) !== "last_owner") return false;
-    setAsking(false);
-    setLastOwner(true);
-    return true;
-  }
+  const closing = { onSuccess: () => whileOpen(onClose) };
   const saving = useAction(
-    (chosen: Role) => api().call(endpoints.updateMember, { ...who, role: chosen }),
-    { onSuccess: onClose, onError },
+    (newRole: Role) => api().call(endpoints.updateMember, { ...who, role: newRole }),
+    { ...closing, retry: submit },
   );
-  const removal = useAction(() => api().call(endpoints.removeMember, who), {
-    onSuccess() {
-      onClose();
-      if (isMe) router.dismissTo(links.wikis());
-    },
-    onError,
-  });
+  const removal = useAction(
+    removing(() => api().call(endpoints.removeMember, who)),
+    closing,
+  );
+
+  function submit(): void {
+    if (chosen === undefined) onClose();
+    else if (!demotes || asking === "demotion") saving.run(chosen);
+    else if (!isLastOwner) setAsking("demotion");
+  }
+
+  const stopAsking = (): void => setAsking(null);
+  if (asking === "removal" && isMe) return <LeaveConfirmation onClose={stopAsking} />;
+  if (asking === "removal") {
+    return (
+      <MemberConfirmation
+        member={member}
+        title={t("removeTitle", { name })}
+        message={t("removeMessage")}
+        confirmLabel={t("removeConfirm")}
+        pending={removal.pending}
+        onConfirm={removal.run}
+        onClose={stopAsking}
+      />
+    );
+  }
+  if (asking === "demotion") {
+    return (
+      <MemberConfirmation
+        member={member}
+        title={t("demoteTitle", { name, role: t(`role.${role}`) })}
+        message={t("demoteMessage")}
+        confirmLabel={t("demoteConfirm")}
+        pending={saving.pending}
+        onConfirm={submit}
+        onClose={stopAsking}
+      />
+    );
+  }
   return (
     <FormSheet
-      title={member.display_name}
+      title={name}
       submitLabel={t("common:save")}
       pending={saving.pending}
-      onSubmit={() => saving.run(role)}
+      onSubmit={submit}
       onClose={onClose}
     >
-      {isLastOwner && <Banner title={t("errors:last_owner")} />}
-      <RoleChoices value={role} onChange={setRole} />
+      {demotes && isLastOwner && <Banner title={t("errors:last_owner")} />}
+      <RoleChoices value={role} onChange={setChosen} />
       <Card>
         <Row
           icon={UserMinus}
           title={t(isMe ? "leave" : "remove")}
-          onPress={() => setAsking(true)}
+          onPress={() => setAsking("removal")}
         />
       </Card>
-      {asking && (
-        <Confirmation
-          destructive
-          title={
-            isMe
-              ? t("leaveTitle", { title: wiki.title })
-              : t("removeTitle", { name: member.display_name })
-          }
-          message={t(isMe ? "leaveMessage" : "removeMessage")}
-          confirmLabel={t(isMe ? "leave" : "removeConfirm")}
-          pending={removal.pending}
-          onConfirm={removal.run}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </FormSheet>
   );
 }

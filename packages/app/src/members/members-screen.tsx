@@ -14,6 +14,7 @@ import { useSession } from "../data/session";
 import { OwnerScreen } from "../wikis/owner-screen";
 import { AddMemberSheet } from "./add-member-sheet";
 import { MemberSheet } from "./member-sheet";
+import { isOnlyOwner } from "./only-owner";
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation("shell");
@@ -66,6 +67,7 @@ function Members(): ReactNode {
         <MemberSheet
           member={opened}
           isMe={opened.user_id === myId}
+          isLastOwner={isOnlyOwner(members, opened.user_id)}
           onClose={() => setOpenId(null)}
         />
       )}

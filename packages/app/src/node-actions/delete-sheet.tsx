@@ -1,5 +1,3 @@
-import { endpoints } from "@aiwiki/protocol/endpoints";
-import { useGlobalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "../components/ui/confirmation";
@@ -7,14 +5,15 @@ import { Text } from "../components/ui/text";
 import { useWiki } from "../data/current-wiki";
 import { failureCode } from "../data/failure";
 import { useOnline } from "../data/online";
-import { useRead } from "../data/queries";
 import { api } from "../data/session";
 import { useAction } from "../data/use-action";
-import { goBack, links } from "../shell/links";
+import { forgetPage } from "../offline/forget";
 import type { NodeSheetProps } from "./target";
 import { useAnnounce } from "./use-announce";
-import { conflictOf, writeNode } from "./write-node";
+import { useLeaveDeleted } from "./use-leave-deleted";
+import { useLiveNode } from "./use-live-node";
 import { useWhileOpen } from "./use-while-open";
+import { conflictOf, writeNode } from "./write-node";
 
 export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const { t } = useTranslation("nodeActions");
@@ -22,11 +21,19 @@ export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const whileOpen = useWhileOpen();
   const online = useOnline();
   const announce = useAnnounce();
-  const { nodeId: openId } = useGlobalSearchParams<{ nodeId?: string }>();
-  const live = useRead(endpoints.readNode, { wiki_id: wiki.id, node_id: node.id });
-  const childCount = live.data?.child_count ?? node.child_count;
+  const leaveDeleted = useLeaveDeleted();
+  const { live } = useLiveNode(node);
   // A page that changed since its menu was opened is deleted only at a second press.
   const [warnedAt, setWarnedAt] = useState<number | null>(null);
+
+  function finish(text: string, changeId: string | null): void {
+    void forgetPage(wiki.id, node.id);
+    whileOpen(() => {
+      onClose();
+      void leaveDeleted(live);
+    });
+    announce(text, changeId);
+  }
 
   const remove = useAction(
     (_: void, requestId) =>
@@ -37,36 +44,31 @@ export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
           op: "delete",
           node_id: node.id,
           expected_version: warnedAt ?? node.version,
-          recursive: childCount > 0,
+          recursive: live.child_count > 0,
         },
         holdsOn: () => false,
       }),
     {
-      onSuccess(changeId) {
-        whileOpen(() => {
-          onClose();
-          if (openId === node.id) goBack(links.page(wiki.id, node.parent_id ?? wiki.root_node_id));
-        });
-        announce(t("deleted", { title: node.title }), changeId);
-      },
+      onSuccess: (changeId) => finish(t("deleted", { title: live.title }), changeId),
       onError(error) {
-        const current = conflictOf(error);
-        if (!current && failureCode(error) !== "has_children") return false;
-        setWarnedAt(current?.version ?? warnedAt ?? node.version);
-        void live.refetch();
+        const code = failureCode(error);
+        if (code === "node_deleted") finish(t("alreadyDeleted", { title: live.title }), null);
+        else if (code === "version_conflict" || code === "has_children") {
+          setWarnedAt(conflictOf(error)?.version ?? warnedAt ?? node.version);
+        } else return false;
         return true;
       },
     },
   );
 
   const message = [
-    childCount > 0 && t("deleteSubpages", { count: childCount }),
+    live.child_count > 0 && t("deleteSubpages", { count: live.child_count }),
     t(isOwner ? "youCanRestore" : "ownerCanRestore"),
   ];
   return (
     <Confirmation
       destructive
-      title={t("deleteHeading", { title: node.title })}
+      title={t("deleteHeading", { title: live.title })}
       message={message.filter(Boolean).join(" ")}
       confirmLabel={t("delete")}
       pending={remove.pending}

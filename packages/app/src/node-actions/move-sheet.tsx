@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "../components/ui/badge";
+import { Banner } from "../components/ui/banner";
 import { Button } from "../components/ui/button";
 import { Card } from "../components/ui/card";
 import { ListHeading } from "../components/ui/list-heading";
@@ -23,12 +24,13 @@ import { ParentTree } from "./parent-tree";
 import { isOutside, type Place, placesAmong } from "./places";
 import type { NodeSheetProps } from "./target";
 import { useAnnounce } from "./use-announce";
+import { useLiveNode } from "./use-live-node";
 import { writeNode } from "./write-node";
 import { useWhileOpen } from "./use-while-open";
 
 interface Destination {
   parent: NodeLabel;
-  place?: Place;
+  fields: Place["fields"];
 }
 
 /** Asks for the new parent, then for the place among its children. */
@@ -38,64 +40,95 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const whileOpen = useWhileOpen();
   const online = useOnline();
   const announce = useAnnounce();
-  const [to, setTo] = useState<Destination | null>(null);
+  const { live, gone } = useLiveNode(node);
+  const [picked, setPicked] = useState<{ parent: NodeLabel; placeKey: string } | null>(null);
+  // The choice is looked up among the parent's children as they are now.
+  const branch = useBranch(picked?.parent.id ?? wiki.root_node_id);
+  const parent = picked && (branch.data?.[0] ?? picked.parent);
+  const places = placesAmong(branch.data?.slice(1) ?? [], node.id);
+  const place = places.find(({ key }) => key === picked?.placeKey);
+
   const move = useAction(
-    ({ parent, place }: Destination, requestId) =>
-      writeNode(api(), {
+    async (to: Destination, requestId, unconfirmed) => {
+      const changeId = await writeNode(api(), {
         wikiId: wiki.id,
         requestId,
         operation: {
           op: "move",
           node_id: node.id,
           expected_version: node.version,
-          parent_id: parent.id,
-          ...place?.fields,
+          parent_id: to.parent.id,
+          ...to.fields,
         },
         // A move overwrites no text, so an edit meanwhile is no conflict.
         holdsOn: () => true,
-      }),
+      });
+      return { changeId, moved: changeId !== null || unconfirmed.length > 0 };
+    },
     {
-      onSuccess(changeId, { parent }) {
+      retry: submit,
+      onSuccess({ changeId, moved }, to) {
         whileOpen(onClose);
-        announce(t("moved", { title: parent.title }), changeId);
+        if (moved) announce(t("moved", { title: to.parent.title }), changeId);
+        else announce(t("alreadyThere", { title: live.title }), null);
       },
     },
   );
-  const pick = ({ id, title }: NodeLabel): void => setTo({ parent: { id, title } });
+
+  function submit(): void {
+    if (parent && place)
+      move.run({ parent: { id: parent.id, title: parent.title }, fields: place.fields });
+  }
+
+  const pick = (chosen: NodeLabel): void => setPicked({ parent: chosen, placeKey: "last" });
 
   return (
     <Sheet
       tall
-      title={t("moveHeading", { title: node.title })}
+      title={t("moveHeading", { title: live.title })}
       onClose={onClose}
       footer={
-        to && (
+        parent && (
           <>
             <Button label={t("common:cancel")} onPress={onClose} />
             <Button
               kind="primary"
               label={t("move")}
               pending={move.pending}
-              disabled={!online}
-              onPress={() => move.run(to)}
+              disabled={!online || !place}
+              onPress={submit}
             />
           </>
         )
       }
     >
-      {to ? (
+      {gone !== null && <Banner title={gone} />}
+      {parent ? (
         <>
           <Card label={t("newParent")}>
             <Row
               icon={CornerDownRight}
-              title={to.parent.title}
+              title={parent.title}
               action={
-                <Button compact kind="outline" label={t("change")} onPress={() => setTo(null)} />
+                <Button
+                  compact
+                  kind="outline"
+                  label={t("change")}
+                  onPress={() => setPicked(null)}
+                />
               }
             />
           </Card>
           <Bleed fill>
-            <Places nodeId={node.id} to={to} onPick={(place) => setTo({ ...to, place })} />
+            {branch.data ? (
+              <Places
+                places={places}
+                chosen={place?.key}
+                onPick={({ key }) => setPicked({ parent, placeKey: key })}
+              />
+            ) : (
+              <QueryState query={branch} />
+            )}
           </Bleed>
         </>
       ) : (
@@ -109,22 +142,19 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
 }
 
 interface PlacesProps {
-  nodeId: string;
-  to: Destination;
+  places: Place[];
+  chosen: string | undefined;
   onPick: (place: Place) => void;
 }
 
-function Places({ nodeId, to, onPick }: PlacesProps): ReactNode {
+function Places({ places, chosen, onPick }: PlacesProps): ReactNode {
   const { t } = useTranslation("nodeActions");
-  const branch = useBranch(to.parent.id);
-  if (!branch.data) return <QueryState query={branch} />;
-  const chosen = to.place?.key ?? "last";
   return (
     <>
       <ListHeading text={t("place")} />
       <View role="radiogroup" aria-label={t("place")} style={styles.places}>
         <FlashList
-          data={placesAmong(branch.data.slice(1), nodeId)}
+          data={places}
           extraData={chosen}
           keyExtractor={(place) => place.key}
           renderItem={({ item }) => (

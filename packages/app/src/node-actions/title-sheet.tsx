@@ -1,54 +1,54 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../components/ui/button";
-import { Confirmation } from "../components/ui/confirmation";
 import { Field } from "../components/ui/field";
-import { Sheet } from "../components/ui/sheet";
+import { FormSheet } from "../components/ui/form-sheet";
+import type { Perform } from "../data/attempts";
 import { useOnline } from "../data/online";
+import { type ActionOptions, useAction } from "../data/use-action";
 import { titleError } from "./title-rule";
 
-interface Props {
+interface Props<Result> extends Pick<
+  ActionOptions<string, Result>,
+  "amend" | "onSuccess" | "onError"
+> {
   heading: string;
   submitLabel: string;
-  initialTitle: string;
+  /** The page's title on the server, which the field follows until the person types. */
+  present?: string;
   hint?: string;
-  /** Why the server refused the last title. */
+  /** Why the server refused the last title, or would refuse any. */
   refusal?: string | null;
-  pending: boolean;
-  onSubmit: (title: string) => void;
+  save: Perform<string, Result>;
+  onType?: () => void;
   onClose: () => void;
 }
 
-/** Asks for a page's title. */
-export function TitleSheet(props: Props): ReactNode {
-  const { t } = useTranslation(["nodeActions", "common"]);
+/** Asks for a page's title, and saves it. */
+export function TitleSheet<Result>(props: Props<Result>): ReactNode {
+  const { present, amend, onSuccess, onError } = props;
+  const { t } = useTranslation("nodeActions");
   const online = useOnline();
-  const [title, setTitle] = useState(props.initialTitle);
+  const [typed, setTyped] = useState<string>();
   const [submitted, setSubmitted] = useState(false);
-  const [leaving, setLeaving] = useState(false);
+  const saving = useAction(props.save, { amend, onSuccess, onError, retry: submit });
+  const title = typed ?? present ?? "";
   const error = titleError(title);
 
   function submit(): void {
+    if (typed === undefined && present !== undefined) return props.onClose();
     setSubmitted(true);
-    if (online && error === null) props.onSubmit(title);
+    if (error === null) saving.run(title);
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={props.heading}
-      onClose={() => (title === props.initialTitle ? props.onClose() : setLeaving(true))}
-      footer={
-        <>
-          <Button label={t("common:cancel")} onPress={props.onClose} />
-          <Button
-            kind="primary"
-            label={props.submitLabel}
-            pending={props.pending}
-            disabled={!online}
-            onPress={submit}
-          />
-        </>
-      }
+      submitLabel={props.submitLabel}
+      pending={saving.pending}
+      disabled={!online}
+      edited={title !== (present ?? "")}
+      onSubmit={submit}
+      onClose={props.onClose}
     >
       <Field
         label={t("title")}
@@ -60,19 +60,12 @@ export function TitleSheet(props: Props): ReactNode {
         autoComplete="off"
         returnKeyType="done"
         blurOnSubmit={false}
-        onChangeText={setTitle}
+        onChangeText={(text) => {
+          setTyped(text);
+          props.onType?.();
+        }}
         onSubmitEditing={submit}
       />
-      {leaving && (
-        <Confirmation
-          destructive
-          title={t("discardTitle")}
-          message={t("discardMessage", { title })}
-          confirmLabel={t("discard")}
-          onConfirm={props.onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

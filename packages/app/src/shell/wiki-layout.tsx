@@ -15,6 +15,7 @@ import { noteOpened } from "../live/check";
 import { useWatchedWiki } from "../live/use-checks";
 import { useSearchShortcut } from "../search/use-search-shortcut";
 import { useWide } from "../styles/use-wide";
+import { useDeparted } from "../wikis/departure";
 import { links } from "./links";
 import { ScreenStack } from "./screen-stack";
 import { Sidebar } from "./sidebar";
@@ -37,6 +38,7 @@ export function WikiLayout(): ReactNode {
     },
     select: withoutRevision,
   });
+  if (useDeparted(wikiId, isGone(query.error))) return null;
   if (query.data && !isGone(query.error)) return <WikiFrame key={wikiId} wiki={query.data} />;
   return (
     <Screen title={t(isGone(query.error) ? "notFound" : "opening")} back={links.wikis()}>

@@ -3,13 +3,16 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Bot from "lucide-react-native/icons/bot";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Download from "lucide-react-native/icons/download";
+import Globe from "lucide-react-native/icons/globe";
 import Library from "lucide-react-native/icons/library";
+import LogOut from "lucide-react-native/icons/log-out";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Badge } from "../components/ui/badge";
 import { Icon } from "../components/ui/icon";
 import { IconButton } from "../components/ui/icon-button";
 import { openMenu } from "../components/ui/menu";
@@ -17,8 +20,10 @@ import { Text } from "../components/ui/text";
 import { Touchable } from "../components/ui/touchable";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
+import { LeaveConfirmation } from "../members/leave-confirmation";
 import { size, space } from "../styles/theme";
 import { useWide } from "../styles/use-wide";
+import { copyPublicAddress } from "../wikis/public-address";
 import { links } from "./links";
 
 function showAllWikis(): void {
@@ -27,11 +32,13 @@ function showAllWikis(): void {
 
 /** The wiki's name, which opens everything about the wiki as a whole. */
 export function WikiMenu(): ReactNode {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation(["shell", "members", "wikis"]);
   const { wiki, isOwner } = useWiki();
   const online = useOnline();
   const wide = useWide();
   const anchor = useRef<View>(null);
+  const [leaving, setLeaving] = useState(false);
+  const isPublic = wiki.visibility === "public";
   const label = t("wikiMenu", { title: wiki.title });
 
   function open(): void {
@@ -55,8 +62,19 @@ export function WikiMenu(): ReactNode {
           disabled: !online,
           onPress: () => router.navigate(screen.href),
         })),
+      isPublic && {
+        label: t("wikis:copyPublicAddress"),
+        icon: Globe,
+        onPress: () => copyPublicAddress(wiki),
+      },
+      {
+        label: t("members:leave"),
+        icon: LogOut,
+        disabled: !online,
+        onPress: () => setLeaving(true),
+      },
       { label: t("allWikis"), icon: Library, onPress: showAllWikis },
-    ];
+    ].filter((item) => item !== false);
     openMenu({ menu: { label, items }, anchor: anchor.current, align: "start" });
   }
 
@@ -69,6 +87,8 @@ export function WikiMenu(): ReactNode {
         </Text>
         <Icon icon={ChevronDown} size={16} />
       </Touchable>
+      {isPublic && <Badge icon={Globe} label={t("wikis:visibility.public")} />}
+      {leaving && <LeaveConfirmation onClose={() => setLeaving(false)} />}
     </>
   );
 }

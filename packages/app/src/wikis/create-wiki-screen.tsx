@@ -1,20 +1,23 @@
-import { endpoints } from "@aiwiki/protocol/endpoints";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormScreen } from "../components/ui/screen";
-import { api } from "../data/session";
+import { useWhileOpen } from "../node-actions/use-while-open";
 import { links } from "../shell/links";
-import { WikiForm } from "./wiki-form";
+import { announceSaved } from "./public-address";
+import { useWikiForm } from "./use-wiki-form";
+import { WikiFormBody } from "./wiki-form-body";
 
 export function CreateWikiScreen(): ReactNode {
   const { t } = useTranslation("wikis");
+  const whileOpen = useWhileOpen();
+  const form = useWikiForm((wiki) => {
+    whileOpen(() => router.replace(links.tree(wiki.id)));
+    if (wiki.visibility === "public") announceSaved(wiki);
+  });
   return (
     <FormScreen title={t("create")} back={links.wikis()}>
-      <WikiForm
-        save={(settings) => api().call(endpoints.createWiki, settings)}
-        onSaved={(wiki) => router.replace(links.tree(wiki.id))}
-      />
+      <WikiFormBody form={form} />
     </FormScreen>
   );
 }

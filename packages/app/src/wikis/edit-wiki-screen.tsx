@@ -1,46 +1,53 @@
-import { endpoints } from "@aiwiki/protocol/endpoints";
-import type { Wiki, WikiSettings } from "@aiwiki/protocol/wikis";
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
+import Copy from "lucide-react-native/icons/copy";
+import Globe from "lucide-react-native/icons/globe";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../components/ui/card";
-import { Confirmation } from "../components/ui/confirmation";
-import { Field } from "../components/ui/field";
-import { VERBATIM } from "../components/ui/form-field";
+import { IconButton } from "../components/ui/icon-button";
 import { Row } from "../components/ui/row";
-import { showToast } from "../components/ui/toast-store";
 import { useWiki } from "../data/current-wiki";
 import { useOnline } from "../data/online";
-import { api } from "../data/session";
-import { useAction } from "../data/use-action";
+import { useWhileOpen } from "../node-actions/use-while-open";
 import { goBack, links } from "../shell/links";
+import { DeleteWikiConfirmation } from "./delete-wiki-confirmation";
 import { OwnerScreen } from "./owner-screen";
-import { WikiForm } from "./wiki-form";
+import { announceSaved, copyPublicAddress, publicAddress } from "./public-address";
+import { useWikiForm } from "./use-wiki-form";
+import { WikiFormBody } from "./wiki-form-body";
 
 export function EditWikiScreen(): ReactNode {
   const { t } = useTranslation(["wikis", "shell"]);
   const { wiki } = useWiki();
   const online = useOnline();
-  const [saved] = useState({ title: wiki.title, slug: wiki.slug, visibility: wiki.visibility });
+  const navigation = useNavigation();
+  const whileOpen = useWhileOpen();
   const [deleting, setDeleting] = useState(false);
-
-  // Only what was edited is sent: a new title must not republish what another owner just made private.
-  function save(settings: WikiSettings): Promise<Wiki> {
-    const edited = <Key extends keyof WikiSettings>(key: Key): WikiSettings[Key] | undefined =>
-      settings[key] === saved[key] ? undefined : settings[key];
-    return api().call(endpoints.updateWiki, {
-      wiki_id: wiki.id,
-      title: edited("title"),
-      slug: edited("slug"),
-      visibility: edited("visibility"),
-    });
-  }
+  const form = useWikiForm((saved) => {
+    // Whoever left during a slow save stays where they went.
+    whileOpen(() => navigation.isFocused() && goBack(links.tree(wiki.id)));
+    announceSaved(saved);
+  }, wiki);
 
   return (
     <OwnerScreen title={t("shell:editWiki")}>
-      <WikiForm saved={saved} save={save} onSaved={() => goBack(links.tree(wiki.id))} />
+      <WikiFormBody form={form} />
       <Card>
+        {wiki.visibility === "public" && (
+          <Row
+            icon={Globe}
+            title={t("publicAddress")}
+            detail={publicAddress(wiki)}
+            action={
+              <IconButton
+                icon={Copy}
+                label={t("copyPublicAddress")}
+                onPress={() => copyPublicAddress(wiki)}
+              />
+            }
+          />
+        )}
         <Row
           icon={Trash2}
           title={t("delete")}
@@ -49,45 +56,7 @@ export function EditWikiScreen(): ReactNode {
           onPress={() => setDeleting(true)}
         />
       </Card>
-      {deleting && <DeleteConfirmation onClose={() => setDeleting(false)} />}
+      {deleting && <DeleteWikiConfirmation onClose={() => setDeleting(false)} />}
     </OwnerScreen>
-  );
-}
-
-function DeleteConfirmation({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation("wikis");
-  const { wiki } = useWiki();
-  const [typed, setTyped] = useState("");
-  const matches = endpoints.deleteWiki.input.shape.slug.safeParse(typed).data === wiki.slug;
-  const deletion = useAction(
-    () => api().call(endpoints.deleteWiki, { wiki_id: wiki.id, slug: typed }),
-    {
-      onSuccess() {
-        onClose();
-        router.dismissTo(links.wikis());
-        showToast({ text: t("deleted", { title: wiki.title }) });
-      },
-    },
-  );
-  return (
-    <Confirmation
-      destructive
-      title={t("deleteTitle", { title: wiki.title })}
-      message={t("deleteMessage")}
-      confirmLabel={t("deleteConfirm")}
-      disabled={!matches}
-      pending={deletion.pending}
-      onConfirm={deletion.run}
-      onClose={onClose}
-    >
-      <Field
-        {...VERBATIM}
-        autoFocus
-        autoComplete="off"
-        label={t("deleteField", { slug: wiki.slug })}
-        value={typed}
-        onChangeText={setTyped}
-      />
-    </Confirmation>
   );
 }

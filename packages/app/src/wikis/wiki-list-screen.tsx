@@ -1,6 +1,5 @@
-import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import Lock from "lucide-react-native/icons/lock";
@@ -18,15 +17,12 @@ import { Row } from "../components/ui/row";
 import { Screen } from "../components/ui/screen";
 import { Empty, QueryState } from "../components/ui/states";
 import { useOnline } from "../data/online";
-import { useRead } from "../data/queries";
 import { useAction } from "../data/use-action";
 import { links } from "../shell/links";
 import { size, space } from "../styles/theme";
+import { useWikiList } from "./use-wiki-list";
 
 const VISIBILITY_ICONS = { public: Globe, team: Lock, self_hosted: HardDrive };
-
-// No revision covers the list, which changes when someone adds the reader to a wiki.
-const REFRESH_MS = 10_000;
 
 function createWiki(): void {
   router.push(links.newWiki());
@@ -35,8 +31,7 @@ function createWiki(): void {
 export function WikiListScreen(): ReactNode {
   const { t } = useTranslation(["wikis", "shell"]);
   const online = useOnline();
-  const subscribed = useIsFocused();
-  const query = useRead(endpoints.listWikis, {}, { subscribed, pollMs: REFRESH_MS });
+  const query = useWikiList();
   const refresh = useAction(() => query.refetch({ throwOnError: true }), { refresh: false });
   return (
     <Screen

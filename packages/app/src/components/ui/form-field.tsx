@@ -21,13 +21,15 @@ interface Props<Values extends FieldValues, Checked> extends ComponentProps<type
   name: FieldPath<Values>;
   /** What the form's schema asks of this field, in the reader's language. */
   rule: string;
+  /** Shown while the form holds no value for the field: what the server has now. */
+  untouched?: string;
 }
 
 /** A text field of a form. It shows its rule when it breaks it, or why the server refused it. */
 export function FormField<Values extends FieldValues, Checked>(
   props: Props<Values, Checked>,
 ): ReactNode {
-  const { control, name, rule, onChangeText, ...rest } = props;
+  const { control, name, rule, untouched, onChangeText, ...rest } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -36,7 +38,7 @@ export function FormField<Values extends FieldValues, Checked>(
     <Field
       {...rest}
       ref={ref}
-      value={value}
+      value={value ?? untouched}
       error={error && (error.type === REFUSED ? error.message : rule)}
       onBlur={onBlur}
       onChangeText={(text) => {

@@ -1,0 +1,4 @@
+/** Only a browser has a history and tabs of its own; the web twin does the work. */
+export function holdBrowserExits(_ask: (leave: () => void) => void): () => void {
+  return () => undefined;
+}
