@@ -1,5 +1,5 @@
 const firebaseFiles = require("./firebase-files.cjs");
-const { version } = require("./package.json");
+const { version } = require("../../package.json");
 
 // A development build has a name and id of its own, so that it installs beside the real app.
 const isDevelopment = process.env.APP_VARIANT === "development";

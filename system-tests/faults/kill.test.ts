@@ -1,6 +1,3 @@
-import { clusterFolder } from "@aiwiki/server/database/cluster/cluster-folder";
-import { findPostmaster } from "@aiwiki/server/database/cluster/postmaster";
-import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";
 import { expect, test, vi } from "vitest";
 import { newDataDir, privateDatabaseUrl, serve } from "../support/aiwiki-process";
 import { IS_FULL_FORM, PATIENTLY } from "../support/form";
@@ -12,6 +9,7 @@ import {
   writeEntry,
 } from "../support/ledger";
 import { createOwnedWiki } from "../support/owned-wiki";
+import { postgresProcesses, signalAll } from "../support/postgres-processes";
 import { brokenInvariants } from "../support/tree-invariants";
 
 const ROUNDS = IS_FULL_FORM ? 50 : 4;
@@ -21,24 +19,6 @@ const VICTIMS = [
   ["server", "postmaster", "workers"],
   ["workers"],
 ];
-
-async function postgresProcesses(dataDir) {
-  const workers = await queryOnce(
-    await privateDatabaseUrl(dataDir),
-    "select pid from pg_stat_activity where pid <> pg_backend_pid() and backend_type <> 'autovacuum worker'",
-  );
-  const { pid } = await findPostmaster(clusterFolder(dataDir));
-  return { postmaster: [pid], workers: workers.map((worker) => worker.pid) };
-}
-
-function kill(pid) {
-  try {
-    process.kill(pid, "SIGKILL");
-  } catch (error) {
-    // Postgres ends its other workers as soon as one is killed.
-    if (error.code !== "ESRCH") throw error;
-  }
-}
 
 test(`${ROUNDS} rounds of kill -9 under eight writers lose no edit and half apply none`, async () => {
   const dataDir = await newDataDir();
@@ -53,7 +33,10 @@ test(`${ROUNDS} rounds of kill -9 under eight writers lose no edit and half appl
     await vi.waitFor(() => expect(totalAcknowledged(ledgers)).toBeGreaterThan(target), PATIENTLY);
 
     const processes = await postgresProcesses(dataDir);
-    victims.flatMap((victim) => processes[victim] ?? []).forEach(kill);
+    signalAll(
+      victims.flatMap((victim) => processes[victim] ?? []),
+      "SIGKILL",
+    );
     if (victims.includes("server")) await server.stop("SIGKILL");
     for (const failure of await writing.stop()) {
       expect(["unreachable", "unavailable"]).toContain(failure.code);

@@ -1,11 +1,10 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { clusterFolder } from "@aiwiki/server/database/cluster/cluster-folder";
 import { findPostmaster } from "@aiwiki/server/database/cluster/postmaster";
-import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";
-import { Client } from "pg";
 import { expect, test, vi } from "vitest";
 import { newDataDir, privateDatabaseUrl, serve } from "../support/aiwiki-process";
 import { PATIENTLY } from "../support/form";
+import { holdLock } from "../support/held-lock";
 import { countEntries, openLedgers, startWriting, totalAcknowledged } from "../support/ledger";
 import { change, clientOf, createOwnedWiki } from "../support/owned-wiki";
 
@@ -15,18 +14,14 @@ test("SIGTERM finishes the write in flight, then stops the private Postgres", as
   const server = await serve(launch);
   const wiki = await createOwnedWiki(server);
 
-  // Holding the wiki's row keeps a write in flight for as long as the test needs.
-  const databaseUrl = await privateDatabaseUrl(dataDir);
-  const holder = await new Client(databaseUrl).connect();
-  await holder.query("begin; select from wikis for update");
+  const lock = await holdLock(await privateDatabaseUrl(dataDir), "select from wikis for update");
   const write = change(server, wiki, [{ op: "add", title: "Last words" }]);
-  const waiting = () => queryOnce(databaseUrl, "select from pg_locks where not granted");
-  await vi.waitFor(async () => expect(await waiting()).not.toEqual([]), PATIENTLY);
+  await lock.awaited();
 
   const stopped = server.stop("SIGTERM");
   const health = () => clientOf(server).call(endpoints.health, {});
   await vi.waitFor(() => expect(health()).rejects.toThrow("not reachable"), PATIENTLY);
-  await holder.end();
+  await lock.release();
   const [{ id: node_id }] = (await write).nodes;
   expect((await stopped).status).toBe(0);
   expect(await findPostmaster(clusterFolder(dataDir))).toBeUndefined();

@@ -9,6 +9,7 @@ import {
 import { SetupError } from "@aiwiki/server/setup-error";
 import { Command, Option } from "commander";
 import envPaths from "env-paths";
+import { stopSignal } from "./stop-signal";
 
 export interface DatabaseOptions {
   dataDir: string;
@@ -54,11 +55,13 @@ export function externalDatabase(): PrivateCluster | undefined {
 /** Runs a one-off job on the database that `serve` would use, whether or not it is running. */
 export async function withDatabase<Result>(
   options: DatabaseOptions,
-  job: (url: string) => Promise<Result>,
+  job: (url: string, stop: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
+  const stop = stopSignal();
   const database = externalDatabase() ?? (await borrowPrivateCluster(clusterOptions(options)));
   try {
-    return await job(database.url);
+    stop.throwIfAborted();
+    return await job(database.url, stop);
   } finally {
     await database.stop();
   }

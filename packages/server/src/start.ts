@@ -3,7 +3,7 @@ import { dropOldPlaces } from "./accounts/guesses";
 import { dropExpiredAttempts } from "./accounts/rate-limit";
 import { dropExpiredSessions } from "./accounts/sessions";
 import { storedSignUpCode } from "./accounts/sign-up";
-import { connectDatabase } from "./database/connect";
+import { connectDatabase, POOL_CONNECTIONS } from "./database/connect";
 import { migrate } from "./database/migrate";
 import { createApp } from "./http/app";
 import type { ServerContext } from "./http/context";
@@ -54,7 +54,7 @@ export async function startServer(
   options: ServerOptions,
   buildApp: (context: ServerContext, options: ServerOptions) => RequestListener = createApp,
 ): Promise<RunningServer> {
-  const db = connectDatabase(options.databaseUrl);
+  const db = connectDatabase(options.databaseUrl, POOL_CONNECTIONS, options.hasRoom);
   try {
     await migrate(db);
     const context: ServerContext = {

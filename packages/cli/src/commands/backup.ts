@@ -23,7 +23,7 @@ export function backupCommand(): Command {
         throw new SetupError(`${file} already exists. Choose another name, or add --force.`);
       }
       requireExistingDatabase(options);
-      await withDatabase(options, (url) => writeBackup(url, file));
+      await withDatabase(options, (url, stop) => writeBackup(url, file, stop));
       console.log(`Saved ${file}. It holds private wikis and password hashes, so keep it safe.`);
     });
 }

@@ -1,10 +1,11 @@
 import { existsSync } from "node:fs";
-import { writeFile } from "node:fs/promises";
+import { pipeline } from "node:stream/promises";
 import { exportZip } from "@aiwiki/client/export-zip";
 import { SetupError } from "@aiwiki/server/setup-error";
+import { writeWholeFile } from "@aiwiki/server/whole-file";
 import type { Command } from "commander";
-import { messageOf } from "../import/import-error";
 import { counted, createStatusLine } from "../status-line";
+import { stopSignal } from "../stop-signal";
 import { wikiCommand, type WikiOptions, withWiki } from "../wiki-options";
 
 export function exportCommand(): Command {
@@ -26,9 +27,9 @@ export function exportCommand(): Command {
                 : `Zipping ${counted(progress.files, "file")}: ${progress.percent}%`,
             ),
         }).finally(status.clear);
-        await writeFile(file, bytes).catch((error: unknown) => {
-          throw new SetupError(`Cannot write ${file}: ${messageOf(error)}`);
-        });
+        // Until here there was nothing to tidy up, and from here the end is a moment away.
+        stopSignal();
+        await writeWholeFile(file, 0o666, (output) => pipeline([bytes], output));
         console.log(`Saved ${counted(fileCount, "markdown file")} from ${wiki.slug} in ${file}.`);
       });
     });

@@ -20,15 +20,21 @@ export function resetPasswordCommand(): Command {
     .action(async (handle: string, options: DatabaseOptions) => {
       requireExistingDatabase(options);
       const password = await readPassword();
-      await withDatabase(options, (url) => reset(url, handle, password));
+      await withDatabase(options, (url, stop) => reset(url, handle, password, stop));
       console.log(`${handle} has a new password, and is signed out everywhere.`);
     });
 }
 
-async function reset(databaseUrl: string, handle: string, password: string): Promise<void> {
+async function reset(
+  databaseUrl: string,
+  handle: string,
+  password: string,
+  stop: AbortSignal,
+): Promise<void> {
   const db = connectDatabase(databaseUrl);
   try {
     await migrate(db);
+    stop.throwIfAborted();
     await resetPassword(db, handle, password);
   } catch (error) {
     throw error instanceof WikiError ? new SetupError(error.message) : error;

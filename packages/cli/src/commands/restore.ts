@@ -10,7 +10,7 @@ export function restoreCommand(): Command {
     .argument("<file>", "a file made by aiwiki backup")
     .action(async (file: string, options: DatabaseOptions) => {
       if (!existsSync(file)) throw new SetupError(`There is no file ${file}. Check the path.`);
-      const restored = await withDatabase(options, (url) => restoreBackup(url, file));
+      const restored = await withDatabase(options, (url, stop) => restoreBackup(url, file, stop));
       console.log(`Restored the backup made at ${restored.createdAt}.`);
       if (restored.skippedTables.length > 0) {
         console.log(`Left out tables that are not aiwiki's: ${restored.skippedTables.join(", ")}`);

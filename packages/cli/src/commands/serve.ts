@@ -1,5 +1,7 @@
+import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { startPrivateCluster } from "@aiwiki/server/database/cluster/private-cluster";
+import { createLogger } from "@aiwiki/server/logger";
 import { startServer } from "@aiwiki/server/start";
 import { Option, type Command } from "commander";
 import {
@@ -10,6 +12,7 @@ import {
 } from "../database-options";
 import { greeting } from "../greeting";
 import { parseHost, parsePort, parsePublicUrl, switchFromEnv } from "../serve-settings";
+import { stopSignal } from "../stop-signal";
 
 interface ServeOptions extends DatabaseOptions {
   port: number;
@@ -51,7 +54,7 @@ async function serve(options: ServeOptions, webDir: string): Promise<void> {
   const openSignUp = options.openSignUp ?? switchFromEnv("AIWIKI_OPEN_SIGN_UP");
   const cluster = clusterOptions(options);
   const external = externalDatabase();
-  const stopRequested = stopSignal();
+  const stopRequested = once(stopSignal(), "abort");
   const database =
     external ??
     (await startPrivateCluster({
@@ -61,6 +64,8 @@ async function serve(options: ServeOptions, webDir: string): Promise<void> {
   try {
     const server = await startServer({
       databaseUrl: database.url,
+      hasRoom: database.hasRoom,
+      logger: createLogger(),
       host,
       port: options.port,
       publicUrl,
@@ -82,11 +87,4 @@ async function serve(options: ServeOptions, webDir: string): Promise<void> {
   } finally {
     await database.stop();
   }
-}
-
-/** Keeps listening after the first signal: under npm, one Ctrl-C arrives twice. */
-function stopSignal(): Promise<void> {
-  return new Promise((resolve) => {
-    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => resolve());
-  });
 }

@@ -1,114 +1,99 @@
-import type {
-  CompiledQuery,
-  DatabaseConnection,
-  Driver,
-  QueryResult,
-  TransactionSettings,
-} from "kysely";
-import {
-  DatabaseError,
-  type Pool,
-  type PoolClient,
-  type QueryConfig,
-  type QueryResult as PgResult,
-} from "pg";
+import type { Driver, TransactionSettings } from "kysely";
+import { type ClientBase, type PoolClient, type PoolConfig } from "pg";
+import { PreparingConnection } from "./connection";
+import { DatabaseAwayError, NoRoomError } from "./errors";
+import { type Connections, openPool, withOwnConnection } from "./pool";
+import { backendPid, requireOwnSessions } from "./pooler";
+import { Watchdog } from "./watchdog";
 
-/** The database can't be reached just now. A write that ends in this may or may not have been kept. */
-export class DatabaseAwayError extends Error {
-  constructor(cause: unknown) {
-    super("The database is not reachable", { cause });
-    this.name = "DatabaseAwayError";
-  }
+export interface DriverOptions {
+  url: string;
+  pool: PoolConfig;
+  /** Statements that each new connection runs first. */
+  sessionSettings: string;
+  hasRoom(): boolean;
 }
 
-// Connection failures, shutdowns and restarts. Any other DatabaseError is about the statement.
-const AWAY_CODES = /^(?:08|57P)/;
-
-async function run(client: PoolClient, query: QueryConfig): Promise<PgResult> {
-  try {
-    return await client.query(query);
-  } catch (error) {
-    const isAboutStatement = error instanceof DatabaseError && !AWAY_CODES.test(error.code ?? "");
-    throw isAboutStatement ? error : new DatabaseAwayError(error);
-  }
-}
-
-// Bounds the memory that statements with a varying text could take on each connection.
-const MAX_PREPARED_STATEMENTS = 400;
-const statementNames = new Map<string, string>();
-
-function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
-
-class PreparingConnection implements DatabaseConnection {
-  readonly client: PoolClient;
-
-  constructor(client: PoolClient) {
-    this.client = client;
-  }
-
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const name = parameters.length > 0 ? statementName(sql) : undefined;
-    const { rows, rowCount } = await run(this.client, {
-      name,
-      text: sql,
-      values: [...parameters],
-    });
-    return { rows: rows ?? [], numAffectedRows: BigInt(rowCount ?? 0) };
-  }
-
-  streamQuery(): never {
-    throw new Error("Read in batches by key; this driver has no cursors");
-  }
-}
-
-/** Kysely's own driver parses and plans every statement anew; this one prepares each once per connection. */
+/** Lends prepared, watched connections, and none while the database is known to be silent. */
 export class PreparingDriver implements Driver {
-  readonly #pool: Pool;
+  readonly #options: DriverOptions;
+  readonly #pool: Connections;
+  readonly #watchdog: Watchdog;
+  readonly #pids = new WeakMap<ClientBase, number | undefined>();
+  #isPoolerChecked = false;
 
-  constructor(pool: Pool) {
-    this.#pool = pool;
+  constructor(options: DriverOptions) {
+    this.#options = options;
+    this.#pool = openPool(options.url, options.pool);
+    this.#watchdog = new Watchdog(this.#pool, openPool(options.url, { max: 1 }));
   }
 
   async init(): Promise<void> {}
 
   async acquireConnection(): Promise<PreparingConnection> {
     try {
-      return new PreparingConnection(await this.#pool.connect());
+      const client = await this.#borrow();
+      if (!this.#pids.has(client)) await this.#setUp(client);
+      return new PreparingConnection(client, this.#watchdog, this.#pids.get(client));
     } catch (error) {
-      throw new DatabaseAwayError(error);
+      throw this.#options.hasRoom() ? new DatabaseAwayError(error) : new NoRoomError();
     }
   }
 
-  async beginTransaction(
-    { client }: PreparingConnection,
-    { isolationLevel, accessMode }: TransactionSettings,
-  ): Promise<void> {
-    await run(client, {
-      text: `begin isolation level ${isolationLevel ?? "read committed"} ${accessMode ?? ""}`,
+  beginTransaction(connection: PreparingConnection, settings: TransactionSettings): Promise<void> {
+    return connection.begin(settings);
+  }
+
+  commitTransaction(connection: PreparingConnection): Promise<void> {
+    return connection.commit();
+  }
+
+  rollbackTransaction(connection: PreparingConnection): Promise<void> {
+    return connection.rollback();
+  }
+
+  async releaseConnection(connection: PreparingConnection): Promise<void> {
+    connection.release();
+  }
+
+  async destroy(): Promise<void> {
+    await this.#pool.end();
+    this.#watchdog.stop();
+  }
+
+  #borrow(): Promise<PoolClient> {
+    return new Promise((resolve, reject) => {
+      let isAbandoned = false;
+      function abandon(): void {
+        isAbandoned = true;
+        reject(new Error("it does not answer"));
+      }
+      if (this.#watchdog.isSilent) return abandon();
+      this.#watchdog
+        .watch(this.#pool.connect(), abandon)
+        .then((client) => (isAbandoned ? client.release() : resolve(client)), reject);
     });
   }
 
-  async commitTransaction({ client }: PreparingConnection): Promise<void> {
-    const { command } = await run(client, { text: "commit" });
-    // Postgres answers the commit of a failed transaction with a rollback, and no error.
-    if (command !== "COMMIT") throw new Error("The transaction was rolled back");
+  async #setUp(client: PoolClient): Promise<void> {
+    try {
+      await this.#watchdog.watch(this.#startSession(client), () => void client.end());
+    } catch (error) {
+      client.release(true);
+      throw error;
+    }
   }
 
-  async rollbackTransaction({ client }: PreparingConnection): Promise<void> {
-    // On a lost connection this fails too, and would hide the error that led here.
-    await client.query("rollback").catch(() => {});
-  }
-
-  async releaseConnection({ client }: PreparingConnection): Promise<void> {
-    client.release();
-  }
-
-  destroy(): Promise<void> {
-    return this.#pool.end();
+  async #startSession(client: PoolClient): Promise<void> {
+    const { url, sessionSettings } = this.#options;
+    const pid = await backendPid(client);
+    // A pooler greets its clients with a process id of its own making.
+    const isDirect = "processID" in client && client.processID === pid;
+    if (!isDirect && !this.#isPoolerChecked) {
+      await withOwnConnection(url, (second) => requireOwnSessions(client, second));
+      this.#isPoolerChecked = true;
+    }
+    await client.query(sessionSettings);
+    this.#pids.set(client, pid);
   }
 }

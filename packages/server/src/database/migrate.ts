@@ -2,7 +2,7 @@ import { Migrator, sql } from "kysely";
 import { SetupError } from "../setup-error";
 import { errorCode } from "./cluster/system-error";
 import { type Database, pingDatabase, rowsOf } from "./connect";
-import { DatabaseAwayError } from "./driver";
+import { DatabaseAwayError, explainUnreachable } from "./errors";
 import { MIGRATIONS } from "./migrations/list";
 
 const INSUFFICIENT_PRIVILEGE = "42501";
@@ -11,11 +11,7 @@ async function requireReachable(db: Database): Promise<void> {
   try {
     await pingDatabase(db);
   } catch (error) {
-    if (!(error instanceof DatabaseAwayError && error.cause instanceof Error)) throw error;
-    const reason = error.cause.message || "connection refused";
-    throw new SetupError(
-      `Can't reach the database (${reason}). Check DATABASE_URL and that Postgres is running, or unset it to use a private one.`,
-    );
+    throw error instanceof DatabaseAwayError ? explainUnreachable(error.cause) : error;
   }
 }
 

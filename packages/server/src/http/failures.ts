@@ -1,7 +1,8 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
-import { DatabaseAwayError } from "../database/driver";
+import { isDiskFull } from "../database/cluster/system-error";
+import { DatabaseAwayError } from "../database/errors";
 import { isRecord } from "../read-input";
 
 /** An error's message can quote a user's text, so the log gets only its kind and where it was thrown. */
@@ -28,6 +29,13 @@ export function toRefusal(logger: Logger, error: unknown): WikiError {
       "unavailable",
       "The database is not reachable just now. Try again shortly; a write may have been kept, so read it back or resend it with the same request_id.",
       { retry_after_seconds: 1 },
+    );
+  }
+  if (isDiskFull(error)) {
+    logger.error("the database's disk is full");
+    return new WikiError(
+      "storage_full",
+      "The server's disk is full, so nothing was saved. Tell whoever runs it, and try again once there is room.",
     );
   }
   logFailure(logger, error);

@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect, PostgresDriver, type PostgresDialectConfig } f
 import { DatabaseError, escapeIdentifier, type Client } from "pg";
 import { from as copyFrom } from "pg-copy-streams";
 import { SetupError } from "../../setup-error";
+import { isDiskFull } from "../cluster/system-error";
 import type { Database } from "../connect";
 import { migrate } from "../migrate";
 import { MIGRATIONS } from "../migrations/list";
@@ -21,15 +22,19 @@ export interface Restored {
  * Fills an empty database from a backup, all or nothing. The schema is left as it was when the
  * backup was made, and the next start migrates it like any other older database.
  */
-export async function restoreBackup(databaseUrl: string, file: string): Promise<Restored> {
+export async function restoreBackup(
+  databaseUrl: string,
+  file: string,
+  signal?: AbortSignal,
+): Promise<Restored> {
   const backup = await openBackup(file);
   try {
     if (!Object.hasOwn(MIGRATIONS, backup.header.migration)) {
       throw new SetupError(`${file} is from a newer release. Upgrade aiwiki to restore it.`);
     }
-    return await inTransaction(databaseUrl, "read write", (client) => load(client, backup));
+    return await inTransaction(databaseUrl, "read write", (client) => load(client, backup), signal);
   } catch (error) {
-    if (!(error instanceof DatabaseError)) throw error;
+    if (!(error instanceof DatabaseError) || isDiskFull(error)) throw error;
     throw new SetupError(`The database refused ${file} (${error.message}). Nothing was restored.`);
   } finally {
     backup.close();

@@ -1,33 +1,28 @@
-import { createWriteStream } from "node:fs";
-import { rename, rm } from "node:fs/promises";
 import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
-import type { Client } from "pg";
+import { DatabaseError, type Client } from "pg";
 import { to as copyTo } from "pg-copy-streams";
 import { SetupError } from "../../setup-error";
-import { errorCode } from "../cluster/system-error";
+import { writeWholeFile } from "../../whole-file";
 import { lastMigration, listSequences, listTables } from "./catalog";
 import { copyTarget, END_OF_TABLE, FORMAT, type Header } from "./format";
 import { inTransaction } from "./transaction";
 
 /** Saves the database as it was at one moment, without holding up its writers. */
-export async function writeBackup(databaseUrl: string, file: string): Promise<void> {
-  // Renamed last, so that a failure never leaves half a backup or spoils an earlier one.
-  const unfinished = `${file}.${process.pid}.partial`;
+export async function writeBackup(
+  databaseUrl: string,
+  file: string,
+  signal?: AbortSignal,
+): Promise<void> {
   try {
-    await inTransaction(databaseUrl, "read only", async (client) => {
-      const header = await describe(client);
-      await pipeline(
-        contents(client, header),
-        createGzip(),
-        createWriteStream(unfinished, { flags: "wx", mode: 0o600, flush: true }),
-      );
+    await writeWholeFile(file, 0o600, (output) => {
+      const save = async (client: Client): Promise<void> =>
+        pipeline(contents(client, await describe(client)), createGzip(), output);
+      return inTransaction(databaseUrl, "read only", save, signal);
     });
-    await rename(unfinished, file);
   } catch (error) {
-    await rm(unfinished, { force: true }).catch(() => undefined);
-    if (error instanceof SetupError || !errorCode(error)) throw error;
-    throw new SetupError(`Could not write ${file} (${String(error)}). No backup was made.`);
+    if (!(error instanceof DatabaseError)) throw error;
+    throw new SetupError(`The database broke off (${error.message}). No backup was made.`);
   }
 }
 

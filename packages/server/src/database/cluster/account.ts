@@ -1,7 +1,8 @@
-import { execFile } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { chown, stat } from "node:fs/promises";
 import path from "node:path";
-import { promisify } from "node:util";
+import { text } from "node:stream/consumers";
 
 /** Who runs Postgres. Undefined means this process's own user. */
 export type Account = { uid: number; gid: number } | undefined;
@@ -19,16 +20,43 @@ export async function handOver(file: string, account: Account): Promise<void> {
   if (account) await chown(file, account.uid, account.gid);
 }
 
-/** Runs a program without the caller's PG* and locale variables, and returns what it printed. */
-export async function runAs(account: Account, program: string, args: string[]): Promise<string> {
+/** A program ended with a status other than 0. The message is what it printed as an error. */
+export class ProgramError extends Error {
+  readonly status: number | null;
+
+  constructor(status: number | null, printed: string) {
+    super(printed.trim());
+    this.status = status;
+  }
+}
+
+/**
+ * Runs a program without the caller's PG* and locale variables, and returns what it printed.
+ * The program inherits `descriptor` as its number 3.
+ */
+export async function runAs(
+  account: Account,
+  program: string,
+  args: string[],
+  descriptor?: number,
+): Promise<string> {
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith("PG"));
-  const { stdout } = await promisify(execFile)(program, args, {
+  const child = spawn(program, args, {
     ...account,
     cwd: path.parse(process.cwd()).root,
     env: { ...Object.fromEntries(inherited), LC_ALL: "C" },
+    stdio: ["ignore", "pipe", "pipe", descriptor ?? "ignore"],
+    // Out of reach of the terminal's Ctrl-C, which would cut a start or a stop in half.
+    detached: process.platform !== "win32",
     windowsHide: true,
   });
-  return stdout;
+  const [printed, errors] = await Promise.all([
+    child.stdout ? text(child.stdout) : "",
+    child.stderr ? text(child.stderr) : "",
+    once(child, "close"),
+  ]);
+  if (child.exitCode !== 0) throw new ProgramError(child.exitCode, errors);
+  return printed;
 }
 
 export async function canReach(account: Account, folder: string): Promise<boolean> {

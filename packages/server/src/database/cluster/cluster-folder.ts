@@ -5,13 +5,16 @@ import path from "node:path";
 import { SetupError } from "../../setup-error";
 import { canReach, handOver, runAs, type Account } from "./account";
 import { programPath, type Programs } from "./programs";
-import { errorCode } from "./system-error";
+import { errorCode, isDiskFull } from "./system-error";
 
 export interface ClusterFolder {
   root: string;
   data: string;
   passwordFile: string;
   logFile: string;
+  /** Locked for as long as any process of a Postgres on this folder lives. */
+  lockFile: string;
+  reserveFile: string;
 }
 
 const ROLE = "aiwiki";
@@ -20,7 +23,6 @@ const UNFINISHED_PREFIX = "postgres-unfinished-";
 /** Appended to postgresql.conf once, so that an operator's later tuning stays. */
 const CONFIGURATION = `
 listen_addresses = '127.0.0.1'
-unix_socket_directories = ''
 # Failed statements and their details would put wiki text in the log.
 log_min_error_statement = panic
 log_error_verbosity = terse
@@ -34,6 +36,8 @@ export function clusterFolder(dataDir: string, name = "postgres"): ClusterFolder
     data: path.join(root, "data"),
     passwordFile: path.join(root, "password"),
     logFile: path.join(root, "postgres.log"),
+    lockFile: path.join(root, "lock"),
+    reserveFile: path.join(root, "reserve"),
   };
 }
 
@@ -44,6 +48,7 @@ export async function prepareDataDir(dataDir: string, account: Account): Promise
     const { root } = clusterFolder(dataDir);
     if (existsSync(root)) await fs.access(root, constants.W_OK | constants.X_OK);
   } catch (error) {
+    if (isDiskFull(error)) throw error;
     throw new SetupError(
       `Cannot write to the data folder ${dataDir} (${errorCode(error)}). Choose another with --data-dir.`,
     );
@@ -81,10 +86,7 @@ export async function createCluster(
   programs: Programs,
   account: Account,
 ): Promise<void> {
-  for (const name of await fs.readdir(dataDir)) {
-    if (!name.startsWith(UNFINISHED_PREFIX)) continue;
-    await fs.rm(path.join(dataDir, name), { recursive: true, force: true, maxRetries: 10 });
-  }
+  await removeAllNamed(dataDir, UNFINISHED_PREFIX);
   const draft = clusterFolder(await fs.mkdtemp(path.join(dataDir, UNFINISHED_PREFIX)), ".");
   await fs.writeFile(draft.passwordFile, randomBytes(24).toString("hex"), {
     mode: 0o600,
@@ -99,14 +101,26 @@ export async function createCluster(
     "--auth=scram-sha-256",
     "--encoding=UTF8",
     "--locale=C",
-  ]).catch((error: unknown) => {
-    const reason = /(?:FATAL|error): +(.*)/.exec(String(error))?.[1] ?? errorCode(error);
+  ]).catch(async (error: unknown) => {
+    await removeAllNamed(dataDir, UNFINISHED_PREFIX);
+    if (isDiskFull(error)) throw error;
+    const reason =
+      /(?:FATAL|error): +(.*)/.exec(String(error))?.[1] ??
+      errorCode(error) ??
+      String(error).split("\n")[0];
     throw new SetupError(
       `Could not create a database in ${dataDir} (${reason}). Choose another --data-dir, or set DATABASE_URL.`,
     );
   });
   await fs.appendFile(path.join(draft.data, "postgresql.conf"), CONFIGURATION, { flush: true });
   await fs.rename(draft.root, clusterFolder(dataDir).root);
+}
+
+export async function removeAllNamed(folder: string, prefix: string): Promise<void> {
+  for (const name of await fs.readdir(folder)) {
+    if (!name.startsWith(prefix)) continue;
+    await fs.rm(path.join(folder, name), { recursive: true, force: true, maxRetries: 10 });
+  }
 }
 
 export async function clusterUrl(folder: ClusterFolder, port: number): Promise<string> {

@@ -1,28 +1,21 @@
 import { once } from "node:events";
-import { constants } from "node:fs";
-import { open, stat } from "node:fs/promises";
+import { stat } from "node:fs/promises";
 import { createServer } from "node:net";
 import path from "node:path";
+import type { Account } from "./account";
+import { lockFile, type FileLock } from "./file-lock";
 import { errorCode } from "./system-error";
 
-export interface FolderLock {
-  release(): Promise<void>;
-}
-
-/** `open(2)` on macOS and the BSDs; Node does not export it. */
-const O_EXLOCK = 0x20;
-
-/**
- * Claims a folder for this process, or returns undefined if another has it. The kernel holds the
- * claim, so it ends with the process and there is never a stale lock to clear.
- */
-export async function lockFolder(folder: string): Promise<FolderLock | undefined> {
+/** Claims a folder until this process ends, or returns undefined if another has it. */
+export async function lockFolder(folder: string, account: Account): Promise<FileLock | undefined> {
+  const file = await lockFile(path.join(folder, "lock"), account);
+  if (!file || !["linux", "win32"].includes(process.platform)) return file;
   try {
-    return process.platform === "linux" || process.platform === "win32"
-      ? await holdSocketName(folder)
-      : await holdFile(folder);
+    const name = await holdSocketName(folder);
+    return { release: () => name.release().then(file.release) };
   } catch (error) {
-    if (errorCode(error) === "EADDRINUSE" || errorCode(error) === "EAGAIN") return undefined;
+    await file.release();
+    if (errorCode(error) === "EADDRINUSE") return undefined;
     throw error;
   }
 }
@@ -33,15 +26,10 @@ export async function folderIdentity(folder: string): Promise<string> {
   return `aiwiki-${dev}-${ino}-data`;
 }
 
-async function holdSocketName(folder: string): Promise<FolderLock> {
+/** The only claim that Windows has, and the only one that release 0.1.0 makes or heeds. */
+async function holdSocketName(folder: string): Promise<FileLock> {
   const namespace = process.platform === "win32" ? "\\\\.\\pipe\\" : "\0";
   const holder = createServer((socket) => socket.destroy()).unref();
   await once(holder.listen(namespace + (await folderIdentity(folder))), "listening");
   return { release: () => new Promise((resolve) => holder.close(() => resolve())) };
-}
-
-async function holdFile(folder: string): Promise<FolderLock> {
-  const flags = constants.O_CREAT | constants.O_RDWR | constants.O_NONBLOCK | O_EXLOCK;
-  const file = await open(path.join(folder, "lock"), flags, 0o600);
-  return { release: () => file.close() };
 }

@@ -9,6 +9,7 @@ import {
   prepareDataDir,
   storedMajor,
 } from "./cluster-folder";
+import { hasRoom, tendReserve } from "./disk-reserve";
 import { lockFolder } from "./folder-lock";
 import {
   findPostmaster,
@@ -18,9 +19,12 @@ import {
   type Installation,
 } from "./postmaster";
 import { findPrograms } from "./programs";
+import { reachRunning } from "./reach-running";
 
 export interface PrivateCluster {
   url: string;
+  /** Whether its disk has room for writes. Unset where that is not ours to know. */
+  hasRoom?: () => boolean;
   stop(): Promise<void>;
 }
 
@@ -42,7 +46,7 @@ export async function startPrivateCluster(options: ClusterOptions): Promise<Priv
   const dataDir = path.resolve(options.dataDir);
   const account = await accountFor(clusterFolder(dataDir).root);
   await prepareDataDir(dataDir, account);
-  const lock = await lockFolder(dataDir);
+  const lock = await lockFolder(dataDir, account);
   if (!lock) {
     throw new SetupError(
       `Another aiwiki is using ${dataDir}. Stop it, or choose another --data-dir.`,
@@ -52,11 +56,13 @@ export async function startPrivateCluster(options: ClusterOptions): Promise<Priv
     const installation = await install({ ...options, dataDir }, account);
     // A server that was killed leaves its Postgres running.
     await stopPostmaster(installation);
+    await tendReserve(installation.folder);
     const port = await startOnFreePort(installation);
     const stopWatching = keepRunning(installation, port, options.onRestart);
     let stopping: Promise<void> | undefined;
     return {
       url: await clusterUrl(installation.folder, port),
+      hasRoom: () => hasRoom(installation.folder),
       stop: () =>
         (stopping ??= stopWatching()
           .then(() => stopPostmaster(installation))
@@ -70,11 +76,9 @@ export async function startPrivateCluster(options: ClusterOptions): Promise<Priv
 
 /** For one-off commands: shares a running server's Postgres, or else starts it for the while. */
 export async function borrowPrivateCluster(options: ClusterOptions): Promise<PrivateCluster> {
-  const folder = clusterFolder(options.dataDir);
   // A folder that cannot be read is explained by the attempt to start.
-  const running = await findPostmaster(folder).catch(() => undefined);
-  if (!running?.isReady) return startPrivateCluster(options);
-  return { url: await clusterUrl(folder, running.port), stop: () => Promise.resolve() };
+  const running = await reachRunning(clusterFolder(options.dataDir)).catch(() => undefined);
+  return running ?? startPrivateCluster(options);
 }
 
 async function install(options: ClusterOptions, account: Account): Promise<Installation> {
@@ -101,7 +105,7 @@ async function startOnFreePort(installation: Installation): Promise<number> {
   }
 }
 
-/** Brings a dead Postgres back on the same port, where the server's pool will find it again. */
+/** Tends the disk, and brings a dead Postgres back on the port where the server's pool looks for it. */
 function keepRunning(
   installation: Installation,
   port: number,
@@ -111,6 +115,7 @@ function keepRunning(
   async function watch(): Promise<void> {
     const pause = { signal: stopped.signal, ref: false };
     while (await sleep(WATCH_INTERVAL_MS, true, pause).catch(() => false)) {
+      await tendReserve(installation.folder);
       if (await findPostmaster(installation.folder).catch(() => "unknown")) continue;
       onRestart?.();
       await startPostmaster(installation, port).catch(() => undefined);

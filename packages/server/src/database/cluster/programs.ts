@@ -58,9 +58,18 @@ export async function findPrograms(search: ProgramSearch): Promise<Programs> {
   const where = choice ? ` in AIWIKI_POSTGRES (${choice})` : "";
   throw new SetupError(
     major
-      ? `This data folder needs PostgreSQL ${major}, which was not found${where}. Install it, or set AIWIKI_POSTGRES to its bin folder.`
+      ? `This data folder needs PostgreSQL ${major}, which was not found${where}. Your data is unharmed. ${wayThrough(major)}`
       : `No working PostgreSQL ${OLDEST_MAJOR} or newer was found${where}. Install one, or set DATABASE_URL.`,
   );
+}
+
+/** Only the version that wrote a folder can read it, so every way on starts with its programs. */
+function wayThrough(major: number): string {
+  return [
+    `Install ${major} beside the version you have (postgresql-${major} in apt, postgresql@${major} in Homebrew, postgresql=${major} in conda-forge).`,
+    `To move on from it, run "AIWIKI_POSTGRES=<its bin folder> aiwiki backup wiki.backup --data-dir <this folder>",`,
+    `then "aiwiki restore wiki.backup --data-dir <new folder>" and "aiwiki serve --data-dir <new folder>".`,
+  ].join(" ");
 }
 
 async function machineDirs(): Promise<string[]> {

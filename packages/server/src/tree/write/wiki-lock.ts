@@ -7,7 +7,7 @@ import {
   changesAccess,
   requirePermission,
 } from "../../access/permissions";
-import { type Database, POOL_CONNECTIONS, rowsOf } from "../../database/connect";
+import { type Database, POOL_CONNECTIONS, requireRoom, rowsOf } from "../../database/connect";
 import type { LockedWiki } from "./step";
 import { WriteQueue } from "./write-queue";
 
@@ -57,6 +57,7 @@ export function withLockedWiki<Result>(
 ): Promise<Result> {
   const { wiki, actor, hungUp } = writer;
   const isUrgent = changesAccess(action);
+  if (!isUrgent) requireRoom(db);
   return queueOf(db).run({ wikiId: wiki.id, actorId: actor.id, isUrgent, hungUp }, () =>
     db.transaction().execute(async (trx) => {
       const locked = await lockWiki(trx, wiki.id, actor, !isUrgent);
