@@ -5,6 +5,7 @@ import { dropExpiredSessions } from "./accounts/sessions";
 import { storedSignUpCode } from "./accounts/sign-up";
 import { connectDatabase, POOL_CONNECTIONS } from "./database/connect";
 import { migrate } from "./database/migrate";
+import { rebuildStaleWikis } from "./derived/rebuild";
 import { createApp } from "./http/app";
 import type { ServerContext } from "./http/context";
 import { logFailure } from "./http/failures";
@@ -56,10 +57,12 @@ export async function startServer(
 ): Promise<RunningServer> {
   const db = connectDatabase(options.databaseUrl, POOL_CONNECTIONS, options.hasRoom);
   try {
+    const logger = options.logger ?? pino();
     await migrate(db);
+    await rebuildStaleWikis(db, logger);
     const context: ServerContext = {
       db,
-      logger: options.logger ?? pino(),
+      logger,
       signUp: {
         code: options.signUpCode ?? (await storedSignUpCode(db)),
         isOpen: options.openSignUp,

@@ -1,5 +1,6 @@
 import type { VersionOp } from "@aiwiki/protocol/history";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
+import type { Generated } from "kysely";
 import type { Timestamp } from "./timestamp";
 
 /** What a wiki holds. */
@@ -11,7 +12,11 @@ export interface ContentTables {
     /** Orders siblings, with gaps. Deleted nodes keep theirs, so they come back in place. */
     position: number;
     title: string;
+    /** Lowered by the server, since what SQL's `lower` does depends on the database's locale. */
+    lower_title: string;
     body_md: string;
+    /** What reading back through its versions costs, from the latest one that is stored whole. */
+    difference_cost: number;
     version: number;
     updated_at: Timestamp;
     updated_by_kind: ActorKind;
@@ -22,6 +27,7 @@ export interface ContentTables {
   };
   /** A node as it stood before one step of a change. */
   node_versions: {
+    id: Generated<string>;
     wiki_id: string;
     node_id: string;
     version: number;
@@ -30,7 +36,10 @@ export interface ContentTables {
     step: number;
     op: VersionOp;
     snapshot_title: string;
-    snapshot_body: string;
+    /** The body whole, or else how it differs from the next version's. Read them with `readTexts`. */
+    snapshot_body: string | null;
+    /** Null too where the step left the body as it was. */
+    body_difference: string | null;
     snapshot_parent_id: string | null;
     snapshot_deleted_with: string | null;
     /** Whether the step changed its place. Only then is the sibling that it followed kept. */
@@ -44,4 +53,54 @@ export interface ContentTables {
   };
   /** Targets are kept whether or not they are live, so that a restore revives their backlinks. */
   links: { wiki_id: string; source_node_id: string; target_node_id: string };
+  /** One write: the steps that share its revision. */
+  changes: {
+    wiki_id: string;
+    id: string;
+    revision: number;
+    run_id: string;
+    actor_kind: ActorKind;
+    actor_id: string;
+    created_at: Timestamp;
+    version_count: number;
+    is_undo: boolean;
+    note: string | null;
+  };
+  /** Changes by one actor that are listed and undone together. */
+  runs: {
+    wiki_id: string;
+    id: string;
+    actor_kind: ActorKind;
+    actor_id: string;
+    run_key: string | null;
+    /** Of its latest change. */
+    revision: number;
+    started_at: Timestamp;
+    ended_at: Timestamp;
+    change_count: number;
+    version_count: number;
+    note: string | null;
+  };
+  /** The replies to recent writes, to give again when one is repeated. */
+  requests: {
+    wiki_id: string;
+    actor_id: string;
+    request_id: string;
+    content_hash: string;
+    result: unknown;
+    created_at: Generated<Timestamp>;
+  };
+  /** One row for each live node. Lengths are in words, and vectors are read as their literals. */
+  search_nodes: {
+    wiki_id: string;
+    node_id: string;
+    length: number;
+    title_length: number;
+    title_key: string;
+    title_words: string;
+    words: string;
+    later_words: string;
+  };
+  search_words: { wiki_id: string; word: string; stems: string[] };
+  search_totals: { wiki_id: string; nodes: number; length: number };
 }

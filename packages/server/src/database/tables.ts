@@ -31,6 +31,8 @@ export interface Tables extends ContentTables {
     visibility: Visibility;
     owner_id: string;
     root_node_id: string;
+    /** The `DERIVED_VERSION` at which its search index and links were built. */
+    derived_version: number;
     revision: Generated<number>;
     last_change_at: Generated<Timestamp>;
     created_at: Generated<Timestamp>;

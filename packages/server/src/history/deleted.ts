@@ -3,7 +3,7 @@ import type { DeletedList, DeletedNode } from "@aiwiki/protocol/history";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, invalidCursor, numberCursor } from "../paging";
-import { namedActor, pathTo } from "../tree/fragments";
+import { namedActor, pathTo } from "../database/node-fragments";
 
 const DELETED_PER_PAGE = 50;
 
@@ -30,10 +30,10 @@ export async function listDeleted(
     sql<DeletedNode>`
     select n.id, n.version, n.deleted_at, ${namedActor("n.updated_by_kind", "n.updated_by_id")} as deleted_by,
       (select snapshot_title from node_versions
-        where wiki_id = n.wiki_id and node_id = n.id and version = n.version - 1) as title,
-      (select count(*) - 1 from nodes where wiki_id = n.wiki_id and deleted_with = n.id) as descendants,
-      (select deleted_with is not null from nodes where wiki_id = n.wiki_id and id = n.parent_id) as parent_deleted,
-      ${pathTo("n.parent_id")} as path
+        where wiki_id = ${wikiId} and node_id = n.id and version = n.version - 1) as title,
+      (select count(*) - 1 from nodes where wiki_id = ${wikiId} and deleted_with = n.id) as descendants,
+      (select deleted_with is not null from nodes where wiki_id = ${wikiId} and id = n.parent_id) as parent_deleted,
+      ${pathTo(wikiId, "n.parent_id")} as path
     from nodes n
     where n.wiki_id = ${wikiId} and n.deleted_with = n.id and (n.deleted_at, n.id) < (${time}, ${id})
     order by n.deleted_at desc, n.id desc limit ${sql.lit(DELETED_PER_PAGE + 1)}`,

@@ -4,7 +4,7 @@ import type { ActorKind } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, numberCursor } from "../paging";
-import { namedActor } from "../tree/fragments";
+import { namedActor, nodeAt } from "../database/node-fragments";
 
 const CHANGES_PER_PAGE = 50;
 const RUNS_PER_PAGE = 30;
@@ -20,11 +20,11 @@ export interface FeedQuery {
 }
 
 /** Steps of the change `changes c`, which are numbered from 0 without gaps. */
-function stepsOfChange(from: number, limit: number): RawBuilder<ChangedNode[]> {
+function stepsOfChange(wikiId: string, from: number, limit: number): RawBuilder<ChangedNode[]> {
   return sql`(select coalesce(json_agg(shown), '[]') from (
     select v.node_id, n.title, n.deleted_at is not null as deleted, v.version, v.op
-    from node_versions v, lateral (select * from nodes where id = v.node_id offset 0) n
-    where v.wiki_id = c.wiki_id and v.revision = c.revision and v.step >= ${from}::bigint
+    from node_versions v, ${nodeAt(wikiId, "v.node_id")} n
+    where v.wiki_id = ${wikiId} and v.revision = c.revision and v.step >= ${from}::bigint
     order by v.step limit ${sql.lit(limit)}) shown)`;
 }
 
@@ -42,7 +42,7 @@ export async function listChanges(
     db,
     sql<Omit<Change, "versions_cursor">>`
     select c.id, c.run_id, c.revision, ${namedActor("c.actor_kind", "c.actor_id")} as actor, c.note, c.is_undo,
-      c.created_at, c.version_count, ${stepsOfChange(0, STEPS_SHOWN)} as versions
+      c.created_at, c.version_count, ${stepsOfChange(wikiId, 0, STEPS_SHOWN)} as versions
     from (select * from changes
       where wiki_id = ${wikiId} and revision < ${numberCursor(query.cursor, NEWEST)} ${byKind(query.actor_kind)}
         ${query.run_id === undefined ? sql`` : sql`and run_id = ${query.run_id}`}
@@ -70,8 +70,8 @@ export async function listChangeVersions(
   const [change] = await rowsOf(
     db,
     sql<Pick<Change, "version_count" | "versions">>`
-    select version_count, ${stepsOfChange(from, STEPS_PER_PAGE)} as versions
-    from changes c where id = ${changeId} and wiki_id = ${wikiId}`,
+    select version_count, ${stepsOfChange(wikiId, from, STEPS_PER_PAGE)} as versions
+    from changes c where wiki_id = ${wikiId} and id = ${changeId}`,
   );
   if (!change) throw new WikiError("not_found", "This wiki has no such change.");
   const next = from + STEPS_PER_PAGE;
@@ -89,10 +89,10 @@ export async function listRuns(db: Database, wikiId: string, query: FeedQuery): 
       r.change_count, r.version_count, r.note,
       (select coalesce(json_agg(json_build_object('id', n.id, 'title', n.title)), '[]') from (
         select v.node_id
-        from (select * from changes where run_id = r.id order by revision desc limit 8) c, lateral (
-          select node_id, step from node_versions where wiki_id = c.wiki_id and revision = c.revision order by step limit 3) v
+        from (select * from changes where wiki_id = ${wikiId} and run_id = r.id order by revision desc limit 8) c, lateral (
+          select node_id, step from node_versions where wiki_id = ${wikiId} and revision = c.revision order by step limit 3) v
         group by v.node_id order by max(c.revision) desc, min(v.step) limit 3) latest,
-        lateral (select * from nodes where id = latest.node_id offset 0) n) as nodes
+        ${nodeAt(wikiId, "latest.node_id")} n) as nodes
     from runs r
     where wiki_id = ${wikiId} and revision < ${numberCursor(query.cursor, NEWEST)} ${byKind(query.actor_kind)}
     order by revision desc limit ${sql.lit(RUNS_PER_PAGE + 1)}`,

@@ -1,6 +1,7 @@
 import { nodePath } from "@aiwiki/protocol/addresses";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
-import { type Backlinks, possibleTargets, readLinkTitles } from "../tree/links";
+import { possibleTargets, readLinkTitles } from "../links/link-targets";
+import type { Backlinks } from "../tree/links";
 import type { ChildNode } from "../tree/read-node";
 import { goOn, mention, nodeLine, pathLines, shortTitle } from "./format";
 import { fitting } from "./reply-size";

@@ -46,7 +46,12 @@ async function withDescendants(
     limit: SECTIONS_PER_REPLY,
     cursor,
   });
-  const sections = await readSections(db, takeBytes(outline.below, context.room), 0);
+  const sections = await readSections(
+    db,
+    access.wiki.id,
+    takeBytes(outline.below, context.room),
+    0,
+  );
   let reply = opening;
   let room = context.room - sizeOf(opening);
   let lastId = afterId;

@@ -3,8 +3,8 @@ import type { SearchHit } from "@aiwiki/protocol/search";
 import { sql } from "kysely";
 import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
-import { pathTo } from "../tree/fragments";
-import { possibleTargets, readLinkTitles } from "../tree/links";
+import { nodeAt, pathTo } from "../database/node-fragments";
+import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import { bodyText } from "./body-text";
 import { marksIn } from "./marks";
 import type { Candidate } from "./ranking";
@@ -25,10 +25,9 @@ export async function readHits(
   const rows = await rowsOf(
     db,
     sql<HitRow>`
-      select n.id, n.title, n.version, n.body_md, ${pathTo("n.parent_id")} as path
-      from unnest(${ranked.map(({ id }) => id)}::uuid[]) given (id),
-        lateral (select * from nodes where id = given.id offset 0) n
-      where n.wiki_id = ${wikiId} and n.deleted_at is null`,
+      select n.id, n.title, n.version, n.body_md, ${pathTo(wikiId, "n.parent_id")} as path
+      from unnest(${ranked.map(({ id }) => id)}::uuid[]) given (id), ${nodeAt(wikiId, "given.id")} n
+      where n.deleted_at is null`,
   );
   const targets = possibleTargets(rows.map(({ body_md }) => body_md));
   const linkTitles = new Map(Object.entries(await readLinkTitles(db, wikiId, targets)));

@@ -1,9 +1,9 @@
 import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
 import { createBreather } from "../breather";
-import { type Database, rowsOf } from "../database/connect";
+import type { Database } from "../database/connect";
 import { bodyText } from "./body-text";
-import { wikiKey } from "./lexemes";
+import { inWiki, wikiKey } from "./lexemes";
 import { vectorsOf } from "./vectors";
 import { isVocabulary } from "./vocabulary";
 
@@ -12,8 +12,6 @@ interface IndexedNode {
   title: string;
   body_md: string;
 }
-
-const REBUILD_BATCH = 100;
 
 /** Adds the nodes to the index, or replaces what it holds for them. Hold the wiki's lock. */
 export async function indexNodes(
@@ -82,7 +80,7 @@ export async function unindexNodes(
   // Each row is looked up by its key, whatever the table's size was when this was planned.
   await sql`
     with removed as (
-      delete from search_nodes where ctid = any(array(
+      delete from search_nodes where ${inWiki(wikiId)} and ctid = any(array(
         select (select ctid from search_nodes where wiki_id = ${wikiId} and node_id = id)
         from unnest(${ids}::uuid[]) id))
       returning length
@@ -98,24 +96,4 @@ export async function clearSearchIndex(db: Database, wikiId: string): Promise<vo
     with nodes as (delete from search_nodes where wiki_id = ${wikiId}),
       words as (delete from search_words where wiki_id = ${wikiId})
     delete from search_totals where wiki_id = ${wikiId}`.execute(db);
-}
-
-/** Indexes every wiki anew from its live nodes. For a migration, whose transaction it runs in. */
-export async function rebuildSearchIndex(db: Database): Promise<void> {
-  const wikis = await rowsOf(db, sql<{ id: string }>`select id from wikis order by id for update`);
-  for (const wiki of wikis) {
-    await clearSearchIndex(db, wiki.id);
-    let after: string | undefined = "00000000-0000-0000-0000-000000000000";
-    while (after !== undefined) {
-      const nodes: IndexedNode[] = await rowsOf(
-        db,
-        sql<IndexedNode>`
-          select id, title, body_md from nodes
-          where wiki_id = ${wiki.id} and id > ${after} and deleted_at is null
-          order by id limit ${REBUILD_BATCH}`,
-      );
-      await indexNodes(db, wiki.id, nodes);
-      after = nodes.at(-1)?.id;
-    }
-  }
 }

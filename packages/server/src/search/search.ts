@@ -55,7 +55,7 @@ export async function searchWiki(
 ): Promise<SearchResults> {
   const words = parseQuery(query);
   if (words.length === 0) return { results: [], corrections: [] };
-  const scope = await findScope(db, underId);
+  const scope = await findScope(db, wikiId, underId);
   const request = { wikiId, titleKey: titleKey(wordsOf(query)), scope, limit };
   let ranking = await rankNodes(db, request, words);
   if (ranking.ranked.length === 0 && words.some(({ phrase }) => phrase !== null)) {

@@ -85,10 +85,10 @@ function shortlist(
         title_words @@ ${titleQuery(search)}::tsquery as in_title,
         words @@ ${wholeQuery(search)}::tsquery as is_whole,
         ts_filter(setweight(words, 'C', ${sought}), '{C}')::text as positions
-      from (${bestInScope(scope, matches, limit + RUNNERS_UP)}) best,
+      from (${bestInScope(wikiId, scope, matches, limit + RUNNERS_UP)}) best,
       lateral (
         select length, title_length, title_key, title_words, words from search_nodes
-        where ctid = best.place offset 0) found`,
+        where ctid = best.place and ${inWiki(wikiId)} offset 0) found`,
   );
 }
 

@@ -3,7 +3,8 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import type { Page, Section } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { possibleTargets, readLinkTitles } from "./links";
+import { nodeAt } from "../database/node-fragments";
+import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import { type SizedNode, walkOutline } from "./outline";
 import { readNode } from "./read-node";
 
@@ -22,6 +23,7 @@ export function takeBytes(nodes: readonly SizedNode[], bytes: number): SizedNode
 /** Adds their text to outline nodes. Title and version are read again, to be those of that text. */
 export async function readSections(
   db: Database,
+  wikiId: string,
   nodes: readonly SizedNode[],
   linkedChildren: number,
 ): Promise<Section[]> {
@@ -30,9 +32,9 @@ export async function readSections(
     db,
     sql<Pick<Section, "id" | "title" | "version" | "body_md" | "children">>`
     select n.id, n.title, n.version, n.body_md, (select coalesce(json_agg(child), '[]') from (
-      select id, title from nodes where parent_id = n.id and deleted_at is null
+      select id, title from nodes where wiki_id = ${wikiId} and parent_id = n.id and deleted_at is null
       order by position limit ${linkedChildren}) child) as children
-    from nodes n where n.id = any(${nodes.map(({ id }) => id)}::uuid[])`,
+    from unnest(${nodes.map(({ id }) => id)}::uuid[]) as wanted (id), ${nodeAt(wikiId, "wanted.id")} n`,
   );
   const byId = new Map(rows.map((row) => [row.id, row]));
   return nodes.flatMap(({ id, parent_id, depth, child_count }) => {
@@ -58,7 +60,7 @@ async function readBatch(
       whole.top.body_bytes,
     );
     if (whole.next_cursor === null && bytes <= PAGE_BYTES) {
-      return { sections: await readSections(db, whole.below, 0), next_cursor: null };
+      return { sections: await readSections(db, wikiId, whole.below, 0), next_cursor: null };
     }
   }
   const { below, next_cursor } = await walkOutline(db, wikiId, {
@@ -70,7 +72,7 @@ async function readBatch(
   const batch = takeBytes(below, PAGE_BYTES);
   const cutAfter = batch.length < below.length ? batch.at(-1) : undefined;
   return {
-    sections: await readSections(db, batch, LINKED_CHILDREN),
+    sections: await readSections(db, wikiId, batch, LINKED_CHILDREN),
     next_cursor: cutAfter ? shortId(cutAfter.id) : next_cursor,
   };
 }

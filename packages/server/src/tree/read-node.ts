@@ -1,7 +1,7 @@
 import type { NodeLabel, OutlineNode, WikiNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { childCount, namedActor, nodeWithId, pathTo } from "./fragments";
+import { childCount, namedActor, nodeWithId, pathTo } from "../database/node-fragments";
 import { backlinksOf, cutBacklinks } from "./links";
 import { requireLive } from "./refusals";
 
@@ -21,10 +21,10 @@ export async function readNodeWithChildren(
     sql<NodeRow>`
     select n.id, n.parent_id, n.title, n.body_md, n.version, n.updated_at, n.deleted_at is not null as deleted,
       ${namedActor("n.updated_by_kind", "n.updated_by_id")} as updated_by,
-      ${pathTo("n.parent_id")} as path, ${childCount("n.id")} as child_count, ${backlinksOf()} as backlinks,
+      ${pathTo(wikiId, "n.parent_id")} as path, ${childCount(wikiId, "n.id")} as child_count, ${backlinksOf(wikiId)} as backlinks,
       (select coalesce(json_agg(child), '[]') from (
-        select c.id, c.title, c.version, ${childCount("c.id")} as child_count from nodes c
-        where c.parent_id = n.id and c.deleted_at is null order by c.position limit ${childLimit}) child) as children
+        select c.id, c.title, c.version, ${childCount(wikiId, "c.id")} as child_count from nodes c
+        where c.wiki_id = ${wikiId} and c.parent_id = n.id and c.deleted_at is null order by c.position limit ${childLimit}) child) as children
     from ${nodeWithId(wikiId, nodeId)} n`,
   );
   const { deleted: _deleted, children, ...node } = requireLive(row, nodeId);
@@ -48,10 +48,10 @@ export async function resolveNodeId(db: Database, wikiId: string, nodeId: string
 
 /** The wiki that holds a node, whoever asks. The caller checks access to it. */
 export async function wikiOfNode(db: Database, nodeId: string): Promise<string | undefined> {
-  const row = await db
-    .selectFrom("nodes")
-    .select("wiki_id")
-    .where("id", "=", nodeId)
-    .executeTakeFirst();
+  // The one lookup that knows no wiki. `uuid_send` ties it, and no other, to the index `nodes_by_id`.
+  const [row] = await rowsOf(
+    db,
+    sql<{ wiki_id: string }>`select wiki_id from nodes where uuid_send(id) = uuid_send(${nodeId})`,
+  );
   return row?.wiki_id;
 }

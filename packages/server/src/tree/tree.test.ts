@@ -128,3 +128,15 @@ test("a small subtree is one article; a large one comes in batches of sections t
   ]);
   expect(second.sections[0]).toMatchObject({ title: "S40", children: [{ title: "S41" }] });
 });
+
+test.each([
+  ["Época", "época"],
+  ["ΟΔΟΣ", "οδος"],
+  ["Plan", "PLAN"],
+])("%s beside %s gives the same-title notice, in one change or two", async (title, other) => {
+  const { nodes } = await wiki.change({ op: "add", title }, { op: "add", title: other });
+  expect(nodes.map(({ same_title_id }) => same_title_id)).toEqual([undefined, nodes[0].id]);
+  await wiki.change({ op: "rename", node_id: nodes[1].id, expected_version: 1, title: "Epoca" });
+  const later = await wiki.change({ op: "add", title: other });
+  expect(later.nodes[0].same_title_id).toBe(nodes[0].id);
+});

@@ -5,10 +5,11 @@ import { sql } from "kysely";
 import { type Caller, presentRole, WIKI_COLUMNS, wikiNotFound } from "../access/authenticate";
 import type { Access, Actor, WikiRecord } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
+import { DERIVED_VERSION } from "../derived/version";
 import { clearSearchIndex } from "../search/search-index";
 import { readNode } from "../tree/read-node";
 import { applyUnderLock } from "../tree/write/apply-change";
-import { drawNodeId } from "../tree/write/draft";
+import { drawNodeId } from "../tree/write/working-tree";
 import { once, type Repeatable, wikiOfRequest } from "../tree/write/once";
 import type { LockedWiki } from "../tree/write/step";
 import { StepLog } from "../tree/write/step-log";
@@ -63,7 +64,15 @@ async function insertWiki(
   const rootId = drawNodeId();
   const inserted = await db
     .insertInto("wikis")
-    .values({ id: wikiId, title, slug, visibility, root_node_id: rootId, owner_id: actor.id })
+    .values({
+      id: wikiId,
+      title,
+      slug,
+      visibility,
+      root_node_id: rootId,
+      owner_id: actor.id,
+      derived_version: DERIVED_VERSION,
+    })
     .onConflict((conflict) => conflict.column("slug").doNothing())
     .returning("id")
     .executeTakeFirst();
@@ -76,8 +85,8 @@ async function insertWiki(
 
   const log = new StepLog(await lockWiki(db, wikiId, actor, true));
   const place = { parent_id: null, position: 0, followed: null };
-  await log.add({ id: rootId, op: "create", text: { title, body_md: "" }, links: [], place });
-  await log.finish(undefined);
+  await log.add({ id: rootId, op: "create", text: { title, body_md: "" }, place });
+  await log.finish();
 }
 
 export function createWiki(

@@ -1,6 +1,4 @@
-import { sql } from "kysely";
-import { rebuildSearchIndex } from "../../search/search-index";
-import type { Database } from "../connect";
+import { type Kysely, sql } from "kysely";
 
 const STATEMENTS = [
   // Ranking reads a vector for each match, so vectors stay uncompressed, and inline up to a page.
@@ -64,7 +62,6 @@ const STATEMENTS = [
   end $$`,
 ];
 
-export async function up(db: Database): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
   for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
-  await rebuildSearchIndex(db);
 }

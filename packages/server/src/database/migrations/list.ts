@@ -5,6 +5,7 @@ import * as oauth from "./0003-oauth";
 import * as reindex from "./0004-reindex";
 import * as access from "./0005-access";
 import * as runKeys from "./0006-run-keys";
+import * as wikiKeys from "./0007-wiki-keys";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0004-reindex": reindex,
   "0005-access": access,
   "0006-run-keys": runKeys,
+  "0007-wiki-keys": wikiKeys,
 };

@@ -1,9 +1,9 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
-import { ancestorIds } from "../../tree/fragments";
+import { ancestorIds } from "../../database/node-fragments";
 import { tooDeep } from "../../tree/refusals";
-import { SUBTREE_HEIGHT } from "../../tree/write/placement";
+import { subtreeHeight } from "../../tree/write/placement";
 import type { LockedWiki, Step } from "../../tree/write/step";
 import { StepLog } from "../../tree/write/step-log";
 import { type StepFromStore, withStoredText } from "../../tree/write/stored-text";
@@ -28,7 +28,7 @@ async function requireDepthFits({ db, wikiId }: LockedWiki, movedIds: string[]):
     db,
     sql`
     select from nodes n where wiki_id = ${wikiId} and id = any(${movedIds}::uuid[])
-      and json_array_length(${ancestorIds("n.parent_id")}) + ${SUBTREE_HEIGHT} > ${LIMITS.treeDepth} limit 1`,
+      and json_array_length(${ancestorIds(wikiId, "n.parent_id")}) + ${subtreeHeight(wikiId)} > ${LIMITS.treeDepth} limit 1`,
   );
   if (tooLow) throw tooDeep();
 }
@@ -66,8 +66,8 @@ export async function carryOut(
     return reversal ? [toStep(reversal, places.get(id))] : [];
   });
   const log = new StepLog(wiki);
-  for await (const step of withStoredText(wiki.db, steps)) await log.add(step);
-  const changeId = await log.finish(undefined, true);
+  for await (const step of withStoredText(wiki, steps)) await log.add(step);
+  const changeId = await log.finish({ isUndo: true });
   await regroupLeftBehind(wiki, reversals);
   if (places.size > 0) await requireDepthFits(wiki, [...places.keys()]);
   return changeId;

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
+import { savePositions } from "../../tree/write/positions";
 import type { LockedWiki, Step } from "../../tree/write/step";
 import type { Reversal } from "./plan";
 import { SiblingOrder, type SiblingRow } from "./sibling-order";
@@ -56,10 +57,10 @@ export async function restorePlaces(
 
   const positions = order.positions();
   const shifted = [...positions].filter(([id]) => !planned.has(id));
-  await sql`
-    update nodes set position = shifted.position
-    from unnest(${shifted.map(([id]) => id)}::uuid[], ${shifted.map(([, position]) => position)}::bigint[]) as shifted (id, position)
-    where nodes.wiki_id = ${wiki.wikiId} and nodes.id = shifted.id`.execute(wiki.db);
+  await savePositions(
+    wiki,
+    shifted.map(([id, position]) => ({ id, position })),
+  );
   const places = new Map<string, Place>();
   for (const { id, position } of siblings.toReversed()) {
     const place = planned.get(id);

@@ -1,4 +1,4 @@
-import { POSITION_GAP } from "../../tree/write/placement";
+import { POSITION_GAP } from "../../tree/write/positions";
 
 export interface SiblingRow {
   id: string;

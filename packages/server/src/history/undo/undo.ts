@@ -62,7 +62,7 @@ export async function undoChanges(
 ): Promise<UndoResult> {
   requirePermission(access, "restore");
   if (request.dry_run) return preview(db, access.wiki.id, request);
-  return writeOnce(db, access, request, async (wiki) => {
+  return writeOnce(db, access, "restore", request, async (wiki) => {
     const plan = await planAsPreviewed(wiki, request);
     const change_id = await carryOut(wiki, plan.reversals);
     return { change_id, revision: wiki.revision, ...report(plan) };

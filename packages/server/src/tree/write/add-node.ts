@@ -4,13 +4,14 @@ import { createBreather } from "../../breather";
 import { tooDeep } from "../refusals";
 import type { Effect } from "./effect";
 import { toStoredBody } from "./body";
-import type { Draft, DraftNode } from "./draft";
+import type { WorkingTree, WorkingNode } from "./working-tree";
 import type { NewNode } from "./new-nodes";
-import { freePosition, readSlot } from "./placement";
+import { readSlot } from "./placement";
+import { freePosition } from "./positions";
 
 /** Adds a node, or the nodes of a split document, of which the first is the top. */
 export async function addNodes(
-  draft: Draft,
+  tree: WorkingTree,
   operation: OperationOf<"add">,
   newNodes: readonly NewNode[],
 ): Promise<Effect> {
@@ -18,12 +19,12 @@ export async function addNodes(
   // A sibling alone says where the node goes.
   const parentId =
     operation.parent_id ??
-    (siblingId && (await draft.node(siblingId)).parent_id) ??
-    draft.wiki.rootId;
-  const topParent = await draft.node(parentId);
-  const topSlot = await readSlot(draft, topParent, operation);
+    (siblingId && (await tree.node(siblingId)).parent_id) ??
+    tree.wiki.rootId;
+  const topParent = await tree.node(parentId);
+  const topSlot = await readSlot(tree, topParent, operation);
   const breathe = createBreather();
-  const added: DraftNode[] = [];
+  const added: WorkingNode[] = [];
   const allTargets: string[] = [];
 
   for (const { id, title, body, parent: parentIndex } of newNodes) {
@@ -31,11 +32,12 @@ export async function addNodes(
     const ancestor_ids = [parent.id, ...parent.ancestor_ids];
     if (ancestor_ids.length > LIMITS.treeDepth) throw tooDeep();
     const isTop = parent === topParent;
-    const position = await freePosition(draft, parent, isTop ? topSlot : "last");
-    const { body_md, links, targets } = await toStoredBody(draft, body);
+    const position = await freePosition(tree, parent, isTop ? topSlot : "last");
+    const { body_md, links, targets } = await toStoredBody(tree, body);
     const node = {
       id,
       parent_id: parent.id,
+      position,
       title,
       body_md,
       version: 1,
@@ -44,7 +46,7 @@ export async function addNodes(
       last_position: 0,
     };
     const place = { parent_id: parent.id, position, followed: null };
-    await draft.create(node, {
+    const created = await tree.create(node, {
       id,
       op: "create",
       text: { title, body_md },
@@ -52,7 +54,7 @@ export async function addNodes(
       place,
       checksTitle: isTop,
     });
-    added.push(node);
+    added.push(created);
     allTargets.push(...targets);
     await breathe();
   }

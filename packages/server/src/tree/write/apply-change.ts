@@ -10,11 +10,11 @@ import {
 import { type Access, requirePermission } from "../../access/permissions";
 import { createBreather } from "../../breather";
 import type { Database } from "../../database/connect";
-import { possibleTargets } from "../links";
+import { possibleTargets } from "../../links/link-targets";
 import { nameOf } from "../refusals";
 import { addNodes } from "./add-node";
 import { deleteNode } from "./delete-node";
-import { Draft, type DraftNode } from "./draft";
+import { WorkingTree, type WorkingNode } from "./working-tree";
 import { appendToNode, patchNode, rewriteNode, setText } from "./edit-node";
 import type { Effect } from "./effect";
 import { moveNode } from "./move-node";
@@ -26,7 +26,7 @@ import { writeOnce } from "./write-once";
 type NodeOperation = Exclude<Operation, { op: "add" }>;
 
 interface Applied extends Effect {
-  node: DraftNode;
+  node: WorkingNode;
   /** The node's version before the whole change. */
   startVersion: number;
 }
@@ -50,52 +50,52 @@ function writtenTexts(operation: Operation): string[] {
 
 /** Reads in one round trip all that the operations name, and gives the new nodes their ids and refs. */
 async function prepare(
-  draft: Draft,
+  tree: WorkingTree,
   operations: readonly Operation[],
   newNodes: readonly NewNode[][],
 ): Promise<void> {
-  await draft.load(
-    operations.flatMap((operation) => namedIds(operation, draft.wiki.rootId)),
+  await tree.load(
+    operations.flatMap((operation) => namedIds(operation, tree.wiki.rootId)),
     [
       ...possibleTargets(operations.flatMap(writtenTexts)),
       ...newNodes.flat().map(({ id }) => shortId(id)),
     ],
   );
-  await settleIds(draft, newNodes.flat());
+  await settleIds(tree, newNodes.flat());
   operations.forEach((operation, index) => {
     const top = newNodes[index]?.[0];
     if (operation.op !== "add" || operation.ref === undefined || !top) return;
-    if (draft.refs.has(`@${operation.ref}`)) {
+    if (tree.refs.has(`@${operation.ref}`)) {
       throw new WikiError(
         "invalid_input",
         `Two adds have the ref "${operation.ref}". Give each its own.`,
         { operation: index },
       );
     }
-    draft.refs.set(`@${operation.ref}`, top.id);
+    tree.refs.set(`@${operation.ref}`, top.id);
   });
 }
 
-function runOn(draft: Draft, node: DraftNode, operation: NodeOperation): Promise<Effect> {
+function runOn(tree: WorkingTree, node: WorkingNode, operation: NodeOperation): Promise<Effect> {
   switch (operation.op) {
     case "rewrite":
-      return rewriteNode(draft, node, operation);
+      return rewriteNode(tree, node, operation);
     case "patch":
-      return patchNode(draft, node, operation);
+      return patchNode(tree, node, operation);
     case "append":
-      return appendToNode(draft, node, operation);
+      return appendToNode(tree, node, operation);
     case "rename":
-      return setText(draft, node, operation.title, node.body_md);
+      return setText(tree, node, operation.title, node.body_md);
     case "move":
-      return moveNode(draft, node, operation);
+      return moveNode(tree, node, operation);
     case "delete":
-      return deleteNode(draft, node, operation);
+      return deleteNode(tree, node, operation);
     case "restore":
-      return restoreNode(draft, node, operation);
+      return restoreNode(tree, node, operation);
   }
 }
 
-function versionConflict(node: DraftNode, startVersion: number, expected: number): WikiError {
+function versionConflict(node: WorkingNode, startVersion: number, expected: number): WikiError {
   const countsOwnSteps = expected > startVersion && expected <= node.version;
   const advice = countsOwnSteps
     ? "Earlier operations of the same change don't count, so"
@@ -109,15 +109,15 @@ function versionConflict(node: DraftNode, startVersion: number, expected: number
 // The refusals that a caller mends by looking at the text as it now stands.
 const SHOWS_CURRENT_TEXT = ["version_conflict", "patch_not_found", "patch_ambiguous"];
 
-async function applyToNode(draft: Draft, operation: NodeOperation): Promise<Applied> {
+async function applyToNode(tree: WorkingTree, operation: NodeOperation): Promise<Applied> {
   const { node_id: given, expected_version: expected } = operation;
-  const node = await (operation.op === "restore" ? draft.anyNode(given) : draft.node(given));
-  const startVersion = node.version - draft.log.stepsOf(node.id);
+  const node = await (operation.op === "restore" ? tree.anyNode(given) : tree.node(given));
+  const startVersion = node.version - tree.log.stepsOf(node.id);
   try {
     if (expected !== undefined && expected !== startVersion && !isRef(given)) {
       throw versionConflict(node, startVersion, expected);
     }
-    return { ...(await runOn(draft, node, operation)), node, startVersion };
+    return { ...(await runOn(tree, node, operation)), node, startVersion };
   } catch (error) {
     if (error instanceof WikiError && SHOWS_CURRENT_TEXT.includes(error.code)) {
       error.details.node_id = node.id;
@@ -130,26 +130,28 @@ async function applyToNode(draft: Draft, operation: NodeOperation): Promise<Appl
 }
 
 async function applyOne(
-  draft: Draft,
+  tree: WorkingTree,
   operation: Operation,
   newNodes: readonly NewNode[],
 ): Promise<Applied> {
-  if (operation.op !== "add") return applyToNode(draft, operation);
-  const effect = await addNodes(draft, operation, newNodes);
-  return { ...effect, node: await draft.node(newNodes[0]?.id ?? ""), startVersion: 0 };
+  if (operation.op !== "add") return applyToNode(tree, operation);
+  const effect = await addNodes(tree, operation, newNodes);
+  return { ...effect, node: await tree.node(newNodes[0]?.id ?? ""), startVersion: 0 };
 }
 
 function toOutcome(
-  draft: Draft,
+  tree: WorkingTree,
   { node, startVersion, targets = [], ...effect }: Applied,
 ): Outcome {
-  const missing = [...new Set(targets)].filter((target) => draft.glimpse(target)?.deleted ?? true);
+  const missing = [...new Set(targets)].filter(
+    (target) => tree.presenceOf(target)?.deleted ?? true,
+  );
   return {
     id: node.id,
-    version: startVersion + draft.log.stepsOf(node.id),
+    version: startVersion + tree.log.stepsOf(node.id),
     title: node.title,
     ...effect,
-    same_title_id: startVersion === 0 ? draft.log.sameTitles.get(node.id) : undefined,
+    same_title_id: startVersion === 0 ? tree.log.sameTitles.get(node.id) : undefined,
     missing_links: missing.length > 0 ? missing : undefined,
   };
 }
@@ -161,13 +163,13 @@ export async function applyUnderLock(
   newNodes: readonly NewNode[][] = [],
 ): Promise<ChangeResult> {
   const { operations } = request;
-  const draft = new Draft(wiki);
-  await prepare(draft, operations, newNodes);
+  const tree = new WorkingTree(wiki);
+  await prepare(tree, operations, newNodes);
   const breathe = createBreather();
   const applied: Applied[] = [];
   for (const [index, operation] of operations.entries()) {
     try {
-      applied.push(await applyOne(draft, operation, newNodes[index] ?? []));
+      applied.push(await applyOne(tree, operation, newNodes[index] ?? []));
     } catch (error) {
       if (!(error instanceof WikiError)) throw error;
       const which =
@@ -181,15 +183,15 @@ export async function applyUnderLock(
     }
     await breathe();
   }
-  await draft.load(
+  await tree.load(
     [],
     applied.flatMap(({ targets = [] }) => targets),
   );
-  const change_id = await draft.log.finish(request.note, false, request.run_key);
+  const change_id = await tree.log.finish({ note: request.note, runKey: request.run_key });
   return {
     change_id,
     revision: wiki.revision,
-    nodes: applied.map((one) => toOutcome(draft, one)),
+    nodes: applied.map((one) => toOutcome(tree, one)),
   };
 }
 
@@ -202,5 +204,5 @@ export async function applyChange(
   const action = request.operations.some(({ op }) => op === "restore") ? "restore" : "write";
   requirePermission(access, action);
   const newNodes = await planNewNodes(request.operations);
-  return writeOnce(db, access, request, (wiki) => applyUnderLock(wiki, request, newNodes), action);
+  return writeOnce(db, access, action, request, (wiki) => applyUnderLock(wiki, request, newNodes));
 }

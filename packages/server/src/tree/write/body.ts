@@ -7,14 +7,16 @@ import {
   retargetNodeLink,
 } from "@aiwiki/protocol/markdown/node-links";
 import { byteLength, fitsInBytes } from "@aiwiki/protocol/text";
-import type { Draft } from "./draft";
+import { possibleTargets } from "../../links/link-targets";
+import { storedTargets } from "../../links/stored-links";
+import type { WorkingTree } from "./working-tree";
 
 export interface StoredBody {
   body_md: string;
-  /** Every target that it links to, known or not. */
+  /** The targets of its links, known or not. After an edit, only those that the edit wrote. */
   targets: string[];
-  /** The targets that are uuids, which the links table keeps. */
-  links: string[];
+  /** The targets that are uuids, which the links table keeps. Left out where the whole was not parsed. */
+  links?: string[];
 }
 
 export function requireBodyFits(body: string): void {
@@ -25,28 +27,44 @@ export function requireBodyFits(body: string): void {
   );
 }
 
-export function linkedUuids(targets: readonly string[]): string[] {
-  return [...new Set(targets)].filter(isUuid);
-}
-
 /** The uuid for an @ref or a known short id, which must have been loaded; any other target as it is. */
-export function fullTarget(draft: Draft, target: string): string {
+export function fullTarget(tree: WorkingTree, target: string): string {
   return (
-    draft.refs.get(target) ?? (isShortId(target) ? (draft.glimpse(target)?.id ?? target) : target)
+    tree.refs.get(target) ?? (isShortId(target) ? (tree.presenceOf(target)?.id ?? target) : target)
   );
 }
 
 /** A body as it is stored: in its links, @refs and known short ids are written out in full. */
-export async function toStoredBody(draft: Draft, markdown: string): Promise<StoredBody> {
+export async function toStoredBody(tree: WorkingTree, markdown: string): Promise<StoredBody> {
   requireBodyFits(markdown);
   const found = findNodeLinks(markdown);
-  await draft.load([], found.map(({ target }) => target).filter(isShortId));
+  await tree.load([], found.map(({ target }) => target).filter(isShortId));
   const targets = new Set<string>();
   const body_md = replaceNodeLinks(markdown, found, (link, source) => {
-    const target = fullTarget(draft, link.target);
+    const target = fullTarget(tree, link.target);
     targets.add(target);
     return target === link.target ? source : retargetNodeLink(source, target);
   });
   requireBodyFits(body_md);
-  return { body_md, targets: [...targets], links: linkedUuids([...targets]) };
+  return { body_md, targets: [...targets], links: storedTargets([...targets]) };
+}
+
+/**
+ * As `toStoredBody`, for a body that replaces `before`. It is parsed only if it may hold a link that
+ * is new or not written out, so a series of edits to a long body needn't parse it each time.
+ */
+export async function toEditedBody(
+  tree: WorkingTree,
+  before: string,
+  markdown: string,
+): Promise<StoredBody> {
+  if (markdown === before) return { body_md: before, targets: [] };
+  const older = new Set(possibleTargets([before]));
+  const isSettled = (target: string): boolean => isUuid(target) && older.has(target);
+  if (possibleTargets([markdown]).every(isSettled)) {
+    requireBodyFits(markdown);
+    return { body_md: markdown, targets: [] };
+  }
+  const stored = await toStoredBody(tree, markdown);
+  return { ...stored, targets: stored.targets.filter((target) => !older.has(target)) };
 }

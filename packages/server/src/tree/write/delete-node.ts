@@ -3,17 +3,17 @@ import type { OperationOf } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
 import { nameOf } from "../refusals";
-import type { Draft, DraftNode } from "./draft";
+import type { WorkingTree, WorkingNode } from "./working-tree";
 import type { Effect } from "./effect";
 
 /** The node and the nodes below it that share its fate: live with it, or deleted with it. Parents come first. */
 export async function subtreeIds(
-  draft: Draft,
-  node: DraftNode,
+  tree: WorkingTree,
+  node: WorkingNode,
   limit: number | null = null,
 ): Promise<string[]> {
-  await draft.log.flush();
-  const { db, wikiId } = draft.wiki;
+  await tree.log.flush();
+  const { db, wikiId } = tree.wiki;
   const rows = await rowsOf(
     db,
     sql<{ id: string }>`
@@ -30,8 +30,8 @@ export async function subtreeIds(
 }
 
 export async function deleteNode(
-  draft: Draft,
-  node: DraftNode,
+  tree: WorkingTree,
+  node: WorkingNode,
   { recursive }: OperationOf<"delete">,
 ): Promise<Effect> {
   if (node.parent_id === null)
@@ -39,13 +39,13 @@ export async function deleteNode(
       "root_node",
       "The root cannot be deleted. Rewrite it, or delete its children.",
     );
-  const ids = await subtreeIds(draft, node, recursive ? null : 2);
+  const ids = await subtreeIds(tree, node, recursive ? null : 2);
   if (ids.length > 1 && !recursive) {
     throw new WikiError(
       "has_children",
       `${nameOf(node)} has children. Move them first, or set recursive to true to delete them too.`,
     );
   }
-  await draft.reshape(ids.map((id) => ({ id, op: "delete", deletedWith: node.id })));
+  await tree.reshape(ids.map((id) => ({ id, op: "delete", deletedWith: node.id })));
   return { changed: true, descendants: ids.length - 1 || undefined };
 }

@@ -1,37 +1,48 @@
 import type { OperationOf } from "@aiwiki/protocol/operations";
-import { possibleTargets } from "../links";
+import { possibleTargets } from "../../links/link-targets";
 import type { Effect } from "./effect";
-import { fullTarget, toStoredBody } from "./body";
-import type { Draft, DraftNode } from "./draft";
-import { appendText, patchText, shortIdsIn } from "./text-edits";
+import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./body";
+import type { WorkingTree, WorkingNode } from "./working-tree";
+import { appendText, endingOf, patchText, shortIdsIn } from "./text-edits";
+
+interface Appended extends StoredBody {
+  ending: string;
+}
+
+async function storeText(
+  tree: WorkingTree,
+  node: WorkingNode,
+  title: string,
+  { body_md, links, targets }: StoredBody,
+): Promise<Effect> {
+  const { id, body_md: bodyBefore } = node;
+  if (body_md !== bodyBefore) {
+    await tree.edit(node, { id, op: "rewrite", text: { title, body_md }, bodyBefore, links });
+    return { changed: true, targets };
+  }
+  if (title === node.title) return { changed: false };
+  await tree.edit(node, { id, op: "rename", text: { title, body_md } });
+  return { changed: true };
+}
 
 /** Gives a node this title and body. With the same body, it is a rename. */
 export async function setText(
-  draft: Draft,
-  node: DraftNode,
+  tree: WorkingTree,
+  node: WorkingNode,
   title: string,
   markdown: string,
 ): Promise<Effect> {
-  const stored = markdown === node.body_md ? undefined : await toStoredBody(draft, markdown);
-  if (!stored || stored.body_md === node.body_md) {
-    if (title === node.title) return { changed: false };
-    await draft.edit(node, { id: node.id, op: "rename", text: { title, body_md: node.body_md } });
-    return { changed: true };
-  }
-  const { body_md, links, targets } = stored;
-  // The agent is told only of missing links that it has just written.
-  const older = new Set(possibleTargets([node.body_md]));
-  await draft.edit(node, { id: node.id, op: "rewrite", text: { title, body_md }, links });
-  return { changed: true, targets: targets.filter((target) => !older.has(target)) };
+  const body = await toEditedBody(tree, node.body_md, markdown);
+  return storeText(tree, node, title, body);
 }
 
 export async function rewriteNode(
-  draft: Draft,
-  node: DraftNode,
+  tree: WorkingTree,
+  node: WorkingNode,
   { title = node.title, body_md }: OperationOf<"rewrite">,
 ): Promise<Effect> {
   const { version, body_md: before } = node;
-  const effect = await setText(draft, node, title, body_md);
+  const effect = await setText(tree, node, title, body_md);
   return {
     ...effect,
     shortened_from_version: node.body_md.length * 2 < before.length ? version : undefined,
@@ -39,26 +50,54 @@ export async function rewriteNode(
 }
 
 export async function patchNode(
-  draft: Draft,
-  node: DraftNode,
+  tree: WorkingTree,
+  node: WorkingNode,
   { edits }: OperationOf<"patch">,
 ): Promise<Effect> {
-  await draft.load(
+  await tree.load(
     [],
     edits.flatMap(({ find }) => shortIdsIn(find)),
   );
   return setText(
-    draft,
+    tree,
     node,
     node.title,
-    patchText(node.body_md, edits, (id) => fullTarget(draft, id)),
+    patchText(node.body_md, edits, (id) => fullTarget(tree, id)),
   );
 }
 
-export function appendToNode(
-  draft: Draft,
-  node: DraftNode,
+/**
+ * Parses only the body's ending, as the previous append left it, with the new text. Gives nothing
+ * where there is no such ending, or the new text changes what stands before it.
+ */
+async function extendEnding(
+  tree: WorkingTree,
+  node: WorkingNode,
+  text: string,
+): Promise<Appended | undefined> {
+  // The end of a comment can hide any amount of the body.
+  if (node.ending === undefined || text.includes("-->")) return undefined;
+  const before = endingOf(node.ending);
+  const { body_md: ending, targets } = await toEditedBody(tree, before, appendText(before, text));
+  if (!ending.startsWith(before)) return undefined;
+  const body_md = node.body_md + ending.slice(before.length);
+  requireBodyFits(body_md);
+  const older = new Set(targets.length > 0 ? possibleTargets([node.body_md]) : []);
+  return { body_md, targets: targets.filter((target) => !older.has(target)), ending };
+}
+
+async function extendWhole(tree: WorkingTree, node: WorkingNode, text: string): Promise<Appended> {
+  const body = await toEditedBody(tree, node.body_md, appendText(node.body_md, text));
+  return { ...body, ending: body.body_md };
+}
+
+export async function appendToNode(
+  tree: WorkingTree,
+  node: WorkingNode,
   { text }: OperationOf<"append">,
 ): Promise<Effect> {
-  return setText(draft, node, node.title, appendText(node.body_md, text));
+  const body = (await extendEnding(tree, node, text)) ?? (await extendWhole(tree, node, text));
+  const effect = await storeText(tree, node, node.title, body);
+  node.ending = body.ending;
+  return effect;
 }

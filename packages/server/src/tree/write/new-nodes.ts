@@ -4,7 +4,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import { type DocumentSection, splitDocument } from "@aiwiki/protocol/markdown/sections";
 import type { Operation } from "@aiwiki/protocol/operations";
 import { createBreather } from "../../breather";
-import { type Draft, drawNodeId } from "./draft";
+import { type WorkingTree, drawNodeId } from "./working-tree";
 
 export interface NewNode extends DocumentSection {
   id: string;
@@ -37,12 +37,12 @@ export async function planNewNodes(operations: readonly Operation[]): Promise<Ne
 }
 
 /** Draws again each id whose short form the wiki, or another of these nodes, already has. */
-export async function settleIds(draft: Draft, newNodes: readonly NewNode[]): Promise<void> {
+export async function settleIds(tree: WorkingTree, newNodes: readonly NewNode[]): Promise<void> {
   const taken = new Set<string>();
   for (const node of newNodes) {
-    while (taken.has(shortId(node.id)) || draft.glimpse(shortId(node.id)) !== null) {
+    while (taken.has(shortId(node.id)) || tree.presenceOf(shortId(node.id)) !== null) {
       node.id = drawNodeId();
-      await draft.load([], [shortId(node.id)]);
+      await tree.load([], [shortId(node.id)]);
     }
     taken.add(shortId(node.id));
   }

@@ -10,8 +10,8 @@ export interface ChangeSummary {
 }
 
 /** The run that a change joins: the actor's with its key, or their latest unkeyed one if that is recent. */
-function joinedRun(runKey: string | undefined): RawBuilder<unknown> {
-  const ofActor = sql`runs where wiki_id = c.wiki_id and actor_id = c.actor_id`;
+function joinedRun(wikiId: string, runKey: string | undefined): RawBuilder<unknown> {
+  const ofActor = sql`runs where wiki_id = ${wikiId} and actor_id = c.actor_id`;
   if (runKey !== undefined) return sql`select id from ${ofActor} and run_key = ${runKey}`;
   return sql`
     select id from (select * from ${ofActor} and run_key is null order by started_at desc limit 1) latest
@@ -19,14 +19,14 @@ function joinedRun(runKey: string | undefined): RawBuilder<unknown> {
 }
 
 /** Writes the change's row, and joins or starts its run. */
-export function recordChange(change: ChangeSummary): RawBuilder<unknown> {
+export function recordChange(wikiId: string, change: ChangeSummary): RawBuilder<unknown> {
   const { id, note, isUndo, runKey, stepCount } = change;
-  return sql`, run as (
+  return sql`run as (
       insert into runs as r (id, wiki_id, actor_kind, actor_id, revision, started_at, ended_at, change_count, version_count, note, run_key)
-      select coalesce((${joinedRun(runKey)}), gen_random_uuid()),
+      select coalesce((${joinedRun(wikiId, runKey)}), gen_random_uuid()),
         wiki_id, actor_kind, actor_id, revision, at, at, 1, ${stepCount}, ${note}, ${runKey ?? null}
       from context c
-      on conflict (id) do update set revision = excluded.revision, ended_at = excluded.ended_at,
+      on conflict (wiki_id, id) do update set revision = excluded.revision, ended_at = excluded.ended_at,
         change_count = r.change_count + 1, version_count = r.version_count + excluded.version_count,
         note = coalesce(excluded.note, r.note)
       returning id),

@@ -1,6 +1,7 @@
 import type { VersionOp } from "@aiwiki/protocol/history";
 import type { Actor } from "../../access/permissions";
 import type { Database } from "../../database/connect";
+import type { NodeText } from "../versions/read-texts";
 
 /** A wiki whose row lock this transaction holds, and the change that is being made to it. */
 export interface LockedWiki {
@@ -12,18 +13,15 @@ export interface LockedWiki {
   now: string;
 }
 
-export interface NodeText {
-  title: string;
-  body_md: string;
-}
-
 /** Takes one node to its next version. What is left out stays as it is. */
 export interface Step {
   id: string;
   op: VersionOp;
   /** Given whenever the search index needs the text: when it changes, or the node comes back. */
   text?: NodeText;
-  /** Given when the body changes: the uuids that it links to. */
+  /** Given when an existing node's body changes: exactly the body that this one replaces. */
+  bodyBefore?: string;
+  /** The uuids that the new body links to, if it has been parsed already. */
   links?: string[];
   /** `followed` is the sibling before it in its old place. */
   place?: { parent_id: string | null; position: number; followed: string | null };

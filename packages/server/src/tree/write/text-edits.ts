@@ -76,3 +76,22 @@ export function appendText(body: string, text: string): string {
   const present = ["\n\n", "\n"].find((breaks) => body.endsWith(breaks)) ?? "";
   return body + separator.slice(present.length) + added;
 }
+
+/**
+ * A shorter text after which anything parses as it does after the body: its last block, the last
+ * item of a list, or a table's head and last row.
+ */
+export function endingOf(body: string): string {
+  const tokens = blockParser.parse(body, {});
+  const block = tokens.findLast(({ level, map }) => level === 0 && map);
+  if (!block?.map) return body;
+  const [start, end] = block.map;
+  const lines = body.split("\n");
+  if (block.type === "table_open") {
+    return [...lines.slice(start, start + 2), ...lines.slice(Math.max(start + 2, end - 1))].join(
+      "\n",
+    );
+  }
+  const item = tokens.findLast(({ level, type }) => level === 1 && type === "list_item_open");
+  return lines.slice(Math.max(start, item?.map?.[0] ?? 0)).join("\n");
+}

@@ -15,9 +15,9 @@ const NOTHING_TO_KEEP = new Error("Rolls back a change that wrote nothing");
 export async function writeOnce<Result extends Written>(
   db: Database,
   access: Access,
+  action: Action,
   request: Repeatable,
   write: (wiki: LockedWiki) => Promise<Result>,
-  action: Action = "restore",
 ): Promise<Result> {
   let unwritten: Result | undefined;
   try {

@@ -1,0 +1,165 @@
+import { shortId } from "@aiwiki/protocol/addresses";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { sql } from "kysely";
+import { pino } from "pino";
+import { expect, onTestFinished, test } from "vitest";
+import { rebuildStaleWikis } from "../derived/rebuild";
+import { serverForFile } from "../testing/server-for-file";
+import { statementsDuring } from "../testing/statements";
+import { startTestServer } from "../testing/test-server";
+import { createTestWiki, signUpPerson } from "../testing/test-wiki";
+import { rowsOf } from "./connect";
+
+const server = await serverForFile();
+
+// Content is what belongs to a wiki without a foreign key to it.
+const indexes = await rowsOf(
+  server.db,
+  sql`
+    select tablename as table, indexname as name, indexdef as definition from pg_indexes
+    join pg_attribute on attrelid = tablename::regclass and attname = 'wiki_id'
+    where schemaname = current_schema()
+      and not exists (select from pg_constraint where conrelid = attrelid and contype = 'f')`,
+);
+const contentTables = new Set(indexes.map(({ table }) => table));
+
+/** The lookup of a node's wiki, and the word indexes, whose every word starts with its wiki's key. */
+const WITHOUT_WIKI_ID = [
+  "nodes_by_id",
+  "search_nodes_sample",
+  "search_nodes_titles",
+  "search_nodes_words",
+  "search_words_stems",
+];
+
+test("every key and index of content starts with wiki_id", () => {
+  expect([...contentTables]).toEqual(expect.arrayContaining(["nodes", "changes", "search_words"]));
+  const others = indexes.filter(({ definition }) => !/btree \(wiki_id\b/.test(definition));
+  expect(others.map(({ name }) => name).sort()).toEqual(WITHOUT_WIKI_ID);
+  expect(others.filter(({ definition }) => definition.includes("UNIQUE"))).toEqual([]);
+});
+
+/** Takes a wiki through every kind of write and read. */
+async function workload() {
+  const wiki = await createTestWiki(server, { visibility: "public" });
+  const call = (endpoint, input) =>
+    wiki.owner.client.call(endpoint, { wiki_id: wiki.id, ...input });
+  const body_md = Array.from({ length: 1600 }, (_, at) => `# Heron ${at}\n\nWading birds`).join(
+    "\n",
+  );
+  const book = await wiki.add("Book", { body_md, split_headings: true });
+  const node_id = await wiki.add("Note", {
+    body_md: `Heron [[node:${book}]]\n\n# Part`,
+    split_headings: true,
+  });
+  const at = { node_id, expected_version: 1 };
+  const { change_id, revision } = await call(endpoints.applyChange, {
+    request_id: "once",
+    run_key: "import",
+    operations: [
+      { op: "append", node_id, text: `One [[node:${shortId(book)}]]` },
+      { op: "append", node_id, text: "Two" },
+      { op: "move", ...at, parent_id: book },
+      { op: "delete", ...at, recursive: true },
+      { op: "restore", ...at, version: 3 },
+    ],
+  });
+  for (let count = 0; count < 22; count += 1) await wiki.add("Crowd", { after_id: book });
+  await call(endpoints.undo, { change_ids: [change_id], revision });
+  const deleted = await wiki.change({
+    op: "delete",
+    node_id: book,
+    expected_version: 1,
+    recursive: true,
+  });
+  await call(endpoints.listDeleted);
+  await call(endpoints.undo, { change_ids: [deleted.change_id] });
+
+  const { runs } = await call(endpoints.listRuns, { actor_kind: "user" });
+  await call(endpoints.undo, { run_id: runs[0].id, dry_run: true });
+  for (const query of [{}, { run_id: runs[0].id }, { actor_kind: "user" }])
+    await call(endpoints.listChanges, query);
+  await call(endpoints.listChangeVersions, { change_id });
+  for (const name of [
+    "locateNode",
+    "readNode",
+    "readPage",
+    "readOutline",
+    "listBacklinks",
+    "listVersions",
+    "readVersion",
+  ]) {
+    await call(endpoints[name], { node_id, version: 1 });
+  }
+  for (const under_id of [undefined, node_id, book])
+    await call(endpoints.search, { q: "heron wadding", under_id });
+  await call(endpoints.exportWiki);
+  await fetch(`${server.url}/w/${wiki.wiki.slug}/sitemap.xml`);
+  await server.db.updateTable("wikis").set({ derived_version: 0 }).execute();
+  await rebuildStaleWikis(server.db, pino({ level: "silent" }));
+  await call(endpoints.deleteWiki, { slug: wiki.wiki.slug });
+}
+
+const statements = new Map(
+  (await statementsDuring(workload))
+    .filter(({ values }) => values?.length > 0)
+    .map(({ text, values }) => [text, values.length]),
+);
+
+function scansIn(plan) {
+  const isScan = plan["Node Type"].endsWith("Scan") && contentTables.has(plan["Relation Name"]);
+  return [...(isScan ? [plan] : []), ...(plan.Plans ?? []).flatMap(scansIn)];
+}
+
+/** The scans of content in the plan that a prepared statement gets. */
+function scansOf(db, text, parameterCount) {
+  const nulls = Array.from({ length: parameterCount }, () => "null").join();
+  return db.transaction().execute(async (trx) => {
+    await sql.raw(`prepare probe as ${text}`).execute(trx);
+    const [row] = await rowsOf(trx, sql.raw(`explain (format json) execute probe(${nulls})`));
+    await sql`deallocate probe`.execute(trx);
+    return scansIn(row["QUERY PLAN"][0].Plan);
+  });
+}
+
+const NAMES_WIKI = /\bwiki_id = /;
+const NARROWS =
+  /\((?:id|parent_id|node_id|source_node_id|target_node_id|revision|run_id|lower_title|word) = /;
+
+function faultOf(scan) {
+  const lookup = scan["Index Cond"] ?? scan["Recheck Cond"] ?? scan["TID Cond"] ?? "";
+  const filter = scan.Filter ?? "";
+  if (lookup.includes("uuid_send(id)")) return undefined;
+  if (/@@|&&|ctid/.test(lookup)) return NAMES_WIKI.test(filter) ? undefined : "names no wiki";
+  if (!NAMES_WIKI.test(lookup)) return "has no wiki_id in its lookup";
+  const isByKey = /\bid = |request_id = /.test(lookup.replace(/\w+\.id\b/g, ""));
+  return !isByKey && NARROWS.test(filter) ? "filters what an index should find" : undefined;
+}
+
+// A plan is kept while its tables grow, so it must be right whatever Postgres knew of them.
+test.each([
+  ["nothing", undefined],
+  ["empty tables", 0],
+  ["one new wiki", 1],
+  ["many new wikis", 30],
+])("every lookup of content starts with wiki_id, planned on statistics of %s", async (_, wikis) => {
+  const fresh = await startTestServer();
+  onTestFinished(() => fresh.close());
+  if (wikis !== undefined) {
+    const owner = await signUpPerson(fresh);
+    for (let count = 0; count < wikis; count += 1) await createTestWiki(fresh, {}, owner);
+    await sql`analyze`.execute(fresh.db);
+  }
+  const scanned = new Set();
+  const faults = [];
+  for (const [text, parameterCount] of statements) {
+    for (const scan of await scansOf(fresh.db, text, parameterCount)) {
+      scanned.add(scan["Relation Name"]);
+      const fault = faultOf(scan);
+      const where = `${scan["Index Name"] ?? scan["Relation Name"]} [${scan["Index Cond"]}] [${scan.Filter}] ${fault}`;
+      if (fault) faults.push(`${where}, in: ${text.replace(/\s+/g, " ").slice(0, 70)}`);
+    }
+  }
+  expect(faults).toEqual([]);
+  expect(scanned).toEqual(contentTables);
+});
