@@ -49,7 +49,7 @@ export function connectDatabase(
       createDriver: () => new PreparingDriver({ url, pool, sessionSettings, hasRoom }),
       createAdapter: () => new PostgresAdapter(),
       createQueryCompiler: () => new PostgresQueryCompiler(),
-      createIntrospector: (db) => new PostgresIntrospector(db),
+      createIntrospector: (own) => new PostgresIntrospector(own),
     },
   });
   roomByPool.set(db, hasRoom);
