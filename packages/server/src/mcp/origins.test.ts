@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { postMcp } from "../testing/post-mcp";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki } from "../testing/test-wiki";
 
@@ -6,15 +7,7 @@ const server = await serverForFile();
 const { token } = await (await createTestWiki(server)).createToken();
 
 function ping(headers) {
-  return fetch(`${server.url}/mcp`, {
-    method: "POST",
-    headers: {
-      "Content-Type": "application/json",
-      Accept: "application/json, text/event-stream",
-      ...headers,
-    },
-    body: JSON.stringify({ jsonrpc: "2.0", id: 1, method: "ping" }),
-  });
+  return postMcp(server.url, headers, { method: "ping" });
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { postMcp } from "../testing/post-mcp";
 import { serverForFile } from "../testing/server-for-file";
 import { createTestWiki } from "../testing/test-wiki";
 
@@ -41,21 +42,11 @@ describe.each(["😀", "\u0001"])("a wiki written in %j", async (sign) => {
 
   describe.each(CLIENTS)("read by $client", ({ client, mostBytes }) => {
     async function call(name, input) {
-      const response = await fetch(`${server.url}/mcp`, {
-        method: "POST",
-        headers: {
-          Authorization: `Bearer ${token}`,
-          "User-Agent": client,
-          "Content-Type": "application/json",
-          Accept: "application/json, text/event-stream",
-        },
-        body: JSON.stringify({
-          jsonrpc: "2.0",
-          id: 1,
-          method: "tools/call",
-          params: { name, arguments: input },
-        }),
-      });
+      const response = await postMcp(
+        server.url,
+        { Authorization: `Bearer ${token}`, "User-Agent": client },
+        { method: "tools/call", params: { name, arguments: input } },
+      );
       const [{ text }] = (await response.json()).result.content;
       expect(Buffer.byteLength(JSON.stringify(text))).toBeLessThan(mostBytes);
       expect(text.split("\n").length).toBeLessThan(MOST_LINES);
