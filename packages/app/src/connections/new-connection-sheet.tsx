@@ -49,6 +49,7 @@ export function NewConnectionSheet({ onCreated, onClose }: Props): ReactNode {
     <FormSheet
       title={t("new")}
       submitLabel={t("create")}
+      edited={form.formState.isDirty}
       pending={creation.pending}
       onSubmit={submit}
       onClose={onClose}
