@@ -17,7 +17,7 @@ const REQUIRE_SHIM = `import { createRequire as createBundleRequire } from "node
 const require = createBundleRequire(import.meta.url);`;
 
 /**
- * Bundles the command line and the server, libraries included, into one file.
+ * Bundles the command line and the server, libraries included, into one file, and the worker into another.
  * @returns {Promise<void>}
  */
 export function ensureCommand() {
@@ -27,9 +27,12 @@ export function ensureCommand() {
     const { build } = await import("esbuild");
     const { metafile } = await build({
       absWorkingDir: ROOT,
-      entryPoints: ["packages/cli/src/main.ts"],
-      outfile: COMMAND_FILE,
+      entryPoints: { aiwiki: "packages/cli/src/main.ts", worker: "packages/server/src/worker.ts" },
+      outdir: path.dirname(COMMAND_FILE),
+      outExtension: { ".js": ".mjs" },
       bundle: true,
+      // It starts its threads from a file of its own package.
+      external: ["piscina"],
       platform: "node",
       format: "esm",
       target: "node20.19",

@@ -30,11 +30,15 @@ async function doMainJob(launch) {
   const draft = firstNode(await write("add_node", { title: "Heron", body_md: "Tall." }));
   const heron = firstNode(await write("rewrite_node", { ...draft, body_md: "Wades in marshes." }));
   await write("move_node", { ...heron, parent_id: birds.node_id });
+  // Long enough for a worker thread.
+  const body_md = `${"Notes on waders. ".repeat(3000)}\n\n# Egret\n\nWhite.`;
+  await write("add_node", { title: "Waders", body_md, split_headings: true });
   expect(await server.stop()).toMatchObject({ status: 0 });
 
   const restarted = await serve(launch);
   const read = await connectAgent(restarted, token);
   expect(await read("search", { query: "marsh" })).toContain("Heron");
+  expect(await read("search", { query: "white" })).toContain("Egret");
   expect(await read("read_outline", { node_id: birds.node_id })).toContain("Heron");
   await expectWebApp(restarted.url);
   await restarted.stop();

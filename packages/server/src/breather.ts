@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-const TURN_MS = 10;
+const TURN_MS = 4;
 
 /** Await the result between the steps of a long computation, and other requests get their turn. */
 export function createBreather(): () => Promise<void> | undefined {

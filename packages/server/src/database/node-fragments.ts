@@ -21,6 +21,11 @@ export function nodeWithId(wikiId: string, given: string): RawBuilder<unknown> {
   return sql`(select * from nodes where wiki_id = ${wikiId} and id between ${low} and ${high} order by id limit 1)`;
 }
 
+/** Written so that Postgres cannot choose the primary key, and read the whole wiki through it. */
+export function inWiki(wikiId: string): RawBuilder<boolean> {
+  return sql`(wiki_id = ${wikiId}) is true`;
+}
+
 /** Joins the node that a column names. `offset 0` keeps it a lookup per row, whatever the statistics. */
 export function nodeAt(wikiId: string, id: Column): RawBuilder<unknown> {
   return sql`lateral (select * from nodes where wiki_id = ${wikiId} and id = ${sql.raw(id)} offset 0)`;

@@ -80,17 +80,10 @@ async function workload() {
   for (const query of [{}, { run_id: runs[0].id }, { actor_kind: "user" }])
     await call(endpoints.listChanges, query);
   await call(endpoints.listChangeVersions, { change_id });
-  for (const name of [
-    "locateNode",
-    "readNode",
-    "readPage",
-    "readOutline",
-    "listBacklinks",
-    "listVersions",
-    "readVersion",
-  ]) {
-    await call(endpoints[name], { node_id, version: 1 });
-  }
+  await wiki.owner.client.call(endpoints.locateNode, { node_id });
+  for (const name of ["readNode", "readPage", "readOutline", "listBacklinks", "listVersions"])
+    await call(endpoints[name], { node_id });
+  await call(endpoints.readVersion, { node_id, version: 1 });
   for (const under_id of [undefined, node_id, book])
     await call(endpoints.search, { q: "heron wadding", under_id });
   await call(endpoints.exportWiki);

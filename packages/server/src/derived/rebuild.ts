@@ -20,7 +20,7 @@ async function rebuildWiki(trx: Database, wikiId: string): Promise<void> {
     const nodes = await readNodesAfter(trx, wikiId, after);
     const linking: LinkingNode[] = [];
     for (const { id, body_md } of nodes) {
-      linking.push({ id, links: linksIn(body_md) });
+      linking.push({ id, links: await linksIn(body_md) });
       await breathe();
     }
     await sql`with ${replaceLinks(wikiId, linking)} select`.execute(trx);

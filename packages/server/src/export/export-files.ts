@@ -36,7 +36,7 @@ export async function* exportFiles(db: Database, wikiId: string): AsyncGenerator
     for (const [index, node] of batch.entries()) {
       const body = texts[index]?.body_md;
       if (body === undefined) throw wikiNotFound();
-      files.push({ path: `${node.path}.md`, content: fileContent(node, body, nodes) });
+      files.push({ path: `${node.path}.md`, content: await fileContent(node, body, nodes) });
       await breathe();
     }
     yield files;

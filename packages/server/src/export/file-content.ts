@@ -1,6 +1,6 @@
 import { posix } from "node:path";
 import { EXCLAMATION_MARK, writeFileLink } from "@aiwiki/protocol/markdown/file-links";
-import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
+import { findLinksJob } from "../links/stored-links";
 import type { PlacedNode } from "./file-tree";
 
 /** A JSON string is a YAML one, but for the few characters that YAML does not allow as they are. */
@@ -12,14 +12,14 @@ function yamlString(text: string): string {
 }
 
 /** A link to a node that is not in the export stays as it is. */
-function withFileLinks(
+async function withFileLinks(
   body: string,
   from: PlacedNode,
   nodes: ReadonlyMap<string, PlacedNode>,
-): string {
+): Promise<string> {
   let written = "";
   let offset = 0;
-  for (const link of findNodeLinks(body)) {
+  for (const link of await findLinksJob(body)) {
     const target = nodes.get(link.target);
     if (!target) continue;
     const path = posix.relative(posix.dirname(`/${from.path}`), `/${target.path}.md`);
@@ -34,11 +34,11 @@ function withFileLinks(
   return written + body.slice(offset);
 }
 
-export function fileContent(
+export async function fileContent(
   node: PlacedNode,
   body: string,
   nodes: ReadonlyMap<string, PlacedNode>,
-): string {
+): Promise<string> {
   const frontMatter = `---\nid: ${node.id}\ntitle: ${yamlString(node.title)}\norder: ${node.order}\n---\n`;
-  return body === "" ? frontMatter : `${frontMatter}\n${withFileLinks(body, node, nodes)}\n`;
+  return body === "" ? frontMatter : `${frontMatter}\n${await withFileLinks(body, node, nodes)}\n`;
 }

@@ -75,7 +75,8 @@ test("cursors reach every change, version and deleted subtree once", async () =>
   ).toEqual(titles);
   expect(
     (await allPages(endpoints.listChanges, {}, "changes")).map(({ revision }) => revision),
-  ).toEqual(Array.from({ length: 58 }, (_, index) => 58 - index));
+    // Revision 2 made the agent's connection, and is no change.
+  ).toEqual([...Array.from({ length: 57 }, (_, index) => 59 - index), 1]);
   expect(
     (await allPages(endpoints.listDeleted, {}, "nodes")).map(({ title }) => title).sort(),
   ).toEqual(titles.slice(0, 120).sort());
@@ -94,10 +95,10 @@ test("an operation that changes nothing makes no version and no revision", async
   );
   expect(result).toMatchObject({
     change_id: null,
-    revision: 2,
+    revision: 3,
     nodes: Array.from({ length: 3 }, () => ({ version: 1, changed: false })),
   });
-  expect((await call(endpoints.readWiki)).revision).toBe(2);
+  expect((await call(endpoints.readWiki)).revision).toBe(3);
 });
 
 test("a move shows its old and new path, and restoring it puts the node back unless that makes a cycle", async () => {

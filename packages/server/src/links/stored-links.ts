@@ -1,6 +1,9 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
+import { mayHoldNodeLinks } from "@aiwiki/protocol/markdown/node-link-rules";
 import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
 import { type RawBuilder, sql } from "kysely";
+import { inWiki } from "../database/node-fragments";
+import { defineJob } from "../workers/jobs";
 
 export interface LinkingNode {
   id: string;
@@ -13,8 +16,12 @@ export function storedTargets(targets: readonly string[]): string[] {
   return [...new Set(targets)].filter(isUuid);
 }
 
-export function linksIn(body: string): string[] {
-  return storedTargets(findNodeLinks(body).map(({ target }) => target));
+export const findLinksJob = defineJob("find links", findNodeLinks, (body) =>
+  mayHoldNodeLinks(body) ? body.length : 0,
+);
+
+export async function linksIn(body: string): Promise<string[]> {
+  return storedTargets((await findLinksJob(body)).map(({ target }) => target));
 }
 
 /** Parts of a `with` that make these the nodes' only links, and leave alone those that stay. */
@@ -24,7 +31,10 @@ export function replaceLinks(wikiId: string, nodes: readonly LinkingNode[]): Raw
   return sql`
     link as (select * from unnest(${sources}::uuid[], ${targets}::uuid[]) as pair (source_id, target_id)),
     unlinked as (
-      delete from links where wiki_id = ${wikiId} and source_node_id = any(${nodes.map(({ id }) => id)}::uuid[])
-        and (source_node_id, target_node_id) not in (select * from link)),
+      delete from links where ${inWiki(wikiId)} and ctid = any(array(
+        select old.ctid from unnest(${nodes.map(({ id }) => id)}::uuid[]) as source (id), lateral (
+          select ctid, source_node_id, target_node_id from links
+          where wiki_id = ${wikiId} and source_node_id = source.id order by target_node_id offset 0) old
+        where (source_node_id, target_node_id) not in (select * from link)))),
     linked as (insert into links select ${wikiId}, source_id, target_id from link on conflict do nothing)`;
 }

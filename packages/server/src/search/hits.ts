@@ -5,6 +5,7 @@ import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
 import { nodeAt, pathTo } from "../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
+import { defineJob } from "../workers/jobs";
 import { bodyText } from "./body-text";
 import { marksIn } from "./marks";
 import type { Candidate } from "./ranking";
@@ -12,6 +13,13 @@ import { snippetOf } from "./snippet";
 import type { Term } from "./terms";
 
 type HitRow = Pick<SearchHit, "id" | "title" | "version" | "path"> & { body_md: string };
+
+const snippetJob = defineJob(
+  "cut a snippet",
+  (body: string, linkTitles: ReadonlyMap<string, string>, terms: readonly Term[], length: number) =>
+    snippetOf(bodyText(body, linkTitles), terms, length),
+  (body) => body.length,
+);
 
 /** The ranked nodes as results, leaving out any that were deleted since they were ranked. */
 export async function readHits(
@@ -37,13 +45,12 @@ export async function readHits(
     const row = rows.find((each) => each.id === id);
     if (!row) continue;
     const { body_md, ...node } = row;
-    const text = bodyText(body_md, linkTitles);
     hits.push({
       ...node,
       match: in_title ? "title" : "body",
       partial: !is_whole,
       title_ranges: rangesOf(marksIn(node.title, terms)),
-      snippet: snippetOf(text, terms, snippetLength),
+      snippet: await snippetJob(body_md, linkTitles, terms, snippetLength),
     });
     await breathe();
   }

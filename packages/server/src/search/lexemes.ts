@@ -1,16 +1,9 @@
-import { type RawBuilder, sql } from "kysely";
-
 /**
  * Every lexeme starts with its wiki's key, so that a search reads that wiki's part of the index
  * and no other. Two wikis can share a key: `inWiki` is what keeps them apart.
  */
 export function wikiKey(wikiId: string): string {
   return wikiId.slice(0, 4).toLowerCase();
-}
-
-/** Written so that Postgres cannot choose the primary key, and read the whole wiki through it. */
-export function inWiki(wikiId: string): RawBuilder<boolean> {
-  return sql`(wiki_id = ${wikiId}) is true`;
 }
 
 /** A word for a tsvector or tsquery. No word holds a quote or a backslash. */

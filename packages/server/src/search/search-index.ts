@@ -1,17 +1,8 @@
-import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
-import { createBreather } from "../breather";
 import type { Database } from "../database/connect";
-import { bodyText } from "./body-text";
-import { inWiki, wikiKey } from "./lexemes";
-import { vectorsOf } from "./vectors";
-import { isVocabulary } from "./vocabulary";
-
-interface IndexedNode {
-  id: string;
-  title: string;
-  body_md: string;
-}
+import { inWiki } from "../database/node-fragments";
+import { type IndexedNode, indexRowsJob } from "./index-rows";
+import { wikiKey } from "./lexemes";
 
 /** Adds the nodes to the index, or replaces what it holds for them. Hold the wiki's lock. */
 export async function indexNodes(
@@ -21,32 +12,11 @@ export async function indexNodes(
 ): Promise<void> {
   if (nodes.length === 0) return;
   const key = wikiKey(wikiId);
-  const breathe = createBreather();
-  const seen = new Set<string>();
-  const rows: string[] = [];
-  let length = 0;
-  for (const node of new Map(nodes.map((each) => [each.id, each])).values()) {
-    const title = wordsOf(node.title);
-    const body = wordsOf(bodyText(node.body_md));
-    await breathe();
-    const vectors = vectorsOf(key, title, body);
-    for (const word of vectors.words) seen.add(word);
-    length += title.length + body.length;
-    const row = {
-      node_id: node.id,
-      length: title.length + body.length,
-      title_length: title.length,
-      title_key: titleKey(title),
-      title_words: vectors.title,
-      words: vectors.whole,
-      later_words: vectors.later,
-    };
-    rows.push(JSON.stringify(row));
-  }
-  const words = [...seen].filter(isVocabulary).join(" ");
+  const latest = new Map(nodes.map((node) => [node.id, node]));
+  const { rows, words, length } = await indexRowsJob(key, [...latest.values()]);
   await sql`
     with given as (
-      select * from json_to_recordset(${`[${rows.join(",")}]`}) as given (
+      select * from json_to_recordset(${rows}) as given (
         node_id uuid, length integer, title_length integer, title_key text,
         title_words tsvector, words tsvector, later_words tsvector[])
     ), replaced as (

@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { allOf, inWiki, lexeme, wikiKey } from "./lexemes";
+import { inWiki } from "../database/node-fragments";
+import { allOf, lexeme, wikiKey } from "./lexemes";
 import { holdsPhrases, inOrder, type Phrase } from "./phrases";
 import { BM25, type Candidate, IN_ORDER_WEIGHT } from "./ranking";
 import { bestInScope, type Scope } from "./scope";

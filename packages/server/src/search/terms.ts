@@ -1,7 +1,8 @@
 import { isUnspaced } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { anyOf, inWiki, lexeme, wikiKey } from "./lexemes";
+import { inWiki } from "../database/node-fragments";
+import { anyOf, lexeme, wikiKey } from "./lexemes";
 import type { QueryWord } from "./query";
 import { findRelatives } from "./vocabulary";
 

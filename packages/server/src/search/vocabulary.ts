@@ -1,7 +1,8 @@
 import { isUnspaced } from "@aiwiki/protocol/matching/words";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../database/connect";
-import { inWiki, wikiKey } from "./lexemes";
+import { inWiki } from "../database/node-fragments";
+import { wikiKey } from "./lexemes";
 import { otherNumbersOf } from "./plurals";
 
 const MAX_RELATIVES = 40;

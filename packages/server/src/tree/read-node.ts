@@ -48,10 +48,13 @@ export async function resolveNodeId(db: Database, wikiId: string, nodeId: string
 
 /** The wiki that holds a node, whoever asks. The caller checks access to it. */
 export async function wikiOfNode(db: Database, nodeId: string): Promise<string | undefined> {
-  // The one lookup that knows no wiki. `uuid_send` ties it, and no other, to the index `nodes_by_id`.
+  // The one lookup that knows no wiki. `uuid_send` keeps all others from the index `nodes_by_id`, and
+  // ordering a range by it keeps this one from any other index.
   const [row] = await rowsOf(
     db,
-    sql<{ wiki_id: string }>`select wiki_id from nodes where uuid_send(id) = uuid_send(${nodeId})`,
+    sql<{ wiki_id: string }>`
+    select wiki_id from nodes where uuid_send(id) >= uuid_send(${nodeId}) and uuid_send(id) <= uuid_send(${nodeId})
+    order by uuid_send(id) limit 1`,
   );
   return row?.wiki_id;
 }

@@ -5,7 +5,8 @@ const STATEMENTS = [
   `alter table wikis add column derived_version integer not null default 0`,
   `update wikis set derived_version = 1 where id in (select wiki_id from search_totals)`,
 
-  `drop index nodes_siblings, nodes_sibling_titles, nodes_of_wiki, nodes_deleted_together, changes_of_run`,
+  `drop index nodes_siblings, nodes_sibling_titles, nodes_of_wiki, nodes_deleted_together, changes_of_run,
+    changes_of_wiki, node_versions_of_change`,
 
   // A generated column fills every row without leaving a dead copy of it.
   `alter table nodes
@@ -31,7 +32,9 @@ const INDEXES = [
   `create index nodes_sibling_titles on nodes (wiki_id, parent_id, lower_title)
     where parent_id is not null and deleted_at is null and lower_title <> ''`,
   `create index nodes_deleted_together on nodes (wiki_id, deleted_with) where deleted_with is not null`,
-  `create index changes_of_run on changes (wiki_id, run_id, revision)`,
+  `create index changes_of_run on changes (wiki_id, run_id, revision) where run_id is not null`,
+  `create unique index changes_of_wiki on changes (wiki_id, revision) where revision is not null`,
+  `create index node_versions_of_change on node_versions (wiki_id, revision, step) where revision is not null`,
 ];
 
 const TITLES_PER_BATCH = 5000;

@@ -1,7 +1,7 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
-import { ancestorIds } from "../../database/node-fragments";
+import { ancestorIds, childrenOf, inWiki, nodeAt } from "../../database/node-fragments";
 import { tooDeep } from "../../tree/refusals";
 import { subtreeHeight } from "../../tree/write/placement";
 import type { LockedWiki, Step } from "../../tree/write/step";
@@ -27,8 +27,8 @@ async function requireDepthFits({ db, wikiId }: LockedWiki, movedIds: string[]):
   const [tooLow] = await rowsOf(
     db,
     sql`
-    select from nodes n where wiki_id = ${wikiId} and id = any(${movedIds}::uuid[])
-      and json_array_length(${ancestorIds(wikiId, "n.parent_id")}) + ${subtreeHeight(wikiId)} > ${LIMITS.treeDepth} limit 1`,
+    select from unnest(${movedIds}::uuid[]) as moved (id), ${nodeAt(wikiId, "moved.id")} n
+    where json_array_length(${ancestorIds(wikiId, "n.parent_id")}) + ${subtreeHeight(wikiId)} > ${LIMITS.treeDepth} limit 1`,
   );
   if (tooLow) throw tooDeep();
 }
@@ -42,15 +42,18 @@ async function regroupLeftBehind(
   if (groups.size === 0) return;
   await sql`
     with recursive left_behind as (
-      select id, id as top_id, deleted_with from nodes n
-      where wiki_id = ${wikiId} and deleted_with = any(${[...groups]}::uuid[]) and deleted_with <> id
-        and deleted_with is distinct from (select deleted_with from nodes where wiki_id = ${wikiId} and id = n.parent_id)
+      select n.id, n.id as top_id, n.deleted_with, n.ctid as place
+      from unnest(${[...groups]}::uuid[]) as returned (id), lateral (
+        select ctid, * from nodes where wiki_id = ${wikiId} and deleted_with = returned.id offset 0) n
+      where n.deleted_with <> n.id
+        and n.deleted_with is distinct from (select deleted_with from ${nodeAt(wikiId, "n.parent_id")} parent)
       union all
-      select child.id, above.top_id, above.deleted_with from left_behind above, lateral (
-        select id from nodes
-        where wiki_id = ${wikiId} and parent_id = above.id and deleted_with = above.deleted_with offset 0) child)
+      select child.id, above.top_id, above.deleted_with,
+        (select ctid from nodes where wiki_id = ${wikiId} and id = child.id)
+      from left_behind above, ${childrenOf(wikiId, "above.id")} child
+      where child.deleted_with = above.deleted_with)
     update nodes set deleted_with = top_id from left_behind
-    where nodes.wiki_id = ${wikiId} and nodes.id = left_behind.id`.execute(db);
+    where ${inWiki(wikiId)} and nodes.ctid = left_behind.place`.execute(db);
 }
 
 /** Writes the reversals as one change. Gives its id, or null if there are none. */

@@ -1,4 +1,5 @@
 import type { Tables } from "../../database/tables";
+import { type Batches, itemsOf } from "../../workers/batches";
 
 export type PastStep = Pick<
   Tables["node_versions"],
@@ -32,6 +33,25 @@ export type NextStep = Pick<
   PastStep,
   "node_id" | "op" | "snapshot_parent_id" | "snapshot_deleted_with"
 >;
+
+/** The facts as they are read, with the steps since the revision of a preview. */
+export interface PackedFacts {
+  rootId: string;
+  chosen: number[];
+  previewed: number;
+  steps: Batches<PastStep>;
+  nextSteps: Batches<NextStep>;
+  nodes: Batches<KnownNode>;
+}
+
+export function unpackFacts(packed: PackedFacts): UndoFacts {
+  const steps = new Map<string, PastStep[]>();
+  for (const step of itemsOf(packed.steps)) {
+    if (!steps.get(step.node_id)?.push(step)) steps.set(step.node_id, [step]);
+  }
+  const nodes = new Map(itemsOf(packed.nodes).map((node) => [node.id, node]));
+  return { rootId: packed.rootId, chosen: new Set(packed.chosen), steps, nodes };
+}
 
 /** The facts as they were at an earlier revision, but for titles. They must know the nodes of `nextSteps`. */
 export function factsAt(

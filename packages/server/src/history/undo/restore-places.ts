@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
+import { childrenOf } from "../../database/node-fragments";
 import { savePositions } from "../../tree/write/positions";
 import type { LockedWiki, Step } from "../../tree/write/step";
 import type { Reversal } from "./plan";
@@ -12,8 +13,9 @@ function readSiblings({ db, wikiId }: LockedWiki, parentIds: string[]): Promise<
   return rowsOf(
     db,
     sql<SiblingRow>`
-    select id, parent_id, position from nodes
-    where wiki_id = ${wikiId} and parent_id = any(${parentIds}::uuid[]) order by parent_id, position`,
+    select child.id, child.parent_id, child.position
+    from unnest(${parentIds}::uuid[]) as parent (id), ${childrenOf(wikiId, "parent.id")} child
+    order by child.parent_id, child.position`,
   );
 }
 

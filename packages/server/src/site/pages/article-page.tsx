@@ -21,7 +21,7 @@ export function continuationQuery({ after, links }: Continuation): string {
   return links === undefined ? "" : `?links=${links}`;
 }
 
-interface Props {
+export interface ArticleProps {
   setting: Setting;
   origin: string;
   wiki: PublicWiki;
@@ -29,7 +29,7 @@ interface Props {
   from: Continuation;
 }
 
-export function ArticlePage({ setting, origin, wiki, page, from }: Props): ReactNode {
+export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps): ReactNode {
   const { node, next_cursor, link_titles } = page;
   const labels = LABELS[setting.language];
   const path = publicPagePath(wiki.slug, node);

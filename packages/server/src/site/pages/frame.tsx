@@ -24,8 +24,12 @@ interface FrameProps {
   children: ReactNode;
 }
 
+export function htmlOf(page: ReactNode): string {
+  return `<!doctype html>${renderToStaticMarkup(page)}`;
+}
+
 export function preparePage(page: ReactNode): Prepared {
-  return prepare("text/html", `<!doctype html>${renderToStaticMarkup(page)}`);
+  return prepare("text/html", htmlOf(page));
 }
 
 export function Frame({ setting, wiki, title, head, query, children }: FrameProps): ReactNode {

@@ -1,14 +1,10 @@
 import { isShortId, isUuid } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
-import {
-  findNodeLinks,
-  replaceNodeLinks,
-  retargetNodeLink,
-} from "@aiwiki/protocol/markdown/node-links";
+import { replaceNodeLinks, retargetNodeLink } from "@aiwiki/protocol/markdown/node-links";
 import { byteLength, fitsInBytes } from "@aiwiki/protocol/text";
 import { possibleTargets } from "../../links/link-targets";
-import { storedTargets } from "../../links/stored-links";
+import { findLinksJob, storedTargets } from "../../links/stored-links";
 import type { WorkingTree } from "./working-tree";
 
 export interface StoredBody {
@@ -37,7 +33,7 @@ export function fullTarget(tree: WorkingTree, target: string): string {
 /** A body as it is stored: in its links, @refs and known short ids are written out in full. */
 export async function toStoredBody(tree: WorkingTree, markdown: string): Promise<StoredBody> {
   requireBodyFits(markdown);
-  const found = findNodeLinks(markdown);
+  const found = await findLinksJob(markdown);
   await tree.load([], found.map(({ target }) => target).filter(isShortId));
   const targets = new Set<string>();
   const body_md = replaceNodeLinks(markdown, found, (link, source) => {

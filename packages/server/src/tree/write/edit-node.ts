@@ -1,5 +1,6 @@
 import type { OperationOf } from "@aiwiki/protocol/operations";
 import { possibleTargets } from "../../links/link-targets";
+import { defineJob } from "../../workers/jobs";
 import type { Effect } from "./effect";
 import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./body";
 import type { WorkingTree, WorkingNode } from "./working-tree";
@@ -8,6 +9,9 @@ import { appendText, endingOf, patchText, shortIdsIn } from "./text-edits";
 interface Appended extends StoredBody {
   ending: string;
 }
+
+const appendJob = defineJob("append", appendText, (body) => body.length);
+const endingJob = defineJob("find a body's ending", endingOf, (body) => body.length);
 
 async function storeText(
   tree: WorkingTree,
@@ -77,8 +81,12 @@ async function extendEnding(
 ): Promise<Appended | undefined> {
   // The end of a comment can hide any amount of the body.
   if (node.ending === undefined || text.includes("-->")) return undefined;
-  const before = endingOf(node.ending);
-  const { body_md: ending, targets } = await toEditedBody(tree, before, appendText(before, text));
+  const before = await endingJob(node.ending);
+  const { body_md: ending, targets } = await toEditedBody(
+    tree,
+    before,
+    await appendJob(before, text),
+  );
   if (!ending.startsWith(before)) return undefined;
   const body_md = node.body_md + ending.slice(before.length);
   requireBodyFits(body_md);
@@ -87,7 +95,7 @@ async function extendEnding(
 }
 
 async function extendWhole(tree: WorkingTree, node: WorkingNode, text: string): Promise<Appended> {
-  const body = await toEditedBody(tree, node.body_md, appendText(node.body_md, text));
+  const body = await toEditedBody(tree, node.body_md, await appendJob(node.body_md, text));
   return { ...body, ending: body.body_md };
 }
 

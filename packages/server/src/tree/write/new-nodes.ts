@@ -4,11 +4,31 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import { type DocumentSection, splitDocument } from "@aiwiki/protocol/markdown/sections";
 import type { Operation } from "@aiwiki/protocol/operations";
 import { createBreather } from "../../breather";
+import { defineJob } from "../../workers/jobs";
 import { type WorkingTree, drawNodeId } from "./working-tree";
 
 export interface NewNode extends DocumentSection {
   id: string;
 }
+
+function requireFewEnough(count: number): void {
+  if (count <= LIMITS.nodesAddedPerChange) return;
+  throw new WikiError(
+    "limit_exceeded",
+    `One change may add at most ${LIMITS.nodesAddedPerChange} nodes. Send these in several changes.`,
+  );
+}
+
+const splitJob = defineJob(
+  "split a document",
+  (title: string, document: string) => {
+    const sections = splitDocument(title, document, LIMITS.documentBlocks);
+    // Refused here, so that they are never copied to the main thread.
+    requireFewEnough(sections.length);
+    return sections;
+  },
+  (_title, document) => document.length,
+);
 
 /** The nodes that each operation adds, with ids that `settleIds` has yet to check. It needs no lock. */
 export async function planNewNodes(operations: readonly Operation[]): Promise<NewNode[][]> {
@@ -20,16 +40,11 @@ export async function planNewNodes(operations: readonly Operation[]): Promise<Ne
     if (operation.op === "add") {
       const { title, body_md: body = "" } = operation;
       sections = operation.split_headings
-        ? splitDocument(title, body, LIMITS.documentBlocks)
+        ? await splitJob(title, body)
         : [{ title, body, parent: null }];
     }
     count += sections.length;
-    if (count > LIMITS.nodesAddedPerChange) {
-      throw new WikiError(
-        "limit_exceeded",
-        `One change may add at most ${LIMITS.nodesAddedPerChange} nodes. Send these in several changes.`,
-      );
-    }
+    requireFewEnough(count);
     planned.push(sections.map((section) => ({ ...section, id: drawNodeId() })));
     await breathe();
   }

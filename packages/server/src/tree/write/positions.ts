@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { rowsOf } from "../../database/connect";
+import { inWiki } from "../../database/node-fragments";
 import type { LockedWiki } from "./step";
 import type { WorkingNode, WorkingTree } from "./working-tree";
 
@@ -70,7 +71,7 @@ export async function savePositions(
     update nodes set position = given.position
     from (select given.position, (select ctid from nodes where wiki_id = ${wikiId} and id = given.id) as place
       from json_to_recordset(${JSON.stringify(nodes)}) as given (id uuid, position bigint) offset 0) given
-    where (nodes.wiki_id = ${wikiId}) is true and nodes.ctid = given.place`.execute(db);
+    where ${inWiki(wikiId)} and nodes.ctid = given.place`.execute(db);
 }
 
 /**

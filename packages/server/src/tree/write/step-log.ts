@@ -24,7 +24,7 @@ async function readLinking(nodes: readonly PendingNode[]): Promise<LinkingNode[]
   const linking: LinkingNode[] = [];
   for (const { first, text, writesBody, links: known } of nodes) {
     if (!writesBody || !text) continue;
-    const links = known ?? linksIn(text.body_md);
+    const links = known ?? (await linksIn(text.body_md));
     if (first.op !== "create" || links.length > 0) linking.push({ id: first.id, links });
     await breathe();
   }

@@ -3,9 +3,9 @@ import { isShortId, isUuid, publicPagePath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { noSuchPage } from "../publishing/public-wiki";
 import { readPublicPage } from "../publishing/reading";
-import { ArticlePage, type Continuation, continuationQuery } from "./pages/article-page";
-import { preparePage } from "./pages/frame";
-import { type Prepared, redirect, send } from "./replies";
+import { articleHtmlJob } from "./pages/article-html";
+import { type Continuation, continuationQuery } from "./pages/article-page";
+import { type Prepared, prepare, redirect, send } from "./replies";
 import type { Visit } from "./visit";
 
 const UUID_LENGTH = 36;
@@ -29,7 +29,7 @@ async function renderArticle(visit: Visit, nodeId: string, from: Continuation): 
   const { wiki, origin, setting } = visit;
   const page = await readPublicPage(visit, nodeId, from);
   return {
-    ...preparePage(<ArticlePage {...{ setting, origin, wiki, page, from }} />),
+    ...prepare("text/html", await articleHtmlJob({ setting, origin, wiki, page, from })),
     path: publicPagePath(wiki.slug, page.node),
   };
 }
