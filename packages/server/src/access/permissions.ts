@@ -20,18 +20,25 @@ export interface Access {
   hungUp?: AbortSignal;
 }
 
-const EVERYONE: readonly Role[] = ["owner", "editor", "viewer"];
+/** A visitor is anyone at all, reading a public wiki. */
+type Standing = Pick<Access, "actor" | "role"> | { actor?: undefined; role: "visitor" };
+
+export type Reader = Standing & { wiki: { id: string } };
+
+const MEMBERS: readonly Role[] = ["owner", "editor", "viewer"];
 
 /** Who may do what. Every feature asks here. */
 const PERMISSIONS = {
-  read: { roles: EVERYONE, agents: true, what: "read this wiki" },
-  keep_queries: { roles: EVERYONE, agents: false, what: "keep recent queries" },
+  read: { roles: [...MEMBERS, "visitor"], agents: true, what: "read this wiki" },
+  read_history: { roles: MEMBERS, agents: true, what: "read this wiki's history" },
+  export: { roles: MEMBERS, agents: true, what: "export this wiki" },
+  keep_queries: { roles: MEMBERS, agents: false, what: "keep recent queries" },
   write: { roles: ["owner", "editor"], agents: true, what: "change this wiki" },
   restore: { roles: ["owner"], agents: false, what: "restore or undo" },
-  leave: { roles: EVERYONE, agents: false, what: "leave this wiki" },
-  disconnect: { roles: EVERYONE, agents: true, what: "give up a connection" },
+  leave: { roles: MEMBERS, agents: false, what: "leave this wiki" },
+  disconnect: { roles: MEMBERS, agents: true, what: "give up a connection" },
   manage: { roles: ["owner"], agents: false, what: "manage this wiki" },
-} satisfies Record<string, { roles: readonly Role[]; agents: boolean; what: string }>;
+} satisfies Record<string, { roles: readonly Standing["role"][]; agents: boolean; what: string }>;
 
 export type Action = keyof typeof PERMISSIONS;
 
@@ -40,18 +47,15 @@ export function changesAccess(action: Action): boolean {
   return action === "manage" || action === "leave" || action === "disconnect";
 }
 
-export function isAllowed(
-  { actor, role }: Pick<Access, "actor" | "role">,
-  action: Action,
-): boolean {
+export function isAllowed({ actor, role }: Standing, action: Action): boolean {
   const { roles, agents } = PERMISSIONS[action];
-  return (agents || actor.kind === "user") && roles.some((allowed) => allowed === role);
+  return (agents || actor?.kind !== "agent") && roles.some((allowed) => allowed === role);
 }
 
-export function requirePermission(access: Pick<Access, "actor" | "role">, action: Action): void {
+export function requirePermission(access: Standing, action: Action): void {
   if (isAllowed(access, action)) return;
   const { agents, what } = PERMISSIONS[action];
-  if (access.actor.kind === "user") {
+  if (access.actor?.kind !== "agent") {
     throw new WikiError("forbidden", `As ${access.role} you cannot ${what}. Ask an owner.`);
   }
   throw agents
@@ -63,4 +67,10 @@ export function requirePermission(access: Pick<Access, "actor" | "role">, action
         "forbidden",
         `An agent cannot ${what}. Ask the wiki's owner to do it in the app.`,
       );
+}
+
+/** A feature learns which wiki to read only by asking for permission. */
+export function permittedWikiId(reader: Reader, action: Action): string {
+  requirePermission(reader, action);
+  return reader.wiki.id;
 }

@@ -9,7 +9,7 @@ export const consentRoutes: Route[] = [
     requirePerson(caller);
     return toConsent(await readAuthorizationRequest(db, origin, input.request));
   }),
-  wikiRoute(endpoints.giveConsent, "manage", async ({ db, access, origin, input }) => {
+  wikiRoute(endpoints.giveConsent, async ({ db, access, origin, input }) => {
     const request = await readAuthorizationRequest(db, origin, input.request);
     return { redirect_url: await approveRequest(db, access, request, input.scope) };
   }),

@@ -12,8 +12,8 @@ async function* asJson(first: ExportedFile[], rest: Batches): AsyncGenerator<str
 }
 
 export const exportRoutes: Route[] = [
-  wikiRoute(endpoints.exportWiki, "read", async ({ db, wikiId, response }) => {
-    const batches = exportFiles(db, wikiId);
+  wikiRoute(endpoints.exportWiki, async ({ db, access, response }) => {
+    const batches = exportFiles(db, access);
     // Until the first batch is read, a failure can still be answered as an error.
     const { value: first = [] } = await batches.next();
     response.type("json");

@@ -6,23 +6,21 @@ import { listVersions, readVersion } from "../history/versions";
 import { type Route, wikiRoute } from "./route";
 
 export const historyRoutes: Route[] = [
-  wikiRoute(endpoints.listVersions, "read", ({ db, wikiId, input }) =>
-    listVersions(db, wikiId, input.node_id, input),
+  wikiRoute(endpoints.listVersions, ({ db, access, input }) =>
+    listVersions(db, access, input.node_id, input),
   ),
-  wikiRoute(endpoints.readVersion, "read", ({ db, wikiId, input }) =>
-    readVersion(db, wikiId, input.node_id, input.version),
+  wikiRoute(endpoints.readVersion, ({ db, access, input }) =>
+    readVersion(db, access, input.node_id, input.version),
   ),
-  wikiRoute(endpoints.listChanges, "read", ({ db, wikiId, input }) =>
-    listChanges(db, wikiId, input),
+  wikiRoute(endpoints.listChanges, ({ db, access, input }) => listChanges(db, access, input)),
+  wikiRoute(endpoints.listChangeVersions, ({ db, access, input }) =>
+    listChangeVersions(db, access, input.change_id, input.cursor),
   ),
-  wikiRoute(endpoints.listChangeVersions, "read", ({ db, wikiId, input }) =>
-    listChangeVersions(db, wikiId, input.change_id, input.cursor),
+  wikiRoute(endpoints.listRuns, ({ db, access, input }) => listRuns(db, access, input)),
+  wikiRoute(endpoints.listDeleted, ({ db, access, input }) =>
+    listDeleted(db, access, input.cursor),
   ),
-  wikiRoute(endpoints.listRuns, "read", ({ db, wikiId, input }) => listRuns(db, wikiId, input)),
-  wikiRoute(endpoints.listDeleted, "read", ({ db, wikiId, input }) =>
-    listDeleted(db, wikiId, input.cursor),
-  ),
-  wikiRoute(endpoints.undo, "restore", ({ db, access, input: { wiki_id: _wikiId, ...request } }) =>
+  wikiRoute(endpoints.undo, ({ db, access, input: { wiki_id: _wikiId, ...request } }) =>
     undoChanges(db, access, request),
   ),
 ];

@@ -4,7 +4,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import type { Request, Response } from "express";
 import type { z } from "zod";
 import { authenticate, type Caller, wikiNotFound } from "../access/authenticate";
-import { type Access, type Action, requirePermission } from "../access/permissions";
+import type { Access } from "../access/permissions";
 import type { Database } from "../database/connect";
 import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { readJsonBody, readSmallJsonBody } from "../http/json-body";
@@ -94,25 +94,23 @@ export function callerRoute<Input extends z.ZodObject, Output extends z.ZodType>
   );
 }
 
-/** A route under a wiki, for those who may do `action` in it. To outsiders the wiki does not exist. */
+/** A route under a wiki, for its members and agents. To outsiders the wiki does not exist. */
 export function wikiRoute<Input extends z.ZodObject, Output extends z.ZodType>(
   endpoint: Endpoint<Input, Output>,
-  action: Action,
-  handle: Handler<Input, Output, { access: Access; wikiId: string }>,
+  handle: Handler<Input, Output, { access: Access }>,
 ): Route {
   async function admit(
     db: Database,
     request: Request,
     response: Response,
-  ): Promise<{ access: Access; wikiId: string }> {
+  ): Promise<{ access: Access }> {
     const { access } = await authenticate(
       db,
       bearerToken(request),
       String(request.params["wiki_id"]),
     );
     if (!access) throw wikiNotFound();
-    requirePermission(access, action);
-    return { access: { ...access, hungUp: hangUpSignal(response) }, wikiId: access.wiki.id };
+    return { access: { ...access, hungUp: hangUpSignal(response) } };
   }
   return defineRoute(endpoint, admit, readJsonBody, handle);
 }

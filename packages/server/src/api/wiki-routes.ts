@@ -19,34 +19,34 @@ export const wikiRoutes: Route[] = [
   callerRoute(endpoints.createWiki, async ({ db, caller, input, origin }) =>
     toWiki(await createWiki(db, requirePerson(caller), input), origin),
   ),
-  wikiRoute(endpoints.readWiki, "read", async ({ access, origin }) => toWiki(access, origin)),
-  wikiRoute(endpoints.updateWiki, "manage", async ({ db, access, input, origin }) =>
+  wikiRoute(endpoints.readWiki, async ({ access, origin }) => toWiki(access, origin)),
+  wikiRoute(endpoints.updateWiki, async ({ db, access, input, origin }) =>
     toWiki(await updateWiki(db, access, input), origin),
   ),
-  wikiRoute(endpoints.deleteWiki, "manage", async ({ db, access, input }) => {
+  wikiRoute(endpoints.deleteWiki, async ({ db, access, input }) => {
     await deleteWiki(db, access, input.slug);
     return {};
   }),
 
-  wikiRoute(endpoints.listMembers, "manage", async ({ db, access }) => ({
+  wikiRoute(endpoints.listMembers, async ({ db, access }) => ({
     members: await listMembers(db, access),
   })),
-  wikiRoute(endpoints.addMember, "manage", ({ db, access, input }) => addMember(db, access, input)),
-  wikiRoute(endpoints.updateMember, "manage", ({ db, access, input }) =>
+  wikiRoute(endpoints.addMember, ({ db, access, input }) => addMember(db, access, input)),
+  wikiRoute(endpoints.updateMember, ({ db, access, input }) =>
     setMemberRole(db, access, input.user_id, input.role),
   ),
-  wikiRoute(endpoints.removeMember, "leave", async ({ db, access, input }) => {
+  wikiRoute(endpoints.removeMember, async ({ db, access, input }) => {
     await removeMember(db, access, input.user_id);
     return {};
   }),
 
-  wikiRoute(endpoints.listConnections, "manage", async ({ db, access }) => ({
+  wikiRoute(endpoints.listConnections, async ({ db, access }) => ({
     connections: await listConnections(db, access),
   })),
-  wikiRoute(endpoints.createConnection, "manage", ({ db, access, input, request }) =>
+  wikiRoute(endpoints.createConnection, ({ db, access, input, request }) =>
     createConnection(db, access, input, bearerToken(request) ?? ""),
   ),
-  wikiRoute(endpoints.revokeConnection, "manage", async ({ db, access, input }) => {
+  wikiRoute(endpoints.revokeConnection, async ({ db, access, input }) => {
     await revokeConnection(db, access, input.connection_id);
     return {};
   }),

@@ -7,7 +7,7 @@ import { deriveSecret, hashToken } from "../access/tokens";
 import { type Database, rowsOf } from "../database/connect";
 import { once, type Repeatable } from "../tree/write/once";
 import type { LockedWiki } from "../tree/write/step";
-import { withLockedWiki } from "../tree/write/wiki-lock";
+import { withLockedWiki, type Writer } from "../tree/write/wiki-lock";
 
 function readConnections(db: Database, wikiId: string, onlyId?: string): Promise<Connection[]> {
   return rowsOf(
@@ -100,7 +100,7 @@ export function revokeConnection(db: Database, access: Access, id: string): Prom
 
 /** Ends a connection on its own agent's word, or because its secrets have leaked. */
 export async function disconnect(db: Database, wikiId: string, id: string): Promise<void> {
-  const agent = { actor: { kind: "agent" as const, id }, wiki: { id: wikiId } };
+  const agent: Writer = { actor: { kind: "agent", id }, role: "viewer", wiki: { id: wikiId } };
   try {
     await withLockedWiki(db, agent, "disconnect", (wiki) => revokeWhere(wiki, "id", id));
   } catch (error) {

@@ -117,7 +117,7 @@ function scansOf(db, text, parameterCount) {
 
 const NAMES_WIKI = /\bwiki_id = /;
 const NARROWS =
-  /\((?:id|parent_id|node_id|source_node_id|target_node_id|revision|run_id|lower_title|word) = /;
+  /\((?:id|parent_id|node_id|source_node_id|target_node_id|revision|run_id|run_key|actor_id|lower_title|word) = /;
 
 function faultOf(scan) {
   const lookup = scan["Index Cond"] ?? scan["Recheck Cond"] ?? scan["TID Cond"] ?? "";

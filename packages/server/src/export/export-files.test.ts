@@ -121,7 +121,7 @@ test("edits that land during an export do not show in it", async () => {
     })),
   );
   const before = await filesOf(wiki);
-  const batches = exportFiles(server.db, wiki.id);
+  const batches = exportFiles(server.db, { role: "owner", wiki });
   const files = (await batches.next()).value;
   expect(files.length).toBeLessThan(298);
 

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { wikiNotFound } from "../access/authenticate";
 import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
@@ -17,7 +18,8 @@ const FILES_PER_BATCH = 200;
  * A wiki's files, in batches, as it stood at one moment. One statement fixes the tree and each
  * node's version, so no transaction stays open while a slow client downloads.
  */
-export async function* exportFiles(db: Database, wikiId: string): AsyncGenerator<ExportedFile[]> {
+export async function* exportFiles(db: Database, reader: Reader): AsyncGenerator<ExportedFile[]> {
+  const wikiId = permittedWikiId(reader, "export");
   const nodes = await placeNodes(
     await rowsOf(
       db,

@@ -6,7 +6,7 @@ import { hashToken, newSecret } from "../access/tokens";
 import { addConnection, disconnect } from "../connections/connections";
 import { type Database, rowsOf } from "../database/connect";
 import type { Tables } from "../database/tables";
-import { withLockedWiki } from "../tree/write/wiki-lock";
+import { withLockedWiki, type Writer } from "../tree/write/wiki-lock";
 import { answerUrl, type AuthorizationRequest } from "./authorization-request";
 import { keepClient } from "./clients";
 import { newPair, storePair, type TokenPair } from "./refresh-tokens";
@@ -66,8 +66,9 @@ export async function redeemCode(db: Database, code: Code): Promise<TokenPair> {
     await disconnect(db, code.wiki_id, code.connection_id);
     throw refusal("invalid_grant", "The code was used before, so its connection is revoked.");
   }
-  const approver = {
-    actor: { kind: "user" as const, id: code.approved_by ?? "" },
+  const approver: Writer = {
+    role: "owner",
+    actor: { kind: "user", id: code.approved_by ?? "" },
     wiki: { id: code.wiki_id },
   };
   try {

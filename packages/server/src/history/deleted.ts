@@ -1,6 +1,7 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
 import type { DeletedList, DeletedNode } from "@aiwiki/protocol/history";
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, invalidCursor, numberCursor } from "../paging";
 import { namedActor, pathTo } from "../database/node-fragments";
@@ -21,9 +22,10 @@ function readCursor(cursor: string | undefined): [time: string, id: string] {
  */
 export async function listDeleted(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   cursor: string | undefined,
 ): Promise<DeletedList> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const [time, id] = readCursor(cursor);
   const rows = await rowsOf(
     db,

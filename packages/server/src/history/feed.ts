@@ -2,6 +2,7 @@ import type { Change, ChangedNode, ChangeList, Run, RunList } from "@aiwiki/prot
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, numberCursor } from "../paging";
 import { namedActor, nodeAt } from "../database/node-fragments";
@@ -33,19 +34,27 @@ function byKind(kind: ActorKind | undefined): RawBuilder<unknown> {
   return kind === undefined ? sql`` : sql`and actor_kind = ${sql.lit(kind)}`;
 }
 
+/** Comparing a run's changes as rows keeps the plan from the index of all the wiki's changes. */
+function changesBefore({ run_id: runId, cursor }: FeedQuery): RawBuilder<unknown> {
+  const revision = numberCursor(cursor, NEWEST);
+  return runId === undefined
+    ? sql`revision < ${revision}`
+    : sql`run_id = ${runId} and (run_id, revision) < (${runId}, ${revision})`;
+}
+
 export async function listChanges(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   query: FeedQuery,
 ): Promise<ChangeList> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const rows = await rowsOf(
     db,
     sql<Omit<Change, "versions_cursor">>`
     select c.id, c.run_id, c.revision, ${namedActor("c.actor_kind", "c.actor_id")} as actor, c.note, c.is_undo,
       c.created_at, c.version_count, ${stepsOfChange(wikiId, 0, STEPS_SHOWN)} as versions
     from (select * from changes
-      where wiki_id = ${wikiId} and revision < ${numberCursor(query.cursor, NEWEST)} ${byKind(query.actor_kind)}
-        ${query.run_id === undefined ? sql`` : sql`and run_id = ${query.run_id}`}
+      where wiki_id = ${wikiId} and ${changesBefore(query)} ${byKind(query.actor_kind)}
       order by revision desc limit ${sql.lit(CHANGES_PER_PAGE + 1)}) c
     where c.created_at >= ${query.since ?? "-infinity"}
     order by c.revision desc`,
@@ -62,10 +71,11 @@ export async function listChanges(
 
 export async function listChangeVersions(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   changeId: string,
   cursor: string | undefined,
 ): Promise<{ versions: ChangedNode[]; next_cursor: string | null }> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const from = numberCursor(cursor, 0);
   const [change] = await rowsOf(
     db,
@@ -81,7 +91,8 @@ export async function listChangeVersions(
   };
 }
 
-export async function listRuns(db: Database, wikiId: string, query: FeedQuery): Promise<RunList> {
+export async function listRuns(db: Database, reader: Reader, query: FeedQuery): Promise<RunList> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const rows = await rowsOf(
     db,
     sql<Run>`

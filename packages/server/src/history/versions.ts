@@ -1,6 +1,7 @@
 import type { Version, VersionDetail, VersionList } from "@aiwiki/protocol/history";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { namedActor, nodeWithId, pathTo } from "../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
@@ -32,7 +33,8 @@ function changeOfStep(wikiId: string): RawBuilder<unknown> {
 }
 
 /** Deleted nodes have a history too. */
-export async function readState(db: Database, wikiId: string, nodeId: string): Promise<NodeState> {
+export async function readState(db: Database, reader: Reader, nodeId: string): Promise<NodeState> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const [node] = await rowsOf(
     db,
     sql<NodeState>`
@@ -44,11 +46,12 @@ export async function readState(db: Database, wikiId: string, nodeId: string): P
 
 export async function listVersions(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   { cursor, since }: VersionQuery,
 ): Promise<VersionList> {
-  const { body_md: _body, ...node } = await readState(db, wikiId, nodeId);
+  const wikiId = permittedWikiId(reader, "read_history");
+  const { body_md: _body, ...node } = await readState(db, reader, nodeId);
   const rows = await rowsOf(
     db,
     sql<Version>`
@@ -77,10 +80,11 @@ function stepFrom(wikiId: string, version: number): RawBuilder<StepRow> {
 
 export async function readVersion(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   version: number,
 ): Promise<VersionDetail> {
+  const wikiId = permittedWikiId(reader, "read_history");
   const [row] = await rowsOf(
     db,
     sql<{ current: NodeState } & (StepRow | { version: null })>`
@@ -101,6 +105,6 @@ export async function readVersion(
     snapshot_title: before.title,
     snapshot_body: before.body_md,
     after: { ...after, path: after_path },
-    link_titles: await readLinkTitles(db, wikiId, possibleTargets([before.body_md, after.body_md])),
+    link_titles: await readLinkTitles(db, reader, possibleTargets([before.body_md, after.body_md])),
   };
 }

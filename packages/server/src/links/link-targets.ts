@@ -2,6 +2,7 @@ import { isUuid } from "@aiwiki/protocol/addresses";
 import { NODE_LINK_PATTERN } from "@aiwiki/protocol/markdown/node-link-rules";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { nodeAt } from "../database/node-fragments";
 
@@ -18,9 +19,10 @@ export function possibleTargets(texts: readonly string[]): string[] {
 /** The titles of those among `targets` that are live nodes of this wiki, by uuid. */
 export async function readLinkTitles(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   targets: readonly string[],
 ): Promise<Record<string, string>> {
+  const wikiId = permittedWikiId(reader, "read");
   const ids = targets.filter(isUuid);
   if (ids.length === 0) return {};
   const rows = await rowsOf(

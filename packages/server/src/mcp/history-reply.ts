@@ -48,12 +48,12 @@ async function snapshotReply(
     const piece = bodyPiece(body, numberCursor(cursor, 0), room - sizeOf(header), String);
     return `${header}\n${piece.text}`;
   }
-  const node = await readState(db, access.wiki.id, nodeId);
+  const node = await readState(db, access, nodeId);
   if (version === node.version) {
     const heading = `${nodeLine(node)}, the current version${node.deleted ? " (deleted)" : ""}`;
     return withBody(heading, node.body_md);
   }
-  const detail = await readVersion(db, access.wiki.id, nodeId, version);
+  const detail = await readVersion(db, access, nodeId, version);
   const header = [
     `${nodeLine({ id: detail.current.id, title: detail.snapshot_title, version })}, an old version; now v${detail.current.version}`,
     ...pathLines(detail.snapshot_path, room / 4),
@@ -70,7 +70,7 @@ export async function historyReply(
   if (node_id === undefined) {
     if (version !== undefined)
       throw new WikiError("invalid_input", "version: needs the node_id whose version it is.");
-    const { changes, next_cursor } = await listChanges(db, access.wiki.id, { since, cursor });
+    const { changes, next_cursor } = await listChanges(db, access, { since, cursor });
     return (
       listReply(
         changes,
@@ -81,7 +81,7 @@ export async function historyReply(
     );
   }
   if (version !== undefined) return snapshotReply(context, node_id, version, cursor);
-  const { node, versions, next_cursor } = await listVersions(db, access.wiki.id, node_id, {
+  const { node, versions, next_cursor } = await listVersions(db, access, node_id, {
     since,
     cursor,
   });

@@ -40,7 +40,7 @@ async function linkLines(
   room: number,
 ): Promise<string[]> {
   const targets = possibleTargets([body]);
-  const titles = await readLinkTitles(db, access.wiki.id, targets.slice(0, LINKS_SHOWN));
+  const titles = await readLinkTitles(db, access, targets.slice(0, LINKS_SHOWN));
   const mentions = Object.entries(titles).map(([id, title]) => mention({ id, title }));
   if (mentions.length === 0) return [];
   const shown = fitting(mentions, room);

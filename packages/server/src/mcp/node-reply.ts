@@ -40,18 +40,13 @@ async function withDescendants(
 ): Promise<string> {
   const { db, access } = context;
   const cursor = afterId === shortId(request.node_id) ? undefined : afterId;
-  const outline = await walkOutline(db, access.wiki.id, {
+  const outline = await walkOutline(db, access, {
     nodeId: request.node_id,
     depth: request.depth,
     limit: SECTIONS_PER_REPLY,
     cursor,
   });
-  const sections = await readSections(
-    db,
-    access.wiki.id,
-    takeBytes(outline.below, context.room),
-    0,
-  );
+  const sections = await readSections(db, access, takeBytes(outline.below, context.room), 0);
   let reply = opening;
   let room = context.room - sizeOf(opening);
   let lastId = afterId;
@@ -97,7 +92,7 @@ async function continuedReply(
   if (cursor.startsWith(LINKS_CURSOR)) {
     const more = await listBacklinks(
       db,
-      access.wiki.id,
+      access,
       request.node_id,
       cursor.slice(LINKS_CURSOR.length),
     );
@@ -106,7 +101,7 @@ async function continuedReply(
   const [, id, version, start] = BODY_CURSOR.exec(cursor) ?? [];
   if (id === undefined || (request.depth === 0 && id !== shortId(request.node_id)))
     throw invalidCursor();
-  const node = await readNode(db, access.wiki.id, id);
+  const node = await readNode(db, access, id);
   if (node.version !== Number(version)) {
     throw new WikiError(
       "version_conflict",
@@ -122,7 +117,7 @@ export async function nodeReply(context: ToolContext, request: NodeRequest): Pro
   const { db, access } = context;
   const { node, children } = await readNodeWithChildren(
     db,
-    access.wiki.id,
+    access,
     request.node_id,
     request.depth === 0 ? CHILDREN_SHOWN : 0,
   );

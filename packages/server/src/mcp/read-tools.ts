@@ -42,14 +42,14 @@ export const readTools: WikiTool[] = [
       "Titles and ids below a node (default: the root), no bodies. Start here. depth: default 2, at most 5. [a1b2c3d4 v3 +12] means id, version, and 12 children not shown.",
     effect: "reads",
     input: { node_id: nodeIdSchema.optional(), depth: depth.default(2), cursor },
-    async reply({ db, access: { wiki }, room }, input) {
+    async reply({ db, access, room }, input) {
       const request = {
-        nodeId: input.node_id ?? wiki.root_node_id,
+        nodeId: input.node_id ?? access.wiki.root_node_id,
         depth: input.depth,
         cursor: input.cursor,
         limit: OUTLINE_NODES,
       };
-      const { top, below, next_cursor } = await walkOutline(db, wiki.id, request);
+      const { top, below, next_cursor } = await walkOutline(db, access, request);
       const outline = listReply(
         input.cursor === undefined ? [top, ...below] : below,
         (node) =>
@@ -78,10 +78,10 @@ export const readTools: WikiTool[] = [
       under_id: nodeIdSchema.optional(),
       limit: wholeNumber(1, LIMITS.searchResults).default(5),
     },
-    async reply({ db, access: { wiki }, room }, { query, under_id, limit }) {
-      const underId = under_id && (await resolveNodeId(db, wiki.id, under_id));
+    async reply({ db, access, room }, { query, under_id, limit }) {
+      const underId = under_id && (await resolveNodeId(db, access, under_id));
       return searchReply(
-        await searchWiki(db, wiki.id, { query, underId, limit, snippetLength: LONGEST_SNIPPET }),
+        await searchWiki(db, access, { query, underId, limit, snippetLength: LONGEST_SNIPPET }),
         room,
       );
     },

@@ -1,6 +1,7 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
 import type { Page } from "@aiwiki/protocol/nodes";
 import type { SearchResults } from "@aiwiki/protocol/search";
+import type { Reader } from "../access/permissions";
 import { countAttempt, type RateLimit } from "../accounts/rate-limit";
 import { invalidCursor } from "../paging";
 import { searchWiki } from "../search/search";
@@ -10,18 +11,27 @@ import { type Publication, whilePublic } from "./public-wiki";
 
 export const PUBLIC_SEARCHES: RateLimit = { what: "public searches", attempts: 60, seconds: 60 };
 
+function visitorOf({ wiki }: Publication): Reader {
+  return { role: "visitor", wiki };
+}
+
 /** A page, from its start or from the cursor of its sections (`after`) or backlinks (`links`). */
 export function readPublicPage(
   publication: Publication,
   nodeId: string,
   { after, links }: { after?: string | undefined; links?: string | undefined },
 ): Promise<Page> {
-  const { db, wiki } = publication;
+  const { db } = publication;
   return whilePublic(publication, async () => {
-    const page = await readPage(db, wiki.id, nodeId, after);
+    const page = await readPage(db, visitorOf(publication), nodeId, after);
     if (after !== undefined && page.sections.length === 0) throw invalidCursor();
     if (links === undefined) return page;
-    const { backlinks, next_cursor } = await listBacklinks(db, wiki.id, nodeId, links);
+    const { backlinks, next_cursor } = await listBacklinks(
+      db,
+      visitorOf(publication),
+      nodeId,
+      links,
+    );
     return { ...page, node: { ...page.node, backlinks, backlinks_cursor: next_cursor } };
   });
 }
@@ -31,9 +41,9 @@ export async function searchPublicWiki(
   query: string,
   readerAddress: string,
 ): Promise<SearchResults> {
-  const { db, wiki } = publication;
+  const { db } = publication;
   await countAttempt(db, PUBLIC_SEARCHES, readerAddress);
   return whilePublic(publication, () =>
-    searchWiki(db, wiki.id, { query, limit: LIMITS.searchResults }),
+    searchWiki(db, visitorOf(publication), { query, limit: LIMITS.searchResults }),
   );
 }

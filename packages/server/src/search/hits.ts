@@ -1,6 +1,7 @@
 import { rangesOf } from "@aiwiki/protocol/matching/matches";
 import type { SearchHit } from "@aiwiki/protocol/search";
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { createBreather } from "../breather";
 import { type Database, rowsOf } from "../database/connect";
 import { nodeAt, pathTo } from "../database/node-fragments";
@@ -24,11 +25,12 @@ const snippetJob = defineJob(
 /** The ranked nodes as results, leaving out any that were deleted since they were ranked. */
 export async function readHits(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   ranked: readonly Candidate[],
   terms: readonly Term[],
   snippetLength: number,
 ): Promise<SearchHit[]> {
+  const wikiId = permittedWikiId(reader, "read");
   if (ranked.length === 0) return [];
   const rows = await rowsOf(
     db,
@@ -38,7 +40,7 @@ export async function readHits(
       where n.deleted_at is null`,
   );
   const targets = possibleTargets(rows.map(({ body_md }) => body_md));
-  const linkTitles = new Map(Object.entries(await readLinkTitles(db, wikiId, targets)));
+  const linkTitles = new Map(Object.entries(await readLinkTitles(db, reader, targets)));
   const breathe = createBreather();
   const hits: SearchHit[] = [];
   for (const { id, in_title, is_whole } of ranked) {

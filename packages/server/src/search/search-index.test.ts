@@ -63,7 +63,9 @@ test("nothing crosses between wikis, even those that share a key", async () => {
   expect((await searchIn(wiki, "acquisiton zanzibor")).corrections).toEqual([
     { from: "acquisiton", to: "acquisitions" },
   ]);
-  expect(await searchWiki(db, wiki.id, { query: "words", underId: id, limit: 5 })).toEqual(NOTHING);
+  expect(
+    await searchWiki(db, { role: "owner", wiki }, { query: "words", underId: id, limit: 5 }),
+  ).toEqual(NOTHING);
 });
 
 function letters(number: number, length: number): string {

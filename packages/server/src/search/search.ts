@@ -1,5 +1,6 @@
 import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import type { SearchResults } from "@aiwiki/protocol/search";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import type { Database } from "../database/connect";
 import { findCandidates } from "./candidates";
 import { readHits } from "./hits";
@@ -50,9 +51,10 @@ async function rankNodes(
 /** The one search behind MCP, the API and the public pages. */
 export async function searchWiki(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   { query, underId, limit, snippetLength = SNIPPET_LENGTH }: SearchRequest,
 ): Promise<SearchResults> {
+  const wikiId = permittedWikiId(reader, "read");
   const words = parseQuery(query);
   if (words.length === 0) return { results: [], corrections: [] };
   const scope = await findScope(db, wikiId, underId);
@@ -63,7 +65,7 @@ export async function searchWiki(
     ranking = await rankNodes(db, request, unquoted);
     ranking.ranked = ranking.ranked.map((node) => ({ ...node, in_title: false, is_whole: false }));
   }
-  const results = await readHits(db, wikiId, ranking.ranked, ranking.terms, snippetLength);
+  const results = await readHits(db, reader, ranking.ranked, ranking.terms, snippetLength);
   const corrections = results.length > 0 ? ranking.corrections : [];
   return {
     results,

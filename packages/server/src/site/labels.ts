@@ -1,4 +1,4 @@
-import type { Request } from "express";
+import type { Language } from "../http/language";
 
 const en = {
   done: "Done",
@@ -86,16 +86,4 @@ const ptBR: Labels = {
   unavailable: "A página não carregou. Tente de novo em instantes",
 };
 
-export const LABELS = { en, es, "pt-BR": ptBR };
-export type Language = keyof typeof LABELS;
-
-const OFFERS = new Map<string, Language>([
-  ["en", "en"],
-  ["es", "es"],
-  ["pt", "pt-BR"],
-]);
-
-/** The reader's favourite among our languages, in any of its regions. */
-export function languageOf(request: Request): Language {
-  return OFFERS.get(request.acceptsLanguages(...OFFERS.keys()) || "") ?? "en";
-}
+export const LABELS: Record<Language, typeof en> = { en, es, "pt-BR": ptBR };

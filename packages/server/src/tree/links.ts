@@ -1,6 +1,7 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, invalidCursor } from "../paging";
 import { FIRST_UUID, nodeAt, nodeWithId } from "../database/node-fragments";
@@ -30,10 +31,11 @@ export function cutBacklinks(found: NodeLabel[]): Backlinks {
 
 export async function listBacklinks(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   cursor?: string,
 ): Promise<Backlinks> {
+  const wikiId = permittedWikiId(reader, "read");
   if (cursor !== undefined && !isUuid(cursor)) throw invalidCursor();
   const [row] = await rowsOf(
     db,

@@ -1,5 +1,6 @@
 import { isShortId, shortId } from "@aiwiki/protocol/addresses";
 import type { OutlineNode } from "@aiwiki/protocol/nodes";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { cutPage, invalidCursor } from "../paging";
 import { outlineQuery, type OutlineRequest } from "./outline-walk";
@@ -22,9 +23,10 @@ type OutlineRow = SizedNode & { deleted: boolean; resumes: boolean };
 /** A page of a subtree in reading order, in one round trip. */
 export async function walkOutline(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   request: OutlineRequest,
 ): Promise<SizedOutline> {
+  const wikiId = permittedWikiId(reader, "read");
   const { nodeId, limit, cursor } = request;
   if (cursor !== undefined && !isShortId(cursor)) throw invalidCursor();
   const rows = await rowsOf(db, outlineQuery<OutlineRow>(wikiId, request));

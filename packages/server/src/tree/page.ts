@@ -2,6 +2,7 @@ import { shortId } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import type { Page, Section } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { nodeAt } from "../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
@@ -23,10 +24,11 @@ export function takeBytes(nodes: readonly SizedNode[], bytes: number): SizedNode
 /** Adds their text to outline nodes. Title and version are read again, to be those of that text. */
 export async function readSections(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodes: readonly SizedNode[],
   linkedChildren: number,
 ): Promise<Section[]> {
+  const wikiId = permittedWikiId(reader, "read");
   if (nodes.length === 0) return [];
   const rows = await rowsOf(
     db,
@@ -45,12 +47,12 @@ export async function readSections(
 
 async function readBatch(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   cursor: string | undefined,
 ): Promise<Pick<Page, "sections" | "next_cursor">> {
   if (cursor === undefined) {
-    const whole = await walkOutline(db, wikiId, {
+    const whole = await walkOutline(db, reader, {
       nodeId,
       depth: LIMITS.treeDepth,
       limit: ARTICLE_NODES - 1,
@@ -60,10 +62,10 @@ async function readBatch(
       whole.top.body_bytes,
     );
     if (whole.next_cursor === null && bytes <= PAGE_BYTES) {
-      return { sections: await readSections(db, wikiId, whole.below, 0), next_cursor: null };
+      return { sections: await readSections(db, reader, whole.below, 0), next_cursor: null };
     }
   }
-  const { below, next_cursor } = await walkOutline(db, wikiId, {
+  const { below, next_cursor } = await walkOutline(db, reader, {
     nodeId,
     depth: 1,
     limit: SECTIONS_PER_BATCH,
@@ -72,7 +74,7 @@ async function readBatch(
   const batch = takeBytes(below, PAGE_BYTES);
   const cutAfter = batch.length < below.length ? batch.at(-1) : undefined;
   return {
-    sections: await readSections(db, wikiId, batch, LINKED_CHILDREN),
+    sections: await readSections(db, reader, batch, LINKED_CHILDREN),
     next_cursor: cutAfter ? shortId(cutAfter.id) : next_cursor,
   };
 }
@@ -80,15 +82,15 @@ async function readBatch(
 /** All that a page draws, in the app and on the public site. */
 export async function readPage(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   cursor?: string,
 ): Promise<Page> {
-  const node = await readNode(db, wikiId, nodeId);
+  const node = await readNode(db, reader, nodeId);
   const batch =
     node.child_count === 0
       ? { sections: [], next_cursor: null }
-      : await readBatch(db, wikiId, node.id, cursor);
+      : await readBatch(db, reader, node.id, cursor);
   const targets = possibleTargets([node, ...batch.sections].map(({ body_md }) => body_md));
-  return { node, ...batch, link_titles: await readLinkTitles(db, wikiId, targets) };
+  return { node, ...batch, link_titles: await readLinkTitles(db, reader, targets) };
 }

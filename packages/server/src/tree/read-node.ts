@@ -1,5 +1,6 @@
 import type { NodeLabel, OutlineNode, WikiNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../database/connect";
 import { childCount, namedActor, nodeWithId, pathTo } from "../database/node-fragments";
 import { backlinksOf, cutBacklinks } from "./links";
@@ -12,10 +13,11 @@ type NodeRow = Omit<WikiNode, "backlinks_cursor"> & { deleted: boolean; children
 /** A node with its first `childLimit` children, in one round trip. */
 export async function readNodeWithChildren(
   db: Database,
-  wikiId: string,
+  reader: Reader,
   nodeId: string,
   childLimit: number,
 ): Promise<{ node: WikiNode; children: ChildNode[] }> {
+  const wikiId = permittedWikiId(reader, "read");
   const [row] = await rowsOf(
     db,
     sql<NodeRow>`
@@ -32,29 +34,17 @@ export async function readNodeWithChildren(
   return { node: { ...node, backlinks, backlinks_cursor: next_cursor }, children };
 }
 
-export async function readNode(db: Database, wikiId: string, nodeId: string): Promise<WikiNode> {
-  return (await readNodeWithChildren(db, wikiId, nodeId, 0)).node;
+export async function readNode(db: Database, reader: Reader, nodeId: string): Promise<WikiNode> {
+  return (await readNodeWithChildren(db, reader, nodeId, 0)).node;
 }
 
 /** The uuid of the live node that has this uuid or short id. */
-export async function resolveNodeId(db: Database, wikiId: string, nodeId: string): Promise<string> {
+export async function resolveNodeId(db: Database, reader: Reader, nodeId: string): Promise<string> {
+  const wikiId = permittedWikiId(reader, "read");
   const [row] = await rowsOf(
     db,
     sql<NodeLabel & { deleted: boolean }>`
     select id, title, deleted_at is not null as deleted from ${nodeWithId(wikiId, nodeId)} n`,
   );
   return requireLive(row, nodeId).id;
-}
-
-/** The wiki that holds a node, whoever asks. The caller checks access to it. */
-export async function wikiOfNode(db: Database, nodeId: string): Promise<string | undefined> {
-  // The one lookup that knows no wiki. `uuid_send` keeps all others from the index `nodes_by_id`, and
-  // ordering a range by it keeps this one from any other index.
-  const [row] = await rowsOf(
-    db,
-    sql<{ wiki_id: string }>`
-    select wiki_id from nodes where uuid_send(id) >= uuid_send(${nodeId}) and uuid_send(id) <= uuid_send(${nodeId})
-    order by uuid_send(id) limit 1`,
-  );
-  return row?.wiki_id;
 }

@@ -107,9 +107,9 @@ export function createWiki(
 }
 
 /** A root that still has the wiki's name goes on having it. */
-async function renameRoot(wiki: LockedWiki, from: string, title: string): Promise<void> {
-  const root = await readNode(wiki.db, wiki.wikiId, wiki.rootId);
-  if (root.title !== from) return;
+async function renameRoot(wiki: LockedWiki, access: Access, title: string): Promise<void> {
+  const root = await readNode(wiki.db, access, wiki.rootId);
+  if (root.title !== (await readRecord(wiki.db, wiki.wikiId)).title) return;
   await applyUnderLock(wiki, {
     operations: [{ op: "rename", node_id: root.id, expected_version: root.version, title }],
   });
@@ -124,7 +124,7 @@ export function updateWiki(
   return withLockedWiki(db, access, "manage", async (wiki) => {
     const { db: trx, wikiId, now } = wiki;
     if (slug !== undefined) await claimSlug(trx, wikiId, slug);
-    if (title !== undefined) await renameRoot(wiki, (await readRecord(trx, wikiId)).title, title);
+    if (title !== undefined) await renameRoot(wiki, access, title);
     await trx
       .updateTable("wikis")
       .set({ title, slug, visibility, last_change_at: now })

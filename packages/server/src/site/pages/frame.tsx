@@ -3,7 +3,8 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
-import { LABELS, type Language } from "../labels";
+import type { Language } from "../../http/language";
+import { LABELS } from "../labels";
 import type { PublicWiki } from "../../publishing/public-wiki";
 import { type Prepared, prepare } from "../replies";
 

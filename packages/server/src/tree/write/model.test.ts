@@ -187,7 +187,7 @@ class Trial {
 
   /** Restores an entry of the Deleted list, which must have said what comes back, and where. */
   async revive(number) {
-    const { nodes } = await listDeleted(db, this.wikiId, undefined);
+    const { nodes } = await listDeleted(db, this.owner, undefined);
     const deleted = this.model.nodes.filter(({ deleted_with }) => deleted_with !== null);
     expect(nodes.reduce((sum, { descendants }) => sum + descendants + 1, 0)).toBe(deleted.length);
     if (nodes.length === 0) return;
@@ -287,7 +287,7 @@ class Trial {
 async function check(steps) {
   const trial = await Trial.start();
   for (const each of steps) await trial.take(each);
-  const { results } = await searchWiki(db, trial.wikiId, { query: "gamma", limit: 50 });
+  const { results } = await searchWiki(db, trial.owner, { query: "gamma", limit: 50 });
   const holders = trial.model.nodes.filter(
     (node) => !node.deleted_with && /\bgamma/.test(`${node.title} ${node.body_md}`),
   );

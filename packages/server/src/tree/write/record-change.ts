@@ -12,7 +12,10 @@ export interface ChangeSummary {
 /** The run that a change joins: the actor's with its key, or their latest unkeyed one if that is recent. */
 function joinedRun(wikiId: string, runKey: string | undefined): RawBuilder<unknown> {
   const ofActor = sql`runs where wiki_id = ${wikiId} and actor_id = c.actor_id`;
-  if (runKey !== undefined) return sql`select id from ${ofActor} and run_key = ${runKey}`;
+  if (runKey !== undefined) {
+    // An ordered range ties the plan to the index of keys, however small the table was when it was made.
+    return sql`select id from ${ofActor} and run_key between ${runKey} and ${runKey} order by run_key limit 1`;
+  }
   return sql`
     select id from (select * from ${ofActor} and run_key is null order by started_at desc limit 1) latest
     where ended_at > c.at - interval '10 minutes'`;

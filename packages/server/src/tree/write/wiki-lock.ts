@@ -11,8 +11,8 @@ import { type Database, POOL_CONNECTIONS, requireRoom, rowsOf } from "../../data
 import type { LockedWiki } from "./step";
 import { WriteQueue } from "./write-queue";
 
-/** Whoever asks for the lock. Their role is read once they hold it. */
-export type Writer = Omit<Access, "role" | "wiki"> & { wiki: { id: string } };
+/** Whoever asks for the lock. Their role is read again once they hold it. */
+export type Writer = Omit<Access, "wiki"> & { wiki: { id: string } };
 
 const queuesByPool = new WeakMap<Database, WriteQueue>();
 
@@ -49,12 +49,13 @@ export async function lockWiki(
  * One transaction that holds the wiki's lock, for a writer who may still do `action` by then. All
  * that takes access away holds this lock too, so no write lands after it.
  */
-export function withLockedWiki<Result>(
+export async function withLockedWiki<Result>(
   db: Database,
   writer: Writer,
   action: Action,
   work: (wiki: LockedWiki) => Promise<Result>,
 ): Promise<Result> {
+  requirePermission(writer, action);
   const { wiki, actor, hungUp } = writer;
   const isUrgent = changesAccess(action);
   if (!isUrgent) requireRoom(db);
