@@ -9,6 +9,8 @@ const LAYERS = [["doors/api", "doors/mcp"], ["tree"], ["tree/shapes", "version"]
 const SOURCES = {
   "doors/api/down.ts": 'import "../../tree/page"; import "./route"; import "zod";',
   "doors/api/sideways.ts": 'import type { Tool } from "../mcp/tool";',
+  "doors/api/raw-sql.ts": 'import { sql } from "kysely";',
+  "doors/api/built-sql.ts": 'context.db.selectFrom("nodes");',
   "tree/down.web.ts": 'export * from "./shapes/node"; import "@/version";',
   "tree/up.ts": 'export { route } from "@/doors/api/route";',
   "tree/shapes/up-late.ts": 'await import("../page");',
@@ -16,12 +18,12 @@ const SOURCES = {
   "unlisted/any.ts": 'import "../version";',
 };
 
-test("the lint rule refuses imports that go up, sideways or past the table", async () => {
+test("the lint rules refuse SQL in a door, and imports that go up, sideways or past the table", async () => {
   const folder = await temporaryFolder();
   const config = {
     jsPlugins: [path.join(ROOT, "scripts/lint/layers.mjs")],
     categories: { correctness: "off" },
-    rules: { "layers/direction": "error" },
+    rules: { "layers/direction": "error", "layers/no-sql": "error" },
   };
   const files = {
     ".oxlintrc.json": JSON.stringify(config),
@@ -39,5 +41,13 @@ test("the lint rule refuses imports that go up, sideways or past the table", asy
   const faulty = JSON.parse(stdout).diagnostics.map(({ filename }) =>
     path.basename(filename, ".ts"),
   );
-  expect(faulty.sort()).toEqual(["any", "sideways", "to-unlisted", "up", "up-late"]);
+  expect(faulty.sort()).toEqual([
+    "any",
+    "built-sql",
+    "raw-sql",
+    "sideways",
+    "to-unlisted",
+    "up",
+    "up-late",
+  ]);
 });

@@ -1,11 +1,11 @@
-// An oxlint rule that holds the direction of imports. A package's `layers.json` lists the parts of
-// its `src`, top layer first. A part may import itself and the layers below, but not its neighbours.
+// The oxlint rules that hold the layers. A package's `layers.json` lists the parts of its `src`, top
+// layer first. A part may import itself and the layers below, but not its neighbours.
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 /** @typedef {{ name: string, layer: number }} Part */
 /** @typedef {{ source?: { value?: unknown } | null }} Import */
-/** @typedef {{ filename: string, report(fault: { node: Import, message: string }): void }} Context */
+/** @typedef {{ filename: string, report(fault: { node: object, message: string }): void }} Context */
 
 /**
  * @param {string[][]} layers
@@ -62,4 +62,24 @@ const direction = {
   },
 };
 
-export default { meta: { name: "layers" }, rules: { direction } };
+const SQL_MODULES = /^(?:kysely|pg)(?:$|\/)/;
+const QUERY_STARTS = /^(?:selectFrom|insertInto|updateTable|deleteFrom|executeQuery|transaction)$/;
+
+const noSql = {
+  /** @param {Context} context */
+  create(context) {
+    const message = "A door holds no SQL. Call a feature.";
+    return {
+      /** @param {Import} node */
+      ImportDeclaration(node) {
+        if (SQL_MODULES.test(String(node.source?.value))) context.report({ node, message });
+      },
+      /** @param {{ property: { name?: string } }} node */
+      MemberExpression(node) {
+        if (QUERY_STARTS.test(node.property.name ?? "")) context.report({ node, message });
+      },
+    };
+  },
+};
+
+export default { meta: { name: "layers" }, rules: { direction, "no-sql": noSql } };

@@ -1,8 +1,9 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import { connectDatabase } from "@aiwiki/server/database/connect";
+import { readTexts } from "@aiwiki/server/features/tree/versions/read-texts";
 import { emptyDatabase } from "@aiwiki/server/testing/empty-database";
-import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";
 import * as fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { serve } from "../support/aiwiki-process";
 import { IS_FULL_FORM } from "../support/form";
 import { connectAgent, firstNode } from "../support/mcp-agent";
@@ -19,6 +20,14 @@ async function twoServers() {
   const servers = await Promise.all([0, 1].map(() => serve({ env: { DATABASE_URL } })));
   expect(servers[1].signUpCode).toBe(servers[0].signUpCode);
   return { DATABASE_URL, servers, wiki: await createOwnedWiki(servers[0]) };
+}
+
+async function everyBodyEver(databaseUrl, wikiId) {
+  const db = connectDatabase(databaseUrl);
+  onTestFinished(() => db.destroy());
+  const steps = await db.selectFrom("node_versions").select(["node_id", "version"]).execute();
+  const wanted = steps.map(({ node_id, version }) => ({ id: node_id, version: version + 1 }));
+  return (await readTexts(db, wikiId, wanted)).map(({ body_md }) => body_md);
 }
 
 /** Few nodes are in play at a time, so that agents collide. */
@@ -70,12 +79,8 @@ test("32 agents on two servers keep one wiki's tree whole", async () => {
   expect(Object.keys(outcomes)).toEqual(
     expect.arrayContaining(["add_node", "move_node", "rewrite_node", "version_conflict"]),
   );
-  const stored = await queryOnce(
-    DATABASE_URL,
-    `select distinct (regexp_matches(body, 'mark-\\d+-\\d+', 'g'))[1] as mark
-     from (select body_md from nodes union all select snapshot_body from node_versions) b (body)`,
-  );
-  expect(stored.map(({ mark }) => mark).sort()).toEqual(savedMarks.sort());
+  const stored = (await everyBodyEver(DATABASE_URL, wiki.wiki_id)).join().match(/mark-\d+-\d+/g);
+  expect([...new Set(stored)].sort()).toEqual(savedMarks.sort());
   if (IS_FULL_FORM) console.table(outcomes);
 });
 

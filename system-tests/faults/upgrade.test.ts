@@ -9,7 +9,7 @@ import {
   RECORDED_SERVER,
   releaseRecordSchema,
   RELEASES_FOLDER,
-} from "@aiwiki/server/database/releases/release-record";
+} from "@aiwiki/server/releases/release-record";
 import { databaseContents } from "@aiwiki/server/testing/database-contents";
 import { emptyDatabase } from "@aiwiki/server/testing/empty-database";
 import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";

@@ -1,6 +1,6 @@
 import { clusterFolder } from "@aiwiki/server/database/cluster/cluster-folder";
 import { findPostmaster } from "@aiwiki/server/database/cluster/postmaster";
-import { errorCode } from "@aiwiki/server/database/cluster/system-error";
+import { errorCode } from "@aiwiki/server/support/system-error";
 import { queryOnce } from "@aiwiki/server/testing/throwaway-postgres";
 import { privateDatabaseUrl } from "./aiwiki-process";
 

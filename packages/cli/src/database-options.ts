@@ -6,7 +6,7 @@ import {
   type ClusterOptions,
   type PrivateCluster,
 } from "@aiwiki/server/database/cluster/private-cluster";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import { Command, Option } from "commander";
 import envPaths from "env-paths";
 import { stopSignal } from "./stop-signal";

@@ -1,6 +1,6 @@
-import { isDiskFull } from "@aiwiki/server/database/cluster/system-error";
+import { isDiskFull } from "@aiwiki/server/support/system-error";
 import { DatabaseAwayError } from "@aiwiki/server/database/errors";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import { Interrupted } from "./stop-signal";
 
 /** What to tell the operator, or undefined for a fault of ours, whose stack is worth showing. */

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
-import { VERSION } from "@aiwiki/server/version";
+import { VERSION } from "@aiwiki/server/support/version";
 import { description } from "../../../package.json";
 import { backupCommand } from "./commands/backup";
 import { exportCommand } from "./commands/export";

@@ -1,4 +1,4 @@
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import { InvalidArgumentError } from "commander";
 import { z } from "zod";
 

@@ -2,7 +2,7 @@ import { CallError } from "@aiwiki/client/call-error";
 import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import { Command, InvalidArgumentError, Option } from "commander";
 
 export interface WikiOptions {

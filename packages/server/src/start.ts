@@ -1,17 +1,17 @@
 import { pino, type Logger } from "pino";
-import { dropOldPlaces } from "./accounts/guesses";
-import { dropExpiredAttempts } from "./accounts/rate-limit";
-import { dropExpiredSessions } from "./accounts/sessions";
-import { storedSignUpCode } from "./accounts/sign-up";
+import { dropOldPlaces } from "./features/accounts/guesses";
+import { dropExpiredAttempts } from "./features/accounts/rate-limit";
+import { dropExpiredSessions } from "./features/accounts/sessions";
+import { storedSignUpCode } from "./features/accounts/sign-up";
 import { connectDatabase, POOL_CONNECTIONS } from "./database/connect";
 import { migrate } from "./database/migrate";
-import { rebuildStaleWikis } from "./derived/rebuild";
-import { createApp } from "./http/app";
-import type { ServerContext } from "./http/context";
-import { logFailure } from "./http/failures";
-import { listen } from "./http/listen";
-import { dropExpiredGrants } from "./grants/expiry";
-import { dropExpiredRequests } from "./tree/write/once";
+import { rebuildStaleWikis } from "./features/derived/rebuild";
+import { createApp } from "./doors/app";
+import type { ServerContext } from "./doors/http/context";
+import { logFailure } from "./doors/http/failures";
+import { listen } from "./doors/http/listen";
+import { dropExpiredGrants } from "./features/grants/expiry";
+import { dropExpiredRequests } from "./features/transactions/once";
 import type { RequestListener } from "node:http";
 
 export interface ServerOptions {

@@ -1,10 +1,10 @@
 // What a worker thread runs. It loads every module that defines a job.
-import "./history/undo/planning-job";
-import "./links/stored-links";
-import "./search/hits";
-import "./search/index-rows";
-import "./site/pages/article-html";
-import "./tree/write/edit-node";
-import "./tree/write/new-nodes";
+import "./features/history/undo/planning-job";
+import "./features/links/stored-links";
+import "./features/search/hits";
+import "./features/search/index-rows";
+import "./doors/site/pages/article-html";
+import "./features/tree/write/edit-node";
+import "./features/tree/write/new-nodes";
 
-export { answerCall as default } from "./workers/jobs";
+export { answerCall as default } from "./support/workers/jobs";

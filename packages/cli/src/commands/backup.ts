@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { writeBackup } from "@aiwiki/server/database/backup/write-backup";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import type { Command } from "commander";
 import {
   databaseCommand,

@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import { pipeline } from "node:stream/promises";
 import { exportZip } from "@aiwiki/client/export-zip";
-import { SetupError } from "@aiwiki/server/setup-error";
-import { writeWholeFile } from "@aiwiki/server/whole-file";
+import { SetupError } from "@aiwiki/server/support/setup-error";
+import { writeWholeFile } from "@aiwiki/server/support/whole-file";
 import type { Command } from "commander";
 import { counted, createStatusLine } from "../status-line";
 import { stopSignal } from "../stop-signal";

@@ -1,4 +1,4 @@
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import type { Command } from "commander";
 import { ImportError } from "../import/import-error";
 import { importMarkdown, type ImportStep } from "../import/import-markdown";

@@ -1,9 +1,9 @@
 import { text } from "node:stream/consumers";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { resetPassword } from "@aiwiki/server/accounts/passwords";
+import { resetPassword } from "@aiwiki/server/features/accounts/passwords";
 import { connectDatabase } from "@aiwiki/server/database/connect";
 import { migrate } from "@aiwiki/server/database/migrate";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import { isCancel, password as askHidden } from "@clack/prompts";
 import type { Command } from "commander";
 import {

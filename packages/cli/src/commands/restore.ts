@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { restoreBackup } from "@aiwiki/server/database/backup/restore-backup";
-import { SetupError } from "@aiwiki/server/setup-error";
+import { SetupError } from "@aiwiki/server/support/setup-error";
 import type { Command } from "commander";
 import { databaseCommand, withDatabase, type DatabaseOptions } from "../database-options";
 

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { startPrivateCluster } from "@aiwiki/server/database/cluster/private-cluster";
-import { createLogger } from "@aiwiki/server/logger";
+import { createLogger } from "@aiwiki/server/support/logger";
 import { startServer } from "@aiwiki/server/start";
 import { Option, type Command } from "commander";
 import {

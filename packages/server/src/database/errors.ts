@@ -1,5 +1,5 @@
-import { SetupError } from "../setup-error";
-import { DISK_FULL } from "./cluster/system-error";
+import { SetupError } from "../support/setup-error";
+import { DISK_FULL } from "../support/system-error";
 
 /** The database can't be reached just now. A write that ends in this may or may not have been kept. */
 export class DatabaseAwayError extends Error {

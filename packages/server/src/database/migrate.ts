@@ -1,6 +1,6 @@
 import { Migrator, sql } from "kysely";
-import { SetupError } from "../setup-error";
-import { errorCode } from "./cluster/system-error";
+import { SetupError } from "../support/setup-error";
+import { errorCode } from "../support/system-error";
 import { type Database, pingDatabase, rowsOf } from "./connect";
 import { DatabaseAwayError, explainUnreachable } from "./errors";
 import { MIGRATIONS } from "./migrations/list";

@@ -1,5 +1,5 @@
 import { DatabaseError, Pool, type PoolClient, type PoolConfig } from "pg";
-import { errorCode } from "./cluster/system-error";
+import { errorCode } from "../support/system-error";
 import { planConnection } from "./ssl-mode";
 
 export interface Connections {

@@ -1,4 +1,4 @@
-import { SetupError } from "../setup-error";
+import { SetupError } from "../support/setup-error";
 
 interface Session {
   query(text: string): Promise<{ rows: { pid?: number }[] }>;

@@ -3,8 +3,8 @@ import { homedir } from "node:os";
 import path from "node:path";
 import type { ConnectionOptions } from "node:tls";
 import { Client, type ClientConfig } from "pg";
-import { SetupError } from "../setup-error";
-import { errorCode } from "./cluster/system-error";
+import { SetupError } from "../support/setup-error";
+import { errorCode } from "../support/system-error";
 
 // The driver reads `sslmode` in a way of its own, and even its libpq mode never falls back.
 

@@ -3,7 +3,7 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { sql } from "kysely";
 import { pino } from "pino";
 import { expect, onTestFinished, test } from "vitest";
-import { rebuildStaleWikis } from "../derived/rebuild";
+import { rebuildStaleWikis } from "../features/derived/rebuild";
 import { serverForFile } from "../testing/server-for-file";
 import { statementsDuring } from "../testing/statements";
 import { startTestServer } from "../testing/test-server";

@@ -2,16 +2,16 @@ import type { Socket } from "node:net";
 import { signInSchema } from "@aiwiki/protocol/accounts";
 import { WikiError } from "@aiwiki/protocol/errors";
 import express, { type Express } from "express";
-import { hashToken } from "../access/tokens";
-import { hashPassword } from "../accounts/password-hash";
-import { startSession } from "../accounts/sessions";
-import { createAccount, findAccount } from "../accounts/users";
-import { allowAnyOrigin } from "../http/cors";
-import { type AppOptions, createApp } from "../http/app";
-import type { ServerContext } from "../http/context";
-import { answerFailure } from "../http/failures";
-import { readSmallJsonBody } from "../http/json-body";
-import { readInput } from "../read-input";
+import { hashToken } from "../features/access/tokens";
+import { hashPassword } from "../features/accounts/password-hash";
+import { startSession } from "../features/accounts/sessions";
+import { createAccount, findAccount } from "../features/accounts/users";
+import { allowAnyOrigin } from "../doors/http/cors";
+import { type AppOptions, createApp } from "../doors/app";
+import type { ServerContext } from "../doors/http/context";
+import { answerFailure } from "../doors/http/failures";
+import { readSmallJsonBody } from "../doors/http/json-body";
+import { readInput } from "../support/read-input";
 
 export const STAND_IN_TOKEN = "stand-in-token";
 

@@ -2,8 +2,8 @@ import { createReadStream } from "node:fs";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
 import splitLines from "split2";
-import { SetupError } from "../../setup-error";
-import { errorCode } from "../cluster/system-error";
+import { SetupError } from "../../support/setup-error";
+import { errorCode } from "../../support/system-error";
 import { END_OF_TABLE, headerSchema, type Header } from "./format";
 
 export interface BackupReader {

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { chown, stat } from "node:fs/promises";
 import path from "node:path";
 import { text } from "node:stream/consumers";
+import { ProgramError } from "../../support/system-error";
 
 /** Who runs Postgres. Undefined means this process's own user. */
 export type Account = { uid: number; gid: number } | undefined;
@@ -18,16 +19,6 @@ export async function accountFor(clusterDir: string): Promise<Account> {
 
 export async function handOver(file: string, account: Account): Promise<void> {
   if (account) await chown(file, account.uid, account.gid);
-}
-
-/** A program ended with a status other than 0. The message is what it printed as an error. */
-export class ProgramError extends Error {
-  readonly status: number | null;
-
-  constructor(status: number | null, printed: string) {
-    super(printed.trim());
-    this.status = status;
-  }
 }
 
 /**

@@ -2,10 +2,10 @@ import { randomBytes } from "node:crypto";
 import { constants, existsSync } from "node:fs";
 import * as fs from "node:fs/promises";
 import path from "node:path";
-import { SetupError } from "../../setup-error";
+import { SetupError } from "../../support/setup-error";
 import { canReach, handOver, runAs, type Account } from "./account";
 import { programPath, type Programs } from "./programs";
-import { errorCode, isDiskFull } from "./system-error";
+import { errorCode, isDiskFull } from "../../support/system-error";
 
 export interface ClusterFolder {
   root: string;

@@ -1,8 +1,8 @@
 import { constants, existsSync } from "node:fs";
 import { open } from "node:fs/promises";
-import { SetupError } from "../../setup-error";
-import { ProgramError, runAs, type Account } from "./account";
-import { errorCode } from "./system-error";
+import { SetupError } from "../../support/setup-error";
+import { runAs, type Account } from "./account";
+import { errorCode, ProgramError } from "../../support/system-error";
 
 export interface FileLock {
   /** A program that inherits this holds the lock too, for as long as it lives. */

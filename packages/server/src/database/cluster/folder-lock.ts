@@ -4,7 +4,7 @@ import { createServer } from "node:net";
 import path from "node:path";
 import type { Account } from "./account";
 import { lockFile, type FileLock } from "./file-lock";
-import { errorCode } from "./system-error";
+import { errorCode } from "../../support/system-error";
 
 /** Claims a folder until this process ends, or returns undefined if another has it. */
 export async function lockFolder(folder: string, account: Account): Promise<FileLock | undefined> {

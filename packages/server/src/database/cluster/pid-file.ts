@@ -2,7 +2,7 @@ import { readFile, stat } from "node:fs/promises";
 import { uptime } from "node:os";
 import path from "node:path";
 import type { ClusterFolder } from "./cluster-folder";
-import { unlessGone } from "./system-error";
+import { unlessGone } from "../../support/system-error";
 
 /** What a Postgres writes about itself, and leaves behind if it is killed. */
 export interface PidRecord {

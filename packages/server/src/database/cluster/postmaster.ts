@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { readFile, rm } from "node:fs/promises";
 import { createServer } from "node:net";
 import path from "node:path";
-import { SetupError } from "../../setup-error";
+import { SetupError } from "../../support/setup-error";
 import { runAs, type Account } from "./account";
 import { removeAllNamed, type ClusterFolder } from "./cluster-folder";
 import { hasRoom } from "./disk-reserve";
@@ -10,7 +10,7 @@ import { lockFile, type FileLock } from "./file-lock";
 import { folderIdentity } from "./folder-lock";
 import { hasSurelyEnded, pidFile, readPidFile, type PidRecord } from "./pid-file";
 import { programPath, type Programs } from "./programs";
-import { unlessGone } from "./system-error";
+import { unlessGone } from "../../support/system-error";
 
 export interface Installation {
   folder: ClusterFolder;

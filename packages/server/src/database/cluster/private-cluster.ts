@@ -1,6 +1,6 @@
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { SetupError } from "../../setup-error";
+import { SetupError } from "../../support/setup-error";
 import { accountFor, type Account } from "./account";
 import {
   clusterFolder,

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readdir, realpath } from "node:fs/promises";
 import path from "node:path";
-import { SetupError } from "../../setup-error";
+import { SetupError } from "../../support/setup-error";
 import { runAs, type Account } from "./account";
 import { bundledProgramsDir } from "./bundled-programs";
 

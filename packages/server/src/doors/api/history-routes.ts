@@ -1,0 +1,26 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { listDeleted } from "../../features/history/deleted";
+import { listChanges, listChangeVersions, listRuns } from "../../features/history/feed";
+import { undoChanges } from "../../features/history/undo/undo";
+import { listVersions, readVersion } from "../../features/history/versions";
+import { type Route, wikiRoute } from "./route";
+
+export const historyRoutes: Route[] = [
+  wikiRoute(endpoints.listVersions, ({ db, access, input }) =>
+    listVersions(db, access, input.node_id, input),
+  ),
+  wikiRoute(endpoints.readVersion, ({ db, access, input }) =>
+    readVersion(db, access, input.node_id, input.version),
+  ),
+  wikiRoute(endpoints.listChanges, ({ db, access, input }) => listChanges(db, access, input)),
+  wikiRoute(endpoints.listChangeVersions, ({ db, access, input }) =>
+    listChangeVersions(db, access, input.change_id, input.cursor),
+  ),
+  wikiRoute(endpoints.listRuns, ({ db, access, input }) => listRuns(db, access, input)),
+  wikiRoute(endpoints.listDeleted, ({ db, access, input }) =>
+    listDeleted(db, access, input.cursor),
+  ),
+  wikiRoute(endpoints.undo, ({ db, access, input: { wiki_id: _wikiId, ...request } }) =>
+    undoChanges(db, access, request),
+  ),
+];

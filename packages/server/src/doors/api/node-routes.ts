@@ -1,0 +1,60 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
+import { searchWiki } from "../../features/search/search";
+import { readLinkTitles } from "../../features/links/link-targets";
+import { listBacklinks } from "../../features/tree/links";
+import { locateNode } from "../../features/tree/locate-node";
+import { walkOutline } from "../../features/tree/outline";
+import { readPage } from "../../features/tree/page";
+import { readNode, resolveNodeId } from "../../features/tree/read-node";
+import { applyChange } from "../../features/tree/write/apply-change";
+import { callerRoute, type Route, wikiRoute } from "./route";
+
+export const nodeRoutes: Route[] = [
+  callerRoute(endpoints.locateNode, async ({ db, caller, input }) => ({
+    wiki_id: await locateNode(db, caller, input.node_id),
+  })),
+  wikiRoute(endpoints.readNode, ({ db, access, input }) => readNode(db, access, input.node_id)),
+  wikiRoute(
+    endpoints.readOutline,
+    async ({ db, access, input: { node_id, depth, limit, cursor } }) => {
+      const { top, below, next_cursor } = await walkOutline(db, access, {
+        nodeId: node_id,
+        depth,
+        limit,
+        cursor,
+      });
+      const nodes = cursor === undefined ? [top, ...below] : below;
+      return { nodes: nodes.map(({ body_bytes: _bytes, ...node }) => node), next_cursor };
+    },
+  ),
+  wikiRoute(endpoints.readPage, ({ db, access, input }) =>
+    readPage(db, access, input.node_id, input.cursor),
+  ),
+  wikiRoute(endpoints.listBacklinks, ({ db, access, input }) =>
+    listBacklinks(db, access, input.node_id, input.cursor),
+  ),
+  wikiRoute(endpoints.readLinkTitles, async ({ db, access, input }) => ({
+    link_titles: await readLinkTitles(db, access, input.ids),
+  })),
+  wikiRoute(endpoints.applyChange, ({ db, access, input: { wiki_id: _wikiId, ...change } }) =>
+    applyChange(db, access, change),
+  ),
+
+  wikiRoute(endpoints.search, async ({ db, access, input: { q, under_id, limit } }) =>
+    searchWiki(db, access, {
+      query: q,
+      underId: under_id && (await resolveNodeId(db, access, under_id)),
+      limit,
+    }),
+  ),
+  wikiRoute(endpoints.listQueries, ({ db, access }) => listQueries(db, access)),
+  wikiRoute(endpoints.saveQuery, async ({ db, access, input }) => {
+    await saveQuery(db, access, input.text);
+    return {};
+  }),
+  wikiRoute(endpoints.clearQueries, async ({ db, access }) => {
+    await clearQueries(db, access);
+    return {};
+  }),
+];

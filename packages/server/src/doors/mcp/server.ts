@@ -1,0 +1,79 @@
+import { shortId } from "@aiwiki/protocol/addresses";
+import type { WikiError } from "@aiwiki/protocol/errors";
+import {
+  type CallToolResult,
+  ProtocolError,
+  ProtocolErrorCode,
+  Server,
+} from "@modelcontextprotocol/server";
+import type { Logger } from "pino";
+import { type Access, isAllowed } from "../../features/access/permissions";
+import { toRefusal } from "../http/failures";
+import { VERSION } from "../../support/version";
+import { readTools } from "./read-tools";
+import { sizeOf } from "./reply-size";
+import type { ToolContext, WikiTool } from "./tool";
+import { writeTools } from "./write-tools";
+
+export const TOOLS = new Map<string, WikiTool>(
+  [...readTools, ...writeTools].map((tool) => [tool.listing.name, tool]),
+);
+
+function instructionsFor(access: Access): string {
+  const { title, root_node_id: rootId } = access.wiki;
+  const intro = `This is the wiki ${JSON.stringify(title)}: a tree of markdown nodes that people read as pages. Its root is ${shortId(rootId)}. Use search or read_outline, then read only the nodes you need.`;
+  if (!isAllowed(access, "write")) return `${intro} This connection is read-only.`;
+  return `${intro}
+Your edits go live at once, under your name. To keep the wiki well:
+- Read the root's body first and follow its conventions.
+- Search before adding; extend the node that exists.
+- Keep one topic per node, under the parent where a reader would look.
+- Link related nodes with [[node:ID]]; links survive renames and moves.
+- Patch or append rather than rewrite, and say why in note.`;
+}
+
+/** A tool error reaches the model, which an HTTP status would not. */
+function errorResult(
+  { status, code, message, details: { current } }: WikiError,
+  room: number,
+): CallToolResult {
+  const isShort = current !== undefined && sizeOf(current.body_md) < room / 2;
+  const body = isShort
+    ? `\nCurrent body (v${current.version}):\n${current.body_md}`
+    : "\nIts body is long: get it with read_node.";
+  return {
+    isError: true,
+    content: [{ type: "text", text: `${status} ${code}: ${message}${current ? body : ""}` }],
+  };
+}
+
+/** Serves one request. The low-level `Server` lets us check arguments, and word the errors, ourselves. */
+export function createToolServer(context: ToolContext, logger: Logger): Server {
+  const server = new Server(
+    { name: "aiwiki", title: "AI Editable Wiki", version: VERSION },
+    { capabilities: { tools: {} }, instructions: instructionsFor(context.access) },
+  );
+  server.setRequestHandler("tools/list", () => {
+    const mayWrite = isAllowed(context.access, "write");
+    return {
+      tools: [...TOOLS.values()]
+        .filter(({ writes }) => mayWrite || !writes)
+        .map(({ listing }) => listing),
+    };
+  });
+  server.setRequestHandler("tools/call", async ({ params }) => {
+    const tool = TOOLS.get(params.name);
+    if (!tool) {
+      throw new ProtocolError(
+        ProtocolErrorCode.InvalidParams,
+        `There is no such tool. The tools are: ${[...TOOLS.keys()].join(", ")}.`,
+      );
+    }
+    try {
+      return { content: [{ type: "text", text: await tool.call(context, params.arguments) }] };
+    } catch (error) {
+      return errorResult(toRefusal(logger, error), context.room);
+    }
+  });
+  return server;
+}

@@ -1,0 +1,46 @@
+import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
+import { wikiNotFound } from "../access/authenticate";
+import { createBreather } from "../../support/breather";
+import { type Database, rowsOf } from "../../database/connect";
+import { readTexts } from "../tree/versions/read-texts";
+import { fileContent } from "./file-content";
+import { type NodeRow, placeNodes } from "./file-tree";
+
+export interface ExportedFile {
+  path: string;
+  content: string;
+}
+
+const FILES_PER_BATCH = 200;
+
+/**
+ * A wiki's files, in batches, as it stood at one moment. One statement fixes the tree and each
+ * node's version, so no transaction stays open while a slow client downloads.
+ */
+export async function* exportFiles(db: Database, reader: Reader): AsyncGenerator<ExportedFile[]> {
+  const wikiId = permittedWikiId(reader, "export");
+  const nodes = await placeNodes(
+    await rowsOf(
+      db,
+      sql<NodeRow>`select id, parent_id, title, version from nodes
+        where wiki_id = ${wikiId} and deleted_at is null order by position`,
+    ),
+  );
+  // Only a wiki that has been deleted lacks a root, or a version that it had.
+  if (nodes.size === 0) throw wikiNotFound();
+  const inOrder = [...nodes.values()];
+  const breathe = createBreather();
+  for (let start = 0; start < inOrder.length; start += FILES_PER_BATCH) {
+    const batch = inOrder.slice(start, start + FILES_PER_BATCH);
+    const texts = await readTexts(db, wikiId, batch);
+    const files: ExportedFile[] = [];
+    for (const [index, node] of batch.entries()) {
+      const body = texts[index]?.body_md;
+      if (body === undefined) throw wikiNotFound();
+      files.push({ path: `${node.path}.md`, content: await fileContent(node, body, nodes) });
+      await breathe();
+    }
+    yield files;
+  }
+}

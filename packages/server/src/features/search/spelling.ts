@@ -1,0 +1,105 @@
+import { highlightsOf } from "@aiwiki/protocol/matching/hits";
+import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
+import { foldText } from "@aiwiki/protocol/text";
+import editDistance from "damerau-levenshtein";
+import { sql } from "kysely";
+import { type Database, rowsOf } from "../../database/connect";
+import { lexeme, wikiKey } from "./lexemes";
+import type { QueryWord } from "./query";
+import { countMatches, type Term } from "./terms";
+import { isVocabulary } from "./vocabulary";
+
+const SHORTEST_CORRECTED = 4;
+const SHORTEST_WITH_TWO_SLIPS = 8;
+const MAX_CORRECTED_WORDS = 4;
+const MAX_CANDIDATES = 30;
+const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
+
+/** What one slip in the first two letters could have been meant as. */
+function earlySlips(word: string): string[] {
+  const letters = Array.from(word);
+  const alphabet = [...new Set(ALPHABET + word)];
+  return [0, 1].flatMap((at) => {
+    const [first = "", second = ""] = letters.slice(at);
+    const head = letters.slice(0, at).join("");
+    const tail = letters.slice(at + 2).join("");
+    const middles = alphabet.flatMap((letter) => [letter + second, letter + first + second]);
+    return [second, second + first, ...middles].map((middle) => head + middle + tail);
+  });
+}
+
+/** The nearest word that a live node holds; of several as near, the most used. */
+async function nearestWord(db: Database, wikiId: string, word: string): Promise<string | null> {
+  const slips = word.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
+  const start = Array.from(word).slice(0, 2).join("");
+  const similar = await rowsOf(
+    db,
+    sql<{ word: string }>`
+      select word from search_words
+      where wiki_id = ${wikiId} and word between ${start} and ${`${start}\u{10FFFF}`}
+        and abs(length(word) - length(${word})) <= ${slips}
+        and length(translate(word, ${word}, '')) <= ${slips}
+      union
+      select meant from unnest(${earlySlips(word)}::text[]) meant
+      where exists (select from search_words where wiki_id = ${wikiId} and word = meant offset 0)`,
+  );
+  const near = similar
+    .map((row) => ({ word: row.word, distance: editDistance(word, row.word).steps }))
+    .filter(({ distance }) => distance <= slips)
+    .sort((a, b) => a.distance - b.distance || a.word.localeCompare(b.word))
+    .slice(0, MAX_CANDIDATES);
+  if (near.length === 0) return null;
+  const queries = near.map((candidate) => lexeme(wikiKey(wikiId), candidate.word));
+  const { matches } = await countMatches(db, wikiId, queries);
+  const [best] = near
+    .map((candidate, index) => ({ ...candidate, matches: matches[index] ?? 0 }))
+    .filter((candidate) => candidate.matches > 0)
+    .sort((a, b) => a.distance - b.distance || b.matches - a.matches);
+  return best?.word ?? null;
+}
+
+interface Respelling {
+  words: QueryWord[];
+  corrections: SearchResults["corrections"];
+}
+
+/**
+ * Replaces the words that no node holds: an identifier by its parts, another by its nearest
+ * spelling. Null where that changes nothing.
+ */
+export async function respell(
+  db: Database,
+  wikiId: string,
+  terms: readonly Term[],
+): Promise<Respelling | null> {
+  const unknown = terms.filter(({ matches, phrase }) => matches === 0 && phrase === null);
+  const misspelt = unknown
+    .filter(({ text, parts }) => parts.length === 0 && text.length >= SHORTEST_CORRECTED)
+    .filter(({ text, isStopWord }) => !isStopWord && isVocabulary(text))
+    .slice(0, MAX_CORRECTED_WORDS);
+  const corrections = new Map<string, { from: string; to: string }>();
+  for (const { text, written } of misspelt) {
+    const nearest = await nearestWord(db, wikiId, text);
+    if (nearest !== null) corrections.set(text, { from: written, to: nearest });
+  }
+  if (corrections.size === 0 && unknown.every(({ parts }) => parts.length === 0)) return null;
+  const words = terms.flatMap((term): QueryWord[] => {
+    if (!unknown.includes(term)) return [term];
+    const correction = corrections.get(term.text);
+    if (correction) return [{ ...term, text: correction.to, isPrefix: false }];
+    if (term.parts.length === 0) return [term];
+    const last = term.parts.length - 1;
+    return term.parts.map((text, at) => ({
+      ...term,
+      text,
+      isPrefix: term.isPrefix && at === last,
+    }));
+  });
+  return { words, corrections: [...corrections.values()] };
+}
+
+/** A word of the index with the accents that it has in the results. */
+export function withAccents(word: string, hits: readonly SearchHit[]): string {
+  const written = hits.flatMap(highlightsOf).find((each) => foldText(each) === word) ?? word;
+  return written.normalize("NFC").toLowerCase();
+}

@@ -1,0 +1,111 @@
+import type { OperationOf } from "@aiwiki/protocol/operations";
+import { possibleTargets } from "../../links/link-targets";
+import { defineJob } from "../../../support/workers/jobs";
+import type { Effect } from "./effect";
+import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./body";
+import type { WorkingTree, WorkingNode } from "./working-tree";
+import { appendText, endingOf, patchText, shortIdsIn } from "./text-edits";
+
+interface Appended extends StoredBody {
+  ending: string;
+}
+
+const appendJob = defineJob("append", appendText, (body) => body.length);
+const endingJob = defineJob("find a body's ending", endingOf, (body) => body.length);
+
+async function storeText(
+  tree: WorkingTree,
+  node: WorkingNode,
+  title: string,
+  { body_md, links, targets }: StoredBody,
+): Promise<Effect> {
+  const { id, body_md: bodyBefore } = node;
+  if (body_md !== bodyBefore) {
+    await tree.edit(node, { id, op: "rewrite", text: { title, body_md }, bodyBefore, links });
+    return { changed: true, targets };
+  }
+  if (title === node.title) return { changed: false };
+  await tree.edit(node, { id, op: "rename", text: { title, body_md } });
+  return { changed: true };
+}
+
+/** Gives a node this title and body. With the same body, it is a rename. */
+export async function setText(
+  tree: WorkingTree,
+  node: WorkingNode,
+  title: string,
+  markdown: string,
+): Promise<Effect> {
+  const body = await toEditedBody(tree, node.body_md, markdown);
+  return storeText(tree, node, title, body);
+}
+
+export async function rewriteNode(
+  tree: WorkingTree,
+  node: WorkingNode,
+  { title = node.title, body_md }: OperationOf<"rewrite">,
+): Promise<Effect> {
+  const { version, body_md: before } = node;
+  const effect = await setText(tree, node, title, body_md);
+  return {
+    ...effect,
+    shortened_from_version: node.body_md.length * 2 < before.length ? version : undefined,
+  };
+}
+
+export async function patchNode(
+  tree: WorkingTree,
+  node: WorkingNode,
+  { edits }: OperationOf<"patch">,
+): Promise<Effect> {
+  await tree.load(
+    [],
+    edits.flatMap(({ find }) => shortIdsIn(find)),
+  );
+  return setText(
+    tree,
+    node,
+    node.title,
+    patchText(node.body_md, edits, (id) => fullTarget(tree, id)),
+  );
+}
+
+/**
+ * Parses only the body's ending, as the previous append left it, with the new text. Gives nothing
+ * where there is no such ending, or the new text changes what stands before it.
+ */
+async function extendEnding(
+  tree: WorkingTree,
+  node: WorkingNode,
+  text: string,
+): Promise<Appended | undefined> {
+  // The end of a comment can hide any amount of the body.
+  if (node.ending === undefined || text.includes("-->")) return undefined;
+  const before = await endingJob(node.ending);
+  const { body_md: ending, targets } = await toEditedBody(
+    tree,
+    before,
+    await appendJob(before, text),
+  );
+  if (!ending.startsWith(before)) return undefined;
+  const body_md = node.body_md + ending.slice(before.length);
+  requireBodyFits(body_md);
+  const older = new Set(targets.length > 0 ? possibleTargets([node.body_md]) : []);
+  return { body_md, targets: targets.filter((target) => !older.has(target)), ending };
+}
+
+async function extendWhole(tree: WorkingTree, node: WorkingNode, text: string): Promise<Appended> {
+  const body = await toEditedBody(tree, node.body_md, await appendJob(node.body_md, text));
+  return { ...body, ending: body.body_md };
+}
+
+export async function appendToNode(
+  tree: WorkingTree,
+  node: WorkingNode,
+  { text }: OperationOf<"append">,
+): Promise<Effect> {
+  const body = (await extendEnding(tree, node, text)) ?? (await extendWhole(tree, node, text));
+  const effect = await storeText(tree, node, node.title, body);
+  node.ending = body.ending;
+  return effect;
+}
