@@ -22,7 +22,9 @@ const FIREBASE_FILES = {
 test.for([false, true])(
   "expo prebuild succeeds for both platforms (with Firebase files: %s)",
   async (hasFirebase) => {
-    const app = await temporaryFolder();
+    const copy = await temporaryFolder();
+    const app = path.join(copy, "packages/app");
+    await cp(path.join(root, "package.json"), path.join(copy, "package.json"));
     for (const file of APP_FILES)
       await cp(path.join(root, "packages/app", file), path.join(app, file), { recursive: true });
     await symlink(path.join(root, "node_modules"), path.join(app, "node_modules"));

@@ -48,7 +48,7 @@ test("on a full disk writes are refused by name, reads go on, and room ends it",
   await fill();
   await expect(writeEntry(server, ledger)).rejects.toMatchObject(STORAGE_FULL);
   expect(await call("add_node", { title: "More" })).toMatch(/^507 storage_full: .*disk is full/);
-  expect(await call("search", { query: "left" })).toContain("Left 1");
+  expect(await call("search", { query: "left", limit: 50 })).toContain("Left 1");
   expect((await fetch(`${server.url}/w/${wiki.slug}`)).status).toBe(200);
   expect(await runAiwiki(["backup", "elsewhere"], options)).toMatchObject({ status: 0 });
 

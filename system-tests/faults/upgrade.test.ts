@@ -44,7 +44,7 @@ test.each(releases)(
   "a database of %s opens whole after a kill in its migration and one in its rebuild",
   async (release) => {
     const DATABASE_URL = await emptyDatabase();
-    const env = { DATABASE_URL, AIWIKI_PUBLIC_URL: RECORDED_SERVER.publicUrl };
+    const env = { DATABASE_URL };
     await restoreBackup(DATABASE_URL, path.join(RELEASES_FOLDER, `${release}.backup`));
     const before = await databaseContents(DATABASE_URL);
 
@@ -59,7 +59,8 @@ test.each(releases)(
 
     const [server] = await Promise.all([serve({ env }), serve({ env })]);
     const text = readFileSync(path.join(RELEASES_FOLDER, `${release}.json`), "utf8");
-    const { replies, wiki_id } = releaseRecordSchema.parse(JSON.parse(text));
+    const record = JSON.parse(text.replaceAll(RECORDED_SERVER.publicUrl, server.url));
+    const { replies, wiki_id } = releaseRecordSchema.parse(record);
     const visitor = createWikiClient({ server: server.url });
     const { token } = await visitor.call(endpoints.signIn, RECORDED_OWNER);
     for (const [route, reply] of Object.entries(replies)) {

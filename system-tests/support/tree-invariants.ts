@@ -11,7 +11,7 @@ const RULES = {
     select from nodes where deleted_at is null and parent_id is not null
     group by parent_id, position having count(*) > 1`,
   "a node has one history row for each earlier version": `
-    select from nodes n left join node_versions v on v.node_id = n.id group by n.id
+    select from nodes n left join node_versions v on v.node_id = n.id group by n.id, n.version
     having count(v.version) <> n.version or max(v.version) <> n.version - 1`,
   "a change has all of its versions, and a version has its change": `
     select from changes c
