@@ -48,6 +48,11 @@ test("on a full disk writes are refused by name, reads go on, and room ends it",
   await fill();
   await expect(writeEntry(server, ledger)).rejects.toMatchObject(STORAGE_FULL);
   expect(await call("add_node", { title: "More" })).toMatch(/^507 storage_full: .*disk is full/);
+  for (const [endpoint, input] of [
+    [endpoints.createWiki, { title: "More", slug: "more" }],
+    [endpoints.deleteWiki, { wiki_id, slug: wiki.slug }],
+  ])
+    await expect(clientOf(server, token).call(endpoint, input)).rejects.toMatchObject(STORAGE_FULL);
   expect(await call("search", { query: "left", limit: 50 })).toContain("Left 1");
   expect((await fetch(`${server.url}/w/${wiki.slug}`)).status).toBe(200);
   expect(await runAiwiki(["backup", "elsewhere"], options)).toMatchObject({ status: 0 });

@@ -52,6 +52,16 @@ describe.runIf(PGBOUNCER)("behind PgBouncer", () => {
     await expect(startTestServer({ databaseUrl })).rejects.toThrow(REFUSAL);
   });
 
+  test("the start is refused where sessions are lent in turn", async () => {
+    const databaseUrl = await pooledDatabase("transaction\nserver_round_robin=1");
+    await withOwnConnection(databaseUrl, async (holder) => {
+      await holder.query("begin");
+      await queryOnce(databaseUrl, "select");
+      await holder.query("commit");
+    });
+    await expect(startTestServer({ databaseUrl })).rejects.toThrow(REFUSAL);
+  });
+
   test("parallel calls work in session mode", async () => {
     const server = await startTestServer({ databaseUrl: await pooledDatabase("session") });
     onTestFinished(() => server.close());

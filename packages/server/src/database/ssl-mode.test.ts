@@ -60,6 +60,8 @@ test.runIf(HAS_OPENSSL)("sslmode treats a provider's own certificate as psql doe
     "sslmode=prefer": "encrypted",
     "sslmode=require": "encrypted",
     [`sslmode=require&sslrootcert=${other.cert}`]: "refused",
+    [`sslrootcert=${own.cert}&host=localhost`]: "encrypted",
+    [`sslrootcert=${other.cert}&host=localhost`]: "refused",
     "sslmode=verify-ca": "refused",
     [`sslmode=verify-ca&sslrootcert=${own.cert}`]: "encrypted",
     [`sslmode=verify-ca&sslrootcert=${other.cert}`]: "refused",

@@ -30,9 +30,8 @@ const SSL_PARAMETER = /^(?:ssl\w*|uselibpqcompat)=/;
 export function planConnection(url: string): ConnectionPlan {
   const [, address = url, query = ""] = /^([^?]*)\?(.*)$/s.exec(url) ?? [];
   const given = new URLSearchParams(query);
-  // These are the driver's own ways to ask for TLS, and keep their meaning.
-  const isDriversOwn = ["ssl", ...Object.keys(FILES)].some((name) => given.has(name));
-  const mode = given.get("sslmode") ?? (isDriversOwn ? undefined : defaultMode(given));
+  // `ssl` is the driver's own way to ask for TLS, and keeps its meaning.
+  const mode = given.get("sslmode") ?? (given.has("ssl") ? undefined : defaultMode(given));
   if (mode === undefined) return { config: { connectionString: url } };
 
   const others = query.split("&").filter((part) => !SSL_PARAMETER.test(part));
@@ -43,9 +42,12 @@ export function planConnection(url: string): ConnectionPlan {
   return { config: { connectionString, ssl, sslnegotiation }, fallback };
 }
 
+/** Unlike `psql`, a URL that names a certificate never falls back to plain text by default. */
 function defaultMode(given: URLSearchParams): string {
   const isStrict =
-    given.get("sslnegotiation") === "direct" || setting(given, "sslrootcert") === "system";
+    Object.keys(FILES).some((name) => given.has(name)) ||
+    given.get("sslnegotiation") === "direct" ||
+    setting(given, "sslrootcert") === "system";
   return setting(given, "sslmode") ?? (isStrict ? "verify-full" : "prefer");
 }
 

@@ -20,6 +20,7 @@ export interface Tables extends ContentTables {
     user_id: string;
     created_at: Generated<Timestamp>;
     last_used_at: Generated<Timestamp>;
+    has_set_password: Generated<boolean>;
   };
   /** The network addresses from which a person has signed in. */
   sign_in_places: { user_id: string; address_hash: string; last_used_at: Generated<Timestamp> };

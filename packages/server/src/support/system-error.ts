@@ -8,8 +8,9 @@ export class ProgramError extends Error {
   }
 }
 
-/** The SQLSTATE. */
+// SQLSTATEs.
 export const DISK_FULL = "53100";
+export const READ_ONLY = "25006";
 
 /** The `ENOENT`-style code of a failed system call, or the SQLSTATE of a failed query. */
 export function errorCode(error: unknown): string | undefined {

@@ -142,7 +142,7 @@ export class ModelWiki {
   }
 
   /** Runs a placing, and takes it back unless it changed the parent or the order of the live siblings. */
-  #relocate(node: ModelNode, placing: () => void): Snapshot | undefined {
+  #relocate(node: ModelNode, placing: () => void, always = false): Snapshot | undefined {
     const { nodes } = this;
     const snapshot = this.#withPlace(node);
     const order = (): string =>
@@ -152,7 +152,7 @@ export class ModelWiki {
         .join() + node.parent_id;
     const before = order();
     placing();
-    if (order() !== before) return snapshot;
+    if (always || order() !== before) return snapshot;
     this.nodes = nodes;
     return undefined;
   }
@@ -175,7 +175,13 @@ export class ModelWiki {
       !isRevival &&
       old.followed !== undefined &&
       !this.subtree(node).includes(this.find(old.parent_id));
-    const snapshot = this.#relocate(node, () => {
+    const followsDeleted =
+      goesBack &&
+      this.find(old.parent_id).deleted_with === null &&
+      this.#children(old.parent_id).some(
+        ({ id, deleted_with }) => id === old.followed && deleted_with,
+      );
+    const placing = (): void => {
       if (node.parent_id === null) return;
       const parent = this.find(goesBack ? old.parent_id : node.parent_id);
       if (parent.deleted_with !== null) this.#insert(node, this.root, (others) => others.length);
@@ -189,7 +195,8 @@ export class ModelWiki {
               ({ id, parent_id }) => id === old.followed && parent_id === parent.id,
             ) + 1 || others.length,
         );
-    });
+    };
+    const snapshot = this.#relocate(node, placing, followsDeleted);
     this.#step(node, { title: old.title, body_md: old.body_md, deleted_with: null }, snapshot);
     for (const each of below) this.#step(each, { deleted_with: null });
   }

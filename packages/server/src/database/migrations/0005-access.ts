@@ -3,6 +3,7 @@ import { type Kysely, sql } from "kysely";
 const STATEMENTS = [
   // Sessions that exist count as used now, so that the upgrade signs nobody out.
   `alter table sessions add last_used_at timestamptz not null default now()`,
+  `alter table sessions add has_set_password boolean not null default false`,
 
   `create table sign_in_places (
     user_id uuid not null references users on delete cascade,

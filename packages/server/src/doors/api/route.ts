@@ -7,7 +7,7 @@ import { authenticate, type Caller, wikiNotFound } from "../../features/access/a
 import type { Access } from "../../features/access/permissions";
 import type { Database } from "../../database/connect";
 import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
-import { readJsonBody, readSmallJsonBody } from "../http/json-body";
+import { admitWithBody, readJsonBody, readSmallJsonBody } from "../http/json-body";
 import { dropNulls, isRecord, readInput } from "../../support/read-input";
 
 export interface Route {
@@ -53,10 +53,10 @@ function defineRoute<Input extends z.ZodObject, Output extends z.ZodType, Extra>
     endpoint,
     async answer(context, request, response) {
       const { db } = context;
-      const extra = await admit(db, request, response);
-      const fields: unknown = takesBody(endpoint.method)
-        ? ((await readBody(request, response)) ?? {})
-        : request.query;
+      const admitCaller = (): Promise<Extra> => admit(db, request, response);
+      const [extra, fields = {}] = takesBody(endpoint.method)
+        ? await admitWithBody(request, response, readBody, admitCaller)
+        : [await admitCaller(), request.query];
       if (!isRecord(fields))
         throw new WikiError("invalid_input", "The body must be a JSON object.");
       const input = readInput(endpoint.input, { ...withoutNulls(fields), ...request.params });

@@ -1,7 +1,7 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
-import { isDiskFull } from "../../support/system-error";
+import { errorCode, isDiskFull, READ_ONLY } from "../../support/system-error";
 import { DatabaseAwayError } from "../../database/errors";
 import { isRecord } from "../../support/read-input";
 
@@ -36,6 +36,13 @@ export function toRefusal(logger: Logger, error: unknown): WikiError {
     return new WikiError(
       "storage_full",
       "The server's disk is full, so nothing was saved. Tell whoever runs it, and try again once there is room.",
+    );
+  }
+  if (errorCode(error) === READ_ONLY) {
+    logger.error("the database is read-only");
+    return new WikiError(
+      "unavailable",
+      "The server's database is read-only just now, so nothing was saved. Tell whoever runs it.",
     );
   }
   logFailure(logger, error);

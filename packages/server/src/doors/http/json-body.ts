@@ -46,3 +46,16 @@ function bodyReader(limit: number): BodyReader {
 export const readJsonBody = bodyReader(LIMITS.requestBytes);
 
 export const readSmallJsonBody = bodyReader(16 * 1024);
+
+/** Lets a caller in, then reads their body. One that was still on its way may have outlasted their access. */
+export async function admitWithBody<Caller>(
+  request: Request,
+  response: Response,
+  readBody: BodyReader,
+  admit: () => Promise<Caller>,
+): Promise<[Caller, unknown]> {
+  const caller = await admit();
+  const hadArrived = request.complete;
+  const body = await readBody(request, response);
+  return [hadArrived ? caller : await admit(), body];
+}

@@ -7,7 +7,7 @@ import { type Access, requirePermission } from "../../features/access/permission
 import { challengeFor } from "../http/challenge";
 import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { allowAnyOrigin } from "../http/cors";
-import { readJsonBody } from "../http/json-body";
+import { admitWithBody, readJsonBody } from "../http/json-body";
 import { isRecord } from "../../support/read-input";
 import { roomFor } from "./reply-size";
 import { createToolServer, TOOLS } from "./server";
@@ -46,8 +46,9 @@ async function admit(
   response: Response,
 ): Promise<{ access: Access; message: unknown }> {
   try {
-    const access = await authenticateAgent(context.db, bearerToken(request));
-    const message = await readJsonBody(request, response);
+    const [access, message] = await admitWithBody(request, response, readJsonBody, () =>
+      authenticateAgent(context.db, bearerToken(request)),
+    );
     if ([message].flat().some(callsWritingTool)) requirePermission(access, "write");
     return { access: { ...access, hungUp: hangUpSignal(response) }, message };
   } catch (error) {

@@ -1,7 +1,7 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Role } from "@aiwiki/protocol/wikis";
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
 import type { Access, Actor, WikiRecord } from "./permissions";
 import { hashToken, isAgentToken } from "./tokens";
@@ -34,6 +34,11 @@ export function wikiNotFound(): WikiError {
   return new WikiError("not_found", "There is no such wiki, or you are not a member of it.");
 }
 
+/** Notes a use. A database that takes no writes just now must still be read. */
+async function stamp(db: Database, update: RawBuilder<unknown>): Promise<void> {
+  await update.execute(db).catch(() => {});
+}
+
 /** Nothing about a token is cached, so a revocation holds from the next call on every server. */
 export async function authenticateAgent(db: Database, token: string | undefined): Promise<Access> {
   if (token === undefined) throw unauthorized();
@@ -59,10 +64,12 @@ export async function authenticateAgent(db: Database, token: string | undefined)
   const { agent_id: id, role, needs_stamp: needsStamp, ...wiki } = row;
   // A locked row is left for the next call, since deleting a large wiki holds it for long.
   if (needsStamp) {
-    await sql`
+    await stamp(
+      db,
+      sql`
       update agent_connections set last_used_at = now()
-      where id = (select id from agent_connections where id = ${id} for no key update skip locked)
-    `.execute(db);
+      where id = (select id from agent_connections where id = ${id} for no key update skip locked)`,
+    );
   }
   return { actor: { kind: "agent", id }, role, wiki };
 }
@@ -93,7 +100,7 @@ export async function authenticate(
   if (!row) throw unauthorized();
   const { user_id: id, role, needs_stamp: needsStamp, ...wiki } = row;
   if (needsStamp)
-    await sql`update sessions set last_used_at = now() where token_hash = ${tokenHash}`.execute(db);
+    await stamp(db, sql`update sessions set last_used_at = now() where token_hash = ${tokenHash}`);
   const actor: Actor = { kind: "user", id };
   return { actor, tokenHash, access: role && { actor, role, wiki, sessionHash: tokenHash } };
 }

@@ -37,9 +37,26 @@ async function setPassword(
       .where("user_id", "=", userId)
       .where("token_hash", "<>", changer?.tokenHash ?? "")
       .execute();
+    await trx
+      .updateTable("sessions")
+      .set({ has_set_password: true })
+      .where("user_id", "=", userId)
+      .execute();
     await forgetGuesses(trx, user.handle);
     return true;
   });
+}
+
+/** A repeat after a lost reply finds the new password in place, set by this very session. */
+async function isRepeat(db: Database, tokenHash: string, newPassword: string): Promise<boolean> {
+  const setHere = await db
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.user_id")
+    .select("password_hash")
+    .where("token_hash", "=", tokenHash)
+    .where("has_set_password", "=", true)
+    .executeTakeFirst();
+  return setHere !== undefined && matchesPassword(newPassword, setHere.password_hash);
 }
 
 export async function changePassword(
@@ -56,8 +73,7 @@ export async function changePassword(
     const oldHash = account.passwordHash;
     const isOld = await matchesPassword(password, oldHash);
     if (isOld && (await setPassword(db, userId, newPassword, { tokenHash, oldHash }))) return true;
-    // A repeat after a lost reply finds the new password in place.
-    return matchesPassword(newPassword, (await readAccount(db, userId)).passwordHash);
+    return isRepeat(db, tokenHash, newPassword);
   });
   if (!isChanged) throw wrongPassword();
 }

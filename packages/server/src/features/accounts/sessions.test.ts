@@ -110,3 +110,9 @@ test("a sign-up or a change of password that is sent again, after a lost reply, 
   const changing = () => codeOf(first.client.call(endpoints.changePassword, change));
   expect([...(await times(2, changing)), await changing()]).toEqual(["ok", "ok", "ok"]);
 });
+
+test("a wrong current password is refused though the new one is the present one", async () => {
+  const { client } = await signUpPerson(server);
+  const change = { password: "not my password", new_password: TEST_PASSWORD };
+  expect(await codeOf(client.call(endpoints.changePassword, change))).toBe("wrong_password");
+});

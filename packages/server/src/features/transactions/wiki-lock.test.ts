@@ -227,3 +227,50 @@ test("readers have a connection, and owners a turn, however many wikis are being
   await lock.release();
   expect(tally(await writes.settled)).toEqual({ ok: wikis.length });
 });
+
+test("a call that its role forbids never stands in line", async () => {
+  const wiki = await createTestWiki(server, {}, owner);
+  const { client } = await wiki.addMember("viewer");
+  await stall(wiki);
+  const removal = client.call(endpoints.removeMember, { wiki_id: wiki.id, user_id: owner.user.id });
+  expect(await codeOf(removal)).toBe("forbidden");
+});
+
+test("an edit has a turn however many wikis' settings are being changed", async () => {
+  const wikis = [];
+  for (let count = 0; count <= POOL_CONNECTIONS; count++)
+    wikis.push(await createTestWiki(server, {}, owner));
+  const free = wikis.pop();
+  const lock = await stall(...wikis);
+  const changes = await lock.queue(wikis.length, (index) =>
+    owner.client.call(endpoints.updateWiki, { wiki_id: wikis[index].id, visibility: "public" }),
+  );
+  expect(await addAs(owner, free)).toBe("ok");
+  await lock.release();
+  await changes.settled;
+});
+
+test("new wikis that wait leave readers a connection", async () => {
+  const person = await signUpPerson(server);
+  const held = "select from users where id = $1 for no key update";
+  const lock = await holdLock(server.databaseUrl, held, [person.user.id]);
+  const { queue } = await stall();
+  const creations = await queue(POOL_CONNECTIONS + 2, (index) =>
+    codeOf(person.client.call(endpoints.createWiki, { title: "T", slug: `waiting-${index}` })),
+  );
+  expect(await codeOf(owner.client.call(endpoints.health, {}))).toBe("ok");
+  await lock.release();
+  expect(tally(await creations.settled)).toEqual({ ok: POOL_CONNECTIONS + 2 });
+});
+
+test("of a new wiki and a renamed one that race for a slug, one gets it", async () => {
+  const wiki = await createTestWiki(server);
+  for (let round = 0; round < 10; round++) {
+    const settings = { title: `T${round}`, slug: `raced-${round}` };
+    const codes = await Promise.all([
+      codeOf(wiki.owner.client.call(endpoints.updateWiki, { wiki_id: wiki.id, ...settings })),
+      codeOf(owner.client.call(endpoints.createWiki, settings)),
+    ]);
+    expect(codes.sort()).toEqual(["ok", "slug_taken"]);
+  }
+});

@@ -25,7 +25,7 @@ export type Writer = Omit<Access, "wiki"> & { wiki: { id: string } };
 
 const queuesByPool = new WeakMap<Database, WriteQueue>();
 
-function queueOf(db: Database): WriteQueue {
+export function queueOf(db: Database): WriteQueue {
   // The other half of the pool is for readers.
   const queue = queuesByPool.get(db) ?? new WriteQueue(POOL_CONNECTIONS / 2);
   queuesByPool.set(db, queue);

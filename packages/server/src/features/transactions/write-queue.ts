@@ -31,11 +31,12 @@ function callerHungUp(): WikiError {
  */
 export class WriteQueue {
   readonly #mostAtOnce: number;
-  readonly #busyWikis = new Set<string>();
+  /** By wiki. */
+  readonly #running = new Map<string, Ticket>();
   /** In order of arrival. */
   readonly #waiting = new Set<Waiting>();
 
-  /** One more write than `mostAtOnce` may run if it is urgent. */
+  /** Past `mostAtOnce`, one urgent write and one other may still run, so neither kind starves. */
   constructor(mostAtOnce: number) {
     this.#mostAtOnce = mostAtOnce;
   }
@@ -45,7 +46,7 @@ export class WriteQueue {
     try {
       return await work();
     } finally {
-      this.#busyWikis.delete(ticket.wikiId);
+      this.#running.delete(ticket.wikiId);
       this.#startNext();
     }
   }
@@ -69,16 +70,21 @@ export class WriteQueue {
   }
 
   #startNext(): void {
-    this.#startThose(true, this.#mostAtOnce + 1);
-    this.#startThose(false, this.#mostAtOnce);
+    this.#startThose(true);
+    this.#startThose(false);
   }
 
-  #startThose(isUrgent: boolean, mostAtOnce: number): void {
+  #hasRoomFor(isUrgent: boolean): boolean {
+    const running = [...this.#running.values()];
+    return running.length < this.#mostAtOnce || running.every((one) => one.isUrgent !== isUrgent);
+  }
+
+  #startThose(isUrgent: boolean): void {
     for (const waiting of this.#waiting) {
-      if (this.#busyWikis.size >= mostAtOnce) return;
-      if (waiting.isUrgent !== isUrgent || this.#busyWikis.has(waiting.wikiId)) continue;
+      if (!this.#hasRoomFor(isUrgent)) return;
+      if (waiting.isUrgent !== isUrgent || this.#running.has(waiting.wikiId)) continue;
       this.#waiting.delete(waiting);
-      this.#busyWikis.add(waiting.wikiId);
+      this.#running.set(waiting.wikiId, waiting);
       waiting.start();
     }
   }

@@ -4,7 +4,7 @@ import type { WikiSettings } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
 import { type Caller, presentRole, WIKI_COLUMNS, wikiNotFound } from "../access/authenticate";
 import type { Access, Actor, WikiRecord } from "../access/permissions";
-import { type Database, rowsOf } from "../../database/connect";
+import { type Database, requireRoom, rowsOf } from "../../database/connect";
 import { DERIVED_VERSION } from "../derived/version";
 import { clearSearchIndex } from "../search/search-index";
 import { readNode } from "../tree/read-node";
@@ -12,7 +12,7 @@ import { applyUnderLock } from "../tree/write/apply-change";
 import { drawNodeId } from "../tree/write/working-tree";
 import { once, type Repeatable, wikiOfRequest } from "../transactions/once";
 import { StepLog } from "../tree/write/step-log";
-import { type LockedWiki, lockWiki, withLockedWiki } from "../transactions/wiki-lock";
+import { type LockedWiki, lockWiki, queueOf, withLockedWiki } from "../transactions/wiki-lock";
 
 // The tables of a wiki's content, which have no foreign key to cascade along.
 const CONTENT_TABLES = ["nodes", "node_versions", "links", "changes", "runs", "requests"];
@@ -25,15 +25,24 @@ function slugTaken(slug: string): WikiError {
   );
 }
 
+/** A slug goes into two tables, which a new wiki and a renamed one write in opposite order. */
+async function lockSlug(db: Database, wikiId: string, slug: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('slug'), hashtext(${slug}))`.execute(db);
+  const holder = await db
+    .selectFrom("wiki_slugs")
+    .select("wiki_id")
+    .where("slug", "=", slug)
+    .executeTakeFirst();
+  if (holder && holder.wiki_id !== wikiId) throw slugTaken(slug);
+}
+
 /** A slug stays with the wiki that first had it, so that its old public addresses lead nowhere else. */
 async function claimSlug(db: Database, wikiId: string, slug: string): Promise<void> {
-  const holder = await db
+  await db
     .insertInto("wiki_slugs")
     .values({ slug, wiki_id: wikiId })
-    .onConflict((conflict) => conflict.column("slug").doUpdateSet({ slug }))
-    .returning("wiki_id")
-    .executeTakeFirstOrThrow();
-  if (holder.wiki_id !== wikiId) throw slugTaken(slug);
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function listWikis(db: Database, { actor, access }: Caller): Promise<Access[]> {
@@ -61,7 +70,8 @@ async function insertWiki(
   { title, slug, visibility }: WikiSettings,
 ): Promise<void> {
   const rootId = drawNodeId();
-  const inserted = await db
+  await lockSlug(db, wikiId, slug);
+  await db
     .insertInto("wikis")
     .values({
       id: wikiId,
@@ -72,10 +82,7 @@ async function insertWiki(
       owner_id: actor.id,
       derived_version: DERIVED_VERSION,
     })
-    .onConflict((conflict) => conflict.column("slug").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  if (!inserted) throw slugTaken(slug);
+    .execute();
   await claimSlug(db, wikiId, slug);
   await db
     .insertInto("memberships")
@@ -94,7 +101,7 @@ export function createWiki(
   request: WikiSettings & Repeatable,
 ): Promise<Access> {
   const actor: Actor = { kind: "user", id: userId };
-  return db.transaction().execute(async (trx) => {
+  async function create(trx: Database): Promise<Access> {
     // There is no wiki to lock yet, so a repeat waits for its maker's row.
     await trx.selectFrom("users").select("id").where("id", "=", userId).forNoKeyUpdate().execute();
     const wikiId = (await wikiOfRequest(trx, userId, request)) ?? randomUUID();
@@ -102,7 +109,11 @@ export function createWiki(
     await once(making, request, () => insertWiki(making, request).then(() => null));
     const role = await presentRole(trx, wikiId, { actor });
     return { actor, role, wiki: await readRecord(trx, wikiId) };
-  });
+  }
+  requireRoom(db);
+  // A person's new wikis take turns as if they were one.
+  const ticket = { wikiId: userId, actorId: userId, isUrgent: false };
+  return queueOf(db).run(ticket, () => db.transaction().execute(create));
 }
 
 /** A root that still has the wiki's name goes on having it. */
@@ -122,7 +133,10 @@ export function updateWiki(
 ): Promise<Access> {
   return withLockedWiki(db, access, "manage", async (wiki) => {
     const { db: trx, wikiId, now } = wiki;
-    if (slug !== undefined) await claimSlug(trx, wikiId, slug);
+    if (slug !== undefined) {
+      await lockSlug(trx, wikiId, slug);
+      await claimSlug(trx, wikiId, slug);
+    }
     if (title !== undefined) await renameRoot(wiki, access, title);
     await trx
       .updateTable("wikis")
@@ -141,6 +155,8 @@ export function deleteWiki(db: Database, access: Access, typedSlug: string): Pro
         field: "slug",
       });
     }
+    // Deleting rows frees no disk, and logging it takes much.
+    requireRoom(db);
     await clearSearchIndex(trx, wikiId);
     for (const table of CONTENT_TABLES)
       await sql`delete from ${sql.table(table)} where wiki_id = ${wikiId}`.execute(trx);
