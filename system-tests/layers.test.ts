@@ -14,6 +14,7 @@ const SOURCES = {
   "tree/down.web.ts": 'export * from "./shapes/node"; import "@/version";',
   "tree/up.ts": 'export { route } from "@/doors/api/route";',
   "tree/shapes/up-late.ts": 'await import("../page");',
+  "tree/up-by-name.ts": 'import "@aiwiki/one/doors/api/route";',
   "tree/to-unlisted.ts": 'import "../treetops/nest";',
   "unlisted/any.ts": 'import "../version";',
 };
@@ -48,6 +49,7 @@ test("the lint rules refuse SQL in a door, and imports that go up, sideways or p
     "sideways",
     "to-unlisted",
     "up",
+    "up-by-name",
     "up-late",
   ]);
 });

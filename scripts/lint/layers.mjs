@@ -47,10 +47,12 @@ const direction = {
     const table = `${home}/layers.json`;
     if (!existsSync(table)) return {};
     const layers = JSON.parse(readFileSync(table, "utf8"));
+    const ownName = `@aiwiki/${path.basename(home ?? "")}/`;
     /** @param {Import} node */
     function check(node) {
       const specifier = node.source?.value;
-      const message = typeof specifier === "string" && faultOf(layers, file, specifier);
+      const message =
+        typeof specifier === "string" && faultOf(layers, file, specifier.replace(ownName, "@/"));
       if (message) context.report({ node, message });
     }
     return {
@@ -62,7 +64,7 @@ const direction = {
   },
 };
 
-const SQL_MODULES = /^(?:kysely|pg)(?:$|\/)/;
+const SQL_MODULES = /^(?:kysely|pg)(?:$|\/)|\/node-fragments$/;
 const QUERY_STARTS = /^(?:selectFrom|insertInto|updateTable|deleteFrom|executeQuery|transaction)$/;
 
 const noSql = {

@@ -4,6 +4,7 @@ import { markdownParser } from "./parser";
 
 test.each([
   ["---\ntitle: A\n---\n", "title: A\n"],
+  ["---\ntitle:A\n---\n", "title:A\n"],
   ["--- \n# Note\ntítulo: A\n\ntags: [\n  b\n]\n...\n", "# Note\ntítulo: A\n\ntags: [\n  b\n]\n"],
   ['---\n"due date": 1\n---\n', '"due date": 1\n'],
 ])("%j is front matter", (opening, yaml) => {
@@ -17,6 +18,8 @@ test.each(["---\n---\n", "---\n# title: A\n---\n"])("%j has no fields", (opening
 test.each([
   "---\nA paragraph between rules.\n\n---\n",
   "---\nNote: this is prose.\n\nSo is this.\n\n---\n",
+  "---\n# Intro\n\nOwner: Ana\n\n## Goals\n\n- ship\n\n---\n",
+  "---\nMeeting date: Monday\nWe met and talked.\n\n# Decisions\n---\n",
   "---\ntitle: Never closed\n",
   "Text\n---\ntitle: A\n---\n",
 ])("%j is ordinary markdown", (markdown) => {

@@ -1,8 +1,8 @@
 const FENCED = /^---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const LEADING_COMMENTS = /^(?:(?:#[^\n]*)?\n)*/;
-const FIELD = /^["']?[\p{L}\d_][\p{L}\d_ .-]*["']?:\s/u;
-/** A line that starts with a letter after a blank line, and has no colon, is no YAML. */
-const PARAGRAPH = /\n\n\p{L}[^:\n]*\n/u;
+const FIELD = /^["']?[\p{L}\d_][\p{L}\d_ .-]*["']?:\s|^[\w-]+:(?!\/\/)/u;
+/** No YAML: words with no colon after a blank line or before a heading, or a heading over a list. */
+const PROSE = /\n\n\p{L}[^:\n]*\n|\n\p{L}[^:\n]*\n\n#|\n\n#+ [^\n]*\n\n[-*+>|`]/u;
 
 export interface FrontMatterSplit {
   yaml: string;
@@ -17,7 +17,7 @@ export function splitFrontMatter(markdown: string): FrontMatterSplit | null {
   if (whole === undefined || yaml === undefined) return null;
   const fields = yaml.replace(LEADING_COMMENTS, "");
   const hasFields = fields !== "";
-  if (hasFields && (!FIELD.test(fields) || PARAGRAPH.test(fields))) return null;
+  if (hasFields && (!FIELD.test(fields) || PROSE.test(fields))) return null;
   return { yaml, hasFields, body: markdown.slice(whole.length) };
 }
 

@@ -9,7 +9,7 @@ import { taskRules } from "./task-rules";
 const ANY_SCHEME = /^[a-z][a-z0-9+.-]*:/i;
 const SAFE_SCHEME = /^(?:https?:|mailto:|tel:|data:image\/(?:gif|png|jpeg|webp);)/i;
 
-/** A parser of the wiki's dialect. Make one of your own only to give it renderer rules. */
+/** A parser of the wiki's dialect. Make one of your own only to turn rules off. */
 export function createMarkdownParser(): MarkdownIt {
   const parser = markdownIt({ linkify: true })
     .use(nodeLinkRules)

@@ -7,8 +7,8 @@ const EMBEDDED_IMAGE = /^data:image\//i;
 /** Where a link leads. Null for one that stays text: a relative link has nothing to be relative to. */
 export function destinationOf(href: string, origin: string): Destination | null {
   const path = href.startsWith(`${origin}/`) ? href.slice(origin.length) : href;
-  const id = /^\/n\/([^/?#]+)/.exec(path)?.[1] ?? "";
-  if (isUuid(id)) return { kind: "node", id: id.toLowerCase() };
+  const [, id = "", anchor] = /^\/n\/([^/?#]+)[^#]*(?:#(.+))?/.exec(path) ?? [];
+  if (isUuid(id)) return { kind: "node", id: id.toLowerCase(), anchor };
   if (OUTSIDE.test(href)) return { kind: "outside", url: href };
   if (href.startsWith("/w/")) return { kind: "public-page", path: href };
   return href.startsWith("#") ? { kind: "heading", anchor: href.slice(1) } : null;

@@ -69,7 +69,7 @@ export interface Link {
 
 export type Destination =
   | { kind: "outside"; url: string }
-  | { kind: "node"; id: string }
+  | { kind: "node"; id: string; anchor?: string | undefined }
   | { kind: "public-page"; path: string }
   | { kind: "heading"; anchor: string };
 

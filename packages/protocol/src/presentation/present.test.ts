@@ -66,6 +66,7 @@ test.each([
     `https://wiki.example.com/n/${ID}`,
     { kind: "outside", url: `https://wiki.example.com/n/${ID}` },
   ],
+  [`/n/${ID}#goals`, { kind: "node", id: ID, anchor: "goals" }],
   ["/w/handbook", { kind: "public-page", path: "/w/handbook" }],
   ["#setup", { kind: "heading", anchor: "setup" }],
 ])("a link to %s is followed", (href, destination) => {

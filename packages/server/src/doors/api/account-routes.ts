@@ -1,9 +1,7 @@
-import { signUpPath } from "@aiwiki/protocol/addresses";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { requirePerson } from "../../features/access/authenticate";
 import { changePassword } from "../../features/accounts/passwords";
 import { signIn, signOut } from "../../features/accounts/sessions";
-import { signUp } from "../../features/accounts/sign-up";
+import { signUp, signUpLink } from "../../features/accounts/sign-up";
 import { pingDatabase } from "../../database/connect";
 import { addressOf } from "../http/context";
 import { VERSION } from "../../support/version";
@@ -26,8 +24,7 @@ export const accountRoutes: Route[] = [
     await changePassword(db, caller, input.password, input.new_password);
     return {};
   }),
-  callerRoute(endpoints.signUpLink, async ({ caller, context, origin }) => {
-    requirePerson(caller);
-    return { url: origin + signUpPath(context.signUp.code) };
-  }),
+  callerRoute(endpoints.signUpLink, async ({ caller, context, origin }) => ({
+    url: signUpLink(caller, context.signUp, origin),
+  })),
 ];

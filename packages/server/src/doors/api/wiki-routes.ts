@@ -1,6 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
-import { requirePerson } from "../../features/access/authenticate";
 import type { Access } from "../../features/access/permissions";
 import {
   createConnection,
@@ -26,7 +25,7 @@ export const wikiRoutes: Route[] = [
     wikis: (await listWikis(db, caller)).map((access) => toWiki(access, origin)),
   })),
   callerRoute(endpoints.createWiki, async ({ db, caller, input, origin }) =>
-    toWiki(await createWiki(db, requirePerson(caller), input), origin),
+    toWiki(await createWiki(db, caller, input), origin),
   ),
   wikiRoute(endpoints.readWiki, async ({ access, origin }) => toWiki(access, origin)),
   wikiRoute(endpoints.updateWiki, async ({ db, access, input, origin }) =>

@@ -18,7 +18,7 @@ function hrefOf(destination: Destination): string {
     case "outside":
       return destination.url;
     case "node":
-      return nodePath(destination.id);
+      return nodePath(destination.id) + (destination.anchor ? `#${destination.anchor}` : "");
     case "public-page":
       return destination.path;
     case "heading":

@@ -1,7 +1,9 @@
 import { randomBytes } from "node:crypto";
 import type { Session, signUpSchema } from "@aiwiki/protocol/accounts";
+import { signUpPath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { z } from "zod";
+import { type Caller, requirePerson } from "../access/authenticate";
 import { hashToken } from "../access/tokens";
 import type { Database } from "../../database/connect";
 import { rememberPlace } from "./guesses";
@@ -17,6 +19,11 @@ export interface SignUpPolicy {
 
 const WRONG_CODES: RateLimit = { what: "wrong sign-up codes", attempts: 30, seconds: 300 };
 const OPEN_SIGN_UPS: RateLimit = { what: "sign-ups", attempts: 40, seconds: 300 };
+
+export function signUpLink(caller: Caller, { code }: SignUpPolicy, origin: string): string {
+  requirePerson(caller);
+  return origin + signUpPath(code);
+}
 
 /** The code that was generated at the first start. Servers that start together agree on one. */
 export async function storedSignUpCode(db: Database): Promise<string> {

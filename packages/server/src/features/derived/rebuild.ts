@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Logger } from "pino";
 import { createBreather } from "../../support/breather";
-import type { Database } from "../../database/connect";
+import { type Database, rowsOf } from "../../database/connect";
 import type { ContentTables } from "../../database/content-tables";
 import { FIRST_UUID } from "../../database/node-fragments";
 import { type LinkingNode, linksIn, replaceLinks } from "../links/stored-links";
@@ -11,6 +11,7 @@ import { DERIVED_VERSION } from "./version";
 type SourceNode = Pick<ContentTables["nodes"], "id" | "title" | "body_md" | "deleted_at">;
 
 const NODES_PER_BATCH = 100;
+const BYTES_PER_BATCH = 700_000;
 
 async function rebuildWiki(trx: Database, wikiId: string): Promise<void> {
   const breathe = createBreather();
@@ -31,14 +32,14 @@ async function rebuildWiki(trx: Database, wikiId: string): Promise<void> {
 }
 
 function readNodesAfter(db: Database, wikiId: string, after: string): Promise<SourceNode[]> {
-  return db
-    .selectFrom("nodes")
-    .select(["id", "title", "body_md", "deleted_at"])
-    .where("wiki_id", "=", wikiId)
-    .where("id", ">", after)
-    .orderBy("id")
-    .limit(NODES_PER_BATCH)
-    .execute();
+  return rowsOf(
+    db,
+    sql<SourceNode>`
+    select id, title, body_md, deleted_at from (
+      select *, sum(octet_length(body_md)) over (order by id) - octet_length(body_md) as bytes_before
+      from (select * from nodes where wiki_id = ${wikiId} and id > ${after} order by id limit ${sql.lit(NODES_PER_BATCH)}) next) sized
+    where bytes_before < ${BYTES_PER_BATCH} order by id`,
+  );
 }
 
 /**

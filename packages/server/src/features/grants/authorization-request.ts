@@ -2,6 +2,7 @@ import { isLoopback } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Consent, Scope } from "@aiwiki/protocol/wikis";
 import { z } from "zod";
+import { type Caller, requirePerson } from "../access/authenticate";
 import type { Database } from "../../database/connect";
 import { readInput } from "../../support/read-input";
 import { type Client, findClient } from "./clients";
@@ -81,7 +82,14 @@ export function answerUrl(
   return `${redirectUri}${redirectUri.includes("?") ? "&" : "?"}${query}`;
 }
 
-export function toConsent(request: AuthorizationRequest): Consent {
+export async function readConsent(
+  db: Database,
+  caller: Caller,
+  origin: string,
+  query: string,
+): Promise<Consent> {
+  requirePerson(caller);
+  const request = await readAuthorizationRequest(db, origin, query);
   return {
     client_name: request.client.name,
     return_host: new URL(request.redirectUri).host,

@@ -114,6 +114,9 @@ test("a move shows its old and new path, and restoring it puts the node back unl
     snapshot_path: [{ title: "Root" }, { title: "A" }],
     after: { path: [{ title: "Root" }] },
   });
+  await expect(
+    call(endpoints.readVersion, { node_id: b, version: 2 ** 31 - 1 }),
+  ).rejects.toMatchObject({ status: 404 });
   await wiki.change({ op: "restore", node_id: b, expected_version: 2, version: 1 });
   expect(await tree()).toEqual(["Root", "  A", "    A1", "    B", "    A2"]);
   await move(b, 3, wiki.rootId);

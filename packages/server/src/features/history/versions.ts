@@ -93,12 +93,13 @@ export async function readVersion(
     from ${nodeWithId(wikiId, nodeId)} n left join ${stepFrom(wikiId, version)} step on true`,
   );
   if (!row) throw nodeNotFound(nodeId);
+  if (row.version === null) throw versionNotFound(row.current, version);
   const { id } = row.current;
   const [before, after] = await readTexts(db, wikiId, [
     { id, version },
     { id, version: version + 1 },
   ]);
-  if (row.version === null || !before || !after) throw versionNotFound(row.current, version);
+  if (!before || !after) throw versionNotFound(row.current, version);
   const { after_path, ...detail } = row;
   return {
     ...detail,

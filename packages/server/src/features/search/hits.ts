@@ -20,6 +20,7 @@ const snippetJob = defineJob(
   (body: string, linkTitles: ReadonlyMap<string, string>, terms: readonly Term[], length: number) =>
     snippetOf(bodyText(body, linkTitles), terms, length),
   (body) => body.length,
+  { isForReader: true },
 );
 
 /** The ranked nodes as results, leaving out any that were deleted since they were ranked. */

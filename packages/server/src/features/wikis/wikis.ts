@@ -2,8 +2,14 @@ import { randomUUID } from "node:crypto";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { WikiSettings } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
-import { type Caller, presentRole, WIKI_COLUMNS, wikiNotFound } from "../access/authenticate";
-import type { Access, Actor, WikiRecord } from "../access/permissions";
+import {
+  type Caller,
+  presentRole,
+  requirePerson,
+  WIKI_COLUMNS,
+  wikiNotFound,
+} from "../access/authenticate";
+import type { Access, WikiRecord } from "../access/permissions";
 import { type Database, requireRoom, rowsOf } from "../../database/connect";
 import { DERIVED_VERSION } from "../derived/version";
 import { clearSearchIndex } from "../search/search-index";
@@ -97,10 +103,11 @@ async function insertWiki(
 
 export function createWiki(
   db: Database,
-  userId: string,
+  caller: Caller,
   request: WikiSettings & Repeatable,
 ): Promise<Access> {
-  const actor: Actor = { kind: "user", id: userId };
+  const { actor } = caller;
+  const userId = requirePerson(caller);
   async function create(trx: Database): Promise<Access> {
     // There is no wiki to lock yet, so a repeat waits for its maker's row.
     await trx.selectFrom("users").select("id").where("id", "=", userId).forNoKeyUpdate().execute();

@@ -2,7 +2,7 @@ import { LIMITS } from "@aiwiki/protocol/limits";
 import { splitDocument } from "@aiwiki/protocol/markdown/sections";
 import { expect, test, vi } from "vitest";
 import { planNewNodes } from "../../features/tree/write/new-nodes";
-import { JOBS, LARGE } from "./jobs";
+import { JOBS } from "./jobs";
 import { runInWorker } from "./pool";
 
 vi.mock("./pool", { spy: true });
@@ -21,9 +21,9 @@ test("small work stays here and large work goes to a thread, with the same resul
   vi.mocked(runInWorker).mockClear();
   for (const [sections, threadsUsed] of [
     [3, 0],
-    [LARGE / 10, 1],
+    [4000, 1],
   ]) {
-    const document = "# Heron 🐦\n\nWades.\n\n".repeat(sections);
+    const document = "# Heron 🐦\n\nWades in the shallows.\n\n".repeat(sections);
     expect(await split(document)).toMatchObject(splitDocument("Book", document));
     expect(runInWorker).toHaveBeenCalledTimes(threadsUsed);
   }
@@ -39,6 +39,28 @@ test("a refusal in a thread keeps its code", async () => {
 
 test("work past its deadline is refused, and the pool goes on", async () => {
   const call = { name: "split a document", args: ["Book", "[".repeat(LIMITS.documentBytes)] };
-  await expect(runInWorker(call, 1)).rejects.toMatchObject({ code: "unavailable" });
-  expect(await split("word ".repeat(LARGE / 4))).toHaveLength(1);
+  await expect(runInWorker(call, { deadlineMs: 1 })).rejects.toMatchObject({ code: "unavailable" });
+  expect(await split("word ".repeat(25_000))).toHaveLength(2);
+});
+
+const splitting = (document) => ({ name: "split a document", args: ["Book", document] });
+
+test("a job that waits starts once those before it have passed their deadline", async () => {
+  const slow = splitting("[".repeat(LIMITS.documentBytes));
+  const late = Array.from({ length: 4 }, () =>
+    runInWorker(slow, { deadlineMs: 20 }).catch(() => "late"),
+  );
+  expect(await runInWorker(splitting("Text"))).toHaveProperty("result");
+  expect(await Promise.all(late)).toEqual(["late", "late", "late", "late"]);
+});
+
+test("readers' jobs leave a thread for a write's", async () => {
+  let done = 0;
+  const reads = Array.from({ length: 24 }, () =>
+    runInWorker(splitting("a\n\n".repeat(30_000)), { isForReader: true }).then(() => (done += 1)),
+  );
+  await runInWorker(splitting("Text"));
+  // In line behind them all, it would have waited for twenty at least.
+  expect(done).toBeLessThan(20);
+  await Promise.all(reads);
 });

@@ -11,7 +11,23 @@ export type JobAnswer<Result> =
   | { refusal: { code: ErrorCode; message: string; details: ErrorDetails } };
 
 /** Above this many characters, markdown built to be slow could hold the event loop for over 30 ms. */
-export const LARGE = 24_000;
+const LARGE = 24_000;
+/** Up to a page's size, ordinary markdown takes far less time than starting a thread does. */
+const PAGE_SIZED = 110_000;
+const SLOW_MS = 30;
+const WARY_FOR_MS = 60_000;
+
+/** Until this time, page-sized work goes to a thread too, since some has just proved slow. */
+let waryUntil = 0;
+
+function runHere<Result>(work: () => Result): Result {
+  const start = performance.now();
+  try {
+    return work();
+  } finally {
+    if (performance.now() - start > SLOW_MS) waryUntil = start + WARY_FOR_MS;
+  }
+}
 
 /** Every job of the modules that this thread has loaded. */
 export const JOBS = new Map<string, (...args: never) => unknown>();
@@ -25,13 +41,16 @@ export function defineJob<Args extends unknown[], Result>(
   name: string,
   compute: (...args: Args) => Result,
   sizeOf: (...args: Args) => number,
+  options: { isForReader?: boolean } = {},
 ): (...args: Args) => Promise<Result> {
   JOBS.set(name, compute);
   return async (...args) => {
-    if (sizeOf(...args) < LARGE) return compute(...args);
+    const size = sizeOf(...args);
+    if (size < LARGE) return compute(...args);
+    if (size < PAGE_SIZED && performance.now() > waryUntil) return runHere(() => compute(...args));
     // Loaded late, so that neither a worker nor a server with only small work pays for it.
     const { runInWorker } = await import("./pool");
-    const answer = await runInWorker<JobAnswer<Result>>({ name, args });
+    const answer = await runInWorker<JobAnswer<Result>>({ name, args }, options);
     if ("result" in answer) return answer.result;
     const { code, message, details } = answer.refusal;
     throw new WikiError(code, message, details);

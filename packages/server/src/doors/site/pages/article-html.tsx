@@ -7,4 +7,5 @@ export const articleHtmlJob = defineJob(
   (props: ArticleProps): string => htmlOf(<ArticlePage {...props} />),
   ({ page }) =>
     [page.node, ...page.sections].reduce((size, { body_md }) => size + body_md.length, 0),
+  { isForReader: true },
 );

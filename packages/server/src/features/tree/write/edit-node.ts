@@ -4,7 +4,7 @@ import { defineJob } from "../../../support/workers/jobs";
 import type { Effect } from "./effect";
 import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./body";
 import type { WorkingTree, WorkingNode } from "./working-tree";
-import { appendText, endingOf, patchText, shortIdsIn } from "./text-edits";
+import { appendText, closesComment, endingOf, patchText, shortIdsIn } from "./text-edits";
 
 interface Appended extends StoredBody {
   ending: string;
@@ -79,8 +79,7 @@ async function extendEnding(
   node: WorkingNode,
   text: string,
 ): Promise<Appended | undefined> {
-  // The end of a comment can hide any amount of the body.
-  if (node.ending === undefined || text.includes("-->")) return undefined;
+  if (node.ending === undefined || closesComment(node.body_md, text)) return undefined;
   const before = await endingJob(node.ending);
   const { body_md: ending, targets } = await toEditedBody(
     tree,

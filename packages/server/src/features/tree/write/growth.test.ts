@@ -50,6 +50,8 @@ test.each([
     times(2000, () => "- some words about the day's work here").join("\n"),
     `- ${link}`,
   ],
+  ["comments", prose(80_000), "More. <!-- source -->"],
+  ["inner items", `- Log${"\n  - some words about the day's work here".repeat(2000)}`, "  - More"],
   [
     "rows",
     `|a|\n|-|\n${times(2000, () => "| some words about the day's work here |").join("\n")}`,

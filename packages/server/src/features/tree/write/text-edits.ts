@@ -77,6 +77,34 @@ export function appendText(body: string, text: string): string {
   return body + separator.slice(present.length) + added;
 }
 
+/** The end of a comment that the body left open can hide any amount of the body. */
+export function closesComment(body: string, text: string): boolean {
+  return text.includes("-->") && body.lastIndexOf("<!--") > body.lastIndexOf("-->");
+}
+
+type Tokens = ReturnType<typeof blockParser.parse>;
+
+/** The first line of each list item that is still open at the end, outermost first. */
+function openItemLines(tokens: Tokens): number[] {
+  const closing = tokens.slice(tokens.findLastIndex(({ nesting }) => nesting !== -1) + 1);
+  return closing.toReversed().flatMap(({ type, level }) => {
+    if (type !== "list_item_close") return [];
+    return (
+      tokens.findLast((open) => open.type === "list_item_open" && open.level === level)?.map?.[0] ??
+      []
+    );
+  });
+}
+
+/** The innermost last item under the first lines of those around it, if it nests there as it did. */
+function listEnding(lines: readonly string[], starts: readonly number[]): string {
+  const outer = starts.slice(0, -1).map((start) => lines[start]);
+  const short = [...outer, ...lines.slice(starts.at(-1))].join("\n");
+  const nestsAlike =
+    openItemLines(blockParser.parse(short, {})).join() === [...starts.keys()].join();
+  return nestsAlike ? short : lines.slice(starts[0]).join("\n");
+}
+
 /**
  * A shorter text after which anything parses as it does after the body: its last block, the last
  * item of a list, or a table's head and last row.
@@ -87,11 +115,14 @@ export function endingOf(body: string): string {
   if (!block?.map) return body;
   const [start, end] = block.map;
   const lines = body.split("\n");
+  // What follows a link definition directly may be its title, or may be unable to interrupt it.
+  if (lines[start - 1]?.includes("]:")) return body;
   if (block.type === "table_open") {
     return [...lines.slice(start, start + 2), ...lines.slice(Math.max(start + 2, end - 1))].join(
       "\n",
     );
   }
-  const item = tokens.findLast(({ level, type }) => level === 1 && type === "list_item_open");
-  return lines.slice(Math.max(start, item?.map?.[0] ?? 0)).join("\n");
+  return block.type.endsWith("list_open")
+    ? listEnding(lines, openItemLines(tokens))
+    : lines.slice(start).join("\n");
 }
