@@ -92,3 +92,12 @@ test("Escape asks before it drops what is typed in a sheet", async ({ page, wiki
   await button(sheet(page), "Cancel").click();
   await expect(page.getByLabel("Handle")).toHaveValue("kim");
 });
+
+test("the cross asks before it drops a typed password", async ({ page }) => {
+  await page.goto("/settings");
+  await button(page, "Change password").click();
+  await page.getByLabel("New password").fill("half of a new one");
+  await button(sheet(page), "Close").click();
+  await button(sheet(page), "Discard").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});

@@ -54,6 +54,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t("changePassword")}
       submitLabel={t("common:save")}
       pending={saving.pending}
+      edited={form.formState.isDirty}
       onSubmit={submit}
       onClose={onClose}
     >
