@@ -111,7 +111,7 @@ for (const language of ["pt-BR", "es"]) {
       const tree = `/wikis/${wiki.id}`;
       await visit("Wiki list", "/");
       await visit("Create wiki", "/new");
-      await visit("Empty tree", tree, say.shell.wikiMenu.replace("{{title}}", "Field Notes"));
+      await visit("Empty tree", tree, say.screens.wikiMenu.replace("{{title}}", "Field Notes"));
       await visit("Edit wiki", `${tree}/edit`, say.wikis.delete);
       await visit("Agent connections", `${tree}/connections`, say.connections.new);
       await page.getByLabel(say.connections.name).fill("Claude");
@@ -128,7 +128,7 @@ for (const language of ["pt-BR", "es"]) {
       await visit("Member", `${tree}/members`, editor.user.handle);
       await wiki.addMember("owner");
       await page.goto(tree);
-      await button(page, say.shell.wikiMenu.replace("{{title}}", "Field Notes")).click();
+      await button(page, say.screens.wikiMenu.replace("{{title}}", "Field Notes")).click();
       await page.getByRole("menuitem", { name: say.members.leave }).click();
       await expect(page.getByText(say.members.ending)).toBeVisible();
       await inspect("Leave wiki");

@@ -1,11 +1,11 @@
 import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
 import type { Language } from "../packages/app/src/i18n/define-strings";
-import type * as resources from "../packages/app/src/i18n/resources";
+import type * as resources from "../packages/app/src/shell/namespaces";
 
 // The app is a CommonJS package, whose named exports Playwright's loader can't import.
 export const { namespaces }: typeof resources = createRequire(import.meta.url)(
-  "../packages/app/src/i18n/resources.ts",
+  "../packages/app/src/shell/namespaces.ts",
 );
 
 function textsIn(strings: object | string): string[] {

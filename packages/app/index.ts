@@ -1,7 +1,7 @@
 // Themes must be registered before the router loads any screen's style sheet.
-import "./src/styles/register-themes";
+import "@/styles/register-themes";
 import "expo-router/entry";
-import { startCrashReports } from "./src/crash/reports";
+import { startCrashReports } from "@/device/crash-reports";
 
 // The app works the same without them.
 startCrashReports().catch(() => undefined);

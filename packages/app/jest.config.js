@@ -22,6 +22,7 @@ function project(platform) {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      "^@/(.*)$": "<rootDir>/src/$1",
       // The calls go to a real server, so these need their Node builds.
       "^axios$": require.resolve("axios"),
       "^pkce-challenge$": require.resolve("pkce-challenge"),

@@ -1,2 +1,2 @@
-export { RootLayout as default } from "../shell/root-layout";
-export { CrashScreen as ErrorBoundary } from "../crash/crash-screen";
+export { RootLayout as default } from "@/shell/root-layout";
+export { CrashScreen as ErrorBoundary } from "@/features/crash/crash-screen";

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from "../account/sign-in-screen";
+export { SignInScreen as default } from "@/features/account/sign-in-screen";

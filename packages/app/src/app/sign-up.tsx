@@ -1,1 +1,1 @@
-export { SignUpScreen as default } from "../account/sign-up-screen";
+export { SignUpScreen as default } from "@/features/account/sign-up-screen";

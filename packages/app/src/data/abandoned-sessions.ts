@@ -1,7 +1,7 @@
 import { createWikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { z } from "zod";
-import { readSecret, writeSecret } from "../device/secret-store";
+import { readSecret, writeSecret } from "@/device/secret-store";
 import { failureCode } from "./failure";
 
 const KEY = "abandoned-sessions";

@@ -10,7 +10,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import type { z } from "zod";
-import { readThrough } from "../offline/read-through";
+import { readThrough } from "./offline/read-through";
 import { queryKeyOf } from "./query-client";
 
 interface ReadOptions {

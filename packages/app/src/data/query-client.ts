@@ -1,6 +1,6 @@
 import type { Endpoint } from "@aiwiki/protocol/endpoints";
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from "@tanstack/react-query";
-import { reportError } from "../crash/reports";
+import { reportError } from "@/device/crash-reports";
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: reportError }),

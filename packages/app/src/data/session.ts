@@ -4,10 +4,10 @@ import { type Session, sessionSchema, type User } from "@aiwiki/protocol/account
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { create } from "zustand";
-import { onStorageChange } from "../device/other-tabs";
-import { readSecret, writeSecret } from "../device/secret-store";
-import { ReplyCache } from "../offline/reply-cache";
+import { onStorageChange } from "@/device/other-tabs";
+import { readSecret, writeSecret } from "@/device/secret-store";
 import { abandonSession, endAbandonedSessions } from "./abandoned-sessions";
+import { ReplyCache } from "./offline/reply-cache";
 import { useConnection } from "./online";
 import { queryClient } from "./query-client";
 

@@ -1,9 +1,5 @@
-import { t } from "i18next";
-import { showToast } from "../components/ui/toast-store";
-import { writeClipboard } from "./write-clipboard";
+import { setStringAsync } from "expo-clipboard";
 
-/** Copies, and says in a toast whether that worked. */
-export async function copyText(text: string, done: string = t("copied")): Promise<void> {
-  const copied = await writeClipboard(text).catch(() => false);
-  showToast(copied ? { text: done } : { text: t("copyFailed"), failed: true });
+export function writeClipboard(text: string): Promise<boolean> {
+  return setStringAsync(text);
 }

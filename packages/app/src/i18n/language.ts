@@ -5,9 +5,8 @@ import { initReactI18next } from "react-i18next";
 import { AppState } from "react-native";
 import { z } from "zod";
 import { create } from "zustand";
-import { setWindowLanguage } from "../device/window";
+import { setWindowLanguage } from "@/device/window";
 import { type Language, LANGUAGES } from "./define-strings";
-import { namespaces } from "./resources";
 
 const STORAGE_KEY = "language";
 
@@ -42,20 +41,23 @@ export async function restoreLanguage(): Promise<void> {
   applyChoice();
 }
 
-void addPlugin(initReactI18next).init({
-  resources: Object.fromEntries(
-    LANGUAGES.map((language) => [
-      language,
-      Object.fromEntries(Object.entries(namespaces).map(([name, all]) => [name, all[language]])),
-    ]),
-  ),
-  lng: systemLanguage(),
-  fallbackLng: "en",
-  defaultNS: "common",
-  initAsync: false,
-  // React escapes what it draws.
-  interpolation: { escapeValue: false },
-});
+/** Takes every feature's strings, by namespace. It must run before anything is drawn. */
+export function startTranslating(namespaces: Record<string, Record<Language, object>>): void {
+  void addPlugin(initReactI18next).init({
+    resources: Object.fromEntries(
+      LANGUAGES.map((language) => [
+        language,
+        Object.fromEntries(Object.entries(namespaces).map(([name, all]) => [name, all[language]])),
+      ]),
+    ),
+    lng: systemLanguage(),
+    fallbackLng: "en",
+    defaultNS: "common",
+    initAsync: false,
+    // React escapes what it draws.
+    interpolation: { escapeValue: false },
+  });
 
-// Android keeps the app running while its language is changed in the system's settings.
-AppState.addEventListener("change", applyChoice);
+  // Android keeps the app running while its language is changed in the system's settings.
+  AppState.addEventListener("change", applyChoice);
+}

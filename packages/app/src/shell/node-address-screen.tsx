@@ -4,18 +4,18 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../components/ui/screen";
-import { QueryState } from "../components/ui/states";
-import { isGone } from "../data/failure";
-import { queryKeyOf } from "../data/query-client";
-import { readOrRecall } from "../offline/read-through";
-import { recallLocation } from "../offline/recall";
-import { links } from "./links";
+import { Screen } from "@/components/ui/screen";
+import { QueryState } from "@/components/ui/states";
+import { isGone } from "@/data/failure";
+import { readOrRecall } from "@/data/offline/read-through";
+import { recallLocation } from "@/data/offline/recall";
+import { queryKeyOf } from "@/data/query-client";
+import { links } from "@/navigation/links";
 import { NotFoundScreen } from "./not-found-screen";
 
 /** A node's permanent address names no wiki, so this finds it and opens the Page there. */
 export function NodeAddressScreen(): ReactNode {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation("screens");
   const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
   const query = useQuery({
     enabled: isUuid(id),

@@ -3,18 +3,21 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { closeMenu } from "../components/ui/menu";
-import { MenuHost } from "../components/ui/menu-host";
-import { ToastHost } from "../components/ui/toast-host";
-import { dismissToast } from "../components/ui/toast-store";
-import { queryClient } from "../data/query-client";
-import { followOtherTabs, restoreSession, useSession } from "../data/session";
-import { SecondTapCover } from "../device/second-tap";
-import { restoreLanguage } from "../i18n/language";
-import { useChecks } from "../live/use-checks";
-import { useFontsReady } from "../styles/fonts";
+import { MenuHost } from "@/components/overlays/menu-host";
+import { ToastHost } from "@/components/overlays/toast-host";
+import { closeMenu } from "@/components/ui/menu";
+import { dismissToast } from "@/components/ui/toast-store";
+import { useChecks } from "@/data/live/use-checks";
+import { queryClient } from "@/data/query-client";
+import { followOtherTabs, restoreSession, useSession } from "@/data/session";
+import { SecondTapCover } from "@/device/second-tap";
+import { restoreLanguage, startTranslating } from "@/i18n/language";
+import { useFontsReady } from "@/styles/fonts";
 import { DeviceProviders } from "./device-providers";
+import { namespaces } from "./namespaces";
 import { ScreenStack } from "./screen-stack";
+
+startTranslating(namespaces);
 
 // A toast or a menu stands outside the screens, and could show or act on the last person's pages.
 useSession.subscribe((now, before) => {

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
-import { CrashScreen } from "../crash/crash-screen";
-import { useWide } from "../styles/use-wide";
+import { CrashScreen } from "@/features/crash/crash-screen";
+import { useWide } from "@/styles/use-wide";
 
 /** A stack whose screens draw their own headers. One that fails to draw leaves the stack standing. */
 export function ScreenStack(): ReactNode {

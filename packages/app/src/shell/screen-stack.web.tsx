@@ -1,7 +1,7 @@
 import { Navigator } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
-import { CrashScreen } from "../crash/crash-screen";
-import { returnFocusTo } from "../device/focus.web";
+import { returnFocusTo } from "@/device/focus.web";
+import { CrashScreen } from "@/features/crash/crash-screen";
 
 /**
  * A browser has no headers or transitions to draw, so each screen is one element. The router's own

@@ -11,31 +11,33 @@ import { memo, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Header } from "../components/ui/header";
-import { Icon } from "../components/ui/icon";
-import { IconButton } from "../components/ui/icon-button";
-import { Text } from "../components/ui/text";
-import { Touchable } from "../components/ui/touchable";
-import { WindowTitle } from "../components/ui/window-title";
-import { useWiki } from "../data/current-wiki";
-import { useOnline } from "../data/online";
-import { api, useSession } from "../data/session";
-import { useAction } from "../data/use-action";
-import { DraftsSheet } from "../editor/drafts-sheet";
-import { useDraftList } from "../editor/use-drafts";
-import { RecentPagesSheet } from "../offline/recent-pages";
-import { size, space } from "../styles/theme";
-import { useWide } from "../styles/use-wide";
-import { Tree } from "../tree/tree";
-import { links } from "./links";
-import { OfflineBanner } from "./offline-banner";
+import { useAction } from "@/actions/use-action";
+import { Header } from "@/components/ui/header";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { OfflineBanner } from "@/components/ui/offline-banner";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { WindowTitle } from "@/components/ui/window-title";
+import { useWiki } from "@/data/current-wiki";
+import { useOnline } from "@/data/online";
+import { api, useSession } from "@/data/session";
+import { DraftsSheet } from "@/features/drafts/drafts-sheet";
+import { useDraftList } from "@/features/drafts/use-drafts";
+import { useNodeActions } from "@/features/node-actions/use-node-actions";
+import { RecentPagesSheet } from "@/features/page/recent-pages";
+import { Tree } from "@/features/tree/tree";
+import { links } from "@/navigation/links";
+import { size, space } from "@/styles/theme";
+import { useWide } from "@/styles/use-wide";
 import { WikiMenu } from "./wiki-menu";
 
 /** The wiki's tree and its ways out: beside the page on wide screens, the Tree screen on phones. */
 export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
-  const { t } = useTranslation(["shell", "tree"]);
+  const { t } = useTranslation(["screens", "tree"]);
   const { wiki } = useWiki();
   const wide = useWide();
+  const { itemsFor, sheets } = useNodeActions();
   const refresh = useAction(() => api().call(endpoints.readWiki, { wiki_id: wiki.id }));
   return (
     <View role={wide ? "navigation" : "main"} aria-label={wiki.title} style={styles.sidebar}>
@@ -51,7 +53,8 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
         <DraftsShortcut />
       </View>
       <View style={styles.tree}>
-        <Tree inFront={inFront} refresh={refresh} />
+        <Tree inFront={inFront} refresh={refresh} itemsFor={itemsFor} />
+        {sheets}
       </View>
       <View style={styles.footer}>
         <ServerStatus />
@@ -103,7 +106,7 @@ function RecentPagesShortcut(): ReactNode {
 
 /** Shows only while there is unsaved text on this device. */
 function DraftsShortcut(): ReactNode {
-  const { t } = useTranslation("editor");
+  const { t } = useTranslation("drafts");
   const drafts = useDraftList();
   const [open, setOpen] = useState(false);
   return (
@@ -137,7 +140,7 @@ const ShortcutRow = memo(function ShortcutRow(props: ShortcutProps): ReactNode {
 });
 
 function ServerStatus(): ReactNode {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation();
   const online = useOnline();
   const server = useSession((state) => state.lastServer ?? "");
   return (

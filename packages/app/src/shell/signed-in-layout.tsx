@@ -1,7 +1,7 @@
 import { Redirect, useUnstableGlobalHref } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useSession } from "../data/session";
-import { links } from "./links";
+import { useSession } from "@/data/session";
+import { links } from "@/navigation/links";
 import { ScreenStack } from "./screen-stack";
 
 export function SignedInLayout(): ReactNode {

@@ -6,17 +6,17 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Screen } from "../components/ui/screen";
-import { QueryState } from "../components/ui/states";
-import { type CurrentWiki, WikiContext } from "../data/current-wiki";
-import { isGone } from "../data/failure";
-import { readOptions } from "../data/queries";
-import { noteOpened } from "../live/check";
-import { useWatchedWiki } from "../live/use-checks";
-import { useSearchShortcut } from "../search/use-search-shortcut";
-import { useWide } from "../styles/use-wide";
-import { useDeparted } from "../wikis/departure";
-import { links } from "./links";
+import { Screen } from "@/components/ui/screen";
+import { QueryState } from "@/components/ui/states";
+import { type CurrentWiki, WikiContext } from "@/data/current-wiki";
+import { isGone } from "@/data/failure";
+import { noteOpened } from "@/data/live/check";
+import { useWatchedWiki } from "@/data/live/use-checks";
+import { readOptions } from "@/data/queries";
+import { useSearchShortcut } from "@/features/search/use-search-shortcut";
+import { useDeparted } from "@/features/wikis/departure";
+import { links } from "@/navigation/links";
+import { useWide } from "@/styles/use-wide";
 import { ScreenStack } from "./screen-stack";
 import { Sidebar } from "./sidebar";
 
@@ -26,7 +26,7 @@ function withoutRevision(wiki: Wiki): CurrentWiki {
 }
 
 export function WikiLayout(): ReactNode {
-  const { t } = useTranslation("shell");
+  const { t } = useTranslation("screens");
   const { wikiId } = useLocalSearchParams<{ wikiId: string }>();
   const { queryKey, queryFn } = readOptions(endpoints.readWiki, { wiki_id: wikiId });
   const query = useQuery({

@@ -12,19 +12,19 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Badge } from "../components/ui/badge";
-import { Icon } from "../components/ui/icon";
-import { IconButton } from "../components/ui/icon-button";
-import { openMenu } from "../components/ui/menu";
-import { Text } from "../components/ui/text";
-import { Touchable } from "../components/ui/touchable";
-import { useWiki } from "../data/current-wiki";
-import { useOnline } from "../data/online";
-import { LeaveConfirmation } from "../members/leave-confirmation";
-import { size, space } from "../styles/theme";
-import { useWide } from "../styles/use-wide";
-import { copyPublicAddress } from "../wikis/public-address";
-import { links } from "./links";
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { openMenu } from "@/components/ui/menu";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useWiki } from "@/data/current-wiki";
+import { useOnline } from "@/data/online";
+import { LeaveConfirmation } from "@/features/members/leave-confirmation";
+import { copyPublicAddress } from "@/features/wikis/public-address";
+import { links } from "@/navigation/links";
+import { size, space } from "@/styles/theme";
+import { useWide } from "@/styles/use-wide";
 
 function showAllWikis(): void {
   router.dismissTo(links.wikis());
@@ -32,7 +32,7 @@ function showAllWikis(): void {
 
 /** The wiki's name, which opens everything about the wiki as a whole. */
 export function WikiMenu(): ReactNode {
-  const { t } = useTranslation(["shell", "members", "wikis"]);
+  const { t } = useTranslation(["screens", "members", "wikis"]);
   const { wiki, isOwner } = useWiki();
   const online = useOnline();
   const wide = useWide();

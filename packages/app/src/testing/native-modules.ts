@@ -1,7 +1,7 @@
 // Stand-ins for native code only: the screens, the router and the server are the real ones.
 import "react-native-gesture-handler/jestSetup";
 import "react-native-unistyles/mocks";
-import "../styles/register-themes";
+import "@/styles/register-themes";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

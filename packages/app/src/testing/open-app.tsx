@@ -10,10 +10,10 @@ import { configure, fireEvent, render, screen } from "@testing-library/react-nat
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
-import { dismissToast } from "../components/ui/toast-store";
-import { queryClient } from "../data/query-client";
-import { useSession } from "../data/session";
-import { writeSecret } from "../device/secret-store";
+import { dismissToast } from "@/components/ui/toast-store";
+import { queryClient } from "@/data/query-client";
+import { useSession } from "@/data/session";
+import { writeSecret } from "@/device/secret-store";
 
 export const server: ServerAddress = JSON.parse(process.env.TEST_SERVER ?? "");
 

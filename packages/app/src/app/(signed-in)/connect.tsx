@@ -1,1 +1,1 @@
-export { ConsentScreen as default } from "../../consent/consent-screen";
+export { ConsentScreen as default } from "@/features/consent/consent-screen";

@@ -1,1 +1,1 @@
-export { WikiListScreen as default } from "../../wikis/wiki-list-screen";
+export { WikiListScreen as default } from "@/features/wikis/wiki-list-screen";

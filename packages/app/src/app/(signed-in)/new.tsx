@@ -1,1 +1,1 @@
-export { CreateWikiScreen as default } from "../../wikis/create-wiki-screen";
+export { CreateWikiScreen as default } from "@/features/wikis/create-wiki-screen";

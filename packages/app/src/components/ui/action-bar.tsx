@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import { Column } from "./column";
 
 /** Buttons that stay in view under a body that scrolls, the main one last. */

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import { Icon } from "./icon";
 import { Text, type Tone } from "./text";
 

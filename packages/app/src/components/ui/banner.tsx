@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useId } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { create } from "zustand";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 import { Icon } from "./icon";
 import { Text } from "./text";
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 import { Box, type BoxProps, Target } from "./bare";
 import { Icon } from "./icon";
 import { Spinner } from "./spinner";

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 import { InCard } from "./row";
 import { Text } from "./text";
 

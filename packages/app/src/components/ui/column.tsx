@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 
 /** The centred reading column, with its gutters. */
 export function Column({ style, ...rest }: ViewProps): ReactNode {

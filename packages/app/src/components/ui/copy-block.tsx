@@ -2,8 +2,8 @@ import Copy from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { copyText } from "../../device/clipboard";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
+import { copyText } from "./copy-text";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 
 const PADDING = { paddingVertical: space.sm };
 

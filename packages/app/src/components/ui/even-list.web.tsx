@@ -9,7 +9,7 @@ import {
   useState,
 } from "react";
 import { useWindowDimensions } from "react-native";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import type { EvenListProps } from "./even-list";
 import { rowShift } from "./row-shift";
 

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { font, size, space } from "../../styles/theme";
+import { font, size, space } from "@/styles/theme";
 import { Text } from "./text";
 
 interface Props extends TextInputProps {

@@ -7,8 +7,8 @@ import {
   type UseFormSetError,
 } from "react-hook-form";
 import type { FailureCode } from "@aiwiki/client/call-error";
-import { failureCode } from "../../data/failure";
-import { errorText } from "../../i18n/error-text";
+import { errorText } from "@/data/error-text";
+import { failureCode } from "@/data/failure";
 import { Field } from "./field";
 
 const REFUSED = "refused";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import { Box } from "./bare";
 
 /** The bar on top of a screen or the sidebar, clear of the status bar. */

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode, Ref } from "react";
 import type { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { size } from "../../styles/theme";
+import { size } from "@/styles/theme";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 

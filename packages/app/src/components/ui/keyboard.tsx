@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 
 const FILL = { flex: 1 };
 const GROW = { flexGrow: 1 };

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import { Text } from "./text";
 
 /** The quiet label over a group of rows, in line with their text. */

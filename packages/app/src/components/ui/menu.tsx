@@ -4,7 +4,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { type ReactNode, type RefObject, useEffect, useRef } from "react";
 import type { View } from "react-native";
 import { create } from "zustand";
-import { onRightClick } from "../../device/pointer";
+import { onRightClick } from "@/device/pointer";
 import { IconButton } from "./icon-button";
 
 export interface MenuItem {

@@ -1,6 +1,6 @@
 import i18next from "i18next";
 import { useSyncExternalStore } from "react";
-import { relativeTime } from "../../i18n/time";
+import { relativeTime } from "@/i18n/time";
 
 const TICK_MS = 20_000;
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { space } from "../../styles/theme";
+import { space } from "@/styles/theme";
 import { Column } from "./column";
 
 /** Lets rows' rounded fills reach into the gutters, so that their text lines up with the column. */

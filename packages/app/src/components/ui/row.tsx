@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { createContext, type ReactNode, use } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 import { Icon } from "./icon";
 import { type Menu, MenuButton, useMenuGestures } from "./menu";
 import { Text } from "./text";

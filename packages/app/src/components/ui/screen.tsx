@@ -3,14 +3,14 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { goBack } from "../../shell/links";
-import { OfflineBanner } from "../../shell/offline-banner";
-import { space } from "../../styles/theme";
+import { goBack } from "@/navigation/links";
+import { space } from "@/styles/theme";
 import { Box } from "./bare";
 import { Column } from "./column";
 import { Header } from "./header";
 import { IconButton } from "./icon-button";
 import { KeyboardScroll } from "./keyboard";
+import { OfflineBanner } from "./offline-banner";
 import { Text } from "./text";
 import { WindowTitle } from "./window-title";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { size, space } from "../../styles/theme";
+import { size, space } from "@/styles/theme";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 

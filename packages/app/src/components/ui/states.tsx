@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { failureCode, isGone } from "../../data/failure";
-import { useOnline } from "../../data/online";
-import { errorText } from "../../i18n/error-text";
-import { space } from "../../styles/theme";
+import { errorText } from "@/data/error-text";
+import { failureCode, isGone } from "@/data/failure";
+import { useOnline } from "@/data/online";
+import { space } from "@/styles/theme";
 import { Box } from "./bare";
 import { Button } from "./button";
 import { Spinner } from "./spinner";
@@ -37,7 +37,7 @@ interface Props {
 
 /** Stands in for a query that has no data yet: a spinner, or what went wrong and Retry. */
 export function QueryState({ query }: Props): ReactNode {
-  const { t } = useTranslation(["common", "shell"]);
+  const { t } = useTranslation();
   const online = useOnline();
   const { error, isFetching, refetch } = query;
   const mayPass = Boolean(error) && !isFetching && online && !isGone(error);
@@ -47,7 +47,7 @@ export function QueryState({ query }: Props): ReactNode {
   }, [mayPass, error, refetch]);
 
   if (!error || isFetching) return <Loading />;
-  if (!mayPass) return <Empty text={online ? errorText(error) : t("shell:notStored")} />;
+  if (!mayPass) return <Empty text={online ? errorText(error) : t("notStored")} />;
   return (
     <Empty
       text={t("loadFailed")}

@@ -1,7 +1,7 @@
 import type { Palette } from "@aiwiki/protocol/palette";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { font } from "../../styles/theme";
+import { font } from "@/styles/theme";
 import { Words, type WordsProps } from "./bare";
 
 export type Tone = keyof Pick<

@@ -1,9 +1,9 @@
 import { isUnanswered } from "@aiwiki/client/call-error";
 import { t } from "i18next";
 import { create } from "zustand";
-import { mayPass } from "../../data/failure";
-import { useConnection } from "../../data/online";
-import { errorText } from "../../i18n/error-text";
+import { errorText } from "@/data/error-text";
+import { mayPass } from "@/data/failure";
+import { useConnection } from "@/data/online";
 
 export interface Toast {
   text: string;

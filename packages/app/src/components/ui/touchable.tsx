@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { size } from "../../styles/theme";
+import { size } from "@/styles/theme";
 import { Target, type TargetProps } from "./bare";
 
 interface Props extends Omit<TargetProps, "pressedStyle"> {

@@ -1,1 +1,1 @@
-export { NodeAddressScreen as default } from "../../../shell/node-address-screen";
+export { NodeAddressScreen as default } from "@/shell/node-address-screen";

@@ -1,1 +1,1 @@
-export { WikiLayout as default } from "../../../../shell/wiki-layout";
+export { WikiLayout as default } from "@/shell/wiki-layout";

@@ -1,1 +1,1 @@
-export { ChangesScreen as default } from "../../../../history/feed/changes-screen";
+export { ChangesScreen as default } from "@/features/history/feed/changes-screen";

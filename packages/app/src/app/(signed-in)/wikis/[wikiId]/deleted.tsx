@@ -1,1 +1,1 @@
-export { DeletedScreen as default } from "../../../../history/feed/deleted-screen";
+export { DeletedScreen as default } from "@/features/history/feed/deleted-screen";

@@ -1,1 +1,1 @@
-export { EditWikiScreen as default } from "../../../../wikis/edit-wiki-screen";
+export { EditWikiScreen as default } from "@/features/wikis/edit-wiki-screen";

@@ -1,1 +1,1 @@
-export { WikiHomeScreen as default } from "../../../../shell/wiki-home-screen";
+export { WikiHomeScreen as default } from "@/shell/wiki-home-screen";

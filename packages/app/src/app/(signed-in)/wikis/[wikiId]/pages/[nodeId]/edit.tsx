@@ -1,1 +1,1 @@
-export { EditScreen as default } from "../../../../../../editor/edit-screen";
+export { EditScreen as default } from "@/features/editor/edit-screen";

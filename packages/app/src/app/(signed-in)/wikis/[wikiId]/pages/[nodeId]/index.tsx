@@ -1,1 +1,1 @@
-export { PageScreen as default } from "../../../../../../page/page-screen";
+export { PageScreen as default } from "@/features/page/page-screen";

@@ -1,1 +1,1 @@
-export { VersionScreen as default } from "../../../../../../../history/version-screen";
+export { VersionScreen as default } from "@/features/history/version-screen";

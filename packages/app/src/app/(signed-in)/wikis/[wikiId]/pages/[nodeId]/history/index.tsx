@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from "../../../../../../../history/history-screen";
+export { HistoryScreen as default } from "@/features/history/history-screen";

@@ -1,5 +1,0 @@
-import { setStringAsync } from "expo-clipboard";
-
-export function writeClipboard(text: string): Promise<boolean> {
-  return setStringAsync(text);
-}

@@ -1,0 +1,68 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/components/ui/screen";
+import { Empty, Loading, QueryState } from "@/components/ui/states";
+import { useWiki } from "@/data/current-wiki";
+import { useRead } from "@/data/queries";
+import { currentAccount } from "@/data/session";
+import { startDraft } from "@/features/drafts/draft";
+import { draftsOf } from "@/features/drafts/use-drafts";
+import { links } from "@/navigation/links";
+import { Editor } from "./editor";
+import type { Start } from "./use-draft";
+
+export function EditScreen(): ReactNode {
+  const { t } = useTranslation("editor");
+  const { canEdit } = useWiki();
+  const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
+  const focused = useIsFocused();
+  // It opens afresh at each return: another editor of this node may have covered it meanwhile.
+  const [visit, setVisit] = useState({ focused, count: 0 });
+  if (visit.focused !== focused) setVisit({ focused, count: visit.count + Number(focused) });
+  if (canEdit) return <Opening key={`${nodeId} ${visit.count}`} nodeId={nodeId} />;
+  return (
+    <NoEditor nodeId={nodeId}>
+      <Empty text={t("readOnly")} />
+    </NoEditor>
+  );
+}
+
+/** Starts from the draft that the address names, else the newest, else the node as it is now. */
+function Opening({ nodeId }: { nodeId: string }): ReactNode {
+  const { wiki } = useWiki();
+  const [account] = useState(currentAccount);
+  const [named] = useState(useLocalSearchParams<{ draft?: string }>().draft);
+  const query = useRead(endpoints.readNode, { wiki_id: wiki.id, node_id: nodeId });
+  const [start, setStart] = useState<Start | null>();
+  useEffect(() => {
+    void draftsOf(account)
+      .list(wiki.id, nodeId)
+      .then((drafts) => {
+        const resumed = drafts.find(({ slot }) => slot === named) ?? drafts[0];
+        return setStart(resumed ? { draft: resumed.draft, resumed } : null);
+      });
+  }, [account, wiki.id, nodeId, named]);
+
+  if (start === null && query.isFetchedAfterMount && query.isSuccess) {
+    setStart({ draft: startDraft(query.data), resumed: null });
+  }
+
+  if (start) return <Editor nodeId={nodeId} start={start} />;
+  return (
+    <NoEditor nodeId={nodeId}>
+      {start === undefined ? <Loading /> : <QueryState query={query} />}
+    </NoEditor>
+  );
+}
+
+function NoEditor({ nodeId, children }: { nodeId: string; children: ReactNode }): ReactNode {
+  const { t } = useTranslation("page");
+  const { wiki } = useWiki();
+  return (
+    <Screen title={t("editSource")} back={links.page(wiki.id, nodeId)}>
+      {children}
+    </Screen>
+  );
+}

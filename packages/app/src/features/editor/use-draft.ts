@@ -1,0 +1,108 @@
+import { router, useIsFocused } from "expo-router";
+import { t } from "i18next";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { showToast } from "@/components/ui/toast-store";
+import { useWiki } from "@/data/current-wiki";
+import { currentAccount, isCurrent, onOtherTabWrite, useSession } from "@/data/session";
+import { newRequestId } from "@/device/request-id";
+import { type Draft, isEdited } from "@/features/drafts/draft";
+import type { DraftPlace, StoredDraft } from "@/features/drafts/draft-store";
+import { draftsOf, openDraft, refreshDraftList } from "@/features/drafts/use-drafts";
+
+export interface Start {
+  draft: Draft;
+  /** Where it was found, unless it is new. */
+  resumed: StoredDraft | null;
+}
+
+export interface Editing {
+  draft: Draft;
+  /** The draft at this moment, for work that outlasts a render. */
+  latest: () => Draft;
+  edit: (changes: Partial<Draft>) => void;
+  /** Forgets the stored draft once it is saved. */
+  settle: () => void;
+  /** Forgets the stored draft, with a toast that can bring it back. */
+  discard: () => void;
+  /** Says that the draft is kept, if one is. */
+  announce: () => void;
+  /** Whether the device refused the last write. */
+  unstored: boolean;
+}
+
+/** The text being edited. Every key is stored at once, as an app can be closed with no warning. */
+export function useDraft(nodeId: string, start: Start): Editing {
+  const { wiki } = useWiki();
+  const focused = useIsFocused();
+  const [account] = useState(currentAccount);
+  const [store] = useState(() => draftsOf(account));
+  const [own] = useState(() => ({ wikiId: wiki.id, nodeId, slot: newRequestId().slice(0, 8) }));
+  const [draft, setDraft] = useState(start.draft);
+  const [unstored, setUnstored] = useState(false);
+  const latest = useRef(start.draft);
+  /** Where the unsaved text is stored, if there is any. */
+  const keptAt = useRef<DraftPlace | null>(start.resumed);
+  /** The resumed draft stays where it was until this editor's own slot has taken its place. */
+  const borrowed = useRef(start.resumed);
+
+  async function keep(next: Draft | null): Promise<void> {
+    // A save that ends after a sign-out must not put the text back.
+    if (next && !isCurrent(account)) return;
+    keptAt.current = next && own;
+    try {
+      await store.write(own, next);
+      setUnstored(false);
+      const source = borrowed.current;
+      borrowed.current = null;
+      if (source) await store.release(source);
+    } catch {
+      setUnstored(true);
+    }
+  }
+
+  function edit(changes: Partial<Draft>): void {
+    const next = { ...latest.current, ...changes };
+    // With the slot in its address, a reload finds this tab's text and not another's.
+    if (focused && latest.current === start.draft) router.setParams({ draft: own.slot });
+    latest.current = next;
+    setDraft(next);
+    void keep(isEdited(next) ? next : null);
+  }
+
+  // Another tab can resume this draft, and then save or discard it. What is on screen here stays.
+  const storeAgainIfTaken = useEffectEvent(async () => {
+    const gone = keptAt.current !== null && !(await store.read(keptAt.current));
+    if (gone && keptAt.current) edit({});
+  });
+  useEffect(
+    () =>
+      focused ? onOtherTabWrite(account, store.prefix, () => void storeAgainIfTaken()) : undefined,
+    [account, store, focused],
+  );
+
+  function settle(): void {
+    void keep(null).then(refreshDraftList);
+  }
+
+  function discard(): void {
+    settle();
+    if (!isEdited(draft)) return;
+    // A storage that refuses the draft still holds it for as long as the app is open.
+    const reopen = (): void => openDraft(own);
+    showToast({
+      text: t("discarded", { ns: "editor" }),
+      action: {
+        label: t("undo", { ns: "nodeActions" }),
+        onPress: () => void store.write(own, draft).then(reopen, reopen),
+      },
+    });
+  }
+
+  function announce(): void {
+    refreshDraftList();
+    if (!keptAt.current || useSession.getState().ended === "signed-out") return;
+    showToast({ text: t(unstored ? "draftNotStored" : "draftKept", { ns: "editor" }) });
+  }
+
+  return { draft, latest: () => latest.current, edit, settle, discard, announce, unstored };
+}

@@ -1,0 +1,67 @@
+import { type ExportProgress, exportZip } from "@aiwiki/client/export-zip";
+import Download from "lucide-react-native/icons/download";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAction } from "@/actions/use-action";
+import { MainButton } from "@/components/ui/main-button";
+import { FormScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { useWiki } from "@/data/current-wiki";
+import { useOnline } from "@/data/online";
+import { api } from "@/data/session";
+import { links } from "@/navigation/links";
+import { offerZip } from "./offer-zip";
+
+type Stage = ExportProgress | { step: "done"; files: number };
+
+function StageText({ stage }: { stage: Stage }): ReactNode {
+  const { t } = useTranslation("export");
+  if (stage.step === "done") return t("done", { count: stage.files });
+  if (stage.step === "zipping") return t("zipping", { percent: stage.percent });
+  return t("downloading", { megabytes: Math.round(stage.bytes / 100_000) / 10 });
+}
+
+export function ExportScreen(): ReactNode {
+  const { t } = useTranslation(["export", "screens"]);
+  const { wiki } = useWiki();
+  const online = useOnline();
+  const [stage, setStage] = useState<Stage | null>(null);
+  const running = useRef<AbortController | null>(null);
+  // Leaving the screen stops the export, so that no share sheet opens over another one later.
+  useEffect(() => () => running.current?.abort(), []);
+
+  const exporting = useAction(
+    async () => {
+      running.current = new AbortController();
+      setStage({ step: "downloading", bytes: 0 });
+      const { bytes, fileCount } = await exportZip(api(), wiki.id, {
+        signal: running.current.signal,
+        onProgress: setStage,
+      });
+      await offerZip(`${wiki.slug}.zip`, bytes);
+      setStage({ step: "done", files: fileCount });
+    },
+    {
+      refresh: false,
+      onError() {
+        setStage(null);
+        return running.current?.signal.aborted === true;
+      },
+    },
+  );
+  return (
+    <FormScreen title={t("screens:export")} back={links.tree(wiki.id)}>
+      <Text tone="quiet">{t("explanation")}</Text>
+      <MainButton
+        icon={Download}
+        label={t("start")}
+        disabled={!online}
+        pending={exporting.pending}
+        onPress={exporting.run}
+      />
+      <Text kind="small" role="status">
+        {stage && <StageText stage={stage} />}
+      </Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { links } from "@/navigation/links";
+import { newWiki, openApp, press } from "@/testing/open-app";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+test("Export writes the zip to a file and offers that to the share sheet", async () => {
+  const wiki = await newWiki();
+  await wiki.add("Atlas", { parent_id: await wiki.add("Projects") });
+  await openApp(links.export(wiki.id), wiki.owner);
+  await press("Export zip");
+  expect(await screen.findByText("Exported 3 pages")).toBeOnTheScreen();
+
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
+  expect(uri).toContain(`${wiki.wiki.slug}.zip`);
+  expect(options.mimeType).toBe("application/zip");
+  // A zip holds its file names uncompressed.
+  expect(Buffer.from(await new File(uri).bytes()).toString("latin1")).toContain(
+    "Projects/Atlas.md",
+  );
+});

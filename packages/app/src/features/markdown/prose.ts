@@ -1,0 +1,68 @@
+import { StyleSheet } from "react-native-unistyles";
+import { font, size, space } from "@/styles/theme";
+
+const HEADING_SIZES = [26, 21, 18, 16];
+
+type Align = "auto" | "center" | "right";
+
+export const prose = StyleSheet.create((theme) => ({
+  text: { color: theme.colors.text, fontFamily: font.regular, fontSize: 16, lineHeight: 26 },
+  heading: (level: number) => {
+    const fontSize = HEADING_SIZES[level - 1] ?? 16;
+    return {
+      color: level > 4 ? theme.colors.quiet : theme.colors.text,
+      fontFamily: font.strong,
+      fontSize,
+      lineHeight: fontSize + 8,
+      letterSpacing: level < 3 ? -0.3 : 0,
+    };
+  },
+  cell: (head: boolean, textAlign: Align) => ({
+    color: theme.colors.text,
+    fontFamily: head ? font.strong : font.regular,
+    fontSize: 14,
+    lineHeight: 21,
+    textAlign,
+  }),
+  strong: { fontFamily: font.strong },
+  italic: { fontFamily: font.italic },
+  strongItalic: { fontFamily: font.strongItalic },
+  struck: { textDecorationLine: "line-through" },
+  inlineCode: {
+    fontFamily: font.mono,
+    fontSize: 14,
+    backgroundColor: theme.colors.fill,
+    _web: { fontSize: "0.875em", padding: "1px 4px", borderRadius: 4 },
+  },
+  codeBlock: { borderRadius: size.radius, backgroundColor: theme.colors.fill, overflow: "hidden" },
+  code: {
+    padding: space.lg,
+    color: theme.colors.text,
+    fontFamily: font.mono,
+    fontSize: 13,
+    lineHeight: 21,
+    _web: { whiteSpace: "pre", unicodeBidi: "normal", tabSize: 4, fontVariantLigatures: "none" },
+  },
+  block: { paddingTop: space.lg },
+  headingBlock: { paddingTop: space.xl },
+  quote: {
+    gap: space.md,
+    paddingLeft: space.lg,
+    borderLeftWidth: 3,
+    borderColor: theme.colors.outline,
+  },
+  rule: { height: 1, marginVertical: space.sm, backgroundColor: theme.colors.border },
+  stack: { gap: 6 },
+  item: { flexDirection: "row", gap: space.sm },
+  itemBody: { flex: 1, gap: 6 },
+  marker: {
+    minWidth: 20,
+    color: theme.colors.quiet,
+    fontFamily: font.regular,
+    fontSize: 16,
+    lineHeight: 26,
+    textAlign: "center",
+    fontVariant: ["tabular-nums"],
+  },
+  taskBox: { width: 20, height: 26, alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,102 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { Member, Role } from "@aiwiki/protocol/wikis";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { removing } from "@/actions/attempts";
+import { useAction } from "@/actions/use-action";
+import { useWhileOpen } from "@/actions/use-while-open";
+import { FormSheet } from "@/components/overlays/form-sheet";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { useWiki } from "@/data/current-wiki";
+import { api } from "@/data/session";
+import { LeaveConfirmation } from "./leave-confirmation";
+import { MemberConfirmation } from "./member-confirmation";
+import { RoleChoices } from "./role-choices";
+
+interface Props {
+  /** As the server has them now. */
+  member: Member;
+  isMe: boolean;
+  isLastOwner: boolean;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, isMe, isLastOwner, onClose }: Props): ReactNode {
+  const { t } = useTranslation(["members", "common", "errors"]);
+  const { wiki } = useWiki();
+  const whileOpen = useWhileOpen();
+  // Until the person chooses a role, the sheet follows the server and has nothing to send.
+  const [chosen, setChosen] = useState<Role>();
+  const [asking, setAsking] = useState<"removal" | "demotion" | null>(null);
+  const role = chosen ?? member.role;
+  const demotes = member.role === "owner" && role !== "owner";
+  const who = { wiki_id: wiki.id, user_id: member.user_id };
+  const name = member.display_name;
+
+  const closing = { onSuccess: () => whileOpen(onClose) };
+  const saving = useAction(
+    (newRole: Role) => api().call(endpoints.updateMember, { ...who, role: newRole }),
+    { ...closing, retry: submit },
+  );
+  const removal = useAction(
+    removing(() => api().call(endpoints.removeMember, who)),
+    closing,
+  );
+
+  function submit(): void {
+    if (chosen === undefined) onClose();
+    else if (!demotes || asking === "demotion") saving.run(chosen);
+    else if (!isLastOwner) setAsking("demotion");
+  }
+
+  const stopAsking = (): void => setAsking(null);
+  if (asking === "removal" && isMe) return <LeaveConfirmation onClose={stopAsking} />;
+  if (asking === "removal") {
+    return (
+      <MemberConfirmation
+        member={member}
+        title={t("removeTitle", { name })}
+        message={t("removeMessage")}
+        confirmLabel={t("removeConfirm")}
+        pending={removal.pending}
+        onConfirm={removal.run}
+        onClose={stopAsking}
+      />
+    );
+  }
+  if (asking === "demotion") {
+    return (
+      <MemberConfirmation
+        member={member}
+        title={t("demoteTitle", { name, role: t(`role.${role}`) })}
+        message={t("demoteMessage")}
+        confirmLabel={t("demoteConfirm")}
+        pending={saving.pending}
+        onConfirm={submit}
+        onClose={stopAsking}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      title={name}
+      submitLabel={t("common:save")}
+      pending={saving.pending}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      {demotes && isLastOwner && <Banner title={t("errors:last_owner")} />}
+      <RoleChoices value={role} onChange={setChosen} />
+      <Card>
+        <Row
+          icon={UserMinus}
+          title={t(isMe ? "leave" : "remove")}
+          onPress={() => setAsking("removal")}
+        />
+      </Card>
+    </FormSheet>
+  );
+}

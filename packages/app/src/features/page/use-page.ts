@@ -1,0 +1,61 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useEffect, useMemo } from "react";
+import { afterPaint } from "@/components/ui/after-paint";
+import type { Paging } from "@/components/ui/more-button";
+import { useWiki } from "@/data/current-wiki";
+import { isGone } from "@/data/failure";
+import { readOrRecall } from "@/data/offline/read-through";
+import { recallPage } from "@/data/offline/recall";
+import type { ReadableNode, ReadablePage } from "@/data/offline/stored-wiki";
+import { UNTIL_REVISED } from "@/data/queries";
+import { queryKeyOf } from "@/data/query-client";
+import { revealInTree } from "@/features/tree/tree-state";
+
+export interface PageRead {
+  batches: ReadablePage[] | undefined;
+  query: Paging & { error: unknown; refetch: () => unknown };
+}
+
+/** Reads a page while it is in front, and shows it in the tree. */
+export function usePage(nodeId: string): PageRead {
+  const { wiki } = useWiki();
+  const focused = useIsFocused();
+  const page = { wiki_id: wiki.id, node_id: nodeId };
+  const read = useInfiniteQuery({
+    ...UNTIL_REVISED,
+    subscribed: focused,
+    queryKey: [...queryKeyOf(endpoints.readPage, page), "paged"],
+    queryFn: ({ pageParam, signal }): Promise<ReadablePage> => {
+      const batch = pageParam ? { ...page, cursor: pageParam } : page;
+      return readOrRecall(endpoints.readPage, batch, signal, () => recallPage(batch));
+    },
+    initialPageParam: "",
+    getNextPageParam: (last) => last.next_cursor,
+  });
+  const { error, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = read;
+  const latest = isGone(error) ? undefined : read.data?.pages;
+  // A reply is drawn in slices, between which the page still scrolls. One from memory is not.
+  const batches = useDeferredValue(latest);
+  const isFetching = read.isFetching || batches !== latest;
+  useRevealInTree(focused ? batches?.[0]?.node : undefined);
+  // The read's own object is new at each render, which would draw the whole page again.
+  const query = useMemo(
+    () => ({ error, isError, isFetching, hasNextPage, isFetchingNextPage, fetchNextPage, refetch }),
+    [error, isError, isFetching, hasNextPage, isFetchingNextPage, fetchNextPage, refetch],
+  );
+  return { batches, query };
+}
+
+function useRevealInTree(node: ReadableNode | undefined): void {
+  const { wiki } = useWiki();
+  const id = node?.id;
+  // As text, so that an edit of the page doesn't open again what the reader has since closed.
+  const ancestors = node?.path.map((ancestor) => ancestor.id).join(" ");
+  useEffect(() => {
+    if (!id) return undefined;
+    const path = ancestors ? ancestors.split(" ") : [];
+    return afterPaint(() => void revealInTree(wiki.id, id, path));
+  }, [id, ancestors, wiki.id]);
+}

@@ -1,0 +1,43 @@
+import { defineStrings } from "@/i18n/define-strings";
+
+export const searchStrings = defineStrings({
+  en: {
+    clear: "Clear",
+    clearRecent: "Clear recent searches",
+    corrected: "Nothing has “{{from}}”. Showing “{{to}}”.",
+    findPage: "Find a page",
+    groups: { title: "Title matches", body: "Body matches", partial: "Some of the words" },
+    hint: "Type a few words or a whole question. Put an exact phrase in quotes.",
+    noResults: "No page matches “{{query}}”. Try other words.",
+    offline: "Search needs the server. It will be back with the connection.",
+    placeholder: "Search titles and text",
+    recent: "Recent searches",
+    tooLong: "Use at most {{max}} characters.",
+  },
+  es: {
+    clear: "Borrar",
+    clearRecent: "Borrar las búsquedas recientes",
+    corrected: "Nada contiene “{{from}}”. Se muestra “{{to}}”.",
+    findPage: "Buscar una página",
+    groups: { title: "En el título", body: "En el texto", partial: "Algunas de las palabras" },
+    hint: "Escribe unas palabras o una pregunta entera. Pon las frases exactas entre comillas.",
+    noResults: "Ninguna página coincide con “{{query}}”. Prueba con otras palabras.",
+    offline: "La búsqueda necesita el servidor. Volverá con la conexión.",
+    placeholder: "Buscar en títulos y textos",
+    recent: "Búsquedas recientes",
+    tooLong: "Usa {{max}} caracteres como máximo.",
+  },
+  "pt-BR": {
+    clear: "Limpar",
+    clearRecent: "Limpar as buscas recentes",
+    corrected: "Nada contém “{{from}}”. Mostrando “{{to}}”.",
+    findPage: "Buscar uma página",
+    groups: { title: "No título", body: "No texto", partial: "Algumas das palavras" },
+    hint: "Digite algumas palavras ou uma pergunta inteira. Ponha frases exatas entre aspas.",
+    noResults: "Nenhuma página corresponde a “{{query}}”. Tente outras palavras.",
+    offline: "A busca precisa do servidor. Ela volta com a conexão.",
+    placeholder: "Buscar em títulos e textos",
+    recent: "Buscas recentes",
+    tooLong: "Use no máximo {{max}} caracteres.",
+  },
+});

@@ -1,8 +1,0 @@
-import { t } from "i18next";
-import { failureCode, secondsToWait } from "../data/failure";
-import { waitText } from "./time";
-
-/** What went wrong, in the reader's language. The server's own message is English, so it isn't used. */
-export function errorText(error: unknown): string {
-  return t(failureCode(error), { ns: "errors", wait: waitText(secondsToWait(error)) });
-}
