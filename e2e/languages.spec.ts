@@ -19,6 +19,8 @@ const NAMES = [
   "Codex",
   "claude.ai",
   "ChatGPT",
+  "Gemini CLI",
+  "OpenCode",
   "YOUR_TOKEN",
   "wiki.example.com",
   "assistant.example",

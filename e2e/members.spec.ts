@@ -92,7 +92,7 @@ for (const way of ["Remove", "Change role"]) {
     });
     const old = [await connect(wiki, other, "Old one"), await connect(wiki, other, "Old two")];
     await server.db
-      .updateTable("connections")
+      .updateTable("agent_connections")
       .set({ created_by: null })
       .where(
         "id",
