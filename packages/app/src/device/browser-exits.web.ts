@@ -1,7 +1,9 @@
 let onHistoryStep: ((event: PopStateEvent) => void) | null = null;
 
-// Added at import, so that it comes before the router's listener and can keep the step from it.
-addEventListener("popstate", (event) => onHistoryStep?.(event), { capture: true });
+/** Must run before the router starts: only an earlier listener can keep a step from it. */
+export function watchBrowserHistory(): void {
+  addEventListener("popstate", (event) => onHistoryStep?.(event));
+}
 
 function askBeforeUnload(event: BeforeUnloadEvent): void {
   event.preventDefault();

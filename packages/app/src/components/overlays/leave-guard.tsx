@@ -1,4 +1,10 @@
-import { router, useIsFocused, useNavigation, useUnstableGlobalHref } from "expo-router";
+import {
+  router,
+  useIsFocused,
+  useLocalSearchParams,
+  useNavigation,
+  useUnstableGlobalHref,
+} from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { holdBrowserExits } from "@/device/browser-exits";
@@ -11,11 +17,20 @@ interface Props {
   onDiscard: () => void;
 }
 
+/** The router adds a covered screen's parameters to the query, as in `/settings?wikiId=…`. */
+function useAddressInFront(): string {
+  const [path = "", search] = useUnstableGlobalHref().split("?");
+  const own = useLocalSearchParams();
+  const query = new URLSearchParams(search);
+  for (const name of Object.keys(own)) query.delete(name);
+  return [path, query.toString()].filter(Boolean).join("?");
+}
+
 /** Asks before the screen is left, in whichever way. */
 export function LeaveGuard({ edited, onDiscard }: Props): ReactNode {
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const href = useUnstableGlobalHref();
+  const href = useAddressInFront();
   const [exit, setExit] = useState<{ take: () => void } | null>(null);
 
   // The back arrow, Android's Back and the iOS swipe.
