@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 
 export interface TextStorage {
@@ -22,7 +23,7 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 export class ReplyCache {
   private readonly storage: TextStorage;
   private readonly prefix: string;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private closed = false;
   private waiting: Parameters<ReplyCache["write"]>[] = [];
 
@@ -33,7 +34,7 @@ export class ReplyCache {
 
   /** Null where nothing is stored. */
   read(scope: string, name: string): Promise<unknown> {
-    return this.inTurn(async () => {
+    return this.access(async () => {
       const text = await this.storage.getItem(this.keyOf(scope, name));
       return text === null ? null : JSON.parse(text);
     });
@@ -42,7 +43,7 @@ export class ReplyCache {
   /** Everything that is stored under one scope, oldest first. */
   async readScope(scope: string): Promise<unknown[]> {
     const replies: unknown[] = [];
-    await this.inTurn(async () => {
+    await this.access(async () => {
       const keys = [...(await this.readIndex()).keys()].filter(
         (key) => this.scopeOf(key) === scope,
       );
@@ -54,7 +55,7 @@ export class ReplyCache {
 
   async scopes(): Promise<Set<string>> {
     const scopes = new Set<string>();
-    await this.inTurn(async () => {
+    await this.access(async () => {
       for (const key of (await this.readIndex()).keys()) scopes.add(this.scopeOf(key));
     });
     return scopes;
@@ -67,7 +68,7 @@ export class ReplyCache {
   }
 
   async write(scope: string, name: string, reply: unknown): Promise<void> {
-    await this.inTurn(async () => {
+    await this.access(async () => {
       if (this.closed) return;
       const key = this.keyOf(scope, name);
       const text = JSON.stringify(reply);
@@ -83,7 +84,7 @@ export class ReplyCache {
 
   /** Removes the replies of the scopes that `matches` picks. */
   async forget(matches: (scope: string) => boolean): Promise<void> {
-    await this.inTurn(async () => {
+    await this.access(async () => {
       const sizes = await this.readIndex();
       const keys = (await this.storage.getAllKeys()).filter(
         (key) => key.startsWith(this.prefix) && key !== this.indexKey && matches(this.scopeOf(key)),
@@ -99,7 +100,7 @@ export class ReplyCache {
   async close(): Promise<void> {
     this.closed = true;
     await this.forget(() => true);
-    await this.inTurn(() => this.storage.multiRemove([this.indexKey]));
+    await this.access(() => this.storage.multiRemove([this.indexKey]));
   }
 
   private get indexKey(): string {
@@ -124,10 +125,10 @@ export class ReplyCache {
     return new Map(indexSchema.catch([]).parse(stored));
   }
 
-  private inTurn(step: () => Promise<unknown>): Promise<unknown> {
+  /** Runs after all that was asked before, and gives null if the storage fails. */
+  private access(step: () => Promise<unknown>): Promise<unknown> {
     this.writeWaiting();
-    this.queue = this.queue.then(step).catch(() => null);
-    return this.queue;
+    return this.inTurn(step).catch(() => null);
   }
 }
 

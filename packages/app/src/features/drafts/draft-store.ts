@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 import type { TextStorage } from "@/data/offline/reply-cache";
 import { type Draft, draftSchema, sameText } from "./draft";
@@ -25,13 +26,7 @@ type Entry = z.infer<typeof entrySchema>;
  * Null is a removal.
  */
 const unwritten = new Map<string, Entry | null>();
-let queue: Promise<unknown> = Promise.resolve();
-
-function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(step);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const inTurn = pLimit(1);
 
 /** One account's unsaved text. Unlike the offline cache, it outlasts a session that expires. */
 export class DraftStore {
