@@ -43,3 +43,27 @@ test("the browser's Back closes a menu, and brings back the window's title", asy
   await expect(page.getByRole("menu")).toHaveCount(0);
   await expect(page).toHaveTitle("Field Notes");
 });
+
+test("a question over a sheet takes the keyboard, and gives it back", async ({ page, wiki }) => {
+  await page.goto(pageOf(wiki, await wiki.add("Atlas")));
+  await button(page, "More actions").press("Enter");
+  await page.getByRole("menuitem", { name: "Rename" }).press("Enter");
+  const title = page.getByRole("textbox");
+  await expect(title).toHaveJSProperty("selectionStart", 0);
+  await title.press("Home");
+  await page.keyboard.type("Old ");
+  await expect(title).toHaveValue("Old Atlas");
+
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("dialog")).toHaveAccessibleName("Discard your changes?");
+  for (const name of ["Close", "Cancel", "Discard", "Close"]) {
+    await expect(button(page, name)).toBeFocused();
+    await page.keyboard.press("Tab");
+  }
+  await page.keyboard.press("Escape");
+  await expect(title).toBeFocused();
+
+  await page.keyboard.press("Escape");
+  await button(page, "Discard").press("Enter");
+  await expect(button(page, "More actions")).toBeFocused();
+});

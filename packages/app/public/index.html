@@ -105,6 +105,11 @@
           display: none;
         }
       }
+      .overlay {
+        position: absolute;
+        inset: 0;
+        isolation: isolate;
+      }
       .reading {
         flex: 1;
         min-height: 0;

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { MenuHost } from "@/components/overlays/menu-host";
-import { ToastHost } from "@/components/overlays/toast-host";
+import { OverlayHost } from "@/components/overlays/overlay-host";
 import { closeMenu } from "@/components/ui/menu";
 import { dismissToast } from "@/components/ui/toast-store";
 import { useChecks } from "@/data/live/use-checks";
@@ -42,7 +42,7 @@ export function RootLayout(): ReactNode {
           <StatusBar />
           {fontsReady && restored && <ScreenStack />}
           <MenuHost />
-          <ToastHost />
+          <OverlayHost />
           <SecondTapCover />
         </View>
       </QueryClientProvider>

@@ -8,19 +8,21 @@ import { closeMenu, type OpenMenu, useOpenMenu } from "@/components/ui/menu";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { size, space } from "@/styles/theme";
+import { afterDismissal } from "./after-dismissal";
 import { Backdrop } from "./backdrop";
-import { MenuLayer } from "./menu-layer";
+import { Overlay } from "./overlay";
 import { surface } from "./surface";
+import { useMenuKeys } from "./use-menu-keys";
 
 /** Draws the one open menu, so that a row pays nothing for having one. */
 export function MenuHost(): ReactNode {
   const open = useOpenMenu((state) => state.open);
   return (
     open && (
-      <MenuLayer label={open.menu.label} onClose={closeMenu}>
+      <Overlay label={open.menu.label} onClose={closeMenu}>
         <Backdrop onPress={closeMenu} />
         <MenuCard {...open} />
-      </MenuLayer>
+      </Overlay>
     )
   );
 }
@@ -32,6 +34,7 @@ function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
     middleware: [offset(space.xs), flip(), shift({ padding: space.sm, crossAxis: true })],
   });
   const { setReference, setFloating } = refs;
+  useMenuKeys();
   // The browser's Back can take away the screen that the menu belongs to.
   const path = usePathname();
   const [openedAt] = useState(path);
@@ -68,8 +71,7 @@ function MenuCard({ menu, anchor, align }: OpenMenu): ReactNode {
           disabled={item.disabled}
           onPress={() => {
             closeMenu();
-            // Once the menu has given the focus back, so that a sheet can take it.
-            setTimeout(item.onPress);
+            afterDismissal(item.onPress);
           }}
           style={styles.item}
         >

@@ -1,18 +1,17 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/components/ui/icon-button";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Text } from "@/components/ui/text";
-import { useFocusReturn } from "@/device/focus";
 import { space } from "@/styles/theme";
 import { useWide } from "@/styles/use-wide";
 import { Backdrop } from "./backdrop";
 import { BottomPanel } from "./bottom-panel";
+import { Overlay } from "./overlay";
 import { surface } from "./surface";
-import { ToastHost } from "./toast-host";
 
 interface Props {
   title: string;
@@ -29,7 +28,6 @@ interface Props {
 export function Sheet({ title, onClose, footer, tall = false, children }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  useFocusReturn();
   const content = (
     <>
       <View style={styles.header}>
@@ -49,14 +47,7 @@ export function Sheet({ title, onClose, footer, tall = false, children }: Props)
     </>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <AboveKeyboard>
         <View style={[styles.stage, wide && styles.centred]}>
           <Backdrop onPress={onClose} dim />
@@ -69,8 +60,7 @@ export function Sheet({ title, onClose, footer, tall = false, children }: Props)
           )}
         </View>
       </AboveKeyboard>
-      <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
 

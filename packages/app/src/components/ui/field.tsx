@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { font, size, space } from "@/styles/theme";
 import { Text } from "./text";
+import { useTypedValue } from "./use-typed-value";
 
 interface Props extends TextInputProps {
   label: string;
@@ -19,6 +20,7 @@ interface Props extends TextInputProps {
 export function Field(props: Props): ReactNode {
   const { label, hideLabel, hint, error, mono, grow, style, onFocus, onBlur, ...input } = props;
   const { theme } = useUnistyles();
+  const typed = useTypedValue(input);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.field, grow && styles.grow]}>
@@ -32,6 +34,7 @@ export function Field(props: Props): ReactNode {
         aria-invalid={Boolean(error)}
         placeholderTextColor={theme.colors.quiet}
         {...input}
+        {...typed}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

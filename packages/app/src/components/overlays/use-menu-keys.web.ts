@@ -1,6 +1,4 @@
-import { type ReactNode, useEffect } from "react";
-import { Modal } from "react-native";
-import type { MenuLayerProps } from "./menu-layer";
+import { useEffect } from "react";
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -13,15 +11,10 @@ function moveFocus(event: KeyboardEvent): void {
   items.at((current + step) % items.length)?.focus();
 }
 
-/** A modal brings the focus trap and Escape; the arrow keys are added here. */
-export function MenuLayer({ label, onClose, children }: MenuLayerProps): ReactNode {
+/** The arrow keys move through the open menu. */
+export function useMenuKeys(): void {
   useEffect(() => {
     document.addEventListener("keydown", moveFocus);
     return () => document.removeEventListener("keydown", moveFocus);
   }, []);
-  return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
-      {children}
-    </Modal>
-  );
 }
