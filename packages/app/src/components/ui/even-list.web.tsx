@@ -1,28 +1,39 @@
+import { defaultRangeExtractor, type Range, useVirtualizer } from "@tanstack/react-virtual";
 import {
   Fragment,
   type ReactNode,
-  startTransition,
   useDeferredValue,
   useEffect,
   useLayoutEffect,
   useRef,
   useState,
 } from "react";
-import { useWindowDimensions } from "react-native";
 import { space } from "@/styles/theme";
 import type { EvenListProps } from "./even-list";
 import { rowShift } from "./row-shift";
 
 /** Drawn beyond each edge, for a quick scroll and for the Tab key to reach. */
 const SPARE_ROWS = 6;
+/** The part of the view that lies above a row that is revealed. */
+const ABOVE_REVEALED = 0.4;
 
-/** The first row in view. */
-interface Top<Item> {
-  index: number;
-  /** The list that `index` counts in. */
+/** The rows in view when the list last scrolled. */
+interface Place<Item> {
+  first: number;
+  last: number;
+  /** The list that they count in. */
   items: readonly Item[];
-  /** The list has yet to scroll there. */
-  jump?: boolean;
+}
+
+/** How many places the rows in view have moved in a newer list. */
+function shiftSince<Item>(
+  place: Place<Item>,
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): number {
+  const [was, now] = [place.items[place.first], items[place.first]];
+  if (was === undefined || (now !== undefined && keyOf(now) === keyOf(was))) return 0;
+  return rowShift(place.items.map(keyOf), items.map(keyOf), place.first);
 }
 
 /** A row that scrolls away is removed, and with the focus gone the next Page Down would do nothing. */
@@ -34,64 +45,79 @@ function keepFocusWithin(list: HTMLElement): void {
 }
 
 /**
- * Places rows by arithmetic. FlashList measures them, which in a browser lays the document out
- * several times within one long task.
+ * No row is measured. FlashList measures them, which in a browser lays the document out several
+ * times within one long task.
  */
 export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
   const { keyOf, rowHeight, reveal } = props;
   // A screenful of new rows is then drawn in slices.
   const items = useDeferredValue(props.items);
   const scroller = useRef<HTMLDivElement>(null);
+  /** From before the browser cut it to fit a shorter list. */
   const offset = useRef(0);
-  const [top, setTop] = useState<Top<Item>>({ index: 0, items });
+  const [place, setPlace] = useState<Place<Item>>({ first: 0, last: 0, items });
+  const shift = shiftSince(place, items, keyOf);
+  const shifted = { startIndex: place.first + shift, endIndex: place.last + shift };
+  // oxlint-disable-next-line react/incompatible-library -- The build doesn't use React Compiler.
+  const list = useVirtualizer({
+    count: items.length,
+    getScrollElement: () => scroller.current,
+    estimateSize: () => rowHeight,
+    overscan: SPARE_ROWS,
+    paddingStart: space.sm,
+    useFlushSync: false,
+    // Rows that have moved stay drawn, and keep the focus, until the list has scrolled after them.
+    rangeExtractor: (range: Range) =>
+      defaultRangeExtractor(shift === 0 ? range : { ...range, ...shifted }),
+  });
+  useLayoutEffect(() => list.measure(), [list, rowHeight]);
 
-  // What is in view stays where it is when rows come and go above it.
-  const [was, now] = [top.items[top.index], items[top.index]];
-  const unmoved = was === undefined || (now !== undefined && keyOf(now) === keyOf(was));
-  const shift = unmoved ? 0 : rowShift(top.items.map(keyOf), items.map(keyOf), top.index);
-  const first = Math.max(0, top.index + shift);
+  // What is in view stays where it is when rows come and go above it. The library's own anchor
+  // would follow the top row wherever an agent moves it.
   useLayoutEffect(() => {
-    if (!scroller.current || (unmoved && !top.jump)) return;
-    offset.current = top.jump ? first * rowHeight : offset.current + shift * rowHeight;
-    scroller.current.scrollTop = offset.current;
-    setTop({ index: first, items });
-  }, [first, items, rowHeight, shift, top.jump, unmoved]);
+    if (shift === 0 || !scroller.current) return;
+    scroller.current.scrollTop = offset.current + shift * rowHeight;
+    // The browser's own event comes a frame later, or never if the list could not move.
+    scroller.current.dispatchEvent(new Event("scroll"));
+  }, [rowHeight, shift]);
 
   const revealed = useRef<string | null>(null);
   useEffect(() => {
-    if (revealed.current === reveal || !scroller.current) return;
+    if (revealed.current === reveal || !list.range) return;
     const index = items.findIndex((item) => keyOf(item) === reveal);
     if (index === -1) return;
     revealed.current = reveal;
-    const inView = Math.floor(scroller.current.clientHeight / rowHeight) - 1;
-    if (index >= first && index < first + inView) return;
-    const above = Math.max(0, index - Math.floor(inView * 0.4));
-    startTransition(() => setTop({ index: above, items, jump: true }));
+    const { startIndex, endIndex } = list.range;
+    if (index >= startIndex && index < endIndex) return;
+    const above = Math.floor((endIndex - startIndex) * ABOVE_REVEALED);
+    list.scrollToOffset((index - above) * rowHeight);
   });
 
-  const count = Math.ceil(useWindowDimensions().height / rowHeight) + 2 * SPARE_ROWS;
-  const start = Math.max(0, Math.min(first - SPARE_ROWS, items.length - count));
+  const rows = list.getVirtualItems();
   return (
     <div
       ref={scroller}
       data-testid={props.testID}
       tabIndex={-1}
       className="even-list"
-      style={{ paddingBlock: space.sm }}
+      style={{ paddingBottom: space.sm }}
       onScroll={({ currentTarget }) => {
         offset.current = currentTarget.scrollTop;
-        const index = Math.floor(offset.current / rowHeight);
-        if (index !== top.index) setTop({ index, items });
+        const first = Math.floor(offset.current / rowHeight);
+        const last = first + Math.ceil(currentTarget.clientHeight / rowHeight);
+        if (first !== place.first || shift !== 0) setPlace({ first, last, items });
         keepFocusWithin(currentTarget);
       }}
     >
-      <div
-        className="box"
-        style={{ height: items.length * rowHeight, paddingTop: start * rowHeight }}
-      >
-        {items.slice(start, start + count).map((item, index) => (
-          <Fragment key={keyOf(item)}>{props.renderRow(item, start + index)}</Fragment>
-        ))}
+      <div className="box" style={{ height: list.getTotalSize(), paddingTop: rows[0]?.start }}>
+        {rows.map(({ index }) => {
+          const item = items[index];
+          return (
+            item !== undefined && (
+              <Fragment key={keyOf(item)}>{props.renderRow(item, index)}</Fragment>
+            )
+          );
+        })}
       </div>
       {props.footer}
     </div>
