@@ -2,7 +2,7 @@ import {
   router,
   useIsFocused,
   useLocalSearchParams,
-  useNavigation,
+  useNavigationContainerRef,
   useUnstableGlobalHref,
 } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
@@ -28,7 +28,8 @@ function useAddressInFront(): string {
 
 /** Asks before the screen is left, in whichever way. */
 export function LeaveGuard({ edited, onDiscard }: Props): ReactNode {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` would name it as the source, which an outer stack then ignores.
+  const navigation = useNavigationContainerRef();
   const focused = useIsFocused();
   const href = useAddressInFront();
   const [exit, setExit] = useState<{ take: () => void } | null>(null);
