@@ -94,7 +94,8 @@ test.describe("signed out", () => {
     ]);
     await expectAccessible(page);
 
-    await submit(page, "Create account", owner.user.handle);
+    // With the account's own password, this would count as a repeat and sign in.
+    await submit(page, "Create account", owner.user.handle, "someone else's password");
     await expect(page.getByRole("alert")).toContainText("The sign-up code is wrong");
     await page
       .getByLabel("Sign-up link or code")

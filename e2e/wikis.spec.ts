@@ -183,7 +183,8 @@ test("a new title shows in the tree, the breadcrumbs and the export", async ({ p
   await chooseFromWikiMenu(page, "Edit wiki");
   await page.getByLabel("Title").fill("Handbook");
   await button(page, "Save").click();
-  await expect(page.getByTestId("tree").getByRole("link")).toHaveText(["Handbook", "B"]);
+  // A row ends with its count of subpages.
+  await expect(page.getByTestId("tree").getByRole("link")).toHaveText(["Handbook1", "B"]);
   await page.getByRole("link", { name: "B", exact: true }).click();
   await expect(page).toHaveURL(pageOf(wiki, b));
   await expect(page.getByRole("link", { name: "Handbook" })).toBeVisible();
