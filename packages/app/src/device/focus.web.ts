@@ -10,6 +10,6 @@ export function returnFocusTo(element: Element | null): void {
 /** On unmounting, gives the focus back to what had it before anything inside could take it. */
 export function useFocusReturn(): void {
   const [opener] = useState(() => document.activeElement);
-  // The timer waits until the focus trap is gone.
-  useEffect(() => () => void setTimeout(() => returnFocusTo(opener)), [opener]);
+  // Once the focus trap is gone, and before a menu item opens the next sheet.
+  useEffect(() => () => queueMicrotask(() => returnFocusTo(opener)), [opener]);
 }
