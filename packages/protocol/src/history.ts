@@ -102,7 +102,7 @@ const deletedNodeSchema = nodeLabelSchema.extend({
   descendants: z.number(),
   path: pathSchema,
   /** While this holds, it comes back under the root and not at `path`. */
-  parent_deleted: z.boolean(),
+  parent_deleted: z.boolean().default(false),
 });
 export type DeletedNode = z.infer<typeof deletedNodeSchema>;
 

@@ -109,19 +109,23 @@ export async function authenticate(
  * The role that an actor has now, some time after their token was checked. An agent is known by its
  * connection, so that a call in flight outlasts a refresh of its token.
  */
+export function roleQuery(
+  wikiId: string,
+  { actor, sessionHash }: Pick<Access, "actor" | "sessionHash">,
+): RawBuilder<{ role: Role | null }> {
+  return actor.kind === "agent"
+    ? sql`select ${ROLE_OF_SCOPE} as role from agent_connections c
+          where id = ${actor.id} and wiki_id = ${wikiId} and revoked_at is null`
+    : sql`select (select role from memberships where wiki_id = ${wikiId} and user_id = ${actor.id})
+          ${sessionHash === undefined ? sql`` : sql`from sessions where token_hash = ${sessionHash}`}`;
+}
+
 export async function presentRole(
   db: Database,
   wikiId: string,
-  { actor, sessionHash }: Pick<Access, "actor" | "sessionHash">,
+  who: Pick<Access, "actor" | "sessionHash">,
 ): Promise<Role> {
-  const [found] = await rowsOf<{ role: Role | null }>(
-    db,
-    actor.kind === "agent"
-      ? sql`select ${ROLE_OF_SCOPE} as role from agent_connections c
-          where id = ${actor.id} and wiki_id = ${wikiId} and revoked_at is null`
-      : sql`select (select role from memberships where wiki_id = ${wikiId} and user_id = ${actor.id})
-          ${sessionHash === undefined ? sql`` : sql`from sessions where token_hash = ${sessionHash}`}`,
-  );
+  const [found] = await rowsOf(db, roleQuery(wikiId, who));
   if (!found) throw unauthorized();
   if (found.role === null) throw wikiNotFound();
   return found.role;

@@ -1,5 +1,6 @@
+import type { Role } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
-import { presentRole, wikiNotFound } from "../access/authenticate";
+import { presentRole, roleQuery, wikiNotFound } from "../access/authenticate";
 import {
   type Access,
   type Action,
@@ -34,24 +35,37 @@ export function queueOf(db: Database): WriteQueue {
 
 /**
  * Raises the revision, which takes the lock that orders the wiki's writes across all servers. Only
- * an edit counts as the wiki's last change.
+ * an edit counts as the wiki's last change. The writer's role is the one that they have under it.
  */
 export async function lockWiki(
   trx: Database,
   wikiId: string,
-  actor: Actor,
+  writer: Pick<Writer, "actor" | "sessionHash">,
   isEdit: boolean,
-): Promise<LockedWiki> {
+): Promise<LockedWiki & { role: Role }> {
+  // This statement sees the rows from before it waited for the lock, so its role holds only if it didn't.
+  const roleIfFresh = sql`case when revision - 1 = (select revision from wikis where id = ${wikiId})
+    and clock_timestamp() < statement_timestamp() + interval '2 ms' then (${roleQuery(wikiId, writer)}) end`;
   const [row] = await rowsOf(
     trx,
-    sql<{ revision: number; now: string; root_node_id: string }>`
+    sql<{ revision: number; now: string; root_node_id: string } & { role: Role | null }>`
     update wikis set revision = revision + 1,
       last_change_at = case when ${isEdit} then clock_timestamp() else last_change_at end
     where id = ${wikiId}
-    returning revision, case when ${isEdit} then last_change_at else clock_timestamp() end as now, root_node_id`,
+    returning ${roleIfFresh} as role,
+      revision, case when ${isEdit} then last_change_at else clock_timestamp() end as now, root_node_id`,
   );
   if (!row) throw wikiNotFound();
-  return { db: trx, wikiId, actor, rootId: row.root_node_id, revision: row.revision, now: row.now };
+  const role = row.role ?? (await presentRole(trx, wikiId, writer));
+  return {
+    db: trx,
+    wikiId,
+    actor: writer.actor,
+    role,
+    rootId: row.root_node_id,
+    revision: row.revision,
+    now: row.now,
+  };
 }
 
 /**
@@ -70,9 +84,8 @@ export async function withLockedWiki<Result>(
   if (!isUrgent) requireRoom(db);
   return queueOf(db).run({ wikiId: wiki.id, actorId: actor.id, isUrgent, hungUp }, () =>
     db.transaction().execute(async (trx) => {
-      const locked = await lockWiki(trx, wiki.id, actor, !isUrgent);
-      // In a statement of its own: the one that waited for the lock sees the rows from before its wait.
-      requirePermission({ actor, role: await presentRole(trx, wiki.id, writer) }, action);
+      const locked = await lockWiki(trx, wiki.id, writer, !isUrgent);
+      requirePermission(locked, action);
       return work(locked);
     }),
   );

@@ -95,7 +95,7 @@ async function insertWiki(
     .values({ wiki_id: wikiId, user_id: actor.id, role: "owner" })
     .execute();
 
-  const log = new StepLog(await lockWiki(db, wikiId, actor, true));
+  const log = new StepLog(await lockWiki(db, wikiId, { actor }, true));
   const place = { parent_id: null, position: 0, followed: null };
   await log.add({ id: rootId, op: "create", text: { title, body_md: "" }, place });
   await log.finish();
