@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { DESKTOP } from "./devices";
 import { pageOf, test } from "./fixtures";
-import { button, chooseFromWikiMenu, sheet } from "./steps";
+import { button, chooseFromMenu, chooseFromWikiMenu, sheet } from "./steps";
 
 /** Takes the way out twice: the first time it stays, with the text, and the second time it goes. */
 async function expectAskedFirst(page, leave, destination) {
@@ -93,11 +93,41 @@ test("Escape asks before it drops what is typed in a sheet", async ({ page, wiki
   await expect(page.getByLabel("Handle")).toHaveValue("kim");
 });
 
-test("the cross asks before it drops a typed password", async ({ page }) => {
-  await page.goto("/settings");
-  await button(page, "Change password").click();
-  await page.getByLabel("New password").fill("half of a new one");
-  await button(sheet(page), "Close").click();
-  await button(sheet(page), "Discard").click();
-  await expect(page.getByRole("dialog")).toHaveCount(0);
+const WAYS_TO_CLOSE = {
+  "the cross": (page) => button(sheet(page), "Close").click(),
+  Escape: (page) => page.keyboard.press("Escape"),
+};
+
+for (const [way, close] of Object.entries(WAYS_TO_CLOSE)) {
+  test(`${way} asks before it drops a typed password`, async ({ page }) => {
+    await page.goto("/settings");
+    await button(page, "Change password").click();
+    await page.getByLabel("New password").fill("half of a new one");
+    await close(page);
+    await button(sheet(page), "Discard").click();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+  });
+}
+
+test("the browser's Back asks before it drops what is typed in a sheet", async ({ page, wiki }) => {
+  await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await page.getByRole("link", { name: "B", exact: true }).click();
+  await button(page, "More actions").click();
+  await page.getByRole("menuitem", { name: "Rename" }).click();
+  await expectAskedFirst(page, () => page.evaluate(() => history.back()), `/wikis/${wiki.id}`);
+});
+
+test("Edit wiki still asks after a sheet was typed in over it", async ({ page, wiki }) => {
+  await wiki.add("B");
+  await page.setViewportSize(DESKTOP);
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromWikiMenu(page, "Edit wiki");
+  await page.getByLabel("Title").fill("Typed");
+  await page.getByTestId("tree").getByRole("link", { name: "B", exact: true }).hover();
+  await chooseFromMenu(page, "B", "Rename");
+  await sheet(page).getByLabel("Title").fill("Dropped");
+  await button(sheet(page), "Cancel").click();
+  await page.evaluate(() => history.back());
+  await expect(sheet(page)).toContainText("Discard your changes?");
 });

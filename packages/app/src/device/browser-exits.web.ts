@@ -1,8 +1,9 @@
-let onHistoryStep: ((event: PopStateEvent) => void) | null = null;
+/** A sheet can be open over a form. The latest hold is the one that asks. */
+const holds = new Set<(event: PopStateEvent) => void>();
 
 /** Must run before the router starts: only an earlier listener can keep a step from it. */
 export function watchBrowserHistory(): void {
-  addEventListener("popstate", (event) => onHistoryStep?.(event));
+  addEventListener("popstate", (event) => [...holds].at(-1)?.(event));
 }
 
 function askBeforeUnload(event: BeforeUnloadEvent): void {
@@ -18,12 +19,11 @@ export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
   const entry: unknown = history.state;
 
   function release(): void {
-    onHistoryStep = null;
-    removeEventListener("beforeunload", askBeforeUnload);
+    holds.delete(onHistoryStep);
+    if (holds.size === 0) removeEventListener("beforeunload", askBeforeUnload);
   }
 
-  addEventListener("beforeunload", askBeforeUnload);
-  onHistoryStep = (event) => {
+  function onHistoryStep(event: PopStateEvent): void {
     if (location.href === href) return;
     event.stopImmediatePropagation();
     // A step can't be cancelled, so our entry goes back on top of the one that it led to.
@@ -32,6 +32,9 @@ export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
       release();
       history.back();
     });
-  };
+  }
+
+  addEventListener("beforeunload", askBeforeUnload);
+  holds.add(onHistoryStep);
   return release;
 }

@@ -1,6 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
+import { FormPending } from "@/components/ui/form-pending";
+import { holdBrowserExits } from "@/device/browser-exits";
 import { DiscardConfirmation } from "./discard-confirmation";
 import { Sheet } from "./sheet";
 
@@ -17,13 +19,23 @@ interface Props {
 }
 
 /** A sheet of fields, with Cancel and its one green button. */
-export function FormSheet({ onClose, ...props }: Props): ReactNode {
+export function FormSheet({ edited, onClose, ...props }: Props): ReactNode {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<{ leave?: () => void } | null>(null);
+  useEffect(
+    () => (edited ? holdBrowserExits((leave) => setAsking({ leave })) : undefined),
+    [edited],
+  );
+
+  function discard(): void {
+    onClose();
+    asking?.leave?.();
+  }
+
   return (
     <Sheet
       title={props.title}
-      onClose={props.edited ? () => setAsking(true) : onClose}
+      onClose={edited ? () => setAsking({}) : onClose}
       footer={
         <>
           <Button label={t("cancel")} onPress={onClose} />
@@ -37,8 +49,8 @@ export function FormSheet({ onClose, ...props }: Props): ReactNode {
         </>
       }
     >
-      {props.children}
-      {asking && <DiscardConfirmation onDiscard={onClose} onClose={() => setAsking(false)} />}
+      <FormPending value={props.pending}>{props.children}</FormPending>
+      {asking && <DiscardConfirmation onDiscard={discard} onClose={() => setAsking(null)} />}
     </Sheet>
   );
 }

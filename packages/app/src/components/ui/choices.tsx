@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { Card } from "./card";
+import { FormPending } from "./form-pending";
 import { Row } from "./row";
 
 interface Props<Value extends string> {
@@ -12,6 +13,7 @@ interface Props<Value extends string> {
 
 /** One choice among a few that each need a row, with a tick on the chosen one. */
 export function Choices<Value extends string>(props: Props<Value>): ReactNode {
+  const pending = use(FormPending);
   return (
     <Card choices label={props.label} footer={props.footer}>
       {props.options.map(({ value, ...row }) => (
@@ -19,7 +21,7 @@ export function Choices<Value extends string>(props: Props<Value>): ReactNode {
           {...row}
           key={value}
           checked={value === props.value}
-          onPress={() => props.onChange(value)}
+          onPress={() => !pending && props.onChange(value)}
         />
       ))}
     </Card>

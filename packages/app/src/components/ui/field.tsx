@@ -1,7 +1,8 @@
-import { type ReactNode, type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type ReactNode, type Ref, use, useState } from "react";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { font, size, space } from "@/styles/theme";
+import { FormPending } from "./form-pending";
 import { Text } from "./text";
 import { useTypedValue } from "./use-typed-value";
 
@@ -20,7 +21,8 @@ interface Props extends TextInputProps {
 export function Field(props: Props): ReactNode {
   const { label, hideLabel, hint, error, mono, grow, style, onFocus, onBlur, ...input } = props;
   const { theme } = useUnistyles();
-  const typed = useTypedValue(input);
+  const pending = use(FormPending);
+  const typed = useTypedValue(pending ? { value: input.value } : input);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.field, grow && styles.grow]}>
@@ -33,6 +35,8 @@ export function Field(props: Props): ReactNode {
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={theme.colors.quiet}
+        // A phone takes the focus from a read-only field, so there the value is only put back.
+        readOnly={pending && Platform.OS === "web" ? true : undefined}
         {...input}
         {...typed}
         onFocus={(event) => {

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { size, space } from "@/styles/theme";
+import { FormPending } from "./form-pending";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -15,6 +16,7 @@ interface Props<Value extends string> {
 }
 
 export function Segmented<Value extends string>(props: Props<Value>): ReactNode {
+  const pending = use(FormPending);
   return (
     <View style={styles.field}>
       {props.showLabel && (
@@ -29,7 +31,7 @@ export function Segmented<Value extends string>(props: Props<Value>): ReactNode 
             role="radio"
             aria-checked={value === props.value}
             selected={value === props.value}
-            onPress={() => props.onChange(value)}
+            onPress={() => !pending && props.onChange(value)}
             style={styles.segment}
           >
             <Text kind="label" tone={value === props.value ? "text" : "quiet"} style={styles.text}>

@@ -11,6 +11,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Choices } from "@/components/ui/choices";
+import { FormPending } from "@/components/ui/form-pending";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { failureCode } from "@/data/failure";
@@ -119,7 +120,7 @@ export function ConsentSheet(props: Props): ReactNode {
           <WikiFields form={newWiki} />
         </>
       ) : (
-        <>
+        <FormPending value={allow.pending}>
           {/* First, so that a long list of wikis cannot push it out of sight. */}
           <ScopeChoices value={scope} onChange={setScope} />
           <Choices
@@ -133,7 +134,7 @@ export function ConsentSheet(props: Props): ReactNode {
             value={wiki?.id ?? ""}
             onChange={props.onChoose}
           />
-        </>
+        </FormPending>
       )}
     </Sheet>
   );

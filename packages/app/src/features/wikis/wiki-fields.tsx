@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Confirmation } from "@/components/overlays/confirmation";
 import { Choices } from "@/components/ui/choices";
 import { FormField, VERBATIM } from "@/components/ui/form-field";
+import { FormPending } from "@/components/ui/form-pending";
 import { suggestSlug } from "./suggest-slug";
 import type { WikiForm } from "./use-wiki-form";
 
@@ -14,7 +15,7 @@ export function WikiFields({ form }: { form: WikiForm }): ReactNode {
   const [suggestsSlug, setSuggestsSlug] = useState(!wiki && shown.slug === "");
   const offered = new Set<Visibility>(["team", "public", wiki?.visibility ?? "team"]);
   return (
-    <>
+    <FormPending value={form.pending}>
       <FormField
         control={fields.control}
         name="title"
@@ -60,6 +61,6 @@ export function WikiFields({ form }: { form: WikiForm }): ReactNode {
           onConfirm={publishing.confirm}
         />
       )}
-    </>
+    </FormPending>
   );
 }
