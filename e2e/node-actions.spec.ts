@@ -265,3 +265,51 @@ test("deleting a page from the sidebar leaves its open subpage", async ({ page, 
   await button(sheet(page), "Delete").click();
   await expect(page).toHaveURL(pageOf(wiki, a));
 });
+
+test("Retry in Rename tells of a title given after its lost reply", async ({ page, wiki }) => {
+  const b = await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "B", "Rename");
+  await page.getByRole("textbox", { name: "Title" }).fill("Mine");
+  await loseNextReply(page, /\/changes$/);
+  await button(sheet(page), "Rename").click();
+  await expect(button(page, "Retry")).toBeVisible();
+  await wiki.change({ op: "rename", node_id: b, expected_version: 2, title: "Theirs" });
+  await button(page, "Retry").click();
+  await expect(sheet(page).getByRole("alert")).toContainText("Theirs");
+  expect(await outline(wiki)).toBe("Theirs");
+  await button(sheet(page), "Rename").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect(await outline(wiki)).toBe("Mine");
+});
+
+test("a sheet's field takes no keys while it is sent, and keeps the focus", async ({
+  page,
+  wiki,
+}) => {
+  await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "B", "Rename");
+  const title = page.getByRole("textbox", { name: "Title" });
+  const held = holdRequest(page, /\/changes$/);
+  await title.fill("One");
+  await title.press("Enter");
+  const request = await held;
+  await expect(title).not.toBeEditable();
+  await page.keyboard.type(", two");
+  await expect(title).toHaveValue("One");
+  await request.abort();
+  await expect(title).toBeEditable();
+  await expect(title).toBeFocused();
+});
+
+test("a move that changes nothing says so also after a lost request", async ({ page, wiki }) => {
+  await wiki.add("B");
+  await page.goto(`/wikis/${wiki.id}`);
+  await chooseFromMenu(page, "B", "Move");
+  await button(sheet(page), "Field Notes").click();
+  await page.route(/\/changes$/, (route) => route.abort(), { times: 1 });
+  await button(sheet(page), "Move").click();
+  await button(page, "Retry").click();
+  await expect(page.getByRole("status").filter({ hasText: "already" })).toBeVisible();
+});

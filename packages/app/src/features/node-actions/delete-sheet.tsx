@@ -49,7 +49,7 @@ export function DeleteSheet({ node, onClose }: NodeSheetProps): ReactNode {
         holdsOn: () => false,
       }),
     {
-      onSuccess: (changeId) => finish(t("deleted", { title: live.title }), changeId),
+      onSuccess: ({ changeId }) => finish(t("deleted", { title: live.title }), changeId),
       onError(error) {
         const code = failureCode(error);
         if (code === "node_deleted") finish(t("alreadyDeleted", { title: live.title }), null);

@@ -49,8 +49,8 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
   const place = places.find(({ key }) => key === picked?.placeKey);
 
   const move = useAction(
-    async (to: Destination, requestId, unconfirmed) => {
-      const changeId = await writeNode(api(), {
+    (to: Destination, requestId) =>
+      writeNode(api(), {
         wikiId: wiki.id,
         requestId,
         operation: {
@@ -62,14 +62,13 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
         },
         // A move overwrites no text, so an edit meanwhile is no conflict.
         holdsOn: () => true,
-      });
-      return { changeId, moved: changeId !== null || unconfirmed.length > 0 };
-    },
+      }),
     {
       retry: submit,
-      onSuccess({ changeId, moved }, to) {
+      onSuccess({ changeId, madeBefore }, to) {
         whileOpen(onClose);
-        if (moved) announce(t("moved", { title: to.parent.title }), changeId);
+        if (changeId !== null || madeBefore)
+          announce(t("moved", { title: to.parent.title }), changeId);
         else announce(t("alreadyThere", { title: live.title }), null);
       },
     },
@@ -80,7 +79,11 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
       move.run({ parent: { id: parent.id, title: parent.title }, fields: place.fields });
   }
 
-  const pick = (chosen: NodeLabel): void => setPicked({ parent: chosen, placeKey: "last" });
+  function choose(choice: typeof picked): void {
+    if (!move.pending) setPicked(choice);
+  }
+
+  const pick = (chosen: NodeLabel): void => choose({ parent: chosen, placeKey: "last" });
 
   return (
     <Sheet
@@ -110,12 +113,7 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
               icon={CornerDownRight}
               title={parent.title}
               action={
-                <Button
-                  compact
-                  kind="outline"
-                  label={t("change")}
-                  onPress={() => setPicked(null)}
-                />
+                <Button compact kind="outline" label={t("change")} onPress={() => choose(null)} />
               }
             />
           </Card>
@@ -124,7 +122,7 @@ export function MoveSheet({ node, onClose }: NodeSheetProps): ReactNode {
               <Places
                 places={places}
                 chosen={place?.key}
-                onPick={({ key }) => setPicked({ parent, placeKey: key })}
+                onPick={({ key }) => choose({ parent, placeKey: key })}
               />
             ) : (
               <QueryState query={branch} />

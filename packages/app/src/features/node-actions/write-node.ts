@@ -21,6 +21,14 @@ export function conflictOf(error: unknown): NodeText | undefined {
     : undefined;
 }
 
+export function readNodeText(
+  client: WikiClient,
+  wikiId: string,
+  nodeId: string,
+): Promise<NodeText> {
+  return client.call(endpoints.readNode, { wiki_id: wikiId, node_id: nodeId });
+}
+
 interface Write {
   wikiId: string;
   operation: Exclude<Operation, { op: "add" }>;
@@ -29,17 +37,25 @@ interface Write {
   holdsOn: (current: NodeText) => boolean;
 }
 
-/** Makes one operation, and gives its change's id: null if it changed nothing or was made before. */
-export async function writeNode(client: WikiClient, write: Write): Promise<string | null> {
+interface Written {
+  /** Null if the operation changed nothing, or was made before. */
+  changeId: string | null;
+  /** An earlier try made it, and its reply can't be had again. */
+  madeBefore: boolean;
+}
+
+/** Makes one operation. */
+export async function writeNode(client: WikiClient, write: Write): Promise<Written> {
   let { operation } = write;
   const options = operation.op === "delete" ? LONG_WRITE : {};
   for (let tries = 1; ; tries++) {
     try {
       const input = { wiki_id: write.wikiId, operations: [operation], request_id: write.requestId };
-      return (await client.call(endpoints.applyChange, input, options)).change_id;
+      const { change_id } = await client.call(endpoints.applyChange, input, options);
+      return { changeId: change_id, madeBefore: false };
     } catch (error) {
       // A request id serves one action, so this is a Retry after a later try lost only its reply.
-      if (failureCode(error) === "request_id_reused") return null;
+      if (failureCode(error) === "request_id_reused") return { changeId: null, madeBefore: true };
       const current = conflictOf(error);
       if (!current || tries === MOST_TRIES || !write.holdsOn(current)) throw error;
       operation = { ...operation, expected_version: current.version };
