@@ -2,7 +2,7 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
 import { edit, save, source, storedDrafts } from "./editor-steps";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, loseNextReply, sheet, shown } from "./steps";
+import { button, holdRequest, loseNextReply, sheet, shown } from "./steps";
 
 const CHANGES = /\/changes$/;
 
@@ -25,6 +25,7 @@ async function editDeleted(page, wiki) {
   await edit(page, wiki, b, "One");
   await wiki.change({ op: "delete", node_id: b, expected_version: 1 });
   await expect(shown(page, "This page was deleted")).toBeVisible();
+  return b;
 }
 
 for (const landed of [false, true]) {
@@ -159,4 +160,90 @@ test("a draft that a full storage refuses lasts while the app is open", async ({
   await button(page, "Back").click();
   await button(page, "Edit source").click();
   await expect(source(page)).toHaveValue("No room");
+  await button(page, "Dismiss").click();
+  await button(page, "Back").click();
+  await expect(source(page)).toBeHidden();
+  await expect(shown(page, "no room for the draft")).toBeVisible();
+});
+
+for (const way of ["Compare", "Save"]) {
+  test(`${way} shows a rewrite that followed a lost reply, and Keep mine saves over it`, async ({
+    page,
+    wiki,
+  }) => {
+    const b = await wiki.add("B", { body_md: "Old" });
+    await edit(page, wiki, b, "Mine");
+    await failOnce(page, "Save", true);
+    await wiki.change({ op: "rewrite", node_id: b, expected_version: 2, body_md: "Theirs" });
+    await page.reload();
+    await button(page, way).click();
+    await expect(shown(page, "Current text, version 3")).toBeVisible();
+    expect(await storedDrafts(page)).toEqual(["Mine"]);
+    await save(page, "Keep mine");
+    expect(await wiki.read(b)).toMatchObject({ version: 4, body_md: "Mine" });
+  });
+}
+
+test("what is typed during Save as new page belongs to the new page", async ({ page, wiki }) => {
+  const b = await editDeleted(page, wiki);
+  const held = holdRequest(page, CHANGES);
+  await button(page, "Save as new page").click();
+  const request = await held;
+  await source(page).fill("One, two");
+  await request.continue();
+  await expect(page).not.toHaveURL(new RegExp(b));
+  await expect(source(page)).toBeFocused();
+  const copyEditor = page.url();
+
+  await wiki.change({ op: "restore", node_id: b, expected_version: 2, version: 1 });
+  await edit(page, wiki, b);
+  await expect(source(page)).toHaveValue("");
+  await source(page).fill("For the original");
+  await save(page);
+  expect((await wiki.read(b)).body_md).toBe("For the original");
+  await page.goto(copyEditor);
+  await save(page);
+  expect((await pagesOf(wiki)).sort()).toEqual(["B: For the original", "B: One, two"]);
+  await expect.poll(() => storedDrafts(page)).toEqual([]);
+});
+
+test("a restored page gets its draft, not the copy whose reply was lost", async ({
+  page,
+  wiki,
+}) => {
+  const b = await editDeleted(page, wiki);
+  await failOnce(page, "Save as new page", true);
+  await wiki.change({ op: "restore", node_id: b, expected_version: 2, version: 1 });
+  await edit(page, wiki, b, "For the original");
+  await save(page);
+  expect((await wiki.read(b)).body_md).toBe("For the original");
+  expect(await pagesOf(wiki)).toContain("B: One");
+});
+
+test("Retry sends the draft while the app still looks offline", async ({ page, wiki }) => {
+  const b = await wiki.add("B");
+  await edit(page, wiki, b, "Mine");
+  await failOnce(page, "Save", false);
+  await page.route(`**/api/wikis/${wiki.id}`, (route) => route.abort());
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  await save(page, "Retry");
+  expect((await wiki.read(b)).body_md).toBe("Mine");
+});
+
+test("the draft of a wiki that was deleted can be copied and discarded", async ({
+  wiki,
+  openDevice,
+}) => {
+  const page = await openDevice(await wiki.addMember("editor"));
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await edit(page, wiki, await wiki.add("B"), "An hour of work");
+  await wiki.owner.client.call(endpoints.deleteWiki, { wiki_id: wiki.id, slug: wiki.wiki.slug });
+  await button(page, "Copy the draft of B").click();
+  await expect(shown(page, "Copied")).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("An hour of work");
+  await expectAccessible(page);
+  await button(page, "Discard the draft of B").click();
+  await button(sheet(page), "Discard").click();
+  await expect(shown(page, "An hour of work")).toBeHidden();
+  expect(await storedDrafts(page)).toEqual([]);
 });

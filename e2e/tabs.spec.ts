@@ -3,7 +3,7 @@ import { signUpPerson, TEST_PASSWORD } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import { edit, save, source, storedDrafts } from "./editor-steps";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, sheet, shown } from "./steps";
+import { button, chooseFromWikiMenu, freezeChecks, sheet, shown } from "./steps";
 
 async function signIn(page, { user }) {
   await page.getByLabel("Handle").fill(user.handle);
@@ -164,3 +164,21 @@ for (const restart of [false, true]) {
       .not.toContain(owner.token);
   });
 }
+
+test("leaving a wiki also removes the draft that another tab has open", async ({
+  wiki,
+  openDevice,
+}) => {
+  const page = await openDevice(await wiki.addMember("editor"));
+  await edit(page, wiki, await wiki.add("B"), "Secret");
+  const other = await page.context().newPage();
+  await other.goto(`/wikis/${wiki.id}`);
+  await freezeChecks(page, wiki);
+  await chooseFromWikiMenu(other, "Leave wiki");
+  await button(sheet(other), "Leave wiki").click();
+  await expect(shown(other, "You left")).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByRole("heading", { name: "Not found" })).toBeVisible();
+  expect(await shown(page, "Your draft is kept").count()).toBe(0);
+  expect(await storedDrafts(page)).toEqual([]);
+});

@@ -6,13 +6,14 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Screen } from "@/components/ui/screen";
+import { FormScreen } from "@/components/ui/screen";
 import { QueryState } from "@/components/ui/states";
 import { type CurrentWiki, WikiContext } from "@/data/current-wiki";
 import { isGone } from "@/data/failure";
 import { noteOpened } from "@/data/live/check";
 import { useWatchedWiki } from "@/data/live/use-checks";
 import { readOptions } from "@/data/queries";
+import { StrandedDrafts } from "@/features/drafts/stranded-drafts";
 import { useSearchShortcut } from "@/features/search/use-search-shortcut";
 import { useDeparted } from "@/features/wikis/departure";
 import { links } from "@/navigation/links";
@@ -41,9 +42,10 @@ export function WikiLayout(): ReactNode {
   if (useDeparted(wikiId, isGone(query.error))) return null;
   if (query.data && !isGone(query.error)) return <WikiFrame key={wikiId} wiki={query.data} />;
   return (
-    <Screen title={t(isGone(query.error) ? "notFound" : "opening")} back={links.wikis()}>
+    <FormScreen title={t(isGone(query.error) ? "notFound" : "opening")} back={links.wikis()}>
       <QueryState query={query} />
-    </Screen>
+      {isGone(query.error) && <StrandedDrafts wikiId={wikiId} />}
+    </FormScreen>
   );
 }
 

@@ -13,6 +13,8 @@ export interface DraftPlace {
 export interface StoredDraft extends DraftPlace {
   draft: Draft;
   storedAt: string | undefined;
+  /** The storage refused it, so it lasts only while the app is open. */
+  unstored: boolean;
 }
 
 /** Version 0.1 kept one draft per node, under a key with no slot. */
@@ -26,16 +28,21 @@ type Entry = z.infer<typeof entrySchema>;
  * Null is a removal.
  */
 const unwritten = new Map<string, Entry | null>();
+/** The keys whose last write failed. */
+const refused = new Set<string>();
 const inTurn = pLimit(1);
 
 /** One account's unsaved text. Unlike the offline cache, it outlasts a session that expires. */
 export class DraftStore {
   readonly prefix: string;
+  /** Followed by a wiki's id, the key that says when its drafts were cleared. */
+  private readonly clearedPrefix: string;
   private readonly storage: TextStorage;
 
   constructor(storage: TextStorage, server: string, userId: string) {
     this.storage = storage;
     this.prefix = `draft ${server} ${userId} `;
+    this.clearedPrefix = `drafts-cleared ${server} ${userId} `;
   }
 
   /** Null where there is none, or none that can be read. */
@@ -46,7 +53,7 @@ export class DraftStore {
         ? unwritten.get(key)
         : JSON.parse((await this.storage.getItem(key)) ?? "null");
       const { stored_at, ...draft } = entrySchema.parse(entry);
-      return { ...place, draft, storedAt: stored_at };
+      return { ...place, draft, storedAt: stored_at, unstored: refused.has(key) };
     }).catch(() => null);
   }
 
@@ -56,8 +63,14 @@ export class DraftStore {
     unwritten.set(key, draft && { ...draft, stored_at: new Date().toISOString() });
     return inTurn(async () => {
       const latest = unwritten.get(key);
-      if (latest) await this.storage.setItem(key, JSON.stringify(latest));
-      else if (latest === null) await this.storage.multiRemove([key]);
+      try {
+        if (latest) await this.storage.setItem(key, JSON.stringify(latest));
+        else if (latest === null) await this.storage.multiRemove([key]);
+      } catch (error) {
+        refused.add(key);
+        throw error;
+      }
+      refused.delete(key);
       if (unwritten.get(key) === latest) unwritten.delete(key);
     });
   }
@@ -79,7 +92,22 @@ export class DraftStore {
 
   /** Removes the drafts of the account, or of one wiki. */
   async clear(wikiId?: string): Promise<void> {
+    // First, as an editor in another tab would put back a draft that went for no known reason.
+    await inTurn(() => this.noteClearing(wikiId)).catch(() => undefined);
     await Promise.all((await this.places(wikiId)).map((place) => this.write(place, null)));
+  }
+
+  /** Whether any tab has cleared the wiki's drafts since `time`, in milliseconds. */
+  async clearedSince(wikiId: string, time: number): Promise<boolean> {
+    const clearedAt = await this.storage.getItem(this.clearedPrefix + wikiId).catch(() => null);
+    return clearedAt !== null && Number(clearedAt) >= time;
+  }
+
+  /** A whole account leaves no notes behind: its session's end tells the other tabs. */
+  private async noteClearing(wikiId: string | undefined): Promise<void> {
+    if (wikiId) return this.storage.setItem(this.clearedPrefix + wikiId, String(Date.now()));
+    const keys = await this.storage.getAllKeys();
+    return this.storage.multiRemove(keys.filter((key) => key.startsWith(this.clearedPrefix)));
   }
 
   private keyOf({ wikiId, nodeId, slot }: DraftPlace): string {

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bodyProblem, conflictsWith, rebased, startDraft } from "./draft";
+import { bodyProblem, conflictsWith, rebased, startDraft, survivesIn } from "./draft";
 import { DraftStore } from "./draft-store";
 
 const draft = {
@@ -38,6 +38,17 @@ test.each([
   const current = { title: "Theirs", body_md: "Theirs", version: 5 };
   const edited = { ...draft, body_md: "Old", ...edit };
   expect(rebased(edited, current)).toMatchObject({ ...expected, base: current });
+});
+
+test.each([
+  [{ title: "B", body_md: "Mine" }, true],
+  [{ title: "B", body_md: "Mine\n\nAppended" }, true],
+  [{ title: "B", body_md: "Miners" }, false],
+  [{ title: "B", body_md: "Mine\n\nCut" }, false],
+  [{ title: "Renamed", body_md: "Mine" }, false],
+])("a save that cut the last paragraph survives in %j: %s", (current, expected) => {
+  const base = { ...draft.base, body_md: "Mine\n\nCut" };
+  expect(survivesIn({ ...draft, base }, current)).toBe(expected);
 });
 
 test("a body is measured in bytes", () => {
@@ -97,9 +108,10 @@ test("a full storage is reported, loses no text, and doesn't block later writes"
     "u",
   );
   await expect(full.write(place, draft)).rejects.toThrow("full");
-  expect(await full.list()).toMatchObject([{ draft }]);
+  expect(await full.list()).toMatchObject([{ draft, unstored: true }]);
   const store = new DraftStore(storage, "s", "u");
   await store.write(place, draft);
   expect(await storage.getAllKeys()).toHaveLength(1);
+  expect((await store.read(place)).unstored).toBe(false);
   expect((await store.read(place)).draft).toEqual(draft);
 });

@@ -53,18 +53,26 @@ export function conflictsWith(draft: Draft, current: PageText): boolean {
   return !known.some((text) => sameText(text, current));
 }
 
+/** Whether a page that was saved with the draft's text still has it, if only with more appended. */
+export function survivesIn(draft: Draft, current: PageText): boolean {
+  if (sameText(draft, current)) return true;
+  if (sameText(draft.base, current) || draft.title.trim() !== current.title) return false;
+  return current.body_md.startsWith(`${draft.body_md.trimEnd()}\n\n`);
+}
+
 /** Whether the draft changes this part. If not, Keep mine leaves it as others have made it. */
 export function touches(draft: Draft, part: keyof PageText): boolean {
   return !sameText({ ...draft.base, [part]: draft[part] }, draft.base);
 }
 
-/** The draft as if it had begun from a newer version. */
+/** The draft as if it had begun from a newer version, which no save so far was meant for. */
 export function rebased(draft: Draft, { title, body_md, version }: Draft["base"]): Draft {
   return {
     ...draft,
     title: touches(draft, "title") ? draft.title : title,
     body_md: touches(draft, "body_md") ? draft.body_md : body_md,
     base: { title, body_md, version },
+    sent: undefined,
   };
 }
 

@@ -1,5 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/screen";
@@ -12,16 +12,13 @@ import { draftsOf } from "@/features/drafts/use-drafts";
 import { links } from "@/navigation/links";
 import { Editor } from "./editor";
 import type { Start } from "./use-draft";
+import { useVisit } from "./use-visit";
 
 export function EditScreen(): ReactNode {
   const { t } = useTranslation("editor");
   const { canEdit } = useWiki();
-  const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
-  const focused = useIsFocused();
-  // It opens afresh at each return: another editor of this node may have covered it meanwhile.
-  const [visit, setVisit] = useState({ focused, count: 0 });
-  if (visit.focused !== focused) setVisit({ focused, count: visit.count + Number(focused) });
-  if (canEdit) return <Opening key={`${nodeId} ${visit.count}`} nodeId={nodeId} />;
+  const { nodeId, count, moveTo } = useVisit();
+  if (canEdit) return <Opening key={count} firstNodeId={nodeId} onAdded={moveTo} />;
   return (
     <NoEditor nodeId={nodeId}>
       <Empty text={t("readOnly")} />
@@ -29,8 +26,14 @@ export function EditScreen(): ReactNode {
   );
 }
 
+interface OpeningProps {
+  firstNodeId: string;
+  onAdded: (nodeId: string) => void;
+}
+
 /** Starts from the draft that the address names, else the newest, else the node as it is now. */
-function Opening({ nodeId }: { nodeId: string }): ReactNode {
+function Opening({ firstNodeId, onAdded }: OpeningProps): ReactNode {
+  const [nodeId] = useState(firstNodeId);
   const { wiki } = useWiki();
   const [account] = useState(currentAccount);
   const [named] = useState(useLocalSearchParams<{ draft?: string }>().draft);
@@ -49,7 +52,7 @@ function Opening({ nodeId }: { nodeId: string }): ReactNode {
     setStart({ draft: startDraft(query.data), resumed: null });
   }
 
-  if (start) return <Editor nodeId={nodeId} start={start} />;
+  if (start) return <Editor nodeId={nodeId} start={start} onAdded={onAdded} />;
   return (
     <NoEditor nodeId={nodeId}>
       {start === undefined ? <Loading /> : <QueryState query={query} />}

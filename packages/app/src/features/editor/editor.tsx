@@ -38,7 +38,15 @@ interface Conflict {
   mine: Draft;
 }
 
-export function Editor({ nodeId, start }: { nodeId: string; start: Start }): ReactNode {
+interface Props {
+  /** The page that the editor was opened on. */
+  nodeId: string;
+  start: Start;
+  /** "Save as new page" has made this page. */
+  onAdded: (nodeId: string) => void;
+}
+
+export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
   const { t } = useTranslation(["editor", "page", "common"]);
   const { wiki } = useWiki();
   const online = useOnline();
@@ -55,10 +63,10 @@ export function Editor({ nodeId, start }: { nodeId: string; start: Start }): Rea
   const newer = !deleted && live && live.version > draft.base.version ? live : undefined;
   const [conflict, setConflict] = useState<Conflict | null>(null);
   const [submitted, setSubmitted] = useState(false);
-  const save = useSave({ nodeId, editing, deleted, onConflict: compare, onRetry: submit });
+  const save = useSave({ nodeId, editing, deleted, onAdded, onConflict: compare, onRetry: submit });
   const shownConflict = deleted ? null : conflict;
   const valid = titleError(draft.title) === null && bodyProblem(draft.body_md) === null;
-  const page = links.page(wiki.id, nodeId);
+  const page = links.page(wiki.id, draft.added_id ?? nodeId);
 
   // Another tab may have saved this very text, or a save whose reply was lost.
   useOnLeaving(() => (newer && sameText(newer, draft) ? editing.settle() : editing.announce()));
@@ -70,7 +78,7 @@ export function Editor({ nodeId, start }: { nodeId: string; start: Start }): Rea
 
   function submit(): void {
     setSubmitted(true);
-    if (valid && online) save.run();
+    if (valid) save.run();
   }
 
   function keepMine(current: NodeText): void {

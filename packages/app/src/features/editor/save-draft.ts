@@ -1,8 +1,15 @@
+import { CallError } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { failureCode } from "@/data/failure";
-import { conflictsWith, type Draft, sameText, type Save } from "@/features/drafts/draft";
-import { conflictOf } from "@/features/node-actions/write-node";
+import {
+  conflictsWith,
+  type Draft,
+  sameText,
+  type Save,
+  survivesIn,
+} from "@/features/drafts/draft";
+import { conflictOf, readNodeText } from "@/features/node-actions/write-node";
 
 /** Against an agent that writes the node without a pause, the conflict is shown in the end. */
 const MOST_TRIES = 6;
@@ -42,6 +49,18 @@ export async function saveDraft(initial: Draft, saving: Saving): Promise<string>
       : { op: "rewrite", title, body_md, node_id: pageId(), expected_version: base.version };
   }
 
+  /** Whether nothing is left to send once this save has landed. */
+  function completes(save: Save): boolean {
+    return !asNew && sameText(save, draft);
+  }
+
+  /** A repeated request gets its first reply again, which says nothing of the page as it is now. */
+  async function requireStillSaved(): Promise<void> {
+    const current = await readNodeText(saving.client, saving.wikiId, pageId());
+    if (survivesIn(draft, current)) return;
+    throw new CallError("version_conflict", "The page changed after this save.", 409, { current });
+  }
+
   /** Makes the save the draft's base. False where the request id has served another save. */
   async function send(save: Save, request_id: string): Promise<boolean> {
     const input = { wiki_id: saving.wikiId, operations: [save], request_id };
@@ -50,8 +69,16 @@ export async function saveDraft(initial: Draft, saving: Saving): Promise<string>
     });
     const [node] = result?.nodes ?? [];
     if (!node) return false;
-    const base = { title: save.title, body_md: save.body_md, version: node.version };
-    learn({ base, sent: undefined, ...(save.op === "add" && { added_id: node.id }) });
+    const { id, version } = node;
+    if (save.op === "add") asNew = false;
+    // The base keeps its text for now: the draft counts as unsaved until the page is known to have it.
+    learn({
+      base: { ...draft.base, version },
+      sent: undefined,
+      ...(save.op === "add" && { added_id: id }),
+    });
+    if (request_id === initial.sent?.request_id && completes(save)) await requireStillSaved();
+    learn({ base: { title: save.title, body_md: save.body_md, version } });
     return true;
   }
 
@@ -64,13 +91,17 @@ export async function saveDraft(initial: Draft, saving: Saving): Promise<string>
     if (await send(save, request_id)) return true;
     // The id is spent, so sending these again writes nothing, and tells which of them landed.
     for (const other of earlier) {
-      if (!(await send(other, request_id))) continue;
-      if (other.op === "add") asNew = false;
-      return !asNew && sameText(other, draft);
+      if (await send(other, request_id)) return completes(other);
     }
     // None did: another tab resumed this draft, and saved it.
     learn({ sent: undefined });
     return false;
+  }
+
+  // The page is back, unless this read fails, so the text goes there and not to a copy that was made.
+  if (!asNew && draft.sent?.saves.some(({ op }) => op === "add")) {
+    await readNodeText(saving.client, saving.wikiId, pageId());
+    learn({ sent: undefined });
   }
 
   for (let tries = 1; ; tries++) {

@@ -36,18 +36,27 @@ export function useDraft(nodeId: string, start: Start): Editing {
   const focused = useIsFocused();
   const [account] = useState(currentAccount);
   const [store] = useState(() => draftsOf(account));
-  const [own] = useState(() => ({ wikiId: wiki.id, nodeId, slot: newRequestId().slice(0, 8) }));
+  const [slot] = useState(() => newRequestId().slice(0, 8));
+  const [openedAt] = useState(Date.now);
   const [draft, setDraft] = useState(start.draft);
-  const [unstored, setUnstored] = useState(false);
+  const [unstored, setUnstored] = useState(start.resumed?.unstored ?? false);
   const latest = useRef(start.draft);
   /** Where the unsaved text is stored, if there is any. */
   const keptAt = useRef<DraftPlace | null>(start.resumed);
+  const lastWrite = useRef<{ place: DraftPlace; time: number } | null>(null);
   /** The resumed draft stays where it was until this editor's own slot has taken its place. */
   const borrowed = useRef(start.resumed);
+
+  function ownPlace(): DraftPlace {
+    return { wikiId: wiki.id, nodeId: latest.current.added_id ?? nodeId, slot };
+  }
 
   async function keep(next: Draft | null): Promise<void> {
     // A save that ends after a sign-out must not put the text back.
     if (next && !isCurrent(account)) return;
+    const own = ownPlace();
+    const before = lastWrite.current?.place;
+    lastWrite.current = { place: own, time: Date.now() };
     keptAt.current = next && own;
     try {
       await store.write(own, next);
@@ -58,12 +67,16 @@ export function useDraft(nodeId: string, start: Start): Editing {
     } catch {
       setUnstored(true);
     }
+    // The draft has followed its text to a new page.
+    if (before && before.nodeId !== own.nodeId) {
+      await store.write(before, null).then(refreshDraftList, refreshDraftList);
+    }
   }
 
   function edit(changes: Partial<Draft>): void {
     const next = { ...latest.current, ...changes };
     // With the slot in its address, a reload finds this tab's text and not another's.
-    if (focused && latest.current === start.draft) router.setParams({ draft: own.slot });
+    if (focused && latest.current === start.draft) router.setParams({ draft: slot });
     latest.current = next;
     setDraft(next);
     void keep(isEdited(next) ? next : null);
@@ -72,7 +85,11 @@ export function useDraft(nodeId: string, start: Start): Editing {
   // Another tab can resume this draft, and then save or discard it. What is on screen here stays.
   const storeAgainIfTaken = useEffectEvent(async () => {
     const gone = keptAt.current !== null && !(await store.read(keptAt.current));
-    if (gone && keptAt.current) edit({});
+    if (!gone) return;
+    // Whoever leaves or deletes the wiki has agreed that its drafts go.
+    if (await store.clearedSince(wiki.id, lastWrite.current?.time ?? openedAt))
+      keptAt.current = null;
+    if (keptAt.current) edit({});
   });
   useEffect(
     () =>
@@ -87,6 +104,7 @@ export function useDraft(nodeId: string, start: Start): Editing {
   function discard(): void {
     settle();
     if (!isEdited(draft)) return;
+    const own = ownPlace();
     // A storage that refuses the draft still holds it for as long as the app is open.
     const reopen = (): void => openDraft(own);
     showToast({

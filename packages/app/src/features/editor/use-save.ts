@@ -18,12 +18,15 @@ interface Options {
   editing: Editing;
   /** The draft then goes to a new page. */
   deleted: boolean;
+  /** The draft belongs to this new page from now on. */
+  onAdded: (nodeId: string) => void;
   onConflict: (current: NodeText) => void;
   onRetry: () => void;
 }
 
 /** Saves what the editor holds at that moment, and leaves it. */
-export function useSave({ nodeId, editing, deleted, onConflict, onRetry }: Options): Action<void> {
+export function useSave(options: Options): Action<void> {
+  const { nodeId, editing, deleted, onAdded, onConflict, onRetry } = options;
   const { t } = useTranslation("editor");
   const { wiki } = useWiki();
   const navigation = useNavigation();
@@ -47,7 +50,10 @@ export function useSave({ nodeId, editing, deleted, onConflict, onRetry }: Optio
         nodeId,
         asNew: deleted,
         newRequestId,
-        onProgress: editing.edit,
+        onProgress(progress) {
+          editing.edit(progress);
+          if (progress.added_id) onAdded(progress.added_id);
+        },
       }),
     {
       retry: onRetry,
