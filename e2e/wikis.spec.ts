@@ -1,7 +1,8 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect } from "@playwright/test";
+import { edit } from "./editor-steps";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, chooseFromWikiMenu, freezeChecks, loseNextReply, shown } from "./steps";
+import { button, chooseFromWikiMenu, freezeChecks, loseNextReply, sheet, shown } from "./steps";
 
 function settingsOf(wiki) {
   return wiki.owner.client.call(endpoints.readWiki, { wiki_id: wiki.id });
@@ -209,4 +210,42 @@ test("“---” is no new slug, and a wiki that has it can still be renamed", as
   await page.getByLabel("Title").fill("Handbook");
   await button(page, "Save").click();
   await expect.poll(() => settingsOf(wiki)).toMatchObject({ title: "Handbook", slug: "----" });
+});
+
+test("Edit wiki takes no changes during a slow save", async ({ page, wiki }) => {
+  await page.goto(`/wikis/${wiki.id}/edit`);
+  await page.getByLabel("Title").fill("One");
+  const held = [];
+  await page.route(`**/api/wikis/${wiki.id}`, (route) =>
+    route.request().method() === "PATCH" ? held.push(route) : route.fallback(),
+  );
+  await button(page, "Save").click();
+  await expect(page.getByLabel("Title")).not.toBeEditable();
+  await page.getByRole("radio", { name: /^Public/ }).click();
+  await expect(page.getByRole("radio", { name: /^Team/ })).toBeChecked();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(shown(page, /^Saved/)).toBeVisible();
+});
+
+test("a deletion that never arrived isn't claimed when the owner is removed later", async ({
+  page,
+  wiki,
+}) => {
+  const other = await wiki.addMember("owner");
+  await edit(page, wiki, await wiki.add("B"), "Unsaved");
+  await page.goto(`/wikis/${wiki.id}/edit`);
+  await page.getByRole("button", { name: /^Delete wiki/ }).click();
+  await page.getByLabel(`Type ${wiki.wiki.slug} to confirm`).fill(wiki.wiki.slug);
+  await page.route(/\?slug=/, (route) => route.abort());
+  await button(page, "Delete for good").click();
+  await expect(button(page, "Retry")).toBeVisible();
+  await button(sheet(page), "Cancel").click();
+  await page.waitForResponse(`**/api/wikis/${wiki.id}`);
+  await other.client.call(endpoints.removeMember, {
+    wiki_id: wiki.id,
+    user_id: wiki.owner.user.id,
+  });
+  await expect(button(page, "Copy the draft of B")).toBeVisible();
+  expect(await shown(page, "Deleted “Field Notes”").count()).toBe(0);
 });
