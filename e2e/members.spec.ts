@@ -2,7 +2,14 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { signUpPerson } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
 import { expectAccessible, pageOf, test } from "./fixtures";
-import { button, chooseFromWikiMenu, freezeChecks, loseNextReply, shown } from "./steps";
+import {
+  button,
+  chooseFromWikiMenu,
+  freezeChecks,
+  holdRequest,
+  loseNextReply,
+  shown,
+} from "./steps";
 
 async function rolesIn(wiki) {
   const { members } = await wiki.owner.client.call(endpoints.listMembers, { wiki_id: wiki.id });
@@ -208,4 +215,54 @@ test("a removal whose reply was lost ends as done", async ({ page, wiki }) => {
   await button(page, "Retry").click();
   await expect(page.getByText("1 member")).toBeVisible();
   await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+async function addWithLostReply(page, wiki, handle) {
+  await page.goto(`/wikis/${wiki.id}/members`);
+  await button(page, "Add member").click();
+  await page.getByLabel("Handle").fill(handle);
+  await loseNextReply(page, /\/members$/);
+  await button(page, "Add").click();
+  await expect(button(page, "Retry")).toBeVisible();
+}
+
+test("after a lost reply, neither a refused handle nor a new role removes the member", async ({
+  page,
+  server,
+  wiki,
+}) => {
+  const { handle } = (await signUpPerson(server)).user;
+  const methods = [];
+  page.on("request", (request) => methods.push(request.method()));
+  await addWithLostReply(page, wiki, handle);
+  await page.getByLabel("Handle").fill("nobody-here");
+  await button(page, "Add").click();
+  await expect(page.getByLabel("Handle")).toHaveAttribute("aria-invalid", "true");
+  expect(await rolesIn(wiki)).toMatchObject({ [handle]: "editor" });
+
+  await page.getByLabel("Handle").fill(handle.toUpperCase());
+  await page.getByRole("radio", { name: /^Viewer/ }).click();
+  await button(page, "Add").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect(await rolesIn(wiki)).toMatchObject({ [handle]: "viewer" });
+  expect(methods).not.toContain("DELETE");
+});
+
+test("a corrected handle ends as one member, also when the correction fails halfway", async ({
+  page,
+  server,
+  wiki,
+}) => {
+  const [first, second] = [await signUpPerson(server), await signUpPerson(server)];
+  await addWithLostReply(page, wiki, first.user.handle);
+  await page.getByLabel("Handle").fill(second.user.handle);
+  const removal = holdRequest(page, /\/members\//);
+  await button(page, "Add").click();
+  await (await removal).abort();
+  await button(page, "Retry").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect(await rolesIn(wiki)).toEqual({
+    [wiki.owner.user.handle]: "owner",
+    [second.user.handle]: "editor",
+  });
 });

@@ -1,30 +1,21 @@
-import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Connection } from "@aiwiki/protocol/wikis";
 import Bot from "lucide-react-native/icons/bot";
 import BotOff from "lucide-react-native/icons/bot-off";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "@/actions/use-action";
-import { Confirmation } from "@/components/overlays/confirmation";
 import { Button } from "@/components/ui/button";
 import { useRelativeTime } from "@/components/ui/relative-time";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
-import { api } from "@/data/session";
+import { RevokeConfirmation } from "./revoke-confirmation";
 
 export function ConnectionRow({ connection }: { connection: Connection }): ReactNode {
   const { t } = useTranslation("connections");
-  const { wiki } = useWiki();
   const online = useOnline();
-  const { id, name, scope, created_at, created_by, last_used_at, revoked_at } = connection;
+  const { name, scope, created_at, created_by, last_used_at, revoked_at } = connection;
   const when = useRelativeTime(revoked_at ?? last_used_at ?? created_at);
   const [asking, setAsking] = useState(false);
-  const revocation = useAction(
-    () => api().call(endpoints.revokeConnection, { wiki_id: wiki.id, connection_id: id }),
-    { onSuccess: () => setAsking(false) },
-  );
   function withMaker(state: string): ReactNode {
     const lines = created_by ? [state, t("madeBy", { name: created_by.display_name })] : [state];
     return lines.map((line) => (
@@ -54,17 +45,7 @@ export function ConnectionRow({ connection }: { connection: Connection }): React
           />
         }
       />
-      {asking && (
-        <Confirmation
-          destructive
-          title={t("revokeTitle", { name })}
-          message={t("revokeMessage")}
-          confirmLabel={t("revoke")}
-          pending={revocation.pending}
-          onConfirm={revocation.run}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <RevokeConfirmation connection={connection} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -10,8 +10,8 @@ import { FormSheet } from "@/components/overlays/form-sheet";
 import { FormField, showRefusal, VERBATIM } from "@/components/ui/form-field";
 import { useWiki } from "@/data/current-wiki";
 import { failureCode } from "@/data/failure";
-import { api } from "@/data/session";
 import { SignUpLink } from "@/features/account/sign-up-link";
+import { addingTo } from "./adding";
 import { RoleChoices } from "./role-choices";
 
 const formSchema = endpoints.addMember.input.pick({ handle: true, role: true });
@@ -27,22 +27,16 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }): ReactNode 
   const [handle, role] = useWatch({ control: form.control, name: ["handle", "role"] });
   const whileOpen = useWhileOpen();
   const [isUnknown, setUnknown] = useState(false);
-  const adding = useAction(
-    (values: Values, request_id) =>
-      api().call(endpoints.addMember, { wiki_id: wiki.id, ...values, request_id }),
-    {
-      retry: submit,
-      async amend({ user_id }) {
-        await api().call(endpoints.removeMember, { wiki_id: wiki.id, user_id });
-        return null;
-      },
-      onSuccess: () => whileOpen(onClose),
-      onError(error) {
-        setUnknown(failureCode(error) === "unknown_handle");
-        return showRefusal(form, error, { unknown_handle: "handle", already_member: "handle" });
-      },
+  const [{ add, amend }] = useState(() => addingTo(wiki.id));
+  const adding = useAction(add, {
+    retry: submit,
+    amend,
+    onSuccess: () => whileOpen(onClose),
+    onError(error) {
+      setUnknown(failureCode(error) === "unknown_handle");
+      return showRefusal(form, error, { unknown_handle: "handle", already_member: "handle" });
     },
-  );
+  });
 
   function submit(): void {
     void form.handleSubmit(adding.run)();

@@ -3,7 +3,6 @@ import type { Member, Role } from "@aiwiki/protocol/wikis";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { removing } from "@/actions/attempts";
 import { useAction } from "@/actions/use-action";
 import { useWhileOpen } from "@/actions/use-while-open";
 import { FormSheet } from "@/components/overlays/form-sheet";
@@ -13,7 +12,7 @@ import { Row } from "@/components/ui/row";
 import { useWiki } from "@/data/current-wiki";
 import { api } from "@/data/session";
 import { LeaveConfirmation } from "./leave-confirmation";
-import { MemberConfirmation } from "./member-confirmation";
+import { DemotionConfirmation, RemovalConfirmation } from "./member-questions";
 import { RoleChoices } from "./role-choices";
 
 interface Props {
@@ -34,55 +33,26 @@ export function MemberSheet({ member, isMe, isLastOwner, onClose }: Props): Reac
   const role = chosen ?? member.role;
   const demotes = member.role === "owner" && role !== "owner";
   const who = { wiki_id: wiki.id, user_id: member.user_id };
-  const name = member.display_name;
 
-  const closing = { onSuccess: () => whileOpen(onClose) };
+  const finish = (): void => whileOpen(onClose);
   const saving = useAction(
     (newRole: Role) => api().call(endpoints.updateMember, { ...who, role: newRole }),
-    { ...closing, retry: submit },
-  );
-  const removal = useAction(
-    removing(() => api().call(endpoints.removeMember, who)),
-    closing,
+    { onSuccess: finish, retry: submit },
   );
 
   function submit(): void {
     if (chosen === undefined) onClose();
-    else if (!demotes || asking === "demotion") saving.run(chosen);
+    else if (!demotes) saving.run(chosen);
     else if (!isLastOwner) setAsking("demotion");
   }
 
-  const stopAsking = (): void => setAsking(null);
-  if (asking === "removal" && isMe) return <LeaveConfirmation onClose={stopAsking} />;
-  if (asking === "removal") {
-    return (
-      <MemberConfirmation
-        member={member}
-        title={t("removeTitle", { name })}
-        message={t("removeMessage")}
-        confirmLabel={t("removeConfirm")}
-        pending={removal.pending}
-        onConfirm={removal.run}
-        onClose={stopAsking}
-      />
-    );
-  }
-  if (asking === "demotion") {
-    return (
-      <MemberConfirmation
-        member={member}
-        title={t("demoteTitle", { name, role: t(`role.${role}`) })}
-        message={t("demoteMessage")}
-        confirmLabel={t("demoteConfirm")}
-        pending={saving.pending}
-        onConfirm={submit}
-        onClose={stopAsking}
-      />
-    );
-  }
+  const question = { member, onDone: finish, onClose: () => setAsking(null) };
+  if (asking === "removal" && isMe) return <LeaveConfirmation onClose={question.onClose} />;
+  if (asking === "removal") return <RemovalConfirmation {...question} />;
+  if (asking === "demotion") return <DemotionConfirmation {...question} role={role} />;
   return (
     <FormSheet
-      title={name}
+      title={member.display_name}
       submitLabel={t("common:save")}
       pending={saving.pending}
       onSubmit={submit}
