@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
-import { test } from "./fixtures";
-import { button, shown } from "./steps";
+import { pageOf, test } from "./fixtures";
+import { button, sheet, shown } from "./steps";
 
 const REFUSALS = [
   [403, { code: "forbidden" }, "Your role in this wiki doesn't allow that"],
@@ -45,4 +45,50 @@ test("the toast of an outage stays clear of the banner, and ends with it", async
   await expect(toast).toContainText("Back online. Your last action was not confirmed.");
   await button(page, "Retry").click();
   await expect(shown(page, /^Saved/)).toBeVisible();
+});
+
+test("the toast of a failed Refresh ends with the outage", async ({ page, context, wiki }) => {
+  await page.goto(`/wikis/${wiki.id}`);
+  await expect(page.getByTestId("tree")).toBeVisible();
+  await context.setOffline(true);
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  await page.getByRole("button", { name: /^Refresh/ }).click();
+  await expect(page.getByRole("alert")).toContainText("Server not reachable");
+  await context.setOffline(false);
+  await expect(shown(page, /^Offline/)).toBeHidden();
+  // Counted at once, as every toast ends by itself in time.
+  expect(await page.getByRole("alert").count()).toBe(0);
+});
+
+test("an address that the server refuses offers no second try", async ({ page, wiki }) => {
+  await page.goto(`${pageOf(wiki, await wiki.add("B"))}/history/abc`);
+  await expect(
+    shown(page, "Something entered is not valid. Check it and try again."),
+  ).toBeVisible();
+  await expect(button(page, "Load again")).toHaveCount(0);
+});
+
+test("Cancel on a question takes down the Retry of its failure", async ({ page, wiki }) => {
+  async function failAndCancel(label) {
+    await button(sheet(page), label).click();
+    await expect(button(page, "Retry")).toBeVisible();
+    await button(page, "Cancel").click();
+    await expect(button(page, "Retry")).toBeHidden({ timeout: 3000 });
+  }
+
+  const { user } = await wiki.addMember("owner");
+  await wiki.connectAgent();
+  await page.route("**/api/**", (route) =>
+    route.request().method() === "GET" ? route.fallback() : route.abort(),
+  );
+  await page.goto(`/wikis/${wiki.id}/members`);
+  await page.getByRole("button", { name: user.handle }).click();
+  await button(page, "Remove member").click();
+  await failAndCancel("Remove");
+  await page.getByRole("radio", { name: /^Viewer/ }).click();
+  await button(page, "Save").click();
+  await failAndCancel("Change role");
+  await page.goto(`/wikis/${wiki.id}/connections`);
+  await page.getByRole("button", { name: /^Revoke/ }).click();
+  await failAndCancel("Revoke");
 });

@@ -11,7 +11,7 @@ import { memo, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useAction } from "@/actions/use-action";
+import { useRefresh } from "@/actions/use-refresh";
 import { Header } from "@/components/ui/header";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -21,6 +21,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { WindowTitle } from "@/components/ui/window-title";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
+import { refreshQueries } from "@/data/query-client";
 import { api, useSession } from "@/data/session";
 import { DraftsSheet } from "@/features/drafts/drafts-sheet";
 import { useDraftList } from "@/features/drafts/use-drafts";
@@ -38,7 +39,10 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
   const { wiki } = useWiki();
   const wide = useWide();
   const { itemsFor, sheets } = useNodeActions();
-  const refresh = useAction(() => api().call(endpoints.readWiki, { wiki_id: wiki.id }));
+  const refresh = useRefresh(
+    () => api().call(endpoints.readWiki, { wiki_id: wiki.id }),
+    () => void refreshQueries(),
+  );
   return (
     <View role={wide ? "navigation" : "main"} aria-label={wiki.title} style={styles.sidebar}>
       <Header>

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { errorText } from "@/data/error-text";
-import { failureCode, isGone } from "@/data/failure";
+import { failureCode, mayPass } from "@/data/failure";
 import { useOnline } from "@/data/online";
 import { space } from "@/styles/theme";
 import { Box } from "./bare";
@@ -40,19 +40,19 @@ export function QueryState({ query }: Props): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const { error, isFetching, refetch } = query;
-  const mayPass = Boolean(error) && !isFetching && online && !isGone(error);
-  useEffect(() => {
-    if (!mayPass || failureCode(error) === "unauthorized") return undefined;
-    return showFailure(error, () => void refetch());
-  }, [mayPass, error, refetch]);
+  const passing = Boolean(error) && !isFetching && online && mayPass(error);
+  useEffect(
+    () => (passing ? showFailure(error, () => void refetch()) : undefined),
+    [passing, error, refetch],
+  );
 
   if (!error || isFetching) return <Loading />;
-  if (!mayPass) return <Empty text={online ? errorText(error) : t("notStored")} />;
+  if (!online) return <Empty text={t("notStored")} />;
+  const loadAgain = <Button label={t("loadAgain")} onPress={() => void refetch()} />;
+  if (passing) return <Empty text={t("loadFailed")} action={loadAgain} />;
+  // Unlike a toast, this is still on screen when a wait is over.
   return (
-    <Empty
-      text={t("loadFailed")}
-      action={<Button label={t("loadAgain")} onPress={() => void refetch()} />}
-    />
+    <Empty text={errorText(error)} action={failureCode(error) === "rate_limited" && loadAgain} />
   );
 }
 

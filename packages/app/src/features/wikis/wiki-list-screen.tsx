@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useAction } from "@/actions/use-action";
+import { useRefresh } from "@/actions/use-refresh";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -32,7 +32,7 @@ export function WikiListScreen(): ReactNode {
   const { t } = useTranslation(["wikis", "screens"]);
   const online = useOnline();
   const query = useWikiList();
-  const refresh = useAction(() => query.refetch({ throwOnError: true }), { refresh: false });
+  const refresh = useRefresh(() => query.refetch({ throwOnError: true }));
   return (
     <Screen
       title={t("listTitle")}
