@@ -133,6 +133,31 @@ test.describe("beside a page", () => {
     expect((await row(page, "Note 190").boundingBox()).y).toBe(y);
   });
 
+  test("a row keeps its place and the focus while a screenful arrives above it", async ({
+    page,
+    wiki,
+  }) => {
+    const ids = await addMany(wiki, 200);
+    await page.goto(pageOf(wiki, ids[60]));
+    await row(page, "Note 60").focus();
+    const { y } = await row(page, "Note 60").boundingBox();
+    await wiki.change(
+      ...ids
+        .slice(120)
+        .map((node_id) => ({
+          op: "move",
+          node_id,
+          expected_version: 1,
+          parent_id: wiki.rootId,
+          before_id: ids[0],
+        })),
+      { op: "rename", node_id: ids[61], expected_version: 1, title: "Renamed" },
+    );
+    await expect(row(page, "Renamed")).toBeVisible();
+    await expect(row(page, "Note 60")).toBeFocused();
+    expect((await row(page, "Note 60").boundingBox()).y).toBe(y);
+  });
+
   test("rows hold still while an agent adds above them", async ({ page, wiki, agent }) => {
     const ids = await addMany(wiki, 100);
     await page.goto(pageOf(wiki, ids[60]));
