@@ -110,6 +110,9 @@
         inset: 0;
         isolation: isolate;
       }
+      .overlay[inert] {
+        opacity: 0;
+      }
       .reading {
         flex: 1;
         min-height: 0;

@@ -1,5 +1,6 @@
 import { type ReactNode, useLayoutEffect } from "react";
 import { Keyboard, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { surface } from "./surface";
 
 export interface OverlayLayerProps {
@@ -8,7 +9,7 @@ export interface OverlayLayerProps {
   children: ReactNode;
 }
 
-/** One overlay's place in the host. Under another, it stays in view but takes no input. */
+/** One overlay's place in the host. Under another, it keeps its state but is out of sight. */
 export function OverlayLayer({ covered, onClose, children }: OverlayLayerProps): ReactNode {
   useLayoutEffect(() => {
     if (covered) Keyboard.dismiss();
@@ -19,9 +20,11 @@ export function OverlayLayer({ covered, onClose, children }: OverlayLayerProps):
       aria-hidden={covered}
       pointerEvents={covered ? "none" : "auto"}
       onAccessibilityEscape={onClose}
-      style={surface.cover}
+      style={[surface.cover, covered && styles.covered]}
     >
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ covered: { opacity: 0 } });

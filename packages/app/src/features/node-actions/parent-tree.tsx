@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
   },
   title: { flex: 1 },
 });
