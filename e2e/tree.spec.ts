@@ -142,15 +142,13 @@ test.describe("beside a page", () => {
     await row(page, "Note 60").focus();
     const { y } = await row(page, "Note 60").boundingBox();
     await wiki.change(
-      ...ids
-        .slice(120)
-        .map((node_id) => ({
-          op: "move",
-          node_id,
-          expected_version: 1,
-          parent_id: wiki.rootId,
-          before_id: ids[0],
-        })),
+      ...ids.slice(120).map((node_id) => ({
+        op: "move",
+        node_id,
+        expected_version: 1,
+        parent_id: wiki.rootId,
+        before_id: ids[0],
+      })),
       { op: "rename", node_id: ids[61], expected_version: 1, title: "Renamed" },
     );
     await expect(row(page, "Renamed")).toBeVisible();

@@ -1,6 +1,5 @@
 import { palette } from "@aiwiki/protocol/palette";
 import { StyleSheet } from "react-native-unistyles";
-import { insertRulesSingly } from "./insert-rules";
 import { size } from "./theme";
 
 const themes = { light: { colors: palette.light }, dark: { colors: palette.dark } };
@@ -14,5 +13,4 @@ declare module "react-native-unistyles" {
   export interface UnistylesBreakpoints extends Breakpoints {}
 }
 
-insertRulesSingly();
 StyleSheet.configure({ themes, breakpoints, settings: { adaptiveThemes: true } });

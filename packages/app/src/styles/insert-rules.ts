@@ -1,3 +1,0 @@
-// A phone has no style sheets; the web twin does the work.
-
-export function insertRulesSingly(): void {}
