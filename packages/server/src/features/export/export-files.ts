@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { wikiNotFound } from "../access/authenticate";
@@ -5,7 +6,7 @@ import { createBreather } from "../../support/breather";
 import { type Database, rowsOf } from "../../database/connect";
 import { readTexts } from "../tree/versions/read-texts";
 import { fileContent } from "./file-content";
-import { type NodeRow, placeNodes } from "./file-tree";
+import { type NodeRow, type PlacedNode, placeNodes } from "./file-tree";
 
 export interface ExportedFile {
   path: string;
@@ -31,11 +32,16 @@ export async function* exportFiles(db: Database, reader: Reader): AsyncGenerator
   if (nodes.size === 0) throw wikiNotFound();
   const inOrder = [...nodes.values()];
   const breathe = createBreather();
+  const batchAt = (start: number): PlacedNode[] => inOrder.slice(start, start + FILES_PER_BATCH);
+  let reading = readTexts(db, wikiId, batchAt(0));
   for (let start = 0; start < inOrder.length; start += FILES_PER_BATCH) {
-    const batch = inOrder.slice(start, start + FILES_PER_BATCH);
-    const texts = await readTexts(db, wikiId, batch);
+    const texts = await reading;
+    // Postgres reads the next batch meanwhile. A download that is cancelled never awaits it.
+    reading = readTexts(db, wikiId, batchAt(start + FILES_PER_BATCH));
+    reading.catch(() => {});
+    await setImmediate();
     const files: ExportedFile[] = [];
-    for (const [index, node] of batch.entries()) {
+    for (const [index, node] of batchAt(start).entries()) {
       const body = texts[index]?.body_md;
       if (body === undefined) throw wikiNotFound();
       files.push({ path: `${node.path}.md`, content: await fileContent(node, body, nodes) });
