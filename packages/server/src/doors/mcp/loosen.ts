@@ -22,7 +22,7 @@ function isBlank(value: unknown): boolean {
 
 /** A blank stands for an optional field left out, unless the field has a use for it, as `depth` has for 0. */
 function isLeftOut(value: unknown, field: Schema, sendsEveryField: boolean): boolean {
-  if (!isOptional(field) || !isBlank(value)) return false;
+  if (!isBlank(value) || !isOptional(field)) return false;
   if (value === "" || !z.safeParse(field, value).success) return true;
   return sendsEveryField && field instanceof z.ZodDefault;
 }

@@ -12,9 +12,10 @@ const WORKER_FILE = import.meta.url.endsWith(".ts") ? "./from-source.mjs" : "./w
 
 const pool = new Piscina({
   filename: new URL(WORKER_FILE, import.meta.url).href,
-  // An idle server keeps no thread, and gets back all the memory that they took.
+  // An idle server keeps no thread, and gets back all the memory that they took. Starting one takes
+  // a quarter of a second, so they outlast the pauses in an agent's work.
   minThreads: 0,
-  idleTimeout: 60_000,
+  idleTimeout: 5 * 60_000,
   maxThreads: THREADS,
   recordTiming: false,
 });
