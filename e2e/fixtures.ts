@@ -36,7 +36,7 @@ export const test = base.extend<Options & Fixtures, { server: TestServer }>({
   server: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const server = await startTestServer({ webDir: webBuild() });
+      const server = await startTestServer({ webDir: webBuild(), preparesReviews: true });
       await provide(server);
       await server.close();
     },

@@ -18,7 +18,7 @@ test("acceptance check 4: history snapshot", async ({ page, wiki, agent }) => {
   await page.goto(pageOf(wiki, b));
   await button(page, "History").click();
   await expect(shown(page, "Now at version 4")).toBeVisible();
-  await expect(step(page, "rewrote|created")).toHaveText([
+  await expect(step(page, "rewrote|added text|created")).toHaveText([
     /Claude rewrote.*Legal asked for longer.*v3 to v4/,
     /v2 to v3/,
     /v1 to v2/,

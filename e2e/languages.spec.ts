@@ -56,11 +56,13 @@ for (const language of ["pt-BR", "es"]) {
         expected_version: 1,
         body_md: "Dolor sit",
       });
+      await agent.call("append_to_node", { node_id: wiki.rootId, text: "Lorem ipsum" });
       const tree = `/wikis/${wiki.id}`;
       const screens = {
         Page: pageOf(wiki, atlas),
         History: `${pageOf(wiki, atlas)}/history`,
         Version: `${pageOf(wiki, atlas)}/history/1`,
+        Review: `${tree}/review`,
         "Recent changes": `${tree}/changes`,
         "Deleted pages": `${tree}/deleted`,
         "Edit source": `${pageOf(wiki, atlas)}/edit`,
@@ -75,13 +77,21 @@ for (const language of ["pt-BR", "es"]) {
       await expect(button(page, say.editor.keepMine)).toBeVisible();
       await inspect("Conflict");
 
+      await page.goto(`${tree}/review`);
+      await button(page, say.erase.heading).first().click();
+      await expect(button(page, say.erase.find)).toBeVisible();
+      await inspect("Erase text");
+      await button(page, say.erase.find).click();
+      await expect(page.getByText(say.erase.changeIt)).toBeVisible();
+      await inspect("Erasing");
+
       await page.goto(`${tree}/search`);
       await inspect("Search");
       await page.getByPlaceholder(say.search.placeholder).fill("Atlas");
       await expect(page.getByText(say.search.groups.title)).toBeVisible();
       await inspect("Search results");
 
-      for (const action of ["addPage", "rename", "move", "delete"]) {
+      for (const action of ["addPage", "rename", "move", "lock", "delete"]) {
         await page.goto(tree);
         await button(page, say.common.actionsFor.replace("{{name}}", "Atlas")).click();
         await inspect("Tree");

@@ -172,7 +172,12 @@ test("the root can't be moved or deleted, and a viewer has only History", async 
     await device.goto(`/wikis/${wiki.id}`);
     await button(device, "Actions for Field Notes").click();
   }
-  await expect(page.getByRole("menuitem")).toHaveText(["Add page", "Rename", "History"]);
+  await expect(page.getByRole("menuitem")).toHaveText([
+    "Add page",
+    "Rename",
+    "Lock against agents",
+    "History",
+  ]);
   await expect(viewer.getByRole("menuitem")).toHaveText(["History"]);
 });
 

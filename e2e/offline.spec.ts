@@ -17,7 +17,7 @@ function stored(page) {
 async function readB(page, wiki) {
   const id = await wiki.add("B", { body_md: BODY });
   await page.goto(`/wikis/${wiki.id}`);
-  await page.getByRole("link", { name: "B", exact: true }).click();
+  await page.getByRole("link", { name: /^B\b/ }).click();
   await expect(page.getByText(BODY)).toBeVisible();
   await expect.poll(() => stored(page)).toContain(BODY);
   return id;

@@ -38,12 +38,12 @@ test("branches load as they are opened, and stay open after a restart", async ({
 test("an agent's add, move and delete show on the open tree", async ({ page, wiki, agent }) => {
   const first = await agent.add("First");
   await page.goto(`/wikis/${wiki.id}`);
-  await expect(row(page, "First")).toBeVisible();
+  await expect(row(page, "First, Unchecked")).toBeVisible();
   const second = await agent.add("Second");
-  await expect(row(page, "Second")).toBeVisible();
+  await expect(row(page, "Second, Unchecked")).toBeVisible();
   await agent.call("move_node", { node_id: second, expected_version: 1, parent_id: first });
-  await expect(row(page, "First, 1 subpage")).toBeVisible();
-  await expect(row(page, "Second")).toBeHidden();
+  await expect(row(page, "First, 1 subpage, Unchecked")).toBeVisible();
+  await expect(row(page, "Second, Unchecked")).toBeHidden();
   await agent.call("delete_node", { node_id: first, expected_version: 1, recursive: true });
   await expect(page.getByTestId("tree").getByRole("link")).toHaveText(["Field Notes"]);
 });
@@ -57,7 +57,14 @@ test("the three dots, a long press and a right click open one menu", async ({ pa
     () => row(page, "Atlas").click({ button: "right" }),
   ]) {
     await open();
-    await expect(menuItems(page)).toHaveText(["Add page", "Rename", "Move", "Delete", "History"]);
+    await expect(menuItems(page)).toHaveText([
+      "Add page",
+      "Rename",
+      "Move",
+      "Lock against agents",
+      "Delete",
+      "History",
+    ]);
     await expect(page.getByRole("menu")).toHaveCSS("opacity", "1");
     await page.keyboard.press("Escape");
     await expect(menuItems(page)).toHaveCount(0);
@@ -129,7 +136,7 @@ test.describe("beside a page", () => {
       ...ids.slice(0, 100).map((node_id) => ({ op: "delete", node_id, expected_version: 1 })),
       { op: "rename", node_id: ids[191], expected_version: 1, title: "Renamed" },
     );
-    await expect(row(page, "Renamed")).toBeVisible();
+    await expect(row(page, "Renamed, Unchecked")).toBeVisible();
     expect((await row(page, "Note 190").boundingBox()).y).toBe(y);
   });
 
@@ -163,7 +170,7 @@ test.describe("beside a page", () => {
     const { y } = await row(page, "Note 60").boundingBox();
     await agent.add("Above", { before_id: ids[0] });
     await agent.call("rename_node", { node_id: ids[61], expected_version: 1, title: "Renamed" });
-    await expect(row(page, "Renamed")).toBeVisible();
+    await expect(row(page, "Renamed, Unchecked")).toBeVisible();
     await expect.poll(async () => (await row(page, "Note 60").boundingBox()).y).toBe(y);
   });
 });

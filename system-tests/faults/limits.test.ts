@@ -36,6 +36,8 @@ test("a change past any limit is refused quickly, names the limit and writes not
   const DATABASE_URL = await emptyDatabase();
   const server = await serve({ env: { DATABASE_URL } });
   const wiki = await createOwnedWiki(server);
+  // This does at once what the server would do for Review a little later.
+  await clientOf(server, wiki.token).call(endpoints.readReview, { wiki_id: wiki.wiki_id });
   const before = await databaseContents(DATABASE_URL);
 
   const took = {};

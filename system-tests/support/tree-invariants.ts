@@ -17,7 +17,7 @@ const RULES = {
     select from changes c
     full join (select wiki_id, revision, count(*) as found from node_versions group by 1, 2) v
       using (wiki_id, revision)
-    where c.version_count is distinct from v.found`,
+    where c.version_count is distinct from coalesce(v.found, 0)`,
   "no change is ahead of its wiki's revision": `
     select from changes c join wikis w on w.id = c.wiki_id where c.revision > w.revision`,
   "backlinks match the bodies": `

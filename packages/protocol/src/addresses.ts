@@ -1,7 +1,7 @@
 import { slug as slugOf } from "github-slugger";
 import { firstCharacters } from "./text";
 
-const UUID = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
+export const UUID = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
 const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
 const SHORT_ID = /^[0-9a-f]{8}$/i;
 // A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.

@@ -6,6 +6,7 @@ import {
   signInSchema,
   signUpSchema,
 } from "./accounts";
+import { erasableTextSchema, erasureSchema } from "./erasing";
 import {
   changedNodeSchema,
   changeListSchema,
@@ -19,6 +20,7 @@ import {
 import { LIMITS } from "./limits";
 import {
   actorSchema,
+  lockSchema,
   nextCursorSchema,
   nodeIdSchema,
   nodeLabelSchema,
@@ -27,6 +29,7 @@ import {
   pageSchema,
 } from "./nodes";
 import { httpChangeRequestSchema, changeResultSchema, requestIdSchema } from "./operations";
+import { markRequestSchema, reviewSchema } from "./review";
 import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
 import { storableText } from "./text";
 import { wholeNumber } from "./whole-number";
@@ -166,6 +169,37 @@ export const endpoints = {
   listRuns: endpoint("GET", `${W}/runs`, { ...wiki, ...byActor, ...paged }, runListSchema),
   listDeleted: endpoint("GET", `${W}/deleted`, { ...wiki, ...paged }, deletedListSchema),
   undo: endpoint("POST", `${W}/undo`, { ...wiki, ...undoRequestSchema.shape }, undoResultSchema),
+
+  readReview: endpoint(
+    "GET",
+    `${W}/review`,
+    { ...wiki, node_id: nodeIdSchema.optional(), ...paged },
+    reviewSchema,
+  ),
+  markChecked: endpoint(
+    "POST",
+    `${W}/review`,
+    { ...wiki, ...markRequestSchema.shape },
+    z.object({ mark_id: z.string(), total: z.number() }),
+  ),
+  takeMarkBack: endpoint(
+    "DELETE",
+    `${W}/review`,
+    { ...wiki, mark_id: requestIdSchema },
+    z.object({ total: z.number() }),
+  ),
+  lockNode: endpoint(
+    "POST",
+    `${N}/lock`,
+    { ...node, lock: lockSchema },
+    z.object({ lock: lockSchema, revision: z.number() }),
+  ),
+  erase: endpoint(
+    "POST",
+    `${W}/erase`,
+    { ...wiki, text: erasableTextSchema, dry_run: z.boolean().optional() },
+    erasureSchema,
+  ),
 
   search: endpoint(
     "GET",

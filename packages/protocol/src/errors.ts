@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   wrong_credentials: 401,
   forbidden: 403,
   insufficient_scope: 403,
+  node_locked: 403,
   wrong_password: 403,
   wrong_sign_up_code: 403,
   not_found: 404,

@@ -6,6 +6,28 @@ import { requestIdSchema } from "./operations";
 const versionOpSchema = z.enum(["create", "rewrite", "rename", "move", "delete", "restore"]);
 export type VersionOp = z.infer<typeof versionOpSchema>;
 
+/** Null for what was written before lines were counted. */
+const lineCounts = {
+  added_lines: z.number().nullable().default(null),
+  removed_lines: z.number().nullable().default(null),
+};
+
+const undoneBySchema = z.object({
+  change_id: z.string(),
+  actor: actorSchema,
+  created_at: z.string(),
+});
+export type UndoneBy = z.infer<typeof undoneBySchema>;
+
+const stepFacts = {
+  ...lineCounts,
+  /** The undo that has taken this step back. */
+  undone_by: undoneBySchema.nullable().default(null),
+};
+
+/** For an erasure, the number of places that held the text. */
+const erased = z.number().nullable().default(null);
+
 /** One step of a node's history: `op` took it from `version` to the next. A create is version 0. */
 const versionSchema = z.object({
   version: z.number(),
@@ -14,6 +36,9 @@ const versionSchema = z.object({
   note: z.string().nullable(),
   change_id: z.string(),
   created_at: z.string(),
+  is_undo: z.boolean().default(false),
+  erased,
+  ...stepFacts,
 });
 export type Version = z.infer<typeof versionSchema>;
 
@@ -50,6 +75,7 @@ export const changedNodeSchema = z.object({
   deleted: z.boolean(),
   version: z.number(),
   op: versionOpSchema,
+  ...stepFacts,
 });
 export type ChangedNode = z.infer<typeof changedNodeSchema>;
 
@@ -60,6 +86,8 @@ const changeSchema = z.object({
   actor: actorSchema,
   note: z.string().nullable(),
   is_undo: z.boolean(),
+  erased,
+  ...lineCounts,
   created_at: z.string(),
   version_count: z.number(),
   /** The first of its steps; `versions_cursor` leads to the rest. */
@@ -84,6 +112,8 @@ const runSchema = z.object({
   revision: z.number(),
   change_count: z.number(),
   version_count: z.number(),
+  erased,
+  ...lineCounts,
   /** The latest note among its changes. */
   note: z.string().nullable(),
   /** A few of the nodes that it touched last. */
@@ -130,6 +160,7 @@ const skipReasonSchema = z.enum([
   "already_undone",
   "holds_kept_nodes",
   "would_cycle",
+  "shares_text",
 ]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
@@ -139,7 +170,12 @@ const partialReasonSchema = z.enum([
 ]);
 export type PartialReason = z.infer<typeof partialReasonSchema>;
 
-const undoneNodeSchema = nodeLabelSchema.extend({
+const reportedNodeSchema = nodeLabelSchema.extend({
+  /** Where text could not be merged: the version from before the edits that stay. */
+  conflict_version: z.number().optional(),
+});
+
+const undoneNodeSchema = reportedNodeSchema.extend({
   effect: z.enum(["reverted", "deleted", "revived"]),
   /** Why the node is not wholly as it was before the changes. */
   partly: partialReasonSchema.optional(),
@@ -150,6 +186,6 @@ export const undoResultSchema = z.object({
   change_id: z.string().nullable(),
   revision: z.number(),
   undone: z.array(undoneNodeSchema),
-  skipped: z.array(nodeLabelSchema.extend({ reason: skipReasonSchema })),
+  skipped: z.array(reportedNodeSchema.extend({ reason: skipReasonSchema })),
 });
 export type UndoResult = z.infer<typeof undoResultSchema>;

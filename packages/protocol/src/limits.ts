@@ -10,6 +10,8 @@ export const LIMITS = {
   nodesAddedPerChange: 5000,
   waitingWrites: 100,
   editsPerPatch: 100,
+  nodesPerMark: 500,
+  leastErasedCharacters: 4,
   noteCharacters: 500,
   outlineDepth: 5,
   outlineNodes: 1000,

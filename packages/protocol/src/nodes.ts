@@ -26,7 +26,21 @@ export type NodeLabel = z.infer<typeof nodeLabelSchema>;
 /** A node's ancestors, from the root down to its parent. */
 export const pathSchema = z.array(nodeLabelSchema);
 
+/** `node` guards its text, title and place against agents, and `subtree` all below it too. */
+export const lockSchema = z.enum(["node", "subtree", "none"]);
+export type Lock = z.infer<typeof lockSchema>;
+
+// A server from before these fields leaves them out.
+const flags = {
+  /** Whether a lock guards it: its own, or one above it. */
+  locked: z.boolean().optional(),
+  lock: lockSchema.optional(),
+  /** Whether it differs from what the member who asks has checked. */
+  unchecked: z.boolean().optional(),
+};
+
 export const outlineNodeSchema = nodeLabelSchema.extend({
+  ...flags,
   parent_id: z.string().nullable(),
   version: z.number(),
   child_count: z.number(),
@@ -54,6 +68,7 @@ export const nodeSchema = nodeLabelSchema.extend({
   /** The first of the nodes that link here; `backlinks_cursor` leads to the rest. */
   backlinks: z.array(nodeLabelSchema),
   backlinks_cursor: nextCursorSchema,
+  ...flags,
 });
 export type WikiNode = z.infer<typeof nodeSchema>;
 

@@ -11,7 +11,7 @@ export function isRef(id: string): boolean {
 }
 
 /** A list that is counted before its items are checked, so that an oversized one is refused at once. */
-function boundedList<Item extends z.ZodType>(
+export function boundedList<Item extends z.ZodType>(
   item: Item,
   max: number,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
@@ -145,6 +145,8 @@ const outcomeSchema = z.object({
   shortened_from_version: z.number().optional(),
   /** Link targets in the written text that are deleted, unknown or in another wiki. */
   missing_links: z.array(z.string()).optional(),
+  /** The kinds of credential that the written text seems to hold. */
+  credentials: z.array(z.string()).optional(),
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 

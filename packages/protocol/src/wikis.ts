@@ -37,6 +37,12 @@ export const wikiSchema = z.object({
   root_node_id: z.string(),
   revision: z.number(),
   last_change_at: z.string(),
+  /** The revision of the latest erasure. A device drops what it stored before that. */
+  erased_revision: z.number().default(0),
+  /** How many pages the member's Review lists. */
+  unchecked: z.number().default(0),
+  /** Rises whenever the member's marks change. */
+  mark_revision: z.number().default(0),
   /** Where others reach this server: the start of addresses, public links and the MCP endpoint. */
   origin: z.string(),
 });

@@ -11,6 +11,7 @@ import type { ServerContext } from "./doors/http/context";
 import { logFailure } from "./doors/http/failures";
 import { listen } from "./doors/http/listen";
 import { dropExpiredGrants } from "./features/grants/expiry";
+import { keepReviewsReady } from "./features/review/keep-ready";
 import { dropExpiredRequests } from "./features/transactions/once";
 import type { RequestListener } from "node:http";
 
@@ -26,6 +27,8 @@ export interface ServerOptions {
   logger?: Logger | undefined;
   /** Whether the database's disk has room for writes, where this machine can tell. */
   hasRoom?: (() => boolean) | undefined;
+  /** False leaves the database alone between requests. */
+  preparesReviews?: boolean;
 }
 
 export interface RunningServer {
@@ -71,6 +74,7 @@ export async function startServer(
     };
     const listener = await listen(buildApp(context, options), options.host, options.port);
     const tidying = setInterval(() => void tidy(context), TIDY_EVERY_MS).unref();
+    const stopPreparing = options.preparesReviews === false ? undefined : keepReviewsReady(db);
     return {
       url: listener.url,
       port: listener.port,
@@ -78,6 +82,7 @@ export async function startServer(
       async close() {
         clearInterval(tidying);
         await listener.close();
+        stopPreparing?.();
         await db.destroy();
       },
     };

@@ -1,10 +1,13 @@
 // What a worker thread runs. It loads every module that defines a job.
-import "./features/history/undo/planning-job";
+import "./features/erasing/sweep-history";
+import "./features/history/undo/decide";
 import "./features/links/stored-links";
+import "./features/review/replay";
 import "./features/search/hits";
 import "./features/search/index-rows";
 import "./doors/site/pages/article-html";
 import "./features/tree/write/edit-node";
+import "./features/tree/write/measure-step";
 import "./features/tree/write/new-nodes";
 
 export { answerCall as default } from "./support/workers/jobs";

@@ -2,7 +2,10 @@ import type { Wiki } from "@aiwiki/protocol/wikis";
 import { createContext, use } from "react";
 
 /** A wiki less what changes with every edit, so that an edit doesn't redraw every screen. */
-export type CurrentWiki = Omit<Wiki, "revision" | "last_change_at">;
+export type CurrentWiki = Omit<
+  Wiki,
+  "revision" | "last_change_at" | "erased_revision" | "unchecked" | "mark_revision"
+>;
 
 export const WikiContext = createContext<CurrentWiki | null>(null);
 

@@ -24,10 +24,14 @@ export const links = {
   /** `at` is where in the body to put the caret. */
   editSource: (wikiId: string, nodeId: string, at?: number) =>
     withQuery(`/wikis/${wikiId}/pages/${nodeId}/edit`, { at: at?.toString() }),
+  /** Edit source, comparing the text from before a version's step with the present one. */
+  conflict: (wikiId: string, nodeId: string, version: number) =>
+    `/wikis/${wikiId}/pages/${nodeId}/edit?before=${version}`,
   history: (wikiId: string, nodeId: string) => `/wikis/${wikiId}/pages/${nodeId}/history`,
   version: (wikiId: string, nodeId: string, version: number) =>
     `/wikis/${wikiId}/pages/${nodeId}/history/${version}`,
   search: (wikiId: string) => `/wikis/${wikiId}/search`,
+  review: (wikiId: string, node?: string) => withQuery(`/wikis/${wikiId}/review`, { node }),
   changes: (wikiId: string) => `/wikis/${wikiId}/changes`,
   deleted: (wikiId: string) => `/wikis/${wikiId}/deleted`,
   members: (wikiId: string) => `/wikis/${wikiId}/members`,

@@ -4,6 +4,7 @@ import { consentStrings } from "@/features/consent/strings";
 import { crashStrings } from "@/features/crash/strings";
 import { draftStrings } from "@/features/drafts/strings";
 import { editorStrings } from "@/features/editor/strings";
+import { eraseStrings } from "@/features/erase/strings";
 import { exportStrings } from "@/features/export/strings";
 import { feedStrings } from "@/features/history/feed/strings";
 import { historyStrings } from "@/features/history/strings";
@@ -11,6 +12,7 @@ import { markdownStrings } from "@/features/markdown/strings";
 import { memberStrings } from "@/features/members/strings";
 import { nodeActionStrings } from "@/features/node-actions/strings";
 import { pageStrings } from "@/features/page/strings";
+import { reviewStrings } from "@/features/review/strings";
 import { searchStrings } from "@/features/search/strings";
 import { settingsStrings } from "@/features/settings/strings";
 import { treeStrings } from "@/features/tree/strings";
@@ -28,6 +30,7 @@ export const namespaces = {
   crash: crashStrings,
   drafts: draftStrings,
   editor: editorStrings,
+  erase: eraseStrings,
   errors: errorStrings,
   export: exportStrings,
   feed: feedStrings,
@@ -36,6 +39,7 @@ export const namespaces = {
   members: memberStrings,
   nodeActions: nodeActionStrings,
   page: pageStrings,
+  review: reviewStrings,
   screens: screenStrings,
   search: searchStrings,
   settings: settingsStrings,

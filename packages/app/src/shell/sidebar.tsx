@@ -3,6 +3,7 @@ import { router, usePathname } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Clock from "lucide-react-native/icons/clock";
 import FilePen from "lucide-react-native/icons/file-pen";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
@@ -22,6 +23,7 @@ import { WindowTitle } from "@/components/ui/window-title";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { refreshQueries } from "@/data/query-client";
+import { UNTIL_REVISED, useRead } from "@/data/queries";
 import { api, useSession } from "@/data/session";
 import { DraftsSheet } from "@/features/drafts/drafts-sheet";
 import { useDraftList } from "@/features/drafts/use-drafts";
@@ -52,6 +54,7 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
       {!wide && <OfflineBanner />}
       <View style={styles.shortcuts}>
         <Shortcut icon={Search} label={t("search")} href={links.search(wiki.id)} />
+        <ReviewShortcut />
         <Shortcut icon={Clock} label={t("changes")} href={links.changes(wiki.id)} />
         <RecentPagesShortcut />
         <DraftsShortcut />
@@ -81,7 +84,10 @@ export function Sidebar({ inFront }: { inFront: boolean }): ReactNode {
   );
 }
 
-function Shortcut({ href, ...row }: { icon: LucideIcon; label: string; href: string }): ReactNode {
+function Shortcut({
+  href,
+  ...row
+}: Pick<ShortcutProps, "icon" | "label" | "count"> & { href: string }): ReactNode {
   const open = useCallback(() => router.navigate(href), [href]);
   return (
     <ShortcutRow
@@ -90,6 +96,15 @@ function Shortcut({ href, ...row }: { icon: LucideIcon; label: string; href: str
       disabled={!useOnline()}
       onPress={open}
     />
+  );
+}
+
+function ReviewShortcut(): ReactNode {
+  const { t } = useTranslation("screens");
+  const wiki_id = useWiki().wiki.id;
+  const count = useRead(endpoints.readWiki, { wiki_id }, UNTIL_REVISED).data?.unchecked;
+  return (
+    <Shortcut icon={ListChecks} label={t("review")} count={count} href={links.review(wiki_id)} />
   );
 }
 
@@ -126,19 +141,25 @@ function DraftsShortcut(): ReactNode {
 interface ShortcutProps {
   icon: LucideIcon;
   label: string;
+  count?: number | undefined;
   selected?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
 
 const ShortcutRow = memo(function ShortcutRow(props: ShortcutProps): ReactNode {
-  const { icon, label, ...touchable } = props;
+  const { icon, label, count, ...touchable } = props;
   return (
     <Touchable {...touchable} style={styles.shortcut}>
       <Icon icon={icon} size={16} />
       <Text tone={touchable.selected ? "text" : "quiet"} style={styles.shortcutLabel}>
         {label}
       </Text>
+      {Boolean(count) && (
+        <Text kind="label" tone="link">
+          {count}
+        </Text>
+      )}
     </Touchable>
   );
 });
@@ -179,7 +200,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: { phone: 14, wide: space.sm },
     paddingHorizontal: { phone: 14, wide: space.sm },
   },
-  shortcutLabel: { fontSize: { phone: 16, wide: 14 } },
+  shortcutLabel: { flex: 1, fontSize: { phone: 16, wide: 14 } },
   tree: { flex: 1, borderTopWidth: 1, borderColor: theme.colors.border },
   footer: {
     minHeight: 48,

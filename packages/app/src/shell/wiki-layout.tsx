@@ -14,6 +14,7 @@ import { noteOpened } from "@/data/live/check";
 import { useWatchedWiki } from "@/data/live/use-checks";
 import { readOptions } from "@/data/queries";
 import { StrandedDrafts } from "@/features/drafts/stranded-drafts";
+import { EraseHost } from "@/features/erase/erase-host";
 import { useSearchShortcut } from "@/features/search/use-search-shortcut";
 import { useDeparted } from "@/features/wikis/departure";
 import { links } from "@/navigation/links";
@@ -62,6 +63,7 @@ const WikiFrame = memo(function WikiFrame({ wiki }: { wiki: CurrentWiki }): Reac
           <ScreenStack />
         </View>
       </View>
+      <EraseHost />
     </WikiContext>
   );
 });

@@ -20,6 +20,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
+import { eraseMenuItem } from "@/features/erase/erase-host";
 import { LeaveConfirmation } from "@/features/members/leave-confirmation";
 import { copyPublicAddress } from "@/features/wikis/public-address";
 import { links } from "@/navigation/links";
@@ -62,6 +63,7 @@ export function WikiMenu(): ReactNode {
           disabled: !online,
           onPress: () => router.navigate(screen.href),
         })),
+      isOwner && eraseMenuItem(),
       isPublic && {
         label: t("wikis:copyPublicAddress"),
         icon: Globe,

@@ -1,6 +1,6 @@
 import type { MarkdownIt, StateBlock } from "markdown-it";
 
-const FOOTNOTE = /\[\^[^\]\n]{1,99}\]:/y;
+const FOOTNOTE = /\[(?:\^[^\]\n]{1,99}|erased)\]:/y;
 
 function footnote(state: StateBlock, startLine: number, endLine: number, silent: boolean): boolean {
   if ((state.sCount[startLine] ?? 0) - state.blkIndent >= 4) return false;
@@ -10,7 +10,7 @@ function footnote(state: StateBlock, startLine: number, endLine: number, silent:
   return silent || (paragraph?.(state, startLine, endLine, false) ?? false);
 }
 
-/** Makes each `[^1]: note` a paragraph. One of a single word would vanish as a link definition. */
+/** Makes each `[^1]: note` and `[erased]: name` a paragraph. One of a single word would vanish as a link definition. */
 export function footnoteRules(parser: MarkdownIt): void {
   parser.block.ruler.before("reference", "footnote", footnote, { alt: ["paragraph"] });
 }

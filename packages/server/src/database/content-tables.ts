@@ -1,7 +1,14 @@
 import type { VersionOp } from "@aiwiki/protocol/history";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
+import type { ReviewKind } from "@aiwiki/protocol/review";
 import type { Generated } from "kysely";
 import type { Timestamp } from "./timestamp";
+
+/** Null for what was written before lines were counted. */
+interface CountedLines {
+  added_lines: number | null;
+  removed_lines: number | null;
+}
 
 /** What a wiki holds. */
 export interface ContentTables {
@@ -24,9 +31,10 @@ export interface ContentTables {
     deleted_at: Timestamp | null;
     /** The top of the subtree with which it was deleted. */
     deleted_with: string | null;
+    lock: "node" | "subtree" | null;
   };
   /** A node as it stood before one step of a change. */
-  node_versions: {
+  node_versions: CountedLines & {
     id: Generated<string>;
     wiki_id: string;
     node_id: string;
@@ -47,6 +55,9 @@ export interface ContentTables {
     snapshot_after_id: string | null;
     /** For a step of an undo: the version whose state it brought back. */
     reverts_to: number | null;
+    /** For one that kept later edits instead: the versions whose steps it took back. */
+    undoes: number[] | null;
+    has_credential: boolean;
     actor_kind: ActorKind;
     actor_id: string;
     created_at: Timestamp;
@@ -54,7 +65,7 @@ export interface ContentTables {
   /** Targets are kept whether or not they are live, so that a restore revives their backlinks. */
   links: { wiki_id: string; source_node_id: string; target_node_id: string };
   /** One write: the steps that share its revision. */
-  changes: {
+  changes: CountedLines & {
     wiki_id: string;
     id: string;
     revision: number;
@@ -64,10 +75,12 @@ export interface ContentTables {
     created_at: Timestamp;
     version_count: number;
     is_undo: boolean;
+    /** For an erasure, the number of places that held the text. */
+    erased: number | null;
     note: string | null;
   };
   /** Changes by one actor that are listed and undone together. */
-  runs: {
+  runs: CountedLines & {
     wiki_id: string;
     id: string;
     actor_kind: ActorKind;
@@ -80,6 +93,33 @@ export interface ContentTables {
     change_count: number;
     version_count: number;
     note: string | null;
+  };
+  /** The version of a node that a member last checked, and the one before, for taking the mark back. */
+  review_marks: {
+    wiki_id: string;
+    user_id: string;
+    node_id: string;
+    version: number;
+    earlier_version: number;
+    mark_id: string | null;
+  };
+  /** How a node differs from what a member has checked. History and the marks can give it again. */
+  review_pages: {
+    wiki_id: string;
+    user_id: string;
+    node_id: string;
+    version: number;
+    /** Null where nothing differs. */
+    kind: ReviewKind | null;
+    /** With `since`, its place in the list. Null where it has none, as inside a new or deleted subtree. */
+    rank: number | null;
+    since: number;
+    /** Grows with the number of its hunks and the text that they removed. */
+    weight: number;
+    /** A `Trail`, as JSON. */
+    trail: string;
+    /** What was added or deleted with it, once that has been counted. */
+    extent: unknown;
   };
   /** The replies to recent writes, to give again when one is repeated. */
   requests: {

@@ -3,7 +3,7 @@ import type { NamedActor, NodeLabel } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
 
 /** A column named in our source, with its table, such as "n.parent_id". Never a user's text. */
-type Column = `${string}.${string}`;
+export type Column = `${string}.${string}`;
 
 /** Sorts before every id. */
 export const FIRST_UUID = "00000000-0000-0000-0000-000000000000";
@@ -31,6 +31,11 @@ export function nodeAt(wikiId: string, id: Column): RawBuilder<unknown> {
   return sql`lateral (select * from nodes where wiki_id = ${wikiId} and id = ${sql.raw(id)} offset 0)`;
 }
 
+/** Joins the change that has this revision. */
+export function changeAt(wikiId: string, revision: Column): RawBuilder<unknown> {
+  return sql`lateral (select * from changes where wiki_id = ${wikiId} and revision = ${sql.raw(revision)} offset 0)`;
+}
+
 /** Joins a node's children in their order, deleted ones included. The order also picks the index. */
 export function childrenOf(wikiId: string, parentId: Column): RawBuilder<unknown> {
   return sql`lateral (
@@ -44,20 +49,32 @@ function overAncestors<Value>(
   aggregate: string,
 ): RawBuilder<Value> {
   return sql`(with recursive up as (
-      select id, parent_id, title, 0 as height from ${nodeAt(wikiId, parentId)} nearest
+      select id, parent_id, title, lock, 0 as height from ${nodeAt(wikiId, parentId)} nearest
       union all
-      select above.id, above.parent_id, above.title, up.height + 1 from up, ${nodeAt(wikiId, "up.parent_id")} above)
-    select coalesce(${sql.raw(aggregate)}, '[]') from up)`;
+      select above.id, above.parent_id, above.title, above.lock, up.height + 1 from up, ${nodeAt(wikiId, "up.parent_id")} above)
+    select ${sql.raw(aggregate)} from up)`;
 }
 
 /** The path from the root down to the node `parentId`. */
 export function pathTo(wikiId: string, parentId: Column): RawBuilder<NodeLabel[]> {
-  const labels = "json_agg(json_build_object('id', id, 'title', title) order by height desc)";
+  const labels =
+    "coalesce(json_agg(json_build_object('id', id, 'title', title) order by height desc), '[]')";
   return overAncestors(wikiId, parentId, labels);
 }
 
 export function ancestorIds(wikiId: string, parentId: Column): RawBuilder<string[]> {
-  return overAncestors(wikiId, parentId, "json_agg(id)");
+  return overAncestors(wikiId, parentId, "coalesce(json_agg(id), '[]')");
+}
+
+/** Whether a lock on the node `parentId`, or on one above it, guards all below. */
+export function isInLockedSubtree(wikiId: string, parentId: Column): RawBuilder<boolean> {
+  const isLocked = overAncestors(wikiId, parentId, "coalesce(bool_or(lock = 'subtree'), false)");
+  return sql`case when (select has_locks from wikis where id = ${wikiId}) then ${isLocked} else false end`;
+}
+
+/** The nodes that have a lock of their own, deleted ones included. The order picks the index. */
+export function lockedNodes(wikiId: string): RawBuilder<unknown> {
+  return sql`(select * from nodes where wiki_id = ${wikiId} and lock is not null order by lock offset 0)`;
 }
 
 /** How many live children a node has. */

@@ -35,12 +35,26 @@ export interface Tables extends ContentTables {
     /** The `DERIVED_VERSION` at which its search index and links were built. */
     derived_version: number;
     revision: Generated<number>;
+    /** Spares the writes of a wiki with no lock the look for one. */
+    has_locks: Generated<boolean>;
+    erased_revision: Generated<number>;
     last_change_at: Generated<Timestamp>;
     created_at: Generated<Timestamp>;
   };
   /** Every slug that a wiki has or had, so that old public addresses keep working. */
   wiki_slugs: { slug: string; wiki_id: string };
-  memberships: { wiki_id: string; user_id: string; role: Role; added_at: Generated<Timestamp> };
+  memberships: {
+    wiki_id: string;
+    user_id: string;
+    role: Role;
+    added_at: Generated<Timestamp>;
+    /** All up to here counts as checked. */
+    joined_revision: Generated<number>;
+    /** The revision up to which their `review_pages` have been worked out, and how many are listed. */
+    review_revision: Generated<number>;
+    review_total: Generated<number>;
+    mark_revision: Generated<number>;
+  };
   agent_connections: {
     id: string;
     wiki_id: string;

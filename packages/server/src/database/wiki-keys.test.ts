@@ -8,6 +8,7 @@ import { serverForFile } from "../testing/server-for-file";
 import { statementsDuring } from "../testing/statements";
 import { startTestServer } from "../testing/test-server";
 import { createTestWiki, signUpPerson } from "../testing/test-wiki";
+import { workbenchOf } from "../testing/workbench";
 import { rowsOf } from "./connect";
 
 const server = await serverForFile();
@@ -38,6 +39,23 @@ test("every key and index of content starts with wiki_id", () => {
   expect(others.map(({ name }) => name).sort()).toEqual(WITHOUT_WIKI_ID);
   expect(others.filter(({ definition }) => definition.includes("UNIQUE"))).toEqual([]);
 });
+
+async function reviewing(wiki, book, node_id) {
+  const owner = workbenchOf(server, wiki, wiki.owner);
+  const agent = workbenchOf(server, wiki, await wiki.createToken());
+  await owner.call(endpoints.lockNode, { node_id: book, lock: "subtree" });
+  const parent_id = await agent.add("Folder", { body_md: "# Inside", split_headings: true });
+  const { change_id } = await agent.edit("append", node_id, { text: "A secret" });
+  await agent.edit("move", node_id, { parent_id });
+  await owner.call(endpoints.undo, { change_ids: [change_id] });
+  await owner.call(endpoints.readPage, { node_id });
+  await owner.call(endpoints.readReview, { node_id });
+  const { revision } = await owner.call(endpoints.readReview);
+  await owner.call(endpoints.markChecked, { nodes: [{ id: parent_id, version: 1 }] });
+  const { mark_id } = await owner.call(endpoints.markChecked, { revision });
+  await owner.call(endpoints.takeMarkBack, { mark_id });
+  await owner.call(endpoints.erase, { text: "secret" });
+}
 
 /** Takes a wiki through every kind of write and read. */
 async function workload() {
@@ -86,6 +104,7 @@ async function workload() {
   await call(endpoints.readVersion, { node_id, version: 1 });
   for (const under_id of [undefined, node_id, book])
     await call(endpoints.search, { q: "heron wadding", under_id });
+  await reviewing(wiki, book, node_id);
   await call(endpoints.exportWiki);
   await fetch(`${server.url}/w/${wiki.wiki.slug}/sitemap.xml`);
   await server.db.updateTable("wikis").set({ derived_version: 0 }).execute();

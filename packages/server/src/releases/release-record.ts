@@ -9,6 +9,7 @@ export const RECORDED_SERVER = {
   port: 0,
   publicUrl: "https://wiki.example",
   openSignUp: false,
+  preparesReviews: false,
 };
 
 export const RECORDED_OWNER = { handle: "Inês", password: "allotment-notes" };

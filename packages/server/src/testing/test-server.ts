@@ -44,6 +44,7 @@ export async function startTestServer(options: Partial<ServerOptions> = {}): Pro
       host: "127.0.0.1",
       port: 0,
       openSignUp: false,
+      preparesReviews: false,
       logger: pino({ level: "error" }),
       ...options,
       databaseUrl,

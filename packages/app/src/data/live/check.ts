@@ -2,6 +2,7 @@ import { isUnanswered } from "@aiwiki/client/call-error";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
 import { isGone } from "@/data/failure";
+import { honourErasures } from "@/data/offline/erasures";
 import { forgetWiki } from "@/data/offline/forget";
 import { useConnection } from "@/data/online";
 import { queryClient, queryKeyOf, refreshQueries } from "@/data/query-client";
@@ -9,8 +10,13 @@ import { type Account, useSession } from "@/data/session";
 
 const TIMEOUT_MS = 8000;
 
-/** The revision of each wiki for which its reads were last refreshed. */
-const refreshedAt = new Map<string, number>();
+/** The state of each wiki for which its reads were last refreshed. */
+const refreshedAt = new Map<string, string>();
+
+/** Checking a page on another device leaves the revision as it is. */
+function stateOf({ revision, unchecked, mark_revision }: Wiki): string {
+  return `${revision} ${unchecked} ${mark_revision}`;
+}
 
 /** Asks whether the server is there and whether the open wiki has changed. Never raises a toast. */
 export async function check(account: Account, wikiId: string | null): Promise<void> {
@@ -26,6 +32,7 @@ export async function check(account: Account, wikiId: string | null): Promise<vo
   if (useSession.getState().account !== account) return;
   if (isUnanswered(failure)) return goOffline();
   catchUp();
+  if (wiki) await honourErasures(account, [wiki]);
   if (wiki) noteRevision(wiki);
   else if (wikiId !== null && isGone(failure)) await dropWiki(wikiId);
 }
@@ -55,14 +62,14 @@ async function goOffline(): Promise<void> {
 
 function noteRevision(wiki: Wiki): void {
   queryClient.setQueryData(queryKeyOf(endpoints.readWiki, { wiki_id: wiki.id }), wiki);
-  if (refreshedAt.get(wiki.id) === wiki.revision) return;
-  refreshedAt.set(wiki.id, wiki.revision);
+  if (refreshedAt.get(wiki.id) === stateOf(wiki)) return;
+  refreshedAt.set(wiki.id, stateOf(wiki));
   void refreshQueries(wiki.id);
 }
 
 /** Notes the revision at which a wiki is first opened, before any of its pages is read. */
 export function noteOpened(wiki: Wiki): void {
-  if (!refreshedAt.has(wiki.id)) refreshedAt.set(wiki.id, wiki.revision);
+  if (!refreshedAt.has(wiki.id)) refreshedAt.set(wiki.id, stateOf(wiki));
 }
 
 /** The wiki was deleted, or the reader removed from it. */

@@ -3,7 +3,8 @@ import { type Endpoint, endpoints } from "@aiwiki/protocol/endpoints";
 import type { z } from "zod";
 import { failureCode, isGone } from "@/data/failure";
 import { useConnection } from "@/data/online";
-import { currentAccount } from "@/data/session";
+import { type Account, currentAccount } from "@/data/session";
+import { honourErasures } from "./erasures";
 import { forgetOtherWikis, forgetPage, forgetWiki } from "./forget";
 import { isKept, keepReply, readStoredReply } from "./stored-replies";
 
@@ -42,11 +43,12 @@ async function readFromServer<Input extends z.ZodObject, Output extends z.ZodTyp
   input: z.input<Input>,
   signal?: AbortSignal,
 ): Promise<z.output<Output>> {
-  const { client, cache } = currentAccount();
+  const account = currentAccount();
+  const { client, cache } = account;
   try {
     const reply = await client.call(endpoint, input, { signal });
     if (isKept(endpoint)) keepReply(cache, endpoint, input, reply);
-    noteWikiList(endpoint, reply);
+    noteWikiList(account, endpoint, reply);
     return reply;
   } catch (error) {
     if (isGone(error)) noteLoss(endpoint, input, error);
@@ -54,9 +56,11 @@ async function readFromServer<Input extends z.ZodObject, Output extends z.ZodTyp
   }
 }
 
-function noteWikiList(endpoint: Endpoint, reply: unknown): void {
+function noteWikiList(account: Account, endpoint: Endpoint, reply: unknown): void {
   if (endpoint !== endpoints.listWikis) return;
-  void forgetOtherWikis(endpoints.listWikis.output.parse(reply).wikis.map(({ id }) => id));
+  const { wikis } = endpoints.listWikis.output.parse(reply);
+  void forgetOtherWikis(wikis.map(({ id }) => id));
+  void honourErasures(account, wikis);
 }
 
 function noteLoss(endpoint: Endpoint, input: Record<string, unknown>, error: unknown): void {

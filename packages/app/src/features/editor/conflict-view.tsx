@@ -16,6 +16,7 @@ import { space } from "@/styles/theme";
 interface Props {
   current: NodeText;
   mine: Draft;
+  cause: "conflict" | "putBack";
   pending: boolean;
   canSave: boolean;
   onKeepMine: () => void;
@@ -28,7 +29,7 @@ export function ConflictView({ current, mine, pending, ...props }: Props): React
     <>
       <KeyboardScroll>
         <View style={styles.body}>
-          <Banner icon={TriangleAlert} title={t("conflict")} detail={t("conflictDetail")} />
+          <Banner icon={TriangleAlert} title={t(props.cause)} detail={t(`${props.cause}Detail`)} />
           {current.title !== mine.title.trim() && (
             <Part part="title" current={current} mine={mine} />
           )}

@@ -11,6 +11,7 @@ import { startDraft } from "@/features/drafts/draft";
 import { draftsOf } from "@/features/drafts/use-drafts";
 import { links } from "@/navigation/links";
 import { Editor } from "./editor";
+import { putBack } from "./put-back";
 import type { Start } from "./use-draft";
 import { useVisit } from "./use-visit";
 
@@ -18,6 +19,9 @@ export function EditScreen(): ReactNode {
   const { t } = useTranslation("editor");
   const { canEdit } = useWiki();
   const { nodeId, count, moveTo } = useVisit();
+  const [{ before, draft }] = useState(useLocalSearchParams<{ before?: string; draft?: string }>());
+  if (canEdit && before && !draft && count === 0)
+    return <OpeningOnConflict nodeId={nodeId} version={before} onAdded={moveTo} />;
   if (canEdit) return <Opening key={count} firstNodeId={nodeId} onAdded={moveTo} />;
   return (
     <NoEditor nodeId={nodeId}>
@@ -56,6 +60,43 @@ function Opening({ firstNodeId, onAdded }: OpeningProps): ReactNode {
   return (
     <NoEditor nodeId={nodeId}>
       {start === undefined ? <Loading /> : <QueryState query={query} />}
+    </NoEditor>
+  );
+}
+
+/** For an edit that could not be undone: the draft has its old lines put back. */
+function OpeningOnConflict(props: {
+  nodeId: string;
+  version: string;
+  onAdded: (nodeId: string) => void;
+}): ReactNode {
+  const [{ nodeId, version }] = useState(props);
+  const query = useRead(endpoints.readVersion, {
+    wiki_id: useWiki().wiki.id,
+    node_id: nodeId,
+    version,
+  });
+  const [start, setStart] = useState<Start>();
+  if (!start && query.data && query.isFetchedAfterMount) {
+    const {
+      snapshot_title,
+      snapshot_body,
+      snapshot_parent_id: parent_id,
+      after,
+      current,
+    } = query.data;
+    const title = snapshot_title === after.title ? current.title : snapshot_title;
+    const body_md = putBack(snapshot_body, after.body_md, current.body_md);
+    setStart({
+      draft: { ...startDraft({ ...current, parent_id }), title, body_md },
+      resumed: null,
+      against: current,
+    });
+  }
+  if (start) return <Editor nodeId={nodeId} start={start} onAdded={props.onAdded} />;
+  return (
+    <NoEditor nodeId={nodeId}>
+      <QueryState query={query} />
     </NoEditor>
   );
 }

@@ -36,6 +36,7 @@ import { useSave } from "./use-save";
 interface Conflict {
   current: NodeText;
   mine: Draft;
+  cause: "conflict" | "putBack";
 }
 
 interface Props {
@@ -61,7 +62,9 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
   );
   const deleted = failureCode(error) === "node_deleted";
   const newer = !deleted && live && live.version > draft.base.version ? live : undefined;
-  const [conflict, setConflict] = useState<Conflict | null>(null);
+  const [conflict, setConflict] = useState<Conflict | null>(
+    start.against ? { current: start.against, mine: start.draft, cause: "putBack" } : null,
+  );
   const [submitted, setSubmitted] = useState(false);
   const save = useSave({ nodeId, editing, deleted, onAdded, onConflict: compare, onRetry: submit });
   const shownConflict = deleted ? null : conflict;
@@ -73,7 +76,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
 
   function compare(current: NodeText): void {
     Keyboard.dismiss();
-    setConflict({ current, mine: editing.latest() });
+    setConflict({ current, mine: editing.latest(), cause: "conflict" });
   }
 
   function submit(): void {

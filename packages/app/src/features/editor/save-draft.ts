@@ -26,6 +26,7 @@ interface Saving {
   newRequestId: () => string;
   /** To be stored with the draft, so that the next save knows it even after a restart. */
   onProgress: (progress: Progress) => void;
+  onCredential?: () => void;
 }
 
 /**
@@ -69,7 +70,8 @@ export async function saveDraft(initial: Draft, saving: Saving): Promise<string>
     });
     const [node] = result?.nodes ?? [];
     if (!node) return false;
-    const { id, version } = node;
+    const { id, version, credentials } = node;
+    if (credentials) saving.onCredential?.();
     if (save.op === "add") asNew = false;
     // The base keeps its text for now: the draft counts as unsaved until the page is known to have it.
     learn({

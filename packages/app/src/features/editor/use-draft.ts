@@ -13,6 +13,8 @@ export interface Start {
   draft: Draft;
   /** Where it was found, unless it is new. */
   resumed: StoredDraft | null;
+  /** The present text, where the editor opens on comparing the draft with it. */
+  against?: Draft["base"];
 }
 
 export interface Editing {

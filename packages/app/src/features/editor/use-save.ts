@@ -1,4 +1,5 @@
 import { router, useNavigation } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type Action, useAction } from "@/actions/use-action";
 import { showToast } from "@/components/ui/toast-store";
@@ -30,12 +31,13 @@ export function useSave(options: Options): Action<void> {
   const { t } = useTranslation("editor");
   const { wiki } = useWiki();
   const navigation = useNavigation();
+  const holdsCredential = useRef(false);
 
   function finish(pageId: string): void {
     // What was typed while the save was on its way is still unsaved.
     if (isEdited(editing.latest())) return;
     editing.settle();
-    showToast({ text: t("saved") });
+    showToast({ text: t(holdsCredential.current ? "savedCredential" : "saved") });
     // Whoever left during a slow save stays where they went.
     if (!navigation.isFocused()) return;
     if (pageId === nodeId) goBack(links.page(wiki.id, pageId));
@@ -50,6 +52,7 @@ export function useSave(options: Options): Action<void> {
         nodeId,
         asNew: deleted,
         newRequestId,
+        onCredential: () => (holdsCredential.current = true),
         onProgress(progress) {
           editing.edit(progress);
           if (progress.added_id) onAdded(progress.added_id);

@@ -17,7 +17,8 @@ import { usePagedRead } from "@/data/queries";
 import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { DeletedBanner } from "./deleted-banner";
-import { ACTOR_ICONS, stepText } from "./ops";
+import { LineCounts } from "./diff/line-counts";
+import { ACTOR_ICONS, deedOf, stepText, undoneText } from "./ops";
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation(["history", "page"]);
@@ -63,13 +64,13 @@ export function HistoryScreen(): ReactNode {
 }
 
 function VersionRow({ step, href }: { step: Version; href: string }): ReactNode {
-  const { t } = useTranslation("history");
+  const { t, i18n } = useTranslation("history");
   const time = useRelativeTime(step.created_at);
   return (
     <Row
       opens
       icon={ACTOR_ICONS[step.actor.kind]}
-      title={t(`did.${step.op}`, { name: step.actor.name })}
+      title={t(`did.${deedOf(step, step)}`, { name: step.actor.name })}
       detail={
         <>
           {Boolean(step.note) && (
@@ -77,11 +78,17 @@ function VersionRow({ step, href }: { step: Version; href: string }): ReactNode 
               {step.note}
             </Text>
           )}
+          {step.undone_by && (
+            <Text kind="small" tone="quiet">
+              {undoneText(step.undone_by, i18n.language)}
+            </Text>
+          )}
           <Text kind="small" tone="quiet" style={styles.facts}>
             {`${stepText(step.version)} · ${time}`}
           </Text>
         </>
       }
+      trailing={<LineCounts of={step} />}
       onPress={() => router.push(href)}
     />
   );

@@ -39,7 +39,7 @@ test("a run is undone from Recent changes, after a preview", async () => {
   await screen.findByRole("button", { name: "Restore B" });
   await press("Back");
   await press(/^Claude/);
-  await screen.findByRole("link", { name: /Rewritten/ });
+  await screen.findByRole("link", { name: /Text added/ });
   await press("Undo all 2 changes");
   await screen.findByText("1 page will come back");
   await press("Undo");

@@ -1,17 +1,40 @@
-import type { VersionOp } from "@aiwiki/protocol/history";
+import type { ChangedNode, UndoneBy, Version, VersionOp } from "@aiwiki/protocol/history";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
 import { t } from "i18next";
 import type { LucideIcon } from "lucide-react-native";
 import Bot from "lucide-react-native/icons/bot";
+import Eraser from "lucide-react-native/icons/eraser";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import FolderInput from "lucide-react-native/icons/folder-input";
+import ListPlus from "lucide-react-native/icons/list-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import Trash from "lucide-react-native/icons/trash";
+import Undo from "lucide-react-native/icons/undo-2";
 import User from "lucide-react-native/icons/user";
+import { exactTime } from "@/i18n/time";
 
-export const OP_ICONS: Record<VersionOp, LucideIcon> = {
+type Deed = VersionOp | "extend" | "erase" | "undo";
+
+/** What a step is called. An append, an erasure and an undo are all stored as plainer operations. */
+export function deedOf(
+  { op, added_lines, removed_lines }: Pick<ChangedNode, "op" | "added_lines" | "removed_lines">,
+  { is_undo, erased }: Pick<Version, "is_undo" | "erased">,
+): Deed {
+  if (erased !== null) return "erase";
+  if (is_undo && op === "restore") return "undo";
+  return op === "rewrite" && added_lines && removed_lines === 0 ? "extend" : op;
+}
+
+export function undoneText({ actor, created_at }: UndoneBy, language: string): string {
+  return t("history:undoneBy", { name: actor.name, time: exactTime(created_at, language) });
+}
+
+export const DEED_ICONS: Record<Deed, LucideIcon> = {
+  extend: ListPlus,
+  erase: Eraser,
+  undo: Undo,
   create: FilePlus,
   rewrite: Pencil,
   rename: TextCursorInput,

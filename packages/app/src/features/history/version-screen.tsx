@@ -1,6 +1,8 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { VersionDetail } from "@aiwiki/protocol/history";
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import FileText from "lucide-react-native/icons/file-text";
 import History from "lucide-react-native/icons/history";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -27,7 +29,7 @@ import { goBack, links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { DeletedBanner } from "./deleted-banner";
 import { firstWrittenOffset } from "./differences";
-import { ACTOR_ICONS, stepText } from "./ops";
+import { ACTOR_ICONS, deedOf, stepText, undoneText } from "./ops";
 import { type Restoration, RestoreConfirmation } from "./restore-confirmation";
 import { VERSION_VIEWS, type VersionViewName } from "./version-views";
 
@@ -42,7 +44,7 @@ export function VersionScreen(): ReactNode {
   const query = useRead(
     endpoints.readVersion,
     { wiki_id: wiki.id, node_id: nodeId, version },
-    { subscribed: useIsFocused() },
+    { subscribed: useIsFocused(), keepPrevious: true },
   );
   const live = query.data?.current.deleted === false;
   return (
@@ -79,11 +81,7 @@ export function VersionScreen(): ReactNode {
         </>
       }
     >
-      {query.data ? (
-        <Step key={`${nodeId} ${version}`} step={query.data} />
-      ) : (
-        <QueryState query={query} />
-      )}
+      {query.data ? <Step key={nodeId} step={query.data} /> : <QueryState query={query} />}
     </Screen>
   );
 }
@@ -97,11 +95,11 @@ function Step({ step }: { step: VersionDetail }): ReactNode {
   const { current, version, actor, moved } = step;
   // Before a create there was nothing to show, compare or restore.
   const hasSnapshot = version > 0;
-  const Shown = VERSION_VIEWS[view];
+  const Shown = VERSION_VIEWS[hasSnapshot ? view : "edit"];
   return (
     <>
       <DeletedBanner node={current} restorable={!hasSnapshot} />
-      <KeyboardScroll>
+      <KeyboardScroll key={version}>
         <Column style={styles.column}>
           <View style={styles.head}>
             <Text kind="title" role="heading" aria-level={2}>
@@ -110,10 +108,15 @@ function Step({ step }: { step: VersionDetail }): ReactNode {
             <View style={styles.byline}>
               <Icon icon={ACTOR_ICONS[actor.kind]} size={14} />
               <Text kind="small" tone="quiet" style={styles.bylineText}>
-                {`${t(`did.${step.op}`, { name: actor.name })} · ${exactTime(step.created_at, i18n.language)}`}
+                {`${t(`did.${deedOf(step, step)}`, { name: actor.name })} · ${exactTime(step.created_at, i18n.language)}`}
               </Text>
             </View>
             {Boolean(step.note) && <Text selectable>{step.note}</Text>}
+            {step.undone_by && (
+              <Text kind="small" tone="quiet">
+                {undoneText(step.undone_by, i18n.language)}
+              </Text>
+            )}
           </View>
           {hasSnapshot && (
             <Segmented
@@ -126,16 +129,30 @@ function Step({ step }: { step: VersionDetail }): ReactNode {
           <Shown step={step} />
         </Column>
       </KeyboardScroll>
-      {isOwner && hasSnapshot && (
-        <ActionBar>
+      <ActionBar>
+        <View style={styles.steps}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t("previousEdit")}
+            disabled={!online || version === 0}
+            onPress={() => router.setParams({ version: version - 1 })}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t("nextEdit")}
+            disabled={!online || version + 1 === current.version}
+            onPress={() => router.setParams({ version: version + 1 })}
+          />
+        </View>
+        {isOwner && hasSnapshot && (
           <Button
             icon={RotateCcw}
             label={t("restoreVersion", { version })}
             disabled={!online}
             onPress={() => setAsked({ node: current, version, moved })}
           />
-        </ActionBar>
-      )}
+        )}
+      </ActionBar>
       {asked && (
         <RestoreConfirmation
           {...asked}
@@ -153,6 +170,7 @@ const styles = StyleSheet.create((_, runtime) => ({
     paddingTop: { phone: 20, wide: space.xxl },
     paddingBottom: space.xl + runtime.insets.bottom,
   },
+  steps: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
   head: { gap: space.sm },
   byline: { flexDirection: "row", alignItems: "center", gap: 6 },
   bylineText: { flexShrink: 1 },

@@ -19,6 +19,20 @@ export const nodeActionStrings = defineStrings({
     deleteSubpages_other: "Its {{count}} subpages go too, with everything under them.",
     first: "At the start",
     last: "At the end",
+    lock: "Lock against agents",
+    lockedAbove:
+      "A page above it is locked with all its subpages, so agents cannot change it either way.",
+    lockHint: "Agents can read a locked page, but not edit, move or delete it. People still can.",
+    locks: {
+      node: "Lock this page",
+      none: "No lock",
+      subtree: "Lock it with all its subpages",
+    },
+    lockSaved: {
+      node: "Locked “{{title}}”",
+      none: "“{{title}}” has no lock of its own",
+      subtree: "Locked “{{title}}” and its subpages",
+    },
     move: "Move",
     moved: "Moved to “{{title}}”",
     moveHeading: "Move “{{title}}”",
@@ -62,6 +76,21 @@ export const nodeActionStrings = defineStrings({
       "También se eliminan sus {{count}} subpáginas, con todo lo que contienen.",
     first: "Al principio",
     last: "Al final",
+    lock: "Bloquear para los agentes",
+    lockedAbove:
+      "Una página superior está bloqueada con todas sus subpáginas, así que los agentes no pueden cambiarla de ningún modo.",
+    lockHint:
+      "Los agentes pueden leer una página bloqueada, pero no editarla, moverla ni eliminarla. Las personas sí.",
+    locks: {
+      node: "Bloquear esta página",
+      none: "Sin bloqueo",
+      subtree: "Bloquearla con todas sus subpáginas",
+    },
+    lockSaved: {
+      node: "Se bloqueó “{{title}}”",
+      none: "“{{title}}” ya no tiene bloqueo propio",
+      subtree: "Se bloquearon “{{title}}” y sus subpáginas",
+    },
     move: "Mover",
     moved: "Se movió a “{{title}}”",
     moveHeading: "Mover “{{title}}”",
@@ -106,6 +135,21 @@ export const nodeActionStrings = defineStrings({
       "As {{count}} subpáginas dela também são excluídas, com tudo o que contêm.",
     first: "No início",
     last: "No fim",
+    lock: "Bloquear para agentes",
+    lockedAbove:
+      "Uma página acima está bloqueada com todas as subpáginas, então os agentes não podem alterá-la de qualquer forma.",
+    lockHint:
+      "Agentes podem ler uma página bloqueada, mas não editá-la, movê-la nem excluí-la. Pessoas podem.",
+    locks: {
+      node: "Bloquear esta página",
+      none: "Sem bloqueio",
+      subtree: "Bloqueá-la com todas as subpáginas",
+    },
+    lockSaved: {
+      node: "“{{title}}” foi bloqueada",
+      none: "“{{title}}” não tem mais bloqueio próprio",
+      subtree: "“{{title}}” e suas subpáginas foram bloqueadas",
+    },
     move: "Mover",
     moved: "Movida para “{{title}}”",
     moveHeading: "Mover “{{title}}”",

@@ -13,6 +13,7 @@ import { usePageLink } from "@/components/ui/use-page-link";
 import type { ReadableNode } from "@/data/offline/stored-wiki";
 import { Highlighted } from "@/features/markdown/highlight";
 import { size, space } from "@/styles/theme";
+import { PageStanding } from "./standing";
 
 export function PageHead({ node }: { node: ReadableNode }): ReactNode {
   const { t } = useTranslation("page");
@@ -42,6 +43,7 @@ export function PageHead({ node }: { node: ReadableNode }): ReactNode {
         <Highlighted text={node.title} />
       </Text>
       {"updated_by" in node && <Byline node={node} />}
+      {(node.unchecked || node.locked) && <PageStanding node={node} />}
     </Box>
   );
 }

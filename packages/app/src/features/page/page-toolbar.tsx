@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { MenuButton, type MenuItem } from "@/components/ui/menu";
 import { useWiki } from "@/data/current-wiki";
 import type { ReadableNode } from "@/data/offline/stored-wiki";
+import { eraseMenuItem } from "@/features/erase/erase-host";
 import { links } from "@/navigation/links";
 import { itemsBeyond, type PageAction } from "./use-page-actions";
 
@@ -18,9 +19,12 @@ interface Props {
 
 export const PageToolbar = memo(function PageToolbar(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { canEdit } = useWiki();
+  const { canEdit, isOwner } = useWiki();
   const buttons = props.pageActions(props.node);
-  const more = (): MenuItem[] => itemsBeyond(buttons, props.itemsFor(props.node));
+  const more = (): MenuItem[] => [
+    ...itemsBeyond(buttons, props.itemsFor(props.node)),
+    ...(isOwner ? [eraseMenuItem()] : []),
+  ];
   return (
     <>
       {buttons.map((action) => (

@@ -10,6 +10,7 @@ import { Body } from "@/features/markdown/body";
 import { prose } from "@/features/markdown/prose";
 import { space } from "@/styles/theme";
 import { PageLinks } from "./page-links";
+import { SectionStanding } from "./standing";
 
 interface Props {
   section: Section;
@@ -28,6 +29,7 @@ export const SectionView = memo(function SectionView({ section, menuFor }: Props
             {section.title}
           </Words>
         </Words>
+        {(section.unchecked || section.locked) && <SectionStanding node={section} />}
         <MenuButton menu={menuFor(section)} />
       </Box>
       <Body source={section.body_md} level={level} />

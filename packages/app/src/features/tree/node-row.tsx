@@ -1,10 +1,12 @@
 import type { OutlineNode } from "@aiwiki/protocol/nodes";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Lock from "lucide-react-native/icons/lock";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Box, Target, Words } from "@/components/ui/bare";
+import { Dot } from "@/components/ui/dot";
 import { Icon } from "@/components/ui/icon";
 import { MenuButton, type MenuItem, useMenuGestures } from "@/components/ui/menu";
 import { Spinner } from "@/components/ui/spinner";
@@ -27,12 +29,17 @@ interface Props extends TreeRow {
 
 export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
   const { node, depth, state, selected } = props;
-  const { t } = useTranslation(["tree", "common"]);
+  const { t } = useTranslation(["tree", "common", "page"]);
   const { title, child_count: count } = node;
   const menu = {
     label: t("common:actionsFor", { name: title }),
     items: () => props.itemsFor(node),
   };
+  const label = [
+    count > 0 ? t("row", { title, count }) : title,
+    node.locked && t("page:locked"),
+    node.unchecked && t("unchecked"),
+  ];
   const { ref, onLongPress } = useMenuGestures(menu);
   return (
     <Box ref={ref} style={[styles.row, selected && styles.selected]}>
@@ -55,7 +62,7 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
       )}
       <Target
         {...linkProps(links.page(props.wikiId, node.id), props.onOpen)}
-        aria-label={count > 0 ? t("row", { title, count }) : title}
+        aria-label={label.filter(Boolean).join(", ")}
         aria-current={selected ? "page" : undefined}
         onLongPress={onLongPress}
         style={styles.link}
@@ -64,6 +71,8 @@ export const NodeRow = memo(function NodeRow(props: Props): ReactNode {
         <Words numberOfLines={1} style={[styles.title, depth === 0 && styles.rootTitle]}>
           {title}
         </Words>
+        {node.locked && <Icon icon={Lock} size={12} />}
+        {node.unchecked && <Dot />}
         {count > 0 && <Words style={styles.count}>{count}</Words>}
       </Target>
       <Box style={styles.menu}>
@@ -105,12 +114,12 @@ const styles = StyleSheet.create((theme) => ({
   },
   pressed: { opacity: 0.6 },
   title: {
-    flex: 1,
+    flexShrink: 1,
     color: theme.colors.text,
     fontFamily: font.regular,
     fontSize: { phone: 16, wide: 14 },
   },
   rootTitle: { fontFamily: font.medium },
-  count: { color: theme.colors.quiet, fontFamily: font.regular, fontSize: 12 },
+  count: { marginLeft: "auto", color: theme.colors.quiet, fontFamily: font.regular, fontSize: 12 },
   menu: { _web: { _classNames: "revealed" } },
 }));

@@ -14,6 +14,7 @@ export const treeStrings = defineStrings({
     refresh: "Refresh",
     row_one: "{{title}}, {{count}} subpage",
     row_other: "{{title}}, {{count}} subpages",
+    unchecked: "Unchecked",
   },
   es: {
     collapse: "Contraer {{title}}",
@@ -28,6 +29,7 @@ export const treeStrings = defineStrings({
     refresh: "Actualizar",
     row_one: "{{title}}, {{count}} subpágina",
     row_other: "{{title}}, {{count}} subpáginas",
+    unchecked: "Sin revisar",
   },
   "pt-BR": {
     collapse: "Recolher {{title}}",
@@ -42,5 +44,6 @@ export const treeStrings = defineStrings({
     refresh: "Atualizar",
     row_one: "{{title}}, {{count}} subpágina",
     row_other: "{{title}}, {{count}} subpáginas",
+    unchecked: "Não conferida",
   },
 });

@@ -17,6 +17,7 @@ import { useRelativeTime } from "@/components/ui/relative-time";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Empty, QueryState } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
 import { useOnline } from "@/data/online";
 import { links } from "@/navigation/links";
 import { size, space } from "@/styles/theme";
@@ -83,7 +84,17 @@ function WikiRow({ wiki }: { wiki: Wiki }): ReactNode {
       <Row
         opens
         title={wiki.title}
-        detail={`${t(`members:role.${wiki.role}`)} · ${changed}`}
+        detail={
+          <Text kind="small" tone="quiet">
+            {`${t(`members:role.${wiki.role}`)} · ${changed}`}
+            {wiki.unchecked > 0 && (
+              <Text
+                kind="label"
+                tone="link"
+              >{` · ${t("toCheck", { total: wiki.unchecked })}`}</Text>
+            )}
+          </Text>
+        }
         trailing={
           <Badge
             label={t(`visibility.${wiki.visibility}`)}

@@ -6,6 +6,7 @@ import * as reindex from "./0004-reindex";
 import * as access from "./0005-access";
 import * as runKeys from "./0006-run-keys";
 import * as wikiKeys from "./0007-wiki-keys";
+import * as review from "./0008-review";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0005-access": access,
   "0006-run-keys": runKeys,
   "0007-wiki-keys": wikiKeys,
+  "0008-review": review,
 };

@@ -1,5 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
+import { flagUnchecked } from "../../features/review/unchecked";
 import { searchWiki } from "../../features/search/search";
 import { readLinkTitles } from "../../features/links/link-targets";
 import { listBacklinks } from "../../features/tree/links";
@@ -25,12 +26,15 @@ export const nodeRoutes: Route[] = [
         cursor,
       });
       const nodes = cursor === undefined ? [top, ...below] : below;
+      await flagUnchecked(db, access, nodes);
       return { nodes: nodes.map(({ body_bytes: _bytes, ...node }) => node), next_cursor };
     },
   ),
-  wikiRoute(endpoints.readPage, ({ db, access, input }) =>
-    readPage(db, access, input.node_id, input.cursor),
-  ),
+  wikiRoute(endpoints.readPage, async ({ db, access, input }) => {
+    const page = await readPage(db, access, input.node_id, input.cursor);
+    await flagUnchecked(db, access, [page.node, ...page.sections]);
+    return page;
+  }),
   wikiRoute(endpoints.listBacklinks, ({ db, access, input }) =>
     listBacklinks(db, access, input.node_id, input.cursor),
   ),

@@ -6,6 +6,7 @@ import { consentRoutes } from "./consent-routes";
 import { exportRoutes } from "./export-routes";
 import { historyRoutes } from "./history-routes";
 import { nodeRoutes } from "./node-routes";
+import { reviewRoutes } from "./review-routes";
 import { type Route, STREAMED } from "./route";
 import { wikiRoutes } from "./wiki-routes";
 
@@ -15,6 +16,7 @@ export const API_ROUTES: readonly Route[] = [
   ...consentRoutes,
   ...nodeRoutes,
   ...historyRoutes,
+  ...reviewRoutes,
   ...exportRoutes,
 ];
 

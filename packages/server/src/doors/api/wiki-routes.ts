@@ -1,5 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Wiki } from "@aiwiki/protocol/wikis";
+import type { Database } from "../../database/connect";
 import type { Access } from "../../features/access/permissions";
 import {
   createConnection,
@@ -13,23 +14,32 @@ import {
   removeMember,
   setMemberRole,
 } from "../../features/members/members";
+import { countUnchecked } from "../../features/review/unchecked";
 import { createWiki, deleteWiki, listWikis, updateWiki } from "../../features/wikis/wikis";
 import { callerRoute, type Route, wikiRoute } from "./route";
 
-function toWiki({ wiki, role }: Access, origin: string): Wiki {
-  return { ...wiki, role, origin };
+async function toWiki(db: Database, access: Access, origin: string): Promise<Wiki> {
+  return {
+    ...access.wiki,
+    role: access.role,
+    unchecked: await countUnchecked(db, access),
+    mark_revision: access.review?.markRevision ?? 0,
+    origin,
+  };
 }
 
 export const wikiRoutes: Route[] = [
   callerRoute(endpoints.listWikis, async ({ db, caller, origin }) => ({
-    wikis: (await listWikis(db, caller)).map((access) => toWiki(access, origin)),
+    wikis: await Promise.all(
+      (await listWikis(db, caller)).map((access) => toWiki(db, access, origin)),
+    ),
   })),
   callerRoute(endpoints.createWiki, async ({ db, caller, input, origin }) =>
-    toWiki(await createWiki(db, caller, input), origin),
+    toWiki(db, await createWiki(db, caller, input), origin),
   ),
-  wikiRoute(endpoints.readWiki, async ({ access, origin }) => toWiki(access, origin)),
+  wikiRoute(endpoints.readWiki, ({ db, access, origin }) => toWiki(db, access, origin)),
   wikiRoute(endpoints.updateWiki, async ({ db, access, input, origin }) =>
-    toWiki(await updateWiki(db, access, input), origin),
+    toWiki(db, await updateWiki(db, access, input), origin),
   ),
   wikiRoute(endpoints.deleteWiki, async ({ db, access, input }) => {
     await deleteWiki(db, access, input.slug);

@@ -155,7 +155,7 @@ describe.each(MCP_CLIENTS)("edits through $name", ({ connect }) => {
     }
   });
 
-  test("undoing a run keeps what a person wrote in between, and says so", async () => {
+  test("undoing a run keeps what a person wrote in between", async () => {
     const b = await wiki.add("B");
     await agent.call("append_to_node", { node_id: b, text: "agent" });
     await wiki.change({ op: "append", node_id: b, text: "person" });
@@ -169,12 +169,12 @@ describe.each(MCP_CLIENTS)("edits through $name", ({ connect }) => {
       await owner.client.call(endpoints.undo, { wiki_id: wiki.id, run_id: runs[0].id }),
     ).toMatchObject({
       undone: [
-        { id: b, effect: "reverted", partly: "changed_since" },
+        { id: b, effect: "reverted" },
         { title: "Extra", effect: "deleted" },
       ],
       skipped: [],
     });
-    expect(await body(b)).toBe("agent\n\nperson");
+    expect(await body(b)).toBe("person");
   });
 
   test.each([

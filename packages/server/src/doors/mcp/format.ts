@@ -5,9 +5,12 @@ import { fitting, pieceEnd } from "./reply-size";
 
 const MENTION_CHARACTERS = 80;
 
-/** `Title [a1b2c3d4 v3]`, with ` +12` for children that the reply leaves out. */
-export function nodeLine(node: NodeLabel & { version: number }, hiddenChildren = 0): string {
-  return `${node.title} [${shortId(node.id)} v${node.version}${hiddenChildren > 0 ? ` +${hiddenChildren}` : ""}]`;
+/** `Title [a1b2c3d4 v3]`, with ` +12` for children that the reply leaves out, and ` locked`. */
+export function nodeLine(
+  node: NodeLabel & { version: number; locked?: boolean | undefined },
+  hiddenChildren = 0,
+): string {
+  return `${node.title} [${shortId(node.id)} v${node.version}${hiddenChildren > 0 ? ` +${hiddenChildren}` : ""}${node.locked ? " locked" : ""}]`;
 }
 
 export function shortTitle(title: string): string {

@@ -39,7 +39,7 @@ export const readTools: WikiTool[] = [
   defineTool({
     name: "read_outline",
     description:
-      "Titles and ids below a node (default: the root), no bodies. Start here. depth: default 2, at most 5. [a1b2c3d4 v3 +12] means id, version, and 12 children not shown.",
+      "Titles and ids below a node (default: the root), no bodies. Start here. depth: default 2, at most 5. [a1b2c3d4 v3 +12] means id, version, and 12 children not shown. You cannot change a locked node.",
     effect: "reads",
     input: { node_id: nodeIdSchema.optional(), depth: depth.default(2), cursor },
     async reply({ db, access, room }, input) {

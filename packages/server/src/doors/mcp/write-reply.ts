@@ -16,11 +16,18 @@ const DONE = {
 const MISSING_LINKS_SHOWN = 10;
 
 /** What the caller may not have meant. */
-function remarksOn({ same_title_id, shortened_from_version, missing_links = [] }: Outcome): string {
+function remarksOn({
+  same_title_id,
+  shortened_from_version,
+  missing_links = [],
+  credentials,
+}: Outcome): string {
   const missing =
     missing_links.slice(0, MISSING_LINKS_SHOWN).join(", ") +
     (missing_links.length > MISSING_LINKS_SHOWN ? ", …" : "");
   return [
+    credentials &&
+      `Looks like a credential (${credentials.join(", ")}). History keeps it: tell the user to change it, and to use Erase text in the app`,
     same_title_id && `Same title as its sibling [${shortId(same_title_id)}]`,
     shortened_from_version && `Over half dropped; old text: v${shortened_from_version}`,
     missing && `Missing link targets: ${missing}`,

@@ -15,7 +15,12 @@ export interface Caller {
 
 /** The columns of a `WikiRecord`, from `wikis w`. */
 export const WIKI_COLUMNS = sql.raw(
-  "w.id, w.slug, w.title, w.visibility, w.root_node_id, w.revision, w.last_change_at",
+  "w.id, w.slug, w.title, w.visibility, w.root_node_id, w.revision, w.last_change_at, w.erased_revision",
+);
+
+/** The columns of a person's `Access`, from `memberships m`. */
+export const MEMBER_COLUMNS = sql.raw(
+  "m.role, json_build_object('revision', m.review_revision, 'total', m.review_total, 'markRevision', m.mark_revision) as review",
 );
 
 /** A session that was last used before this has ended. */
@@ -90,19 +95,26 @@ export async function authenticate(
   const wanted = wikiId !== undefined && isUuid(wikiId) ? wikiId : null;
   const [row] = await rowsOf(
     db,
-    sql<WikiRecord & { user_id: string; role: Role | null; needs_stamp: boolean }>`
-    select s.user_id, m.role, s.last_used_at < now() - interval '1 day' as needs_stamp, ${WIKI_COLUMNS}
+    sql<
+      WikiRecord &
+        Pick<Access, "review"> & { user_id: string; role: Role | null; needs_stamp: boolean }
+    >`
+    select s.user_id, ${MEMBER_COLUMNS}, s.last_used_at < now() - interval '1 day' as needs_stamp, ${WIKI_COLUMNS}
     from sessions s
     left join memberships m on m.wiki_id = ${wanted} and m.user_id = s.user_id
     left join wikis w on w.id = ${wanted}
     where s.token_hash = ${tokenHash} and s.last_used_at > ${SESSIONS_KEPT_SINCE}`,
   );
   if (!row) throw unauthorized();
-  const { user_id: id, role, needs_stamp: needsStamp, ...wiki } = row;
+  const { user_id: id, role, review, needs_stamp: needsStamp, ...wiki } = row;
   if (needsStamp)
     await stamp(db, sql`update sessions set last_used_at = now() where token_hash = ${tokenHash}`);
   const actor: Actor = { kind: "user", id };
-  return { actor, tokenHash, access: role && { actor, role, wiki, sessionHash: tokenHash } };
+  return {
+    actor,
+    tokenHash,
+    access: role && { actor, role, wiki, review, sessionHash: tokenHash },
+  };
 }
 
 /**

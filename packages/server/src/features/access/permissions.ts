@@ -7,7 +7,7 @@ export interface Actor {
   id: string;
 }
 
-export type WikiRecord = Omit<Wiki, "role" | "origin">;
+export type WikiRecord = Omit<Wiki, "role" | "origin" | "unchecked" | "mark_revision">;
 
 /** An actor in one wiki. A read agent is a viewer of its wiki, and a read-write agent an editor. */
 export interface Access {
@@ -16,6 +16,8 @@ export interface Access {
   wiki: WikiRecord;
   /** The session by which a person came in. */
   sessionHash?: string;
+  /** A person's count of pages to review, as it stood at a revision. */
+  review?: { revision: number; total: number; markRevision: number };
   /** Fires when nobody is left to hear the answer. */
   hungUp?: AbortSignal;
 }
@@ -33,8 +35,11 @@ const PERMISSIONS = {
   read_history: { roles: MEMBERS, agents: true, what: "read this wiki's history" },
   export: { roles: MEMBERS, agents: true, what: "export this wiki" },
   keep_queries: { roles: MEMBERS, agents: false, what: "keep recent queries" },
+  review: { roles: MEMBERS, agents: false, what: "review edits" },
   write: { roles: ["owner", "editor"], agents: true, what: "change this wiki" },
   restore: { roles: ["owner"], agents: false, what: "restore or undo" },
+  lock: { roles: ["owner"], agents: false, what: "lock or unlock a page" },
+  erase: { roles: ["owner"], agents: false, what: "erase text" },
   leave: { roles: MEMBERS, agents: false, what: "leave this wiki" },
   disconnect: { roles: MEMBERS, agents: true, what: "give up a connection" },
   manage: { roles: ["owner"], agents: false, what: "manage this wiki" },
@@ -44,7 +49,7 @@ export type Action = keyof typeof PERMISSIONS;
 
 /** Whether it may take someone's access away, and so waits for no edit. */
 export function changesAccess(action: Action): boolean {
-  return action === "manage" || action === "leave" || action === "disconnect";
+  return ["manage", "lock", "leave", "disconnect"].includes(action);
 }
 
 export function isAllowed({ actor, role }: Standing, action: Action): boolean {

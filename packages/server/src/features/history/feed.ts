@@ -5,13 +5,18 @@ import { type RawBuilder, sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
 import { cutPage, numberCursor } from "../../support/paging";
-import { namedActor, nodeAt } from "../../database/node-fragments";
+import { changeAt, namedActor, nodeAt } from "../../database/node-fragments";
+import { laterUndos, type WithLaterUndos, withUndoneBy } from "./taken-back";
 
 const CHANGES_PER_PAGE = 50;
 const RUNS_PER_PAGE = 30;
 const STEPS_SHOWN = 20;
 const STEPS_PER_PAGE = 200;
 const NEWEST = Number.MAX_SAFE_INTEGER;
+
+type ChangeRow = Omit<Change, "versions" | "versions_cursor"> & {
+  versions: WithLaterUndos<ChangedNode>[];
+};
 
 export interface FeedQuery {
   actor_kind?: ActorKind | undefined;
@@ -21,9 +26,10 @@ export interface FeedQuery {
 }
 
 /** Steps of the change `changes c`, which are numbered from 0 without gaps. */
-function stepsOfChange(wikiId: string, from: number, limit: number): RawBuilder<ChangedNode[]> {
+function stepsOfChange(wikiId: string, from: number, limit: number): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(shown), '[]') from (
-    select v.node_id, n.title, n.deleted_at is not null as deleted, v.version, v.op
+    select v.node_id, n.title, n.deleted_at is not null as deleted, v.version, v.op,
+      v.added_lines, v.removed_lines, ${laterUndos(wikiId)}
     from node_versions v, ${nodeAt(wikiId, "v.node_id")} n
     where v.wiki_id = ${wikiId} and v.revision = c.revision and v.step >= ${from}::bigint
     order by v.step limit ${sql.lit(limit)}) shown)`;
@@ -50,8 +56,9 @@ export async function listChanges(
   const wikiId = permittedWikiId(reader, "read_history");
   const rows = await rowsOf(
     db,
-    sql<Omit<Change, "versions_cursor">>`
+    sql<ChangeRow>`
     select c.id, c.run_id, c.revision, ${namedActor("c.actor_kind", "c.actor_id")} as actor, c.note, c.is_undo,
+      c.erased, c.added_lines, c.removed_lines,
       c.created_at, c.version_count, ${stepsOfChange(wikiId, 0, STEPS_SHOWN)} as versions
     from (select * from changes
       where wiki_id = ${wikiId} and ${changesBefore(query)} ${byKind(query.actor_kind)}
@@ -63,6 +70,7 @@ export async function listChanges(
   return {
     changes: changes.map((change) => ({
       ...change,
+      versions: change.versions.map(withUndoneBy),
       versions_cursor: change.version_count > STEPS_SHOWN ? String(STEPS_SHOWN) : null,
     })),
     next_cursor,
@@ -79,14 +87,14 @@ export async function listChangeVersions(
   const from = numberCursor(cursor, 0);
   const [change] = await rowsOf(
     db,
-    sql<Pick<Change, "version_count" | "versions">>`
+    sql<Pick<ChangeRow, "version_count" | "versions">>`
     select version_count, ${stepsOfChange(wikiId, from, STEPS_PER_PAGE)} as versions
     from changes c where wiki_id = ${wikiId} and id = ${changeId}`,
   );
   if (!change) throw new WikiError("not_found", "This wiki has no such change.");
   const next = from + STEPS_PER_PAGE;
   return {
-    versions: change.versions,
+    versions: change.versions.map(withUndoneBy),
     next_cursor: next < change.version_count ? String(next) : null,
   };
 }
@@ -97,7 +105,8 @@ export async function listRuns(db: Database, reader: Reader, query: FeedQuery): 
     db,
     sql<Run>`
     select r.id, ${namedActor("r.actor_kind", "r.actor_id")} as actor, r.started_at, r.ended_at, r.revision,
-      r.change_count, r.version_count, r.note,
+      r.change_count, r.version_count, r.note, r.added_lines, r.removed_lines,
+      (select erased from ${changeAt(wikiId, "r.revision")} last) as erased,
       (select coalesce(json_agg(json_build_object('id', n.id, 'title', n.title)), '[]') from (
         select v.node_id
         from (select * from changes where wiki_id = ${wikiId} and run_id = r.id order by revision desc limit 8) c, lateral (

@@ -151,16 +151,21 @@ test("one undo takes back a reorganisation of 200 operations, but for the node t
       await agent.call("rename_node", { node_id, expected_version: 2, title: `Moved ${index}` });
   }
   const edited = sections[25];
-  await wiki.change({ op: "append", node_id: edited.id, text: "by a person" });
+  await wiki.change({
+    op: "rewrite",
+    node_id: edited.id,
+    expected_version: 2,
+    body_md: "Rewritten by a person",
+  });
   const run = await latestAgentRun();
   expect(run.change_count).toBe(210);
   const { skipped } = await call(endpoints.undo, { run_id: run.id });
-  expect(skipped).toEqual([{ id: edited.id, title: edited.title, reason: "changed_since" }]);
+  expect(skipped).toEqual([
+    { id: edited.id, title: edited.title, reason: "changed_since", conflict_version: 1 },
+  ]);
   expect(await tree(label)).toEqual(
     before.map((line) =>
-      line.endsWith(label(edited))
-        ? line.replace(edited.body_md, "Rewritten\n\nby a person")
-        : line,
+      line.endsWith(label(edited)) ? line.replace(edited.body_md, "Rewritten by a person") : line,
     ),
   );
 });

@@ -3,33 +3,33 @@ import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { type RawBuilder, sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
-import { namedActor, nodeWithId, pathTo } from "../../database/node-fragments";
+import { changeAt, namedActor, nodeWithId, pathTo } from "../../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import { cutPage, numberCursor } from "../../support/paging";
 import { nodeNotFound, versionNotFound } from "../tree/refusals";
-import { readTexts } from "../tree/versions/read-texts";
+import { readVersionTexts } from "../tree/versions/read-texts";
+import { laterUndos, type WithLaterUndos, withUndoneBy } from "./taken-back";
 
 type NodeState = VersionDetail["current"];
 
 interface StepRow
   extends
-    Version,
+    WithLaterUndos<Version>,
     Pick<VersionDetail, "snapshot_parent_id" | "snapshot_deleted" | "snapshot_path" | "moved"> {
   after_path: NodeLabel[];
 }
 
 const VERSIONS_PER_PAGE = 50;
 
-const VERSION_COLUMNS = sql`v.version, v.op, ${namedActor("v.actor_kind", "v.actor_id")} as actor, c.note, c.id as change_id, v.created_at`;
+/** Of the step `v` and its change `c`. */
+function versionColumns(wikiId: string): RawBuilder<unknown> {
+  return sql`v.version, v.op, ${namedActor("v.actor_kind", "v.actor_id")} as actor, c.note, c.id as change_id, v.created_at,
+    c.is_undo, c.erased, v.added_lines, v.removed_lines, ${laterUndos(wikiId)}`;
+}
 
 export interface VersionQuery {
   cursor?: string | undefined;
   since?: string | undefined;
-}
-
-/** Joins the change of the step `v`. */
-function changeOfStep(wikiId: string): RawBuilder<unknown> {
-  return sql`lateral (select id, note from changes where wiki_id = ${wikiId} and revision = v.revision offset 0)`;
 }
 
 /** Deleted nodes have a history too. */
@@ -54,23 +54,23 @@ export async function listVersions(
   const { body_md: _body, ...node } = await readState(db, reader, nodeId);
   const rows = await rowsOf(
     db,
-    sql<Version>`
-    select ${VERSION_COLUMNS} from node_versions v, ${changeOfStep(wikiId)} c
+    sql<WithLaterUndos<Version>>`
+    select ${versionColumns(wikiId)} from node_versions v, ${changeAt(wikiId, "v.revision")} c
     where v.wiki_id = ${wikiId} and v.node_id = ${node.id}
       and v.version < ${Math.min(numberCursor(cursor, node.version), node.version)}
       and v.created_at >= ${since ?? "-infinity"}
     order by v.version desc limit ${sql.lit(VERSIONS_PER_PAGE + 1)}`,
   );
   const [versions, next_cursor] = cutPage(rows, VERSIONS_PER_PAGE, (last) => last.version);
-  return { node, versions, next_cursor };
+  return { node, versions: versions.map(withUndoneBy), next_cursor };
 }
 
 /** Joins the step that took the node `n` on from a version. It led to the next version, or to `n` itself. */
 function stepFrom(wikiId: string, version: number): RawBuilder<StepRow> {
   return sql`lateral (
-    select ${VERSION_COLUMNS}, v.snapshot_parent_id, v.moved, v.snapshot_deleted_with is not null as snapshot_deleted,
+    select ${versionColumns(wikiId)}, v.snapshot_parent_id, v.moved, v.snapshot_deleted_with is not null as snapshot_deleted,
       ${pathTo(wikiId, "v.snapshot_parent_id")} as snapshot_path, ${pathTo(wikiId, "later.parent_id")} as after_path
-    from node_versions v, ${changeOfStep(wikiId)} c, lateral (
+    from node_versions v, ${changeAt(wikiId, "v.revision")} c, lateral (
       select snapshot_parent_id as parent_id from node_versions
       where wiki_id = ${wikiId} and node_id = n.id and version = v.version + 1
       union all
@@ -95,12 +95,8 @@ export async function readVersion(
   if (!row) throw nodeNotFound(nodeId);
   if (row.version === null) throw versionNotFound(row.current, version);
   const { id } = row.current;
-  const [before, after] = await readTexts(db, wikiId, [
-    { id, version },
-    { id, version: version + 1 },
-  ]);
-  if (!before || !after) throw versionNotFound(row.current, version);
-  const { after_path, ...detail } = row;
+  const [before, after] = await readVersionTexts(db, wikiId, id, version, version + 1);
+  const { after_path, ...detail } = withUndoneBy(row);
   return {
     ...detail,
     snapshot_title: before.title,

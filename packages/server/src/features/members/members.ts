@@ -4,6 +4,7 @@ import { type Access, requirePermission } from "../access/permissions";
 import { requireUser } from "../accounts/users";
 import { revokeWhere } from "../connections/connections";
 import type { Database } from "../../database/connect";
+import { forgetReviews } from "../review/marks";
 import { once, type Repeatable } from "../transactions/once";
 import { type LockedWiki, withLockedWiki } from "../transactions/wiki-lock";
 
@@ -22,11 +23,21 @@ export function listMembers(db: Database, access: Access): Promise<Member[]> {
   return readMembers(db, access.wiki.id);
 }
 
-async function admit({ db, wikiId }: LockedWiki, givenHandle: string, role: Role): Promise<Member> {
+async function admit(
+  { db, wikiId, revision }: LockedWiki,
+  givenHandle: string,
+  role: Role,
+): Promise<Member> {
   const { id: user_id, handle, display_name } = await requireUser(db, givenHandle);
   const added = await db
     .insertInto("memberships")
-    .values({ wiki_id: wikiId, user_id, role })
+    .values({
+      wiki_id: wikiId,
+      user_id,
+      role,
+      joined_revision: revision,
+      review_revision: revision,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning("added_at")
     .executeTakeFirst();
@@ -98,5 +109,6 @@ export function removeMember(db: Database, access: Access, userId: string): Prom
       .where("wiki_id", "=", wiki.wikiId)
       .where("user_id", "=", userId)
       .execute();
+    await forgetReviews(wiki.db, wiki.wikiId, userId);
   });
 }

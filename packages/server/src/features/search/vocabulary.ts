@@ -38,3 +38,14 @@ export async function findRelatives(
   );
   return new Map(rows.map((row) => [row.sought, row.relatives]));
 }
+
+/** Forgets the words that no live node holds any more. Hold the wiki's lock. */
+export async function dropUnusedWords(db: Database, wikiId: string): Promise<void> {
+  await sql`
+    delete from search_words where ${inWiki(wikiId)} and ctid = any(array(
+      select (select ctid from search_words where wiki_id = ${wikiId} and word = unused.word) from (
+        select word from search_words where wiki_id = ${wikiId}
+        except
+        select substr(unnest(tsvector_to_array(words)), ${sql.lit(wikiKey(wikiId).length + 1)})
+        from search_nodes where wiki_id = ${wikiId}) unused))`.execute(db);
+}

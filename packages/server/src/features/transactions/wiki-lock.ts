@@ -19,6 +19,8 @@ export interface LockedWiki {
   actor: Actor;
   revision: number;
   now: string;
+  /** Whether any of its nodes is locked against agents. */
+  hasLocks: boolean;
 }
 
 /** Whoever asks for the lock. Their role is read again once they hold it. */
@@ -48,24 +50,16 @@ export async function lockWiki(
     and clock_timestamp() < statement_timestamp() + interval '2 ms' then (${roleQuery(wikiId, writer)}) end`;
   const [row] = await rowsOf(
     trx,
-    sql<{ revision: number; now: string; root_node_id: string } & { role: Role | null }>`
+    sql<Pick<LockedWiki, "revision" | "now" | "rootId" | "hasLocks"> & { role: Role | null }>`
     update wikis set revision = revision + 1,
       last_change_at = case when ${isEdit} then clock_timestamp() else last_change_at end
     where id = ${wikiId}
-    returning ${roleIfFresh} as role,
-      revision, case when ${isEdit} then last_change_at else clock_timestamp() end as now, root_node_id`,
+    returning revision, case when ${isEdit} then last_change_at else clock_timestamp() end as now,
+      root_node_id as "rootId", has_locks as "hasLocks", ${roleIfFresh} as role`,
   );
   if (!row) throw wikiNotFound();
   const role = row.role ?? (await presentRole(trx, wikiId, writer));
-  return {
-    db: trx,
-    wikiId,
-    actor: writer.actor,
-    role,
-    rootId: row.root_node_id,
-    revision: row.revision,
-    now: row.now,
-  };
+  return { ...row, db: trx, wikiId, actor: writer.actor, role };
 }
 
 /**

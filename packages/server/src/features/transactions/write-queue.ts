@@ -30,6 +30,8 @@ function callerHungUp(): WikiError {
  * order them too, but each waiting writer would hold a connection that readers need.
  */
 export class WriteQueue {
+  /** Hears of each wiki whose write has ended. */
+  onWritten: ((wikiId: string) => void) | undefined;
   readonly #mostAtOnce: number;
   /** By wiki. */
   readonly #running = new Map<string, Ticket>();
@@ -48,6 +50,7 @@ export class WriteQueue {
     } finally {
       this.#running.delete(ticket.wikiId);
       this.#startNext();
+      this.onWritten?.(ticket.wikiId);
     }
   }
 

@@ -1,5 +1,11 @@
 import { type RawBuilder, sql } from "kysely";
-import { childCount, idRange, nodeAt, nodeWithId } from "../../database/node-fragments";
+import {
+  childCount,
+  idRange,
+  isInLockedSubtree,
+  nodeAt,
+  nodeWithId,
+} from "../../database/node-fragments";
 
 // A node's `place` is the array of positions that leads to it from the top. Places sort in
 // reading order, so one comparison says whether a node comes after the cursor.
@@ -14,12 +20,15 @@ export interface OutlineRequest {
 
 type Part = RawBuilder<unknown>;
 
-const COLUMNS = sql.raw("id, parent_id, title, version, octet_length(body_md) as body_bytes");
+const COLUMNS = sql.raw(
+  "id, parent_id, title, version, octet_length(body_md) as body_bytes, coalesce(lock, 'none') as lock",
+);
 const BEFORE_ALL = sql.lit(Number.MIN_SAFE_INTEGER);
 
 /** The node itself, even if it is deleted, so that the refusal can name it. */
 function top(wikiId: string, nodeId: string): Part {
-  return sql`top as (select ${COLUMNS}, deleted_at is not null as deleted from ${nodeWithId(wikiId, nodeId)} n)`;
+  return sql`top as (select ${COLUMNS}, deleted_at is not null as deleted,
+    ${isInLockedSubtree(wikiId, "n.parent_id")} as is_guarded from ${nodeWithId(wikiId, nodeId)} n)`;
 }
 
 /**
@@ -54,7 +63,8 @@ function walk(wikiId: string, depth: number, rows: number): Part {
   return sql`walk as (
     select *, 0 as depth, '{}'::bigint[] as place from top
     union all
-    (select c.id, c.parent_id, c.title, c.version, c.body_bytes, false, above.depth + 1, above.place || c.position
+    (select c.id, c.parent_id, c.title, c.version, c.body_bytes, c.lock, false,
+      above.is_guarded or above.lock = 'subtree', above.depth + 1, above.place || c.position
     from (select * from walk where depth < ${depth} order by place) above, ${childrenFromCursor(wikiId, rows)} c
     limit ${rows}))`;
 }
@@ -66,7 +76,7 @@ export function outlineQuery<Row>(wikiId: string, request: OutlineRequest): RawB
   return sql`
     with recursive ${top(wikiId, request.nodeId)}, ${resume(wikiId, request)}, ${walk(wikiId, request.depth, rows)}
     select id, parent_id, title, version, depth, body_bytes, deleted, ${childCount(wikiId, "shown.id")} as child_count,
-      exists (select from resume) as resumes
+      lock, is_guarded or lock <> 'none' as locked, exists (select from resume) as resumes
     from (select * from walk where depth = 0 or place > coalesce((select place from resume), '{}')
       order by place limit ${rows}) shown`;
 }

@@ -39,9 +39,9 @@ export async function readSections(
     from unnest(${nodes.map(({ id }) => id)}::uuid[]) as wanted (id), ${nodeAt(wikiId, "wanted.id")} n`,
   );
   const byId = new Map(rows.map((row) => [row.id, row]));
-  return nodes.flatMap(({ id, parent_id, depth, child_count }) => {
+  return nodes.flatMap(({ id, parent_id, depth, child_count, lock, locked }) => {
     const row = byId.get(id);
-    return row ? [{ ...row, parent_id, depth, child_count }] : [];
+    return row ? [{ ...row, parent_id, depth, child_count, lock, locked }] : [];
   });
 }
 

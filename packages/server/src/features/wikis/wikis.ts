@@ -4,6 +4,7 @@ import type { WikiSettings } from "@aiwiki/protocol/wikis";
 import { sql } from "kysely";
 import {
   type Caller,
+  MEMBER_COLUMNS,
   presentRole,
   requirePerson,
   WIKI_COLUMNS,
@@ -12,6 +13,7 @@ import {
 import type { Access, WikiRecord } from "../access/permissions";
 import { type Database, requireRoom, rowsOf } from "../../database/connect";
 import { DERIVED_VERSION } from "../derived/version";
+import { forgetReviews } from "../review/marks";
 import { clearSearchIndex } from "../search/search-index";
 import { readNode } from "../tree/read-node";
 import { applyUnderLock } from "../tree/write/apply-change";
@@ -55,11 +57,11 @@ export async function listWikis(db: Database, { actor, access }: Caller): Promis
   if (actor.kind === "agent") return access ? [access] : [];
   const rows = await rowsOf(
     db,
-    sql<WikiRecord & Pick<Access, "role">>`
-    select m.role, ${WIKI_COLUMNS} from memberships m, lateral (select * from wikis where id = m.wiki_id offset 0) w
+    sql<WikiRecord & Pick<Access, "role" | "review">>`
+    select ${MEMBER_COLUMNS}, ${WIKI_COLUMNS} from memberships m, lateral (select * from wikis where id = m.wiki_id offset 0) w
     where m.user_id = ${actor.id} order by w.last_change_at desc, w.id`,
   );
-  return rows.map(({ role, ...wiki }) => ({ actor, role, wiki }));
+  return rows.map(({ role, review, ...wiki }) => ({ actor, role, wiki, review }));
 }
 
 async function readRecord(db: Database, wikiId: string): Promise<WikiRecord> {
@@ -164,6 +166,8 @@ export function deleteWiki(db: Database, access: Access, typedSlug: string): Pro
     }
     // Deleting rows frees no disk, and logging it takes much.
     requireRoom(db);
+    await trx.deleteFrom("memberships").where("wiki_id", "=", wikiId).execute();
+    await forgetReviews(trx, wikiId);
     await clearSearchIndex(trx, wikiId);
     for (const table of CONTENT_TABLES)
       await sql`delete from ${sql.table(table)} where wiki_id = ${wikiId}`.execute(trx);

@@ -1,4 +1,5 @@
-import { changedSpans, type Span } from "./changed-spans";
+import { changedSpans, type Span } from "@aiwiki/protocol/diff/changed-spans";
+import { countIn, linesOf } from "@aiwiki/protocol/diff/lines";
 
 type Range = [start: number, end: number];
 
@@ -27,20 +28,12 @@ const LONGEST_PIECE = 1500;
 const LEAST_KEPT = 0.3;
 const SLICE_MS = 12;
 
-function linesOf(text: string): string[] {
-  return text === "" ? [] : text.split("\n");
-}
-
 function wordRanges(words: readonly RegExpExecArray[], spans: Span[], side: keyof Span): Range[] {
   return spans.flatMap(({ [side]: [start, end] }): Range[] => {
     const first = words[start];
     const last = words[end - 1];
     return first && last && start < end ? [[first.index, last.index + last[0].length]] : [];
   });
-}
-
-function count(spans: readonly Span[], side: keyof Span): number {
-  return spans.reduce((sum, span) => sum + span[side][1] - span[side][0], 0);
 }
 
 /** Spaces and line ends are left out, so a paragraph that was wrapped anew shows only its new words. */
@@ -52,7 +45,7 @@ function* changedWords(before: string, after: string): Generator<void, [Range[],
     old.map(([word]) => word),
     now.map(([word]) => word),
   );
-  const kept = old.length - count(spans, "from");
+  const kept = old.length - countIn(spans, "from");
   if (kept < LEAST_KEPT * Math.min(old.length, now.length)) return [[], []];
   return [wordRanges(old, spans, "from"), wordRanges(now, spans, "to")];
 }
@@ -115,7 +108,7 @@ export function* comparisonSteps(before: string, after: string): Generator<void,
     done = from[1];
   }
   groups.push(toDiffLines("same", old.slice(done), []));
-  return { lines: groups.flat(), added: count(spans, "to"), removed: count(spans, "from") };
+  return { lines: groups.flat(), added: countIn(spans, "to"), removed: countIn(spans, "from") };
 }
 
 /** Works in short slices, between which the screen stays alive. Returns a way to stop. */

@@ -13,6 +13,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { font, size, space } from "@/styles/theme";
 import type { Comparison, ComparedLine } from "./compare";
 import { type DiffRow, foldLines } from "./folds";
+import { LineCounts } from "./line-counts";
 
 const WEIGHT_PER_STEP = 150;
 const SIGNS = { same: " ", added: "+", removed: "−" };
@@ -32,7 +33,6 @@ interface Props {
 
 /** Tinted lines with the changed words marked, in a labelled frame. */
 export function DiffPanel({ label, comparison, without, counted }: Props): ReactNode {
-  const { t } = useTranslation("history");
   return (
     <View role="group" aria-label={label} style={styles.panel}>
       <View style={styles.head}>
@@ -40,25 +40,20 @@ export function DiffPanel({ label, comparison, without, counted }: Props): React
           {label}
         </Text>
         {counted && comparison && (
-          <View
-            accessible
-            role="img"
-            aria-label={t("lineCounts", { added: comparison.added, removed: comparison.removed })}
-            style={styles.counts}
-          >
-            <Text kind="mono" tone="added">{`+${comparison.added}`}</Text>
-            <Text kind="mono" tone="removed">{`−${comparison.removed}`}</Text>
-          </View>
+          <LineCounts of={{ added_lines: comparison.added, removed_lines: comparison.removed }} />
         )}
       </View>
-      <Box style={styles.lines}>
-        {comparison ? <Lines lines={comparison.lines} without={without} /> : <Loading />}
-      </Box>
+      {comparison ? <DiffLines lines={comparison.lines} without={without} /> : <Loading />}
     </View>
   );
 }
 
-function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "without">): ReactNode {
+interface LinesProps extends Pick<Comparison, "lines">, Pick<Props, "without"> {
+  /** Sets them in the reading face. */
+  prose?: boolean;
+}
+
+export function DiffLines({ lines, without, prose = false }: LinesProps): ReactNode {
   const { t } = useTranslation("history");
   const [opened, setOpened] = useState<ReadonlySet<number>>(new Set());
   const rows = useMemo(
@@ -74,12 +69,16 @@ function Lines({ lines, without }: Pick<Comparison, "lines"> & Pick<Props, "with
       </Text>
     );
   }
-  return drawn.map((row) =>
-    "line" in row ? (
-      <Line key={row.index} line={row.line} />
-    ) : (
-      <Fold key={row.index} index={row.index} count={row.folded} onOpen={open} />
-    ),
+  return (
+    <Box style={styles.lines}>
+      {drawn.map((row) =>
+        "line" in row ? (
+          <Line key={row.index} line={row.line} prose={prose} />
+        ) : (
+          <Fold key={row.index} index={row.index} count={row.folded} onOpen={open} />
+        ),
+      )}
+    </Box>
   );
 }
 
@@ -101,13 +100,22 @@ const Fold = memo(function Fold({ index, count, onOpen }: FoldProps): ReactNode 
   );
 });
 
-const Line = memo(function Line({ line }: { line: ComparedLine }): ReactNode {
+const Line = memo(function Line({
+  line,
+  prose,
+}: {
+  line: ComparedLine;
+  prose: boolean;
+}): ReactNode {
   const { kind, text, marks } = line;
   const mark = kind === "added" ? styles.addedMark : styles.removedMark;
   return (
     <Box testID={`${kind}-line`} style={[styles.line, kind !== "same" && styles[kind]]}>
       <Words style={[styles.text, styles.sign]}>{line.continues ? " " : SIGNS[kind]}</Words>
-      <Words selectable style={[styles.text, styles.words, kind === "same" && styles.quiet]}>
+      <Words
+        selectable
+        style={[styles.text, styles.words, prose && styles.prose, kind === "same" && styles.quiet]}
+      >
         <Marked text={text} ranges={marks} testID={`${kind}-words`} style={mark} />
       </Words>
     </Box>
@@ -131,7 +139,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   },
   label: { flex: 1 },
-  counts: { flexDirection: "row", gap: space.sm },
   // A flex column would lay all its lines out again whenever one is added.
   lines: { _web: { display: "block" } },
   empty: { padding: space.md, _web: { display: "block" } },
@@ -155,6 +162,7 @@ const styles = StyleSheet.create((theme) => ({
     fontSize: 13,
     lineHeight: 20,
   },
+  prose: { fontFamily: font.regular, fontSize: 15, lineHeight: 22 },
   sign: { width: 28, textAlign: "center", color: theme.colors.quiet, _web: { userSelect: "none" } },
   // A browser would otherwise make the line as wide as its longest word, such as a URL.
   words: { flex: 1, minWidth: 0 },

@@ -7,7 +7,6 @@ import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Gradual } from "@/components/ui/gradual";
 import { Icon } from "@/components/ui/icon";
@@ -20,7 +19,8 @@ import { Touchable } from "@/components/ui/touchable";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { usePagedRead } from "@/data/queries";
-import { OP_ICONS, stepText } from "@/features/history/ops";
+import { LineCounts } from "@/features/history/diff/line-counts";
+import { DEED_ICONS, deedOf, stepText, undoneText } from "@/features/history/ops";
 import { exactTime } from "@/i18n/time";
 import { links } from "@/navigation/links";
 import { size, space } from "@/styles/theme";
@@ -31,16 +31,16 @@ const FIRST_SHOWN = 3;
 
 interface Props {
   change: Change;
-  isNew: boolean;
   onUndo: ((target: UndoTarget) => void) | undefined;
 }
 
 /** One call: its note, and the versions that it made. */
-export const ChangeItem = memo(function ChangeItem({ change, isNew, onUndo }: Props): ReactNode {
+export const ChangeItem = memo(function ChangeItem({ change, onUndo }: Props): ReactNode {
   const { t, i18n } = useTranslation("feed");
   const online = useOnline();
   const [whole, setWhole] = useState(false);
-  const note = change.is_undo ? t("undoNote") : change.note;
+  const erasure = change.erased !== null && t("erasedNote", { count: change.erased });
+  const note = change.is_undo ? t("undoNote") : erasure || change.note;
   const cut = change.version_count > FIRST_SHOWN + 1;
   return (
     <View testID="change" style={styles.change}>
@@ -55,8 +55,8 @@ export const ChangeItem = memo(function ChangeItem({ change, isNew, onUndo }: Pr
             {exactTime(change.created_at, i18n.language)}
           </Text>
         </View>
-        {isNew && <Badge label={t("new")} tone="link" />}
-        {onUndo && (
+        {change.version_count > 1 && <LineCounts of={change} />}
+        {onUndo && change.erased === null && (
           <IconButton
             icon={Undo}
             label={t("undoChange")}
@@ -68,7 +68,10 @@ export const ChangeItem = memo(function ChangeItem({ change, isNew, onUndo }: Pr
       {whole ? (
         <AllSteps change={change} />
       ) : (
-        <Steps steps={cut ? change.versions.slice(0, FIRST_SHOWN) : change.versions} />
+        <Steps
+          change={change}
+          steps={cut ? change.versions.slice(0, FIRST_SHOWN) : change.versions}
+        />
       )}
       {cut && !whole && (
         <Button
@@ -91,42 +94,54 @@ function AllSteps({ change }: Pick<Props, "change">): ReactNode {
   );
   return (
     <>
-      <Steps steps={query.data?.pages.flatMap((page) => page.versions) ?? change.versions} />
+      <Steps
+        change={change}
+        steps={query.data?.pages.flatMap((page) => page.versions) ?? change.versions}
+      />
       {query.data ? <MoreButton paging={query} /> : <QueryState query={query} />}
     </>
   );
 }
 
-function Steps({ steps }: { steps: readonly ChangedNode[] }): ReactNode {
+function Steps({ change, steps }: { change: Change; steps: readonly ChangedNode[] }): ReactNode {
   return (
     <Gradual step={20}>
       {steps.map((step) => (
-        <StepRow key={`${step.node_id} ${step.version}`} {...step} />
+        <StepRow key={`${step.node_id} ${step.version}`} step={step} change={change} />
       ))}
     </Gradual>
   );
 }
 
 const StepRow = memo(function StepRow({
-  node_id,
-  title,
-  deleted,
-  version,
-  op,
-}: ChangedNode): ReactNode {
-  const { t } = useTranslation("feed");
+  step,
+  change,
+}: {
+  step: ChangedNode;
+  change: Change;
+}): ReactNode {
+  const { node_id, title, deleted, version } = step;
+  const deed = deedOf(step, change);
+  const { t, i18n } = useTranslation("feed");
   const { wiki } = useWiki();
   return (
     <Touchable {...linkProps(links.version(wiki.id, node_id, version))} style={styles.step}>
-      <Icon icon={OP_ICONS[op]} size={16} />
+      <Icon icon={DEED_ICONS[deed]} size={16} />
       <View style={styles.stepTexts}>
         <Text kind="small" numberOfLines={1} style={[styles.title, deleted && styles.struck]}>
           {title}
         </Text>
         <Text kind="caption" tone="quiet">
-          {`${t(`done.${op}`)} · ${stepText(version)}`}
+          {[
+            t(`done.${deed}`),
+            stepText(version),
+            step.undone_by && undoneText(step.undone_by, i18n.language),
+          ]
+            .filter(Boolean)
+            .join(" · ")}
         </Text>
       </View>
+      <LineCounts of={step} />
       <Icon icon={ChevronRight} size={16} />
     </Touchable>
   );

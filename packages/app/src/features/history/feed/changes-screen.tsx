@@ -19,7 +19,6 @@ import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { RunItem } from "./run-item";
 import { UndoSheet, type UndoTarget } from "./undo-sheet";
-import { useLastVisit } from "./use-last-visit";
 
 type Filter = ActorKind | "all";
 const FILTERS: Filter[] = ["all", "agent", "user"];
@@ -37,8 +36,6 @@ export function ChangesScreen(): ReactNode {
     { subscribed: focused },
   );
   const runs = query.data?.pages.flatMap((page) => page.runs);
-  // Under a filter, the runs that it hides have not been seen.
-  const seen = useLastVisit(wiki.id, focused && filter === "all" ? runs?.[0]?.revision : undefined);
 
   return (
     <Screen
@@ -67,12 +64,7 @@ export function ChangesScreen(): ReactNode {
         {!runs && <QueryState query={query} />}
         {runs?.length === 0 && <Empty text={t(`noChanges.${filter}`)} />}
         {runs?.map((run) => (
-          <RunItem
-            key={run.id}
-            run={run}
-            seen={seen ?? Infinity}
-            onUndo={isOwner ? setUndoing : undefined}
-          />
+          <RunItem key={run.id} run={run} onUndo={isOwner ? setUndoing : undefined} />
         ))}
         <MoreButton paging={query} />
       </RowList>

@@ -8,7 +8,6 @@ import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { useGradual } from "@/components/ui/gradual";
 import { Icon } from "@/components/ui/icon";
@@ -20,6 +19,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { usePagedRead } from "@/data/queries";
+import { LineCounts } from "@/features/history/diff/line-counts";
 import { ACTOR_ICONS } from "@/features/history/ops";
 import { space } from "@/styles/theme";
 import { ChangeItem } from "./change-item";
@@ -29,18 +29,17 @@ const ROWS_PER_STEP = 24;
 
 interface Props {
   run: Run;
-  /** Changes after this revision are new to the reader. */
-  seen: number;
   /** Missing for those who may not undo. */
   onUndo: ((target: UndoTarget) => void) | undefined;
 }
 
 /** Who worked, why and on what; it opens to the run's changes. */
 export const RunItem = memo(function RunItem(props: Props): ReactNode {
-  const { run, seen } = props;
+  const { run } = props;
   const { t } = useTranslation("feed");
   const [open, setOpen] = useState(false);
   const time = useRelativeTime(run.ended_at);
+  const note = run.erased === null ? run.note : t("erasedNote", { count: run.erased });
   const facts = [
     t("changes", { count: run.change_count }),
     t("versions", { count: run.version_count }),
@@ -57,18 +56,18 @@ export const RunItem = memo(function RunItem(props: Props): ReactNode {
             <Text kind="heading" numberOfLines={1} style={styles.name}>
               {run.actor.name}
             </Text>
-            {run.revision > seen && <Badge label={t("new")} tone="link" />}
+            <LineCounts of={run} />
           </View>
           <Text kind="small" tone="quiet">
             {facts.join(" · ")}
           </Text>
-          {!open && Boolean(run.note) && (
+          {!open && Boolean(note) && (
             <Text kind="small" numberOfLines={3}>
-              {run.note}
+              {note}
             </Text>
           )}
           {!open && (
-            <Text kind="small" tone={run.note ? "quiet" : "text"} numberOfLines={1}>
+            <Text kind="small" tone={note ? "quiet" : "text"} numberOfLines={1}>
               {run.nodes.map(({ title }) => title).join(" · ")}
             </Text>
           )}
@@ -86,7 +85,7 @@ function weigh(change: Change): number {
   return 1 + change.versions.length;
 }
 
-function RunChanges({ run, seen, onUndo }: Props): ReactNode {
+function RunChanges({ run, onUndo }: Props): ReactNode {
   const { t } = useTranslation("feed");
   const { wiki } = useWiki();
   const online = useOnline();
@@ -97,8 +96,6 @@ function RunChanges({ run, seen, onUndo }: Props): ReactNode {
   );
   const changes = query.data?.pages.flatMap((page) => page.changes) ?? [];
   const drawn = useGradual(changes, weigh, ROWS_PER_STEP);
-  // In a run that is new from its start, the run's own mark says it all.
-  const partlySeen = changes.some((change) => change.revision <= seen);
   return (
     <View style={styles.changes}>
       {onUndo && run.change_count > 1 && (
@@ -114,12 +111,7 @@ function RunChanges({ run, seen, onUndo }: Props): ReactNode {
       )}
       {!query.data && <QueryState query={query} />}
       {drawn.map((change) => (
-        <ChangeItem
-          key={change.id}
-          change={change}
-          isNew={partlySeen && change.revision > seen}
-          onUndo={onUndo}
-        />
+        <ChangeItem key={change.id} change={change} onUndo={onUndo} />
       ))}
       <MoreButton paging={query} />
     </View>

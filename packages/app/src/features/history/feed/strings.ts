@@ -10,10 +10,13 @@ export const feedStrings = defineStrings({
     done: {
       create: "Created",
       delete: "Deleted",
+      erase: "Text erased",
+      extend: "Text added",
       move: "Moved",
       rename: "Renamed",
       restore: "Restored",
       rewrite: "Rewritten",
+      undo: "Reverted",
     },
     effects: {
       deleted_one: "{{count}} page will be deleted",
@@ -25,6 +28,8 @@ export const feedStrings = defineStrings({
       skipped_one: "{{count}} page will stay as it is",
       skipped_other: "{{count}} pages will stay as they are",
     },
+    erasedNote_one: "Erased a text from {{count}} place",
+    erasedNote_other: "Erased a text from {{count}} places",
     filters: {
       agent: "Agents",
       all: "All",
@@ -32,7 +37,6 @@ export const feedStrings = defineStrings({
     },
     madeBy: "Made by",
     moreVersions: "Show {{count}} more",
-    new: "New",
     noChanges: {
       agent: "No agent has changed this wiki yet.",
       all: "Nothing has changed yet.",
@@ -43,22 +47,24 @@ export const feedStrings = defineStrings({
       "There is nothing left to undo here. A page's History can still restore any of its versions.",
     parentDeleted: "Its parent is deleted too, so it would come back under the root",
     partly: {
-      changed_since: "Only in part: it keeps another edit, and what came before that",
+      changed_since: "Only in part: what was changed again afterwards stays",
       holds_kept_nodes: "Only in part: it holds pages that stay",
       parent_deleted: "Its old parent is deleted, so it goes under the root",
+      shares_text: "Only in part: text was moved between it and a page that stays",
       would_cycle: "Only in part: it stays in place, as its old parent is now under it",
     },
     reasons: {
       already_undone: "It is already undone",
       changed_since: "It was changed again afterwards",
       holds_kept_nodes: "It holds pages that stay",
+      shares_text: "Text was moved between it and a page that stays",
       would_cycle: "Its old parent is now under it",
     },
     restoreNamed: "Restore {{title}}",
     undoChange: "Undo this change",
     undoChangeHeading: "Undo this change?",
     undoMessage:
-      "The pages go back to how they were before. The undo is a change of its own, so you can take it back.",
+      "These edits are taken out, and later ones stay. The undo is a change of its own, so you can take it back.",
     undoNote: "Undo of earlier changes",
     undoRun: "Undo all {{count}} changes",
     undoRunHeading: "Undo these changes?",
@@ -76,10 +82,13 @@ export const feedStrings = defineStrings({
     done: {
       create: "Creada",
       delete: "Eliminada",
+      erase: "Texto borrado",
+      extend: "Texto añadido",
       move: "Movida",
       rename: "Renombrada",
       restore: "Restaurada",
       rewrite: "Reescrita",
+      undo: "Revertida",
     },
     effects: {
       deleted_one: "Se eliminará {{count}} página",
@@ -91,6 +100,8 @@ export const feedStrings = defineStrings({
       skipped_one: "{{count}} página se quedará como está",
       skipped_other: "{{count}} páginas se quedarán como están",
     },
+    erasedNote_one: "Borró un texto de {{count}} lugar",
+    erasedNote_other: "Borró un texto de {{count}} lugares",
     filters: {
       agent: "Agentes",
       all: "Todos",
@@ -98,7 +109,6 @@ export const feedStrings = defineStrings({
     },
     madeBy: "Hechos por",
     moreVersions: "Mostrar {{count}} más",
-    new: "Nuevo",
     noChanges: {
       agent: "Ningún agente ha cambiado esta wiki todavía.",
       all: "Todavía no ha cambiado nada.",
@@ -109,9 +119,10 @@ export const feedStrings = defineStrings({
       "Aquí no queda nada que deshacer. El historial de cada página aún puede restaurar cualquiera de sus versiones.",
     parentDeleted: "Su página superior también está eliminada, así que volvería bajo la raíz",
     partly: {
-      changed_since: "Solo en parte: conserva otra edición y lo anterior a ella",
+      changed_since: "Solo en parte: se queda lo que se volvió a cambiar después",
       holds_kept_nodes: "Solo en parte: contiene páginas que se quedan",
       parent_deleted: "Su antigua página superior está eliminada, así que irá bajo la raíz",
+      shares_text: "Solo en parte: se movió texto entre ella y una página que se queda igual",
       would_cycle:
         "Solo en parte: no se mueve, porque su antigua página superior está ahora dentro de ella",
     },
@@ -119,13 +130,14 @@ export const feedStrings = defineStrings({
       already_undone: "Ya se deshizo",
       changed_since: "Se volvió a cambiar después",
       holds_kept_nodes: "Contiene páginas que se quedan",
+      shares_text: "Se movió texto entre ella y una página que se queda igual",
       would_cycle: "Su antigua página superior está ahora dentro de ella",
     },
     restoreNamed: "Restaurar {{title}}",
     undoChange: "Deshacer este cambio",
     undoChangeHeading: "¿Deshacer este cambio?",
     undoMessage:
-      "Las páginas vuelven a como estaban antes. Deshacer es un cambio más, así que también puedes revertirlo.",
+      "Se quitan estas ediciones y se conservan las posteriores. Deshacer es un cambio más, así que también puedes revertirlo.",
     undoNote: "Se deshicieron cambios anteriores",
     undoRun: "Deshacer los {{count}} cambios",
     undoRunHeading: "¿Deshacer estos cambios?",
@@ -143,10 +155,13 @@ export const feedStrings = defineStrings({
     done: {
       create: "Criada",
       delete: "Excluída",
+      erase: "Texto apagado",
+      extend: "Texto acrescentado",
       move: "Movida",
       rename: "Renomeada",
       restore: "Restaurada",
       rewrite: "Reescrita",
+      undo: "Revertida",
     },
     effects: {
       deleted_one: "{{count}} página será excluída",
@@ -158,6 +173,8 @@ export const feedStrings = defineStrings({
       skipped_one: "{{count}} página ficará como está",
       skipped_other: "{{count}} páginas ficarão como estão",
     },
+    erasedNote_one: "Apagou um texto de {{count}} lugar",
+    erasedNote_other: "Apagou um texto de {{count}} lugares",
     filters: {
       agent: "Agentes",
       all: "Todos",
@@ -165,7 +182,6 @@ export const feedStrings = defineStrings({
     },
     madeBy: "Feitas por",
     moreVersions: "Mostrar mais {{count}}",
-    new: "Novo",
     noChanges: {
       agent: "Nenhum agente alterou esta wiki ainda.",
       all: "Nada mudou ainda.",
@@ -176,9 +192,10 @@ export const feedStrings = defineStrings({
       "Não há mais nada para desfazer aqui. O histórico de cada página ainda pode restaurar qualquer versão dela.",
     parentDeleted: "A página superior também está excluída, então ela voltaria sob a raiz",
     partly: {
-      changed_since: "Só em parte: mantém outra edição e o que veio antes dela",
+      changed_since: "Só em parte: fica o que foi alterado de novo depois",
       holds_kept_nodes: "Só em parte: contém páginas que ficam",
       parent_deleted: "A antiga página superior está excluída, então ela vai para baixo da raiz",
+      shares_text: "Só em parte: houve texto movido entre ela e uma página que fica igual",
       would_cycle:
         "Só em parte: não muda de lugar, pois a antiga página superior agora está dentro dela",
     },
@@ -186,13 +203,14 @@ export const feedStrings = defineStrings({
       already_undone: "Já foi desfeita",
       changed_since: "Foi alterada de novo depois",
       holds_kept_nodes: "Contém páginas que ficam",
+      shares_text: "Houve texto movido entre ela e uma página que fica igual",
       would_cycle: "A antiga página superior agora está dentro dela",
     },
     restoreNamed: "Restaurar {{title}}",
     undoChange: "Desfazer esta alteração",
     undoChangeHeading: "Desfazer esta alteração?",
     undoMessage:
-      "As páginas voltam a ser como eram antes. Desfazer é mais uma alteração, então você também pode revertê-la.",
+      "Estas edições são retiradas, e as posteriores ficam. Desfazer é mais uma alteração, então você também pode revertê-la.",
     undoNote: "Alterações anteriores desfeitas",
     undoRun: "Desfazer as {{count}} alterações",
     undoRunHeading: "Desfazer estas alterações?",

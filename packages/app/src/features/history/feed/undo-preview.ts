@@ -4,7 +4,13 @@ type Group = "skipped" | UndoResult["undone"][number]["effect"];
 
 export type PreviewRow =
   | { key: string; group: Group; count: number }
-  | { key: string; title: string; reason?: SkipReason; partly?: PartialReason | undefined };
+  | {
+      key: string;
+      title: string;
+      reason?: SkipReason;
+      partly?: PartialReason | undefined;
+      conflict_version?: number | undefined;
+    };
 
 /** What could surprise comes first, as do the pages of a group that go back only in part. */
 const GROUPS: Group[] = ["skipped", "deleted", "revived", "reverted"];
@@ -21,10 +27,10 @@ export function previewOf({ undone, skipped }: Pick<UndoResult, "undone" | "skip
     group,
     pages:
       group === "skipped"
-        ? skipped.map(({ id, title, reason }) => ({ key: id, title, reason }))
+        ? skipped.map(({ id, ...page }) => ({ key: id, ...page }))
         : undone
             .filter(({ effect }) => effect === group)
-            .map(({ id, title, partly }) => ({ key: id, title, partly }))
+            .map(({ id, effect: _effect, ...page }) => ({ key: id, ...page }))
             .sort((a, b) => Number(!a.partly) - Number(!b.partly)),
   })).filter(({ pages }) => pages.length > 0);
   return {

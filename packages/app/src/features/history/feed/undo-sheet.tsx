@@ -1,6 +1,7 @@
 import type { UndoRequest } from "@aiwiki/protocol/history";
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +17,7 @@ import { dismissToast } from "@/components/ui/toast-store";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { callUndo, undoReport, useAnnounce } from "@/features/node-actions/use-announce";
+import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { type Preview, previewOf, type PreviewRow } from "./undo-preview";
 
@@ -90,11 +92,11 @@ export function UndoSheet({
             {t(possible ? "undoMessage" : "nothingToUndo")}
           </Text>
           {tall ? (
-            <LongPreview {...preview} />
+            <LongPreview {...preview} onLeave={onClose} />
           ) : (
             <View>
               {preview.rows.map((row) => (
-                <PreviewLine key={row.key} row={row} />
+                <PreviewLine key={row.key} row={row} onLeave={onClose} />
               ))}
             </View>
           )}
@@ -106,7 +108,7 @@ export function UndoSheet({
   );
 }
 
-function LongPreview({ counts, rows }: Preview): ReactNode {
+function LongPreview({ counts, rows, onLeave }: Preview & { onLeave: () => void }): ReactNode {
   const { t } = useTranslation("feed");
   return (
     <>
@@ -124,15 +126,16 @@ function LongPreview({ counts, rows }: Preview): ReactNode {
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => ("group" in row ? "group" : "page")}
-          renderItem={({ item }) => <PreviewLine row={item} />}
+          renderItem={({ item }) => <PreviewLine row={item} onLeave={onLeave} />}
         />
       </View>
     </>
   );
 }
 
-function PreviewLine({ row }: { row: PreviewRow }): ReactNode {
-  const { t } = useTranslation("feed");
+function PreviewLine({ row, onLeave }: { row: PreviewRow; onLeave: () => void }): ReactNode {
+  const { t } = useTranslation(["feed", "editor"]);
+  const { wiki } = useWiki();
   if ("group" in row) {
     return (
       <Text kind="label" tone="quiet" role="heading" aria-level={3} style={styles.group}>
@@ -141,15 +144,29 @@ function PreviewLine({ row }: { row: PreviewRow }): ReactNode {
     );
   }
   const remark = row.partly ? t(`partly.${row.partly}`) : row.reason && t(`reasons.${row.reason}`);
+  const { key, conflict_version: version } = row;
   return (
     <View style={styles.page}>
-      <Text kind="small" numberOfLines={2}>
-        {row.title}
-      </Text>
-      {remark && (
-        <Text kind="caption" tone="quiet">
-          {remark}
+      <View style={styles.texts}>
+        <Text kind="small" numberOfLines={2}>
+          {row.title}
         </Text>
+        {remark && (
+          <Text kind="caption" tone="quiet">
+            {remark}
+          </Text>
+        )}
+      </View>
+      {version !== undefined && (
+        <Button
+          compact
+          kind="outline"
+          label={t("editor:compare")}
+          onPress={() => {
+            onLeave();
+            router.push(links.conflict(wiki.id, key, version));
+          }}
+        />
       )}
     </View>
   );
@@ -164,5 +181,6 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
   },
-  page: { paddingVertical: 6 },
+  page: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  texts: { flex: 1, paddingVertical: 6 },
 }));

@@ -8,19 +8,45 @@ import type { Step } from "../../tree/write/step";
 import type { LockedWiki } from "../../transactions/wiki-lock";
 import { StepLog } from "../../tree/write/step-log";
 import { type StepFromStore, withStoredText } from "../../tree/write/stored-text";
-import type { Reversal } from "./plan";
+import { mergeBack } from "./merge-back";
 import { restorePlaces } from "./restore-places";
+import { fatesOf, type Verdict } from "./verdict";
 
-function toStep(
-  { node, version, textFrom, deletedWith }: Reversal,
-  place: Step["place"],
-): StepFromStore {
+/** Whether the node only returns to an earlier version. */
+function isPlainReturn({ steps, version, merge }: Verdict): boolean {
+  return !merge?.changesText && steps[0]?.version === version;
+}
+
+/** The version whose title and text it gets, or null where it keeps its own. */
+function textSource({ steps, version }: Verdict): number | null {
+  // An undo's delete may also have put back older text.
+  const changesText = steps.some(
+    ({ op, reverts_to }) => reverts_to !== null || (op !== "move" && op !== "delete"),
+  );
+  // A node that was only added keeps its latest text, for whoever restores it.
+  return changesText && steps[0]?.op !== "create" ? version : null;
+}
+
+function returningStep(verdict: Verdict, place: Step["place"]): StepFromStore {
+  const { node, version, deletedWith } = verdict;
   const op = deletedWith === null ? "restore" : "delete";
   const comesBack = node.deleted_with !== null && deletedWith === null;
   return {
     step: { id: node.id, op, place, deletedWith, revertsTo: version },
-    textFrom: textFrom ?? (comesBack ? "current" : null),
+    textFrom: textSource(verdict) ?? (comesBack ? "current" : null),
   };
+}
+
+/** The same step for a node that keeps later edits. It is then at no version that it has had. */
+async function mergingStep(
+  { db, wikiId }: LockedWiki,
+  verdict: Verdict,
+  step: Step,
+): Promise<Step> {
+  const { text, present } = await mergeBack(db, wikiId, verdict);
+  const bodyBefore = text.body_md === present.body_md ? undefined : present.body_md;
+  const undoes = fatesOf(verdict).taken.map(({ version }) => version);
+  return { ...step, text, bodyBefore, revertsTo: undefined, undoes };
 }
 
 /** Skipped nodes can leave a returning subtree lower than it ever stood. */
@@ -37,7 +63,7 @@ async function requireDepthFits({ db, wikiId }: LockedWiki, movedIds: string[]):
 /** A skipped node that stays deleted while its parent returns becomes the top of its own subtree. */
 async function regroupLeftBehind(
   { db, wikiId }: LockedWiki,
-  reversals: readonly Reversal[],
+  reversals: readonly Verdict[],
 ): Promise<void> {
   const groups = new Set(reversals.flatMap(({ node }) => node.deleted_with ?? []));
   if (groups.size === 0) return;
@@ -60,17 +86,22 @@ async function regroupLeftBehind(
 /** Writes the reversals as one change. Gives its id, or null if there are none. */
 export async function carryOut(
   wiki: LockedWiki,
-  reversals: readonly Reversal[],
+  reversals: readonly Verdict[],
 ): Promise<string | null> {
   const places = await restorePlaces(wiki, reversals);
   const byId = new Map(reversals.map((reversal) => [reversal.node.id, reversal]));
   const staying = [...byId.keys()].filter((id) => !places.has(id));
   const steps = [...staying, ...places.keys()].flatMap((id) => {
     const reversal = byId.get(id);
-    return reversal ? [toStep(reversal, places.get(id))] : [];
+    return reversal ? [returningStep(reversal, places.get(id))] : [];
   });
   const log = new StepLog(wiki);
-  for await (const step of withStoredText(wiki, steps)) await log.add(step);
+  for await (const step of withStoredText(wiki, steps)) {
+    const verdict = byId.get(step.id);
+    await log.add(
+      !verdict || isPlainReturn(verdict) ? step : await mergingStep(wiki, verdict, step),
+    );
+  }
   const changeId = await log.finish({ isUndo: true });
   await regroupLeftBehind(wiki, reversals);
   if (places.size > 0) await requireDepthFits(wiki, [...places.keys()]);

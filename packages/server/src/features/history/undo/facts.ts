@@ -10,6 +10,7 @@ export type PastStep = Pick<
   | "op"
   | "moved"
   | "reverts_to"
+  | "undoes"
   | "snapshot_parent_id"
   | "snapshot_after_id"
   | "snapshot_deleted_with"

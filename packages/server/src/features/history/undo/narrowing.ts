@@ -117,7 +117,7 @@ export class Narrowing {
   }
 }
 
-function groupBefore({ op, snapshot_deleted_with }: PastStep): string | null {
+export function groupBefore({ op, snapshot_deleted_with }: PastStep): string | null {
   return op === "create" ? NOT_YET_ADDED : snapshot_deleted_with;
 }
 

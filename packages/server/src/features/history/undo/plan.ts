@@ -1,37 +1,8 @@
-import type { PartialReason, SkipReason } from "@aiwiki/protocol/history";
 import type { KnownNode, PastStep, UndoFacts } from "./facts";
-import { knownNode, Narrowing, type Obstacle, parentBefore } from "./narrowing";
+import { Lineage } from "./lineage";
+import { groupBefore, knownNode, Narrowing, type Obstacle } from "./narrowing";
 import { standingOf } from "./standing-steps";
-
-/** How one node goes back. */
-export interface Reversal {
-  node: KnownNode;
-  /** The steps that are taken back, oldest first. */
-  steps: PastStep[];
-  /** The version whose title and text it gets, or null where it keeps its own. */
-  textFrom: number | null;
-  /** The version that it returns to. */
-  version: number;
-  parentId: string | null;
-  /** The top of the subtree with which it is then deleted, or null if it is live. */
-  deletedWith: string | null;
-  /** Why it is not wholly as it was before the changes. */
-  partly: PartialReason | undefined;
-}
-
-export interface UndoPlan {
-  reversals: Reversal[];
-  skipped: { node: KnownNode; reason: SkipReason }[];
-}
-
-function textSource(steps: readonly PastStep[]): number | null {
-  // An undo's delete may also have put back older text.
-  const changesText = steps.some(
-    ({ op, reverts_to }) => reverts_to !== null || (op !== "move" && op !== "delete"),
-  );
-  // A node that was only added keeps its latest text, for whoever restores it.
-  return changesText && steps[0] && steps[0].op !== "create" ? steps[0].version : null;
-}
+import type { Verdict } from "./verdict";
 
 interface Outcome {
   /** The nodes afterwards. */
@@ -63,69 +34,66 @@ function takeBack(facts: UndoFacts, standing: Map<string, PastStep[]>): Outcome 
   }
 }
 
-/** Decides how far each node goes back, and where it ends up. It reads and writes nothing. */
-export function planUndo(facts: UndoFacts): UndoPlan {
-  const standing = new Map<string, PastStep[]>();
-  const covered = new Set<string>();
-  for (const [id, history] of facts.steps) {
-    const { steps, isCovered } = standingOf(history, facts.chosen);
-    standing.set(id, steps);
-    if (isCovered) covered.add(id);
-  }
-  const { nodes, held, obstacles } = takeBack(facts, standing);
+/** A page that the changes added or brought back stays whole once others have worked on it. */
+function isMergeable(buried: readonly PastStep[]): boolean {
+  return buried.length > 0 && buried.every((step) => groupBefore(step) === null);
+}
 
-  function goesBack(id: string): boolean {
-    return (standing.get(id)?.length ?? 0) > (held.get(id)?.length ?? 0);
+/** What the tree is asked to take back of one node. */
+interface Claim {
+  lineage: Lineage;
+  onTop: PastStep[];
+  buriedMoves: PastStep[];
+  isPassed: boolean;
+}
+
+function claimOn(node: KnownNode, lineage: Lineage): Claim {
+  const { steps: onTop, isPassed } = standingOf(lineage);
+  const buried = lineage.workAt(onTop[0]?.version ?? lineage.version);
+  const isLive = (onTop[0] ? groupBefore(onTop[0]) : node.deleted_with) === null;
+  const buriedMoves = isLive && isMergeable(buried.steps) ? buried.lastMoves : [];
+  return { lineage, onTop, buriedMoves, isPassed };
+}
+
+/** Decides how far each node goes back, and where it ends up. It reads and writes nothing. */
+export function planUndo(facts: UndoFacts): Verdict[] {
+  const claims = new Map<string, Claim>();
+  const asked = new Map<string, PastStep[]>();
+  for (const [id, history] of facts.steps) {
+    const claim = claimOn(knownNode(facts.nodes, id), new Lineage(history, facts.chosen));
+    claims.set(id, claim);
+    asked.set(id, [...claim.buriedMoves, ...claim.onTop]);
   }
+  const { nodes, held, obstacles } = takeBack(facts, asked);
+  const takenOf = (id: string): PastStep[] => asked.get(id)?.slice(held.get(id)?.length) ?? [];
 
   function deletedWith(id: string): string | null {
     const { parent_id: parentId, deleted_with: group } = knownNode(nodes, id);
-    if (group === null || !goesBack(id)) return group;
+    if (group === null || takenOf(id).length === 0) return group;
     const joinsParent =
       group !== id && parentId !== null && knownNode(nodes, parentId).deleted_with === group;
     return joinsParent ? deletedWith(parentId) : id;
   }
 
-  const reversals: Reversal[] = [];
-  const skipped: UndoPlan["skipped"] = [];
-  const holders: UndoPlan["skipped"] = [];
-  for (const [id, asked] of standing) {
-    const node = knownNode(facts.nodes, id);
-    const steps = asked.slice(held.get(id)?.length);
-    const reason = obstacles.get(id) ?? (covered.has(id) ? "changed_since" : undefined);
-    if (!steps[0]) {
-      const list = reason === "holds_kept_nodes" ? holders : skipped;
-      list.push({ node, reason: reason ?? "already_undone" });
-      continue;
-    }
-    const parentId = knownNode(nodes, id).parent_id;
-    reversals.push({
-      node,
+  const verdicts: Verdict[] = [];
+  const holders: Verdict[] = [];
+  for (const [id, { lineage, onTop, isPassed }] of claims) {
+    const steps = takenOf(id);
+    const version = steps[Math.max(steps.length - onTop.length, 0)]?.version ?? lineage.version;
+    const buried = lineage.workAt(version).steps;
+    const obstacle = obstacles.get(id) ?? (isPassed ? "changed_since" : undefined);
+    (obstacle === "holds_kept_nodes" && steps.length === 0 ? holders : verdicts).push({
+      node: knownNode(facts.nodes, id),
+      presentVersion: lineage.version,
+      version,
       steps,
-      textFrom: textSource(steps),
-      version: steps[0].version,
-      parentId,
+      parentId: knownNode(nodes, id).parent_id,
       deletedWith: deletedWith(id),
-      partly: reason ?? (parentId === parentBefore(node, steps) ? undefined : "parent_deleted"),
+      obstacle,
+      buried,
+      mayMerge: isMergeable(buried) && deletedWith(id) === null,
     });
   }
   // Holders follow the nodes that they stay for, so the ones added last, further in, come first.
-  return { reversals, skipped: [...skipped, ...holders.reverse()] };
-}
-
-/** Whether two plans take back the same steps with the same outcome, and leave the same nodes alone. */
-export function isSamePlan(one: UndoPlan, other: UndoPlan): boolean {
-  function gist({ reversals, skipped }: UndoPlan): string {
-    return JSON.stringify([
-      reversals.map(({ node, steps, parentId, deletedWith, partly }) => [
-        node.id,
-        steps.map(({ version }) => version),
-        parentId,
-        deletedWith === null,
-        partly,
-      ]),
-      skipped.map(({ node, reason }) => [node.id, reason]),
-    ]);
-  }
-  return gist(one) === gist(other);
+  return [...verdicts, ...holders.reverse()];
 }

@@ -21,12 +21,17 @@ async function readChosen(
   }
   const found = change_ids
     ? sql`unnest(${[...new Set(change_ids)]}::uuid[]) as asked (id), lateral (
-        select revision from changes where wiki_id = ${wikiId} and id = asked.id offset 0) change`
+        select * from changes where wiki_id = ${wikiId} and id = asked.id offset 0) change`
     : sql`changes where wiki_id = ${wikiId} and run_id = ${run_id}`;
-  const rows = await rowsOf(db, sql<{ revision: number }>`select revision from ${found}`);
+  const rows = await rowsOf(
+    db,
+    sql<{ revision: number; erased: number | null }>`select revision, erased from ${found}`,
+  );
   if (rows.length < (change_ids ? new Set(change_ids).size : 1)) {
     throw new WikiError("not_found", "This wiki has no such change or run. Nothing was undone.");
   }
+  if (rows.some(({ erased }) => erased !== null))
+    throw new WikiError("not_restorable", "An erasure cannot be undone. Nothing was undone.");
   return rows.map(({ revision }) => revision);
 }
 
@@ -44,7 +49,7 @@ function pastSteps({ wikiId, rootId }: SteadyWiki, chosen: number[]): RawBuilder
       where not (v.node_id = ${rootId} and v.version = 0)
       group by v.node_id) touched,
     lateral (
-      select node_id, version, revision, step, op, moved, reverts_to, snapshot_parent_id, snapshot_after_id, snapshot_deleted_with
+      select node_id, version, revision, step, op, moved, reverts_to, undoes, snapshot_parent_id, snapshot_after_id, snapshot_deleted_with
       from node_versions
       where wiki_id = ${wikiId} and node_id = touched.node_id and version >= touched.version offset 0) later`;
 }

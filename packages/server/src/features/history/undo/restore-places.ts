@@ -4,7 +4,7 @@ import { childrenOf } from "../../../database/node-fragments";
 import { savePositions } from "../../tree/write/positions";
 import type { Step } from "../../tree/write/step";
 import type { LockedWiki } from "../../transactions/wiki-lock";
-import type { Reversal } from "./plan";
+import type { Verdict } from "./verdict";
 import { SiblingOrder, type SiblingRow } from "./sibling-order";
 
 type Place = NonNullable<Step["place"]>;
@@ -27,7 +27,7 @@ function readSiblings({ db, wikiId }: LockedWiki, parentIds: string[]): Promise<
  */
 export async function restorePlaces(
   wiki: LockedWiki,
-  reversals: readonly Reversal[],
+  reversals: readonly Verdict[],
 ): Promise<Map<string, Place>> {
   const moving = reversals.filter(
     ({ node, steps, parentId }) => steps.some(({ moved }) => moved) || parentId !== node.parent_id,

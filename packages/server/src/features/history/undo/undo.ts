@@ -5,13 +5,40 @@ import { type Access, requirePermission } from "../../access/permissions";
 import type { Database } from "../../../database/connect";
 import type { LockedWiki } from "../../transactions/wiki-lock";
 import { writeOnce } from "../../tree/write/write-once";
-import { readBatches } from "../../../support/workers/batches";
+import { createBreather } from "../../../support/breather";
 import { carryOut } from "./carry-out";
-import { type PackedPlan, planningJob } from "./planning-job";
+import { decide } from "./decide";
 import { readFacts } from "./read-facts";
+import { changesNode, gistOf, partlyOf, reasonOf, type Verdict } from "./verdict";
 
-async function report(plan: PackedPlan): Promise<Pick<UndoResult, "undone" | "skipped">> {
-  return { undone: await readBatches(plan.undone), skipped: await readBatches(plan.skipped) };
+function effectOf({ node, deletedWith }: Verdict): UndoResult["undone"][number]["effect"] {
+  if (deletedWith !== null) return "deleted";
+  return node.deleted_with === null ? "reverted" : "revived";
+}
+
+async function report(
+  verdicts: readonly Verdict[],
+): Promise<Pick<UndoResult, "undone" | "skipped">> {
+  const breathe = createBreather();
+  const lists: Pick<UndoResult, "undone" | "skipped"> = { undone: [], skipped: [] };
+  for (const verdict of verdicts) {
+    const { id, title } = verdict.node;
+    const node = { id, title, conflict_version: verdict.merge?.conflicts[0] };
+    if (changesNode(verdict))
+      lists.undone.push({ ...node, effect: effectOf(verdict), partly: partlyOf(verdict) });
+    else lists.skipped.push({ ...node, reason: reasonOf(verdict) ?? "already_undone" });
+    await breathe();
+  }
+  return lists;
+}
+
+async function isSamePlan(one: readonly Verdict[], other: readonly Verdict[]): Promise<boolean> {
+  const breathe = createBreather();
+  for (const [index, verdict] of one.entries()) {
+    if (!other[index] || gistOf(verdict) !== gistOf(other[index])) return false;
+    await breathe();
+  }
+  return one.length === other.length;
 }
 
 /** The plan and its revision come from one snapshot, so that the revision stands for the plan. */
@@ -27,15 +54,20 @@ async function preview(db: Database, wikiId: string, request: UndoRequest): Prom
         .executeTakeFirstOrThrow(wikiNotFound);
       return readFacts({ db: trx, wikiId, rootId: wiki.root_node_id }, request, wiki.revision);
     });
-  const plan = await planningJob(facts, true);
+  const plan = await decide(db, wikiId, facts, "now");
   return { change_id: null, revision: facts.previewed, ...(await report(plan)) };
 }
 
 /** The plan for now. With a preview's revision, it must be the one that history gives for then. */
-async function planAsPreviewed(wiki: LockedWiki, request: UndoRequest): Promise<PackedPlan> {
+async function planAsPreviewed(wiki: LockedWiki, request: UndoRequest): Promise<Verdict[]> {
   const previewed = request.revision ?? wiki.revision - 1;
-  const plan = await planningJob(await readFacts(wiki, request, previewed), false);
-  if (plan.isAsPreviewed && previewed < wiki.revision) return plan;
+  const { db, wikiId } = wiki;
+  const facts = await readFacts(wiki, request, previewed);
+  const plan = await decide(db, wikiId, facts, "now");
+  const isAsPreviewed =
+    facts.nextSteps.json.length === 0 ||
+    (await isSamePlan(plan, await decide(db, wikiId, facts, "as previewed")));
+  if (isAsPreviewed && previewed < wiki.revision) return plan;
   throw new WikiError(
     "preview_outdated",
     "This undo would no longer do what its preview showed. Nothing was undone; preview it again.",
@@ -52,7 +84,7 @@ export async function undoChanges(
   if (request.dry_run) return preview(db, access.wiki.id, request);
   return writeOnce(db, access, "restore", request, async (wiki) => {
     const plan = await planAsPreviewed(wiki, request);
-    const change_id = await carryOut(wiki, await readBatches(plan.reversals));
+    const change_id = await carryOut(wiki, plan.filter(changesNode));
     return { change_id, revision: wiki.revision, ...(await report(plan)) };
   });
 }

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { wikiNotFound } from "../../access/authenticate";
 import { type Database, rowsOf } from "../../../database/connect";
 import { nodeAt } from "../../../database/node-fragments";
 import { type Difference, rebuildText } from "./difference";
@@ -62,4 +63,20 @@ export async function readTexts(
     texts[index] = { title, body_md: rebuildText(differences, base) };
   }
   return texts;
+}
+
+/** Two versions that a node is known to have had. Only a wiki that has just been deleted lacks them. */
+export async function readVersionTexts(
+  db: Database,
+  wikiId: string,
+  id: string,
+  one: number,
+  other: number,
+): Promise<[NodeText, NodeText]> {
+  const [first, second] = await readTexts(db, wikiId, [
+    { id, version: one },
+    { id, version: other },
+  ]);
+  if (!first || !second) throw wikiNotFound();
+  return [first, second];
 }

@@ -169,7 +169,10 @@ export async function applyUnderLock(
   const applied: Applied[] = [];
   for (const [index, operation] of operations.entries()) {
     try {
-      applied.push(await applyOne(tree, operation, newNodes[index] ?? []));
+      const one = await applyOne(tree, operation, newNodes[index] ?? []);
+      await tree.log.requireUnlocked();
+      const credentials = [...new Set(tree.log.credentials.splice(0))];
+      applied.push(credentials.length > 0 ? { ...one, credentials } : one);
     } catch (error) {
       if (!(error instanceof WikiError)) throw error;
       const which =

@@ -20,12 +20,20 @@ async function storeText(
   { body_md, links, targets }: StoredBody,
 ): Promise<Effect> {
   const { id, body_md: bodyBefore } = node;
+  const isRetitled = title !== node.title;
   if (body_md !== bodyBefore) {
-    await tree.edit(node, { id, op: "rewrite", text: { title, body_md }, bodyBefore, links });
+    await tree.edit(node, {
+      id,
+      op: "rewrite",
+      text: { title, body_md },
+      bodyBefore,
+      isRetitled,
+      links,
+    });
     return { changed: true, targets };
   }
-  if (title === node.title) return { changed: false };
-  await tree.edit(node, { id, op: "rename", text: { title, body_md } });
+  if (!isRetitled) return { changed: false };
+  await tree.edit(node, { id, op: "rename", text: { title, body_md }, isRetitled });
   return { changed: true };
 }
 

@@ -138,13 +138,13 @@ class Trial {
     this.changes.push(change);
     const steps = await db
       .selectFrom("node_versions")
-      .select(["node_id", "reverts_to", "moved"])
+      .select(["node_id", "reverts_to", "undoes", "moved"])
       .where("wiki_id", "=", this.wikiId)
       .where("revision", "=", change.revision)
       .orderBy("step")
       .execute();
-    for (const { node_id, reverts_to: revertsTo } of steps)
-      this.log.set(node_id, [...(this.log.get(node_id) ?? []), { changeId, revertsTo }]);
+    for (const { node_id, reverts_to: revertsTo, undoes } of steps)
+      this.log.set(node_id, [...(this.log.get(node_id) ?? []), { changeId, revertsTo, undoes }]);
     return new Set(steps.filter(({ moved }) => moved).map(({ node_id }) => node_id));
   }
 
@@ -228,7 +228,9 @@ class Trial {
     const movedIds = await this.record(told.change_id);
     this.model = before.afterUndo(await expectSoundTree(db, this.wikiId), movedIds);
     judgeUndo({ ...trial, after: this.model, told });
-    expect((await this.preview(request)).undone, "a second press").toEqual([]);
+    // Taking back the rest may free a change that was skipped whole.
+    if (!lists(told).some(({ reason, partly }) => (reason ?? partly) === "shares_text"))
+      expect((await this.preview(request)).undone, "a second press").toEqual([]);
     return told;
   }
 
@@ -241,7 +243,12 @@ class Trial {
     const takesMore = preview.undone.some(({ id }) => {
       const latest = this.log.get(id).at(-1);
       const isNew = model.find(id).version !== this.model.find(id).version;
-      return isNew && latest.revertsTo === null && this.chosenBy(request).has(latest.changeId);
+      return (
+        isNew &&
+        latest.revertsTo === null &&
+        !latest.undoes &&
+        this.chosenBy(request).has(latest.changeId)
+      );
     });
     const outcome = await this.undo(request, preview).catch((error) => {
       if (error.code !== "preview_outdated") throw error;

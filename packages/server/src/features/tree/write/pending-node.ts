@@ -1,6 +1,7 @@
 import type { VersionOp } from "@aiwiki/protocol/history";
 import { differenceOf } from "../versions/difference";
 import type { NodeText } from "../versions/read-texts";
+import type { LineCounts } from "./measure-step";
 import type { Step } from "./step";
 
 // A version's body is stored whole once the differences since the last whole one cost as much
@@ -12,19 +13,23 @@ const ROW_COST = 128;
 /** What the differences of even the shortest body may cost. */
 export const LEAST_ALLOWANCE = 48 * ROW_COST;
 
-/** What a step's row holds that the stored node cannot supply. */
-interface PendingVersion {
-  op: VersionOp;
+export interface StepFacts extends LineCounts {
   /** The step's number within its change. */
   step: number;
+  has_credential: boolean;
+}
+
+/** What a step's row holds that the stored node cannot supply. */
+interface PendingVersion extends StepFacts {
+  op: VersionOp;
   /** The body before the step in terms of the body after it, as JSON. Null where they are the same. */
   difference: string | null;
 }
 
-function toVersion({ op, text, bodyBefore }: Step, step: number): PendingVersion {
+function toVersion({ op, text, bodyBefore }: Step, facts: StepFacts): PendingVersion {
   const changesBody = text !== undefined && bodyBefore !== undefined;
   const difference = changesBody ? JSON.stringify(differenceOf(bodyBefore, text.body_md)) : null;
-  return { op, step, difference };
+  return { ...facts, op, difference };
 }
 
 function costOf({ difference }: PendingVersion): number {
@@ -45,8 +50,8 @@ export class PendingNode {
   links: string[] | undefined;
   writesBody: boolean;
 
-  constructor(step: Step, number: number) {
-    this.first = { ...step, ...toVersion(step, number), bodyBefore: undefined };
+  constructor(step: Step, facts: StepFacts) {
+    this.first = { ...step, ...toVersion(step, facts), bodyBefore: undefined };
     this.firstCost = costOf(this.first);
     this.text = step.text;
     this.links = step.links;
@@ -54,12 +59,12 @@ export class PendingNode {
   }
 
   /** Takes in a further step, or says that the node must be saved before it. */
-  absorb(step: Step, number: number): boolean {
+  absorb(step: Step, facts: StepFacts): boolean {
     const isEdit = step.op === "rewrite" || step.op === "rename";
     if (!isEdit || !this.text) return false;
     // Only the first step's version can be stored whole.
     if (this.laterCost > Math.max(LEAST_ALLOWANCE, this.text.body_md.length)) return false;
-    const version = toVersion(step, number);
+    const version = toVersion(step, facts);
     this.later.push({ ...version, title_before: this.text.title });
     this.laterCost += costOf(version);
     this.text = step.text;

@@ -50,12 +50,17 @@ function given(nodes: readonly PendingNode[]): Part {
     sets_deleted: first.deletedWith !== undefined,
     deleted_with: first.deletedWith,
     reverts_to: first.revertsTo,
+    undoes: first.undoes,
+    added_lines: first.added_lines,
+    removed_lines: first.removed_lines,
+    has_credential: first.has_credential,
     checks_title: first.checksTitle,
   }));
   return sql`json_to_recordset(${JSON.stringify(records)}) as given (
     id uuid, op text, step int, difference text, first_cost int, later text, later_count int, later_cost int,
     title text, lower_title text, body_md text, parent_id uuid, position bigint, followed uuid,
-    sets_deleted boolean, deleted_with uuid, reverts_to int, checks_title boolean)`;
+    sets_deleted boolean, deleted_with uuid, reverts_to int, checks_title boolean,
+    undoes int[], added_lines int, removed_lines int, has_credential boolean)`;
 }
 
 /**
@@ -65,6 +70,7 @@ function given(nodes: readonly PendingNode[]): Part {
 function transition(wikiId: string, nodes: readonly PendingNode[]): Part {
   return sql`transition as (
     select given.id, op, step, difference, first_cost, later, later_count, later_cost, followed, reverts_to, checks_title,
+      undoes, added_lines, removed_lines, has_credential,
       old.id is not null and given.position is not null as moved,
       old.id is null or old.difference_cost + first_cost + later_cost
         > greatest(octet_length(old.body_md), ${sql.lit(LEAST_ALLOWANCE)}) as keeps_whole,
@@ -81,20 +87,22 @@ function transition(wikiId: string, nodes: readonly PendingNode[]): Part {
 /** The version that each node's first step replaces. */
 const FIRST_VERSIONS = sql.raw(`first_versions as (
   insert into node_versions (wiki_id, revision, actor_kind, actor_id, created_at, node_id, version, step, op, snapshot_title,
-    snapshot_body, body_difference, snapshot_parent_id, snapshot_deleted_with, moved, snapshot_after_id, reverts_to)
+    snapshot_body, body_difference, snapshot_parent_id, snapshot_deleted_with, moved, snapshot_after_id, reverts_to,
+    undoes, added_lines, removed_lines, has_credential)
   select wiki_id, revision, actor_kind, actor_id, at, id, old_version, step, op, old_title,
     case when keeps_whole then old_body end, case when not keeps_whole then difference end,
-    old_parent_id, old_deleted_with, moved, followed, reverts_to
+    old_parent_id, old_deleted_with, moved, followed, reverts_to, undoes, added_lines, removed_lines, has_credential
   from transition, context)`);
 
 /** The versions that its later edits replace. They change only text, so the place is the final one. */
 const LATER_VERSIONS = sql.raw(`later_versions as (
   insert into node_versions (wiki_id, revision, actor_kind, actor_id, created_at, node_id, version, step, op, snapshot_title,
-    body_difference, snapshot_parent_id, snapshot_deleted_with, moved)
+    body_difference, snapshot_parent_id, snapshot_deleted_with, moved, added_lines, removed_lines, has_credential)
   select wiki_id, revision, actor_kind, actor_id, at, id, old_version + edit.ordinality, edit.step, edit.op, edit.title_before,
-    edit.difference, parent_id, deleted_with, false
+    edit.difference, parent_id, deleted_with, false, edit.added_lines, edit.removed_lines, edit.has_credential
   from transition, context, rows from (
-    json_to_recordset(later::json) as (op text, step int, title_before text, difference text)) with ordinality edit)`);
+    json_to_recordset(later::json) as (op text, step int, title_before text, difference text,
+      added_lines int, removed_lines int, has_credential boolean)) with ordinality edit)`);
 
 /** An upsert, so that new nodes and changed ones are one part, and each is found by its key. */
 const WRITTEN = sql.raw(`written as (

@@ -3,7 +3,9 @@ import { setImmediate } from "node:timers/promises";
 import { createBreather } from "../../../support/breather";
 import { type LinkingNode, linksIn } from "../../links/stored-links";
 import { indexNodes, unindexNodes } from "../../search/search-index";
-import { PendingNode } from "./pending-node";
+import { requireUnlocked } from "./lock-guard";
+import { type LineCounts, measureStep } from "./measure-step";
+import { PendingNode, type StepFacts } from "./pending-node";
 import type { ChangeSummary } from "./record-change";
 import { type SameTitle, saveSteps } from "./save-steps";
 import type { Step } from "./step";
@@ -13,6 +15,7 @@ interface ChangeDetails {
   note?: string | undefined;
   isUndo?: boolean;
   runKey?: string | undefined;
+  erased?: number;
 }
 
 // Keeps each statement, and so each pause of the event loop, short.
@@ -48,6 +51,11 @@ function sameTitlesAmong(nodes: readonly PendingNode[]): SameTitle[] {
 export class StepLog {
   /** For each added node that asked, an older sibling with its title. */
   readonly sameTitles = new Map<string, string>();
+  /** The kinds of the credentials that the steps have written. */
+  readonly credentials: string[] = [];
+  readonly #lines: LineCounts = { added_lines: 0, removed_lines: 0 };
+  /** An agent's steps that have yet to be held against the locks. */
+  readonly #unjudged: Step[] = [];
   readonly #wiki: LockedWiki;
   readonly #stepsByNode = new Map<string, number>();
   #stepCount = 0;
@@ -64,21 +72,26 @@ export class StepLog {
   }
 
   async add(step: Step): Promise<void> {
-    const number = this.#stepCount++;
-    this.#stepsByNode.set(step.id, this.stepsOf(step.id) + 1);
+    const facts = await this.#count(step);
+    if (this.#wiki.hasLocks && this.#wiki.actor.kind === "agent") this.#unjudged.push(step);
     if (this.#pending.size >= BATCH_NODES || this.#pendingCharacters >= BATCH_CHARACTERS) {
       await this.flush();
     }
     const earlier = this.#pending.get(step.id);
     const sizeBefore = earlier?.size ?? 0;
-    if (earlier?.absorb(step, number)) {
+    if (earlier?.absorb(step, facts)) {
       this.#pendingCharacters += earlier.size - sizeBefore;
       return;
     }
     if (earlier) await this.flush();
-    const node = new PendingNode(step, number);
+    const node = new PendingNode(step, facts);
     this.#pending.set(step.id, node);
     this.#pendingCharacters += node.size;
+  }
+
+  /** No step is saved without this. Calling it sooner tells which operation is at fault. */
+  async requireUnlocked(): Promise<void> {
+    if (this.#unjudged.length > 0) await requireUnlocked(this.#wiki, this.#unjudged.splice(0));
   }
 
   /** Lets the transaction's own queries see the steps so far. */
@@ -86,15 +99,35 @@ export class StepLog {
     if (this.#pending.size > 0) await this.#save();
   }
 
-  /** Saves what is left, with the change's own row. Gives its id, or null if it has no step. */
-  async finish({ note, isUndo = false, runKey }: ChangeDetails = {}): Promise<string | null> {
-    if (this.#stepCount === 0) return null;
+  /** Saves what is left, with the change's own row. Gives its id, or null if it did nothing. */
+  async finish({ note, isUndo = false, runKey, erased }: ChangeDetails = {}): Promise<
+    string | null
+  > {
+    if (this.#stepCount === 0 && !erased) return null;
     const id = randomUUID();
-    await this.#save({ id, note: note || null, isUndo, runKey, stepCount: this.#stepCount });
+    await this.#save({
+      id,
+      note: note || null,
+      isUndo,
+      runKey,
+      erased,
+      stepCount: this.#stepCount,
+      ...this.#lines,
+    });
     return id;
   }
 
+  async #count(step: Step): Promise<StepFacts> {
+    const { credentials, ...lines } = await measureStep(step);
+    this.credentials.push(...credentials);
+    this.#lines.added_lines += lines.added_lines;
+    this.#lines.removed_lines += lines.removed_lines;
+    this.#stepsByNode.set(step.id, this.stepsOf(step.id) + 1);
+    return { ...lines, step: this.#stepCount++, has_credential: credentials.length > 0 };
+  }
+
   async #save(change?: ChangeSummary): Promise<void> {
+    await this.requireUnlocked();
     const { db, wikiId } = this.#wiki;
     const nodes = [...this.#pending.values()];
     this.#pending = new Map();

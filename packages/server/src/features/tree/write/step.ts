@@ -9,6 +9,7 @@ export interface Step {
   text?: NodeText;
   /** Given when an existing node's body changes: exactly the body that this one replaces. */
   bodyBefore?: string;
+  isRetitled?: boolean;
   /** The uuids that the new body links to, if it has been parsed already. */
   links?: string[];
   /** `followed` is the sibling before it in its old place. */
@@ -16,6 +17,7 @@ export interface Step {
   /** The top of the subtree with which it is deleted, or null to bring it back. */
   deletedWith?: string | null;
   revertsTo?: number;
+  undoes?: number[];
   /** Asks for `sameTitles` to name a sibling that already has this title. */
   checksTitle?: boolean;
 }

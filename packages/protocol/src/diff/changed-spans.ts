@@ -37,7 +37,7 @@ function splitPoint(before: readonly string[], after: readonly string[]): [numbe
   return best;
 }
 
-function commonStart(a: readonly string[], b: readonly string[]): number {
+export function commonStart(a: readonly string[], b: readonly string[]): number {
   const index = a.findIndex((item, at) => item !== b[at]);
   return index === -1 ? a.length : index;
 }

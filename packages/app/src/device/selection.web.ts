@@ -1,0 +1,3 @@
+export function selectedText(): string {
+  return getSelection()?.toString() ?? "";
+}

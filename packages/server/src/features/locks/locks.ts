@@ -1,0 +1,28 @@
+import type { Lock } from "@aiwiki/protocol/nodes";
+import { sql } from "kysely";
+import type { Database } from "../../database/connect";
+import { lockedNodes } from "../../database/node-fragments";
+import type { Access } from "../access/permissions";
+import { withLockedWiki } from "../transactions/wiki-lock";
+import { resolveNodeId } from "../tree/read-node";
+
+/** A lock is no edit, so it makes no version. The write path's `requireUnlocked` enforces it. */
+export function lockNode(
+  db: Database,
+  access: Access,
+  nodeId: string,
+  lock: Lock,
+): Promise<{ lock: Lock; revision: number }> {
+  return withLockedWiki(db, access, "lock", async ({ db: trx, wikiId, revision }) => {
+    await trx
+      .updateTable("nodes")
+      .set({ lock: lock === "none" ? null : lock })
+      .where("wiki_id", "=", wikiId)
+      .where("id", "=", await resolveNodeId(trx, access, nodeId))
+      .execute();
+    await sql`update wikis set has_locks = exists (select from ${lockedNodes(wikiId)} held) where id = ${wikiId}`.execute(
+      trx,
+    );
+    return { lock, revision };
+  });
+}
