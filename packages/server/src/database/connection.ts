@@ -71,11 +71,19 @@ export class PreparingConnection implements DatabaseConnection {
     this.#client.release();
   }
 
+  /** Fails what is running on it, and all that follows. */
+  hangUp(): void {
+    void this.#client.end();
+  }
+
   async #run(query: QueryConfig): Promise<PgResult> {
     this.#running++;
     try {
-      const hangUp = (): void => void this.#client.end();
-      const result = await this.#watchdog.watch(this.#client.query(query), hangUp, this.#pid);
+      const result = await this.#watchdog.watch(
+        this.#client.query(query),
+        () => this.hangUp(),
+        this.#pid,
+      );
       this.#watchdog.noteAnswer();
       return result;
     } catch (error) {

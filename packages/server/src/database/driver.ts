@@ -20,7 +20,9 @@ export class PreparingDriver implements Driver {
   readonly #pool: Connections;
   readonly #watchdog: Watchdog;
   readonly #pids = new WeakMap<ClientBase, number | undefined>();
+  readonly #lent = new Set<PreparingConnection>();
   #isPoolerChecked = false;
+  #isDestroyed = false;
 
   constructor(options: DriverOptions) {
     this.#options = options;
@@ -34,7 +36,10 @@ export class PreparingDriver implements Driver {
     try {
       const client = await this.#borrow();
       if (!this.#pids.has(client)) await this.#setUp(client);
-      return new PreparingConnection(client, this.#watchdog, this.#pids.get(client));
+      const connection = new PreparingConnection(client, this.#watchdog, this.#pids.get(client));
+      this.#lent.add(connection);
+      if (this.#isDestroyed) connection.hangUp();
+      return connection;
     } catch (error) {
       throw this.#options.hasRoom() ? new DatabaseAwayError(error) : new NoRoomError();
     }
@@ -53,10 +58,14 @@ export class PreparingDriver implements Driver {
   }
 
   async releaseConnection(connection: PreparingConnection): Promise<void> {
+    this.#lent.delete(connection);
     connection.release();
   }
 
+  /** Work that still runs has nobody waiting for it, so it is rolled back and holds up no stop. */
   async destroy(): Promise<void> {
+    this.#isDestroyed = true;
+    for (const connection of this.#lent) connection.hangUp();
     await this.#pool.end();
     this.#watchdog.stop();
   }
