@@ -1,10 +1,10 @@
 import type { Database } from "../../../database/connect";
 import { readBatches } from "../../../support/workers/batches";
-import type { PackedFacts } from "./facts";
+import type { PackedFacts, PastStep } from "./facts";
 import { mergeBack } from "./merge-back";
 import { type Moment, planningJob } from "./planning-job";
 import { findTornChanges } from "./shared-text";
-import { reasonOf, type Verdict } from "./verdict";
+import { fatesOf, reasonOf, type Verdict } from "./verdict";
 
 /** Plans the tree, tries the merges that the plan calls for, and plans again without any change that would be torn. */
 export async function decide(
@@ -18,7 +18,7 @@ export async function decide(
   for (;;) {
     const verdicts = await readBatches(await planningJob({ ...facts, chosen }, moment));
     for (const verdict of verdicts) {
-      verdict.obstacle ??= obstacles.get(verdict.node.id);
+      verdict.obstacle = obstacles.get(verdict.node.id) ?? verdict.obstacle;
       if (!verdict.mayMerge) continue;
       // The text is merged again when it is written, so that a plan of any size holds none.
       const { changesText, conflicts, bodies } = await mergeBack(db, wikiId, verdict);
@@ -27,9 +27,11 @@ export async function decide(
     const torn = new Set(await findTornChanges(db, wikiId, verdicts));
     if (!chosen.some((revision) => torn.has(revision))) return verdicts;
     chosen = chosen.filter((revision) => !torn.has(revision));
+    const isTorn = ({ revision }: PastStep): boolean => torn.has(revision);
     for (const verdict of verdicts) {
-      if ([...verdict.buried, ...verdict.steps].some(({ revision }) => torn.has(revision)))
-        obstacles.set(verdict.node.id, reasonOf(verdict) ?? "shares_text");
+      if (![...verdict.buried, ...verdict.steps].some(isTorn)) continue;
+      const ownReason = fatesOf(verdict).taken.some(isTorn) ? undefined : reasonOf(verdict);
+      obstacles.set(verdict.node.id, ownReason ?? "shares_text");
     }
   }
 }

@@ -226,7 +226,11 @@ class Trial {
     const told = await undoChanges(db, this.owner, { ...request, revision: preview?.revision });
     if (preview) expect(lists(told)).toEqual(lists(preview));
     const movedIds = await this.record(told.change_id);
-    this.model = before.afterUndo(await expectSoundTree(db, this.wikiId), movedIds);
+    // Cousins with one position come in the order of their ids, which no seed decides.
+    const rankOf = ({ id }) => before.nodes.indexOf(before.find(id));
+    const stored = await expectSoundTree(db, this.wikiId);
+    stored.sort((a, b) => a.position - b.position || rankOf(a) - rankOf(b));
+    this.model = before.afterUndo(stored, movedIds);
     judgeUndo({ ...trial, after: this.model, told });
     // Taking back the rest may free a change that was skipped whole.
     if (!lists(told).some(({ reason, partly }) => (reason ?? partly) === "shares_text"))
