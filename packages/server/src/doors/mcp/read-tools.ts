@@ -1,39 +1,19 @@
 import { shortId } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { nodeIdSchema } from "@aiwiki/protocol/nodes";
-import { querySchema } from "@aiwiki/protocol/search";
-import { storableText } from "@aiwiki/protocol/text";
 import { wholeNumber } from "@aiwiki/protocol/whole-number";
-import { z } from "zod";
-import { searchWiki } from "../../features/search/search";
 import { walkOutline } from "../../features/tree/outline";
-import { resolveNodeId } from "../../features/tree/read-node";
+import { cursor, since } from "./arguments";
 import { listReply, nodeLine } from "./format";
 import { historyReply } from "./history-reply";
 import { nodeReply } from "./node-reply";
-import { LONGEST_SNIPPET, SEARCH_DESCRIPTION, searchReply } from "./search-reply";
+import { searchTool } from "./search-tool";
 import { defineTool, type WikiTool } from "./tool";
 
 // About as many as fit in one reply.
 const OUTLINE_NODES = 600;
 
-const cursor = storableText.max(200).optional();
 const depth = wholeNumber(0, LIMITS.outlineDepth);
-
-const since = z
-  .string()
-  .trim()
-  // A time with no zone is in UTC, like those in replies.
-  .overwrite((time) => time.replace(" ", "T").replace(/T[\d:.]+$/, "$&Z"))
-  .refine(
-    // `Date` alone would take 31 February for a day in March.
-    (time) =>
-      /^[12]/.test(time) &&
-      z.regexes.date.test(time.slice(0, 10)) &&
-      !Number.isNaN(Date.parse(time)),
-    "must be a date or time such as 2027-01-31 or 2027-01-31T09:00Z",
-  )
-  .transform((time) => new Date(time).toISOString());
 
 export const readTools: WikiTool[] = [
   defineTool({
@@ -69,23 +49,7 @@ export const readTools: WikiTool[] = [
     input: { node_id: nodeIdSchema, depth: depth.default(0), cursor },
     reply: nodeReply,
   }),
-  defineTool({
-    name: "search",
-    description: SEARCH_DESCRIPTION,
-    effect: "reads",
-    input: {
-      query: querySchema,
-      under_id: nodeIdSchema.optional(),
-      limit: wholeNumber(1, LIMITS.searchResults).default(5),
-    },
-    async reply({ db, access, room }, { query, under_id, limit }) {
-      const underId = under_id && (await resolveNodeId(db, access, under_id));
-      return searchReply(
-        await searchWiki(db, access, { query, underId, limit, snippetLength: LONGEST_SNIPPET }),
-        room,
-      );
-    },
-  }),
+  searchTool,
   defineTool({
     name: "read_history",
     description:
