@@ -6,11 +6,13 @@ import {
   signInSchema,
   signUpSchema,
 } from "./accounts";
+import { checkReportSchema } from "./check";
 import { erasableTextSchema, erasureSchema } from "./erasing";
 import {
   changedNodeSchema,
   changeListSchema,
   deletedListSchema,
+  netDiffSchema,
   runListSchema,
   undoRequestSchema,
   undoResultSchema,
@@ -167,8 +169,31 @@ export const endpoints = {
     z.object({ versions: z.array(changedNodeSchema), next_cursor: nextCursorSchema }),
   ),
   listRuns: endpoint("GET", `${W}/runs`, { ...wiki, ...byActor, ...paged }, runListSchema),
+  readNetDiff: endpoint(
+    "GET",
+    `${W}/diff`,
+    {
+      ...wiki,
+      since: z.iso.datetime({ offset: true }),
+      node_id: nodeIdSchema.optional(),
+      ...paged,
+    },
+    netDiffSchema,
+  ),
   listDeleted: endpoint("GET", `${W}/deleted`, { ...wiki, ...paged }, deletedListSchema),
   undo: endpoint("POST", `${W}/undo`, { ...wiki, ...undoRequestSchema.shape }, undoResultSchema),
+
+  checkWiki: endpoint(
+    "GET",
+    `${W}/check`,
+    {
+      ...wiki,
+      under_id: nodeIdSchema.optional(),
+      limit: wholeNumber(1, LIMITS.findings).default(5),
+      ...paged,
+    },
+    checkReportSchema,
+  ),
 
   readReview: endpoint(
     "GET",

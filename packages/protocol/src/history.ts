@@ -124,6 +124,45 @@ export type Run = z.infer<typeof runSchema>;
 export const runListSchema = z.object({ runs: z.array(runSchema), next_cursor: nextCursorSchema });
 export type RunList = z.infer<typeof runListSchema>;
 
+/** Neighbouring lines that changed. `line` is where they are in the later text, from 1. */
+const changedLinesSchema = z.object({
+  line: z.number(),
+  removed: z.array(z.string()),
+  added: z.array(z.string()),
+});
+export type ChangedLines = z.infer<typeof changedLinesSchema>;
+
+const textDiffSchema = z.object({
+  title: z.string(),
+  /** Null unless it was renamed. */
+  old_title: z.string().nullable(),
+  hunks: z.array(changedLinesSchema),
+});
+export type TextDiff = z.infer<typeof textDiffSchema>;
+
+/** What all the steps from `from_version` to `version` did to a node. */
+const nodeDiffSchema = textDiffSchema.extend({
+  id: z.string(),
+  from_version: z.number(),
+  version: z.number(),
+  effect: z.enum(["added", "changed", "deleted", "restored"]),
+  moved: z.boolean(),
+  parent: nodeLabelSchema.nullable(),
+  changed_at: z.string(),
+  actors: z.array(actorSchema),
+  notes: z.array(z.string()),
+  /** Leads to the nodes after it. */
+  cursor: z.string(),
+});
+export type NodeDiff = z.infer<typeof nodeDiffSchema>;
+
+export const netDiffSchema = z.object({
+  total: z.number(),
+  nodes: z.array(nodeDiffSchema),
+  next_cursor: nextCursorSchema,
+});
+export type NetDiff = z.infer<typeof netDiffSchema>;
+
 /** The top of a deleted subtree. Restoring `version - 1` at `version` brings it back. */
 const deletedNodeSchema = nodeLabelSchema.extend({
   version: z.number(),

@@ -16,6 +16,7 @@ export const LIMITS = {
   outlineDepth: 5,
   outlineNodes: 1000,
   searchResults: 50,
+  findings: 100,
   queryCharacters: { min: 2, max: 200 },
   wikiTitleCharacters: 80,
   slugCharacters: { min: 3, max: 40 },

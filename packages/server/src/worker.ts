@@ -1,5 +1,8 @@
 // What a worker thread runs. It loads every module that defines a job.
+import "./features/check/digest";
+import "./features/check/find-flaws";
 import "./features/erasing/sweep-history";
+import "./features/history/changed-lines";
 import "./features/history/undo/decide";
 import "./features/links/stored-links";
 import "./features/review/replay";

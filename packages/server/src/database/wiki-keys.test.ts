@@ -105,6 +105,10 @@ async function workload() {
   for (const under_id of [undefined, node_id, book])
     await call(endpoints.search, { q: "heron wadding", under_id });
   await reviewing(wiki, book, node_id);
+  for (const id of [undefined, book]) {
+    await call(endpoints.checkWiki, { under_id: id });
+    await call(endpoints.readNetDiff, { node_id: id, since: "2000-01-01T00:00:00Z" });
+  }
   await call(endpoints.exportWiki);
   await fetch(`${server.url}/w/${wiki.wiki.slug}/sitemap.xml`);
   await server.db.updateTable("wikis").set({ derived_version: 0 }).execute();

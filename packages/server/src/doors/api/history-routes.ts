@@ -1,6 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { listDeleted } from "../../features/history/deleted";
 import { listChanges, listChangeVersions, listRuns } from "../../features/history/feed";
+import { readNetDiff } from "../../features/history/net-diff";
 import { undoChanges } from "../../features/history/undo/undo";
 import { listVersions, readVersion } from "../../features/history/versions";
 import { type Route, wikiRoute } from "./route";
@@ -17,6 +18,7 @@ export const historyRoutes: Route[] = [
     listChangeVersions(db, access, input.change_id, input.cursor),
   ),
   wikiRoute(endpoints.listRuns, ({ db, access, input }) => listRuns(db, access, input)),
+  wikiRoute(endpoints.readNetDiff, ({ db, access, input }) => readNetDiff(db, access, input)),
   wikiRoute(endpoints.listDeleted, ({ db, access, input }) =>
     listDeleted(db, access, input.cursor),
   ),

@@ -2,6 +2,7 @@ import { Router } from "express";
 import type { ServerContext } from "../http/context";
 import { allowAnyOrigin } from "../http/cors";
 import { accountRoutes } from "./account-routes";
+import { checkRoutes } from "./check-routes";
 import { consentRoutes } from "./consent-routes";
 import { exportRoutes } from "./export-routes";
 import { historyRoutes } from "./history-routes";
@@ -17,6 +18,7 @@ export const API_ROUTES: readonly Route[] = [
   ...nodeRoutes,
   ...historyRoutes,
   ...reviewRoutes,
+  ...checkRoutes,
   ...exportRoutes,
 ];
 

@@ -90,9 +90,9 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     );
   });
 
-  test("the twelve tools have plain schemas and hints, and the instructions name the wiki", async () => {
+  test("the tools have plain schemas and hints, and the instructions name the wiki", async () => {
     const { tools } = await agent.client.listTools();
-    expect(tools).toHaveLength(12);
+    expect(tools).toHaveLength(13);
     expect(JSON.stringify(tools)).not.toMatch(/\$ref|anyOf|oneOf|allOf|\$schema/);
     expect(tools.every(({ inputSchema }) => inputSchema.type === "object")).toBe(true);
     const named = (hint) =>
@@ -100,7 +100,7 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
         .filter(({ annotations }) => annotations[hint])
         .map(({ name }) => name)
         .join(" ");
-    expect(named("readOnlyHint")).toBe("read_outline read_node search read_history");
+    expect(named("readOnlyHint")).toBe("read_outline read_node search read_history check_wiki");
     expect(named("destructiveHint")).toBe(
       "rewrite_node patch_node rename_node move_node delete_node apply_changes",
     );
@@ -168,7 +168,7 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
       .join("\n")
       .match(/^v\d+ to.*/gm);
     expect(steps).toHaveLength(71);
-    expect(steps[0]).toMatch(/^v70 to v71 rewrite, \S+ Claude \(agent\): why$/);
+    expect(steps[0]).toMatch(/^v70 to v71 rewrite \+2 -0, \S+ Claude \(agent\): why$/);
     expect(await agent.call("read_history", { since: "2000-01-01 10:00" })).toMatch(
       /^\S+ Claude \(agent\): why\n {2}rewrite Busy/,
     );

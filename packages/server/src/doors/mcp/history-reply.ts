@@ -1,8 +1,11 @@
 import { WikiError } from "@aiwiki/protocol/errors";
-import type { Change, Version } from "@aiwiki/protocol/history";
+import type { Change, TextDiff, Version } from "@aiwiki/protocol/history";
 import { numberCursor } from "../../support/paging";
 import { listChanges } from "../../features/history/feed";
+import { withTextDiffs } from "../../features/history/text-diffs";
 import { listVersions, readState, readVersion } from "../../features/history/versions";
+import { lineCounts, withDiff } from "./diff-lines";
+import { netDiffReply, NO_CHANGES, stepDiffReply } from "./diff-reply";
 import { bodyPiece, listReply, nodeLine, pathLines, shortTitle } from "./format";
 import { fitting, sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
@@ -11,7 +14,29 @@ interface HistoryRequest {
   node_id?: string | undefined;
   version?: number | undefined;
   since?: string | undefined;
+  diff?: boolean | undefined;
   cursor?: string | undefined;
+}
+
+interface StepId {
+  node_id: string;
+  version: number;
+}
+
+/** With diffs, a reply has about this many steps, which share its room. */
+const DIFFED_STEPS = 20;
+
+async function diffsOf(
+  { db, access }: ToolContext,
+  steps: readonly StepId[],
+): Promise<Map<StepId, TextDiff>> {
+  const ranges = steps.map((step) => ({
+    step,
+    id: step.node_id,
+    from_version: step.version,
+    version: step.version + 1,
+  }));
+  return new Map((await withTextDiffs(db, access, ranges)).map((diff) => [diff.step, diff]));
 }
 
 function byline({
@@ -22,12 +47,13 @@ function byline({
   return `${created_at.slice(0, 16)}Z ${actor.name} (${actor.kind})${note ? `: ${note}` : ""}`;
 }
 
-function changeLines(change: Change, room: number): string {
+function changeLines(change: Change, diffs: Map<StepId, TextDiff>, room: number): string {
   const steps = fitting(
-    change.versions.map(
-      ({ op, node_id, title, version }) =>
-        `  ${op} ${nodeLine({ id: node_id, title: shortTitle(title), version: version + 1 })}`,
-    ),
+    change.versions.map((step) => {
+      const node = { id: step.node_id, title: shortTitle(step.title), version: step.version + 1 };
+      const line = `  ${step.op} ${nodeLine(node)}${lineCounts(step)}`;
+      return withDiff(line, diffs.get(step), room / DIFFED_STEPS);
+    }),
     room / 2,
   );
   const hidden = change.version_count - steps.length;
@@ -62,35 +88,65 @@ async function snapshotReply(
   return withBody(header.join("\n"), detail.snapshot_body);
 }
 
-export async function historyReply(
+async function changesReply(
   context: ToolContext,
-  { node_id, version, since, cursor }: HistoryRequest,
+  { since, cursor, diff }: HistoryRequest,
 ): Promise<string> {
   const { db, access, room } = context;
-  if (node_id === undefined) {
-    if (version !== undefined)
-      throw new WikiError("invalid_input", "version: needs the node_id whose version it is.");
-    const { changes, next_cursor } = await listChanges(db, access, { since, cursor });
-    return (
-      listReply(
-        changes,
-        (change) => changeLines(change, room),
-        ({ revision }) => revision,
-        { hasMore: next_cursor !== null, room },
-      ) || "No changes in that time."
-    );
+  const { changes, next_cursor } = await listChanges(db, access, { since, cursor });
+  const shown: Change[] = [];
+  const diffed: StepId[] = [];
+  for (const change of changes) {
+    if (diffed.length >= DIFFED_STEPS) break;
+    shown.push(change);
+    if (diff) diffed.push(...change.versions);
   }
-  if (version !== undefined) return snapshotReply(context, node_id, version, cursor);
-  const { node, versions, next_cursor } = await listVersions(db, access, node_id, {
-    since,
-    cursor,
-  });
+  const diffs = await diffsOf(context, diffed);
+  const list = listReply(
+    shown,
+    (change) => changeLines(change, diffs, room),
+    ({ revision }) => revision,
+    { hasMore: next_cursor !== null || shown.length < changes.length, room },
+  );
+  return list || NO_CHANGES;
+}
+
+async function versionsReply(
+  context: ToolContext,
+  nodeId: string,
+  { since, cursor, diff }: HistoryRequest,
+): Promise<string> {
+  const { db, access, room } = context;
+  const { node, versions, next_cursor } = await listVersions(db, access, nodeId, { since, cursor });
+  const shown = versions
+    .slice(0, diff ? DIFFED_STEPS : undefined)
+    .map((step) => ({ ...step, node_id: node.id }));
+  const diffs = await diffsOf(context, diff ? shown : []);
   const heading = `${nodeLine(node)}${node.deleted ? " (deleted)" : ""}`;
   const steps = listReply(
-    versions,
-    (step) => `v${step.version} to v${step.version + 1} ${step.op}, ${byline(step)}`,
+    shown,
+    (step) => {
+      const line = `v${step.version} to v${step.version + 1} ${step.op}${lineCounts(step)}, ${byline(step)}`;
+      return withDiff(line, diffs.get(step), room / DIFFED_STEPS);
+    },
     (step) => step.version,
-    { hasMore: next_cursor !== null, room: room - sizeOf(heading) },
+    {
+      hasMore: next_cursor !== null || shown.length < versions.length,
+      room: room - sizeOf(heading),
+    },
   );
-  return `${heading}\n${steps || "No changes in that time."}`;
+  return `${heading}\n${steps || NO_CHANGES}`;
+}
+
+export async function historyReply(context: ToolContext, request: HistoryRequest): Promise<string> {
+  const { node_id, version, since, diff, cursor } = request;
+  if (version !== undefined) {
+    if (node_id === undefined)
+      throw new WikiError("invalid_input", "version: needs the node_id whose version it is.");
+    return (diff ? stepDiffReply : snapshotReply)(context, node_id, version, cursor);
+  }
+  if (diff && since !== undefined) return netDiffReply(context, since, node_id, cursor);
+  return node_id === undefined
+    ? changesReply(context, request)
+    : versionsReply(context, node_id, request);
 }

@@ -2,8 +2,10 @@ import { shortId } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { nodeIdSchema } from "@aiwiki/protocol/nodes";
 import { wholeNumber } from "@aiwiki/protocol/whole-number";
+import { z } from "zod";
 import { walkOutline } from "../../features/tree/outline";
 import { cursor, since } from "./arguments";
+import { checkTool } from "./check-tool";
 import { listReply, nodeLine } from "./format";
 import { historyReply } from "./history-reply";
 import { nodeReply } from "./node-reply";
@@ -53,14 +55,16 @@ export const readTools: WikiTool[] = [
   defineTool({
     name: "read_history",
     description:
-      "Who changed what and why, newest first: in one node, or without node_id in the whole wiki. With version, the node's text at that version. since: an ISO date or time.",
+      "Who changed what and why, newest first: in one node, or without node_id in the whole wiki. With version, the node's text at that version. since: an ISO date or time. diff adds the changed lines; with since, one net diff per node.",
     effect: "reads",
     input: {
       node_id: nodeIdSchema.optional(),
       version: wholeNumber(1, 2 ** 31 - 1).optional(),
       since: since.optional(),
+      diff: z.boolean().optional(),
       cursor,
     },
     reply: historyReply,
   }),
+  checkTool,
 ];

@@ -104,6 +104,16 @@ describe.each(["😀", "\u0001"])("a wiki written in %j", async (sign) => {
       expect(bodyOf(await follow("read_history", { node_id: hub, version: 2 }))).toBe(hubBody);
     });
 
+    test("history's diffs fit", async () => {
+      const since = "2000-01-01";
+      const pages = await follow("read_history", { since, diff: true });
+      expect(pages.join("\n").match(/^Fan\d+/gm)).toHaveLength(130);
+      expect((await follow("read_history", { diff: true })).at(-1)).toContain("create Field Notes");
+      expect(
+        (await follow("read_history", { node_id: hub, since, diff: true })).length,
+      ).toBeGreaterThan(1);
+    });
+
     test("a search counts the hits that it leaves out", async () => {
       const reply = await call("search", { query: "zeppelin", limit: 50 });
       const [, hidden = 0] = /^(\d+) more hits don't fit/m.exec(reply) ?? [];

@@ -35,6 +35,7 @@ test.each([
   ["search", { query: "quokka" }],
   ["read_history", {}],
   ["read_history", { node_id: shelf }],
+  ["check_wiki", {}],
 ])("%s of %j reads as it does without the blanks", async (tool, meant) => {
   expect(await strictCall(tool, meant)).toBe(await agent.call(tool, meant));
 });

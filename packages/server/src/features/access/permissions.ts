@@ -33,6 +33,7 @@ const MEMBERS: readonly Role[] = ["owner", "editor", "viewer"];
 const PERMISSIONS = {
   read: { roles: [...MEMBERS, "visitor"], agents: true, what: "read this wiki" },
   read_history: { roles: MEMBERS, agents: true, what: "read this wiki's history" },
+  check: { roles: MEMBERS, agents: true, what: "check this wiki" },
   export: { roles: MEMBERS, agents: true, what: "export this wiki" },
   keep_queries: { roles: MEMBERS, agents: false, what: "keep recent queries" },
   review: { roles: MEMBERS, agents: false, what: "review edits" },

@@ -19,6 +19,17 @@ export function toBatches<Item>(items: readonly Item[]): Batches<Item> {
   return { json };
 }
 
+/** `toBatches` for the main thread, which answers other requests in between. */
+export async function writeBatches<Item>(items: readonly Item[]): Promise<Batches<Item>> {
+  const breathe = createBreather();
+  const json: string[] = [];
+  for (let start = 0; start < items.length; start += BATCH_ITEMS) {
+    json.push(...toBatches(items.slice(start, start + BATCH_ITEMS)).json);
+    await breathe();
+  }
+  return { json };
+}
+
 /** For a job, which may take its time. */
 export function itemsOf<Item>({ json }: Batches<Item>): Item[] {
   return json.flatMap((batch): Item[] => JSON.parse(batch));
