@@ -6,6 +6,9 @@ const WHOLE_UUID = new RegExp(`^${UUID}$`, "i");
 const SHORT_ID = /^[0-9a-f]{8}$/i;
 // A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.
 const IN_ADDRESS = new RegExp(`(?:/n|/pages|/w/[^/]+)/(${UUID})`, "i");
+/** A node's permanent, public or app address. Group 1 is its id. A server has many names, so any host will do. */
+export const NODE_ADDRESS = String.raw`(?:https?://[\w.:\[\]-]{1,260})?/(?:n|w/[a-z0-9-]{1,40}|wikis/${UUID}/pages)/(${UUID})(?:-[\p{L}\w%-]*)?(?:#[\p{L}\w%-]+)?`;
+const WHOLE_ADDRESS = new RegExp(`^${NODE_ADDRESS}$`, "iu");
 const IN_LINK = /^(?:\[\[)?node: ?([0-9a-f-]+) ?(?:\|.*)?(?:\]\])?$/i;
 const LOOPBACK_HOST = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 
@@ -27,6 +30,10 @@ export function readNodeId(text: string): string | null {
   const given = text.trim();
   const id = IN_ADDRESS.exec(given)?.[1] ?? IN_LINK.exec(given)?.[1] ?? given;
   return isUuid(id) || isShortId(id) ? id.toLowerCase() : null;
+}
+
+export function nodeAtAddress(address: string): string | null {
+  return WHOLE_ADDRESS.exec(address)?.[1]?.toLowerCase() ?? null;
 }
 
 export function nodePath(id: string): string {

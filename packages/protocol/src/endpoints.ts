@@ -25,12 +25,20 @@ import {
   lockSchema,
   nextCursorSchema,
   nodeIdSchema,
+  nodeNameSchema,
   nodeLabelSchema,
   nodeSchema,
   outlineSchema,
   pageSchema,
 } from "./nodes";
-import { httpChangeRequestSchema, changeResultSchema, requestIdSchema } from "./operations";
+import {
+  boundedList,
+  httpChangeRequestSchema,
+  changeResultSchema,
+  requestIdSchema,
+  OPERATION_FIELDS,
+  replacePreviewSchema,
+} from "./operations";
 import { markRequestSchema, reviewSchema } from "./review";
 import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
 import { storableText } from "./text";
@@ -79,7 +87,7 @@ export function takesBody(method: Method): boolean {
 const W = "/api/wikis/:wiki_id";
 const N = `${W}/nodes/:node_id`;
 const wiki = { wiki_id: z.string() };
-const node = { ...wiki, node_id: nodeIdSchema };
+const node = { ...wiki, node_id: nodeNameSchema };
 const paged = { cursor: storableText.max(200).optional() };
 const byActor = { actor_kind: actorSchema.shape.kind.optional() };
 const repeatable = { request_id: requestIdSchema.optional() };
@@ -118,6 +126,12 @@ export const endpoints = {
   deleteWiki: endpoint("DELETE", W, { ...wiki, slug: storableText.trim().toLowerCase() }, done),
 
   readNode: endpoint("GET", N, node, nodeSchema),
+  readNodes: endpoint(
+    "POST",
+    `${W}/read-nodes`,
+    { ...wiki, node_ids: boundedList(nodeNameSchema, LIMITS.nodesPerRead) },
+    z.object({ nodes: z.array(nodeSchema) }),
+  ),
   readOutline: endpoint(
     "GET",
     `${N}/outline`,
@@ -155,6 +169,12 @@ export const endpoints = {
     `${W}/changes`,
     { ...wiki, ...httpChangeRequestSchema.shape },
     changeResultSchema,
+  ),
+  previewReplace: endpoint(
+    "POST",
+    `${W}/replace-preview`,
+    { ...wiki, ...OPERATION_FIELDS.replace },
+    replacePreviewSchema,
   ),
   listChanges: endpoint(
     "GET",
@@ -216,7 +236,7 @@ export const endpoints = {
   lockNode: endpoint(
     "POST",
     `${N}/lock`,
-    { ...node, lock: lockSchema },
+    { ...wiki, node_id: nodeIdSchema, lock: lockSchema },
     z.object({ lock: lockSchema, revision: z.number() }),
   ),
   erase: endpoint(
@@ -232,7 +252,7 @@ export const endpoints = {
     {
       ...wiki,
       q: querySchema,
-      under_id: nodeIdSchema.optional(),
+      under_id: nodeNameSchema.optional(),
       limit: wholeNumber(1, LIMITS.searchResults).default(LIMITS.searchResults),
     },
     searchResultsSchema,

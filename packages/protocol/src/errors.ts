@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   has_children: 400,
   patch_not_found: 400,
   patch_ambiguous: 400,
+  ambiguous_title: 400,
   not_restorable: 400,
   wrong_slug: 400,
   unauthorized: 401,
@@ -48,6 +49,8 @@ const errorDetailsSchema = z.object({
   /** The index, from 0, of the operation at fault. */
   operation: z.number().optional(),
   node_id: z.string().optional(),
+  /** For a node that is gone through a merge: the live node that took its place. */
+  merged_into: z.string().optional(),
   current: z.object({ version: z.number(), title: z.string(), body_md: z.string() }).optional(),
   retry_after_seconds: z.number().optional(),
 });

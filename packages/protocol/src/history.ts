@@ -19,7 +19,12 @@ const undoneBySchema = z.object({
 });
 export type UndoneBy = z.infer<typeof undoneBySchema>;
 
+/** The larger operation to which a step belongs. */
+export const partOfSchema = z.enum(["merge", "split", "replace"]);
+export type PartOf = z.infer<typeof partOfSchema>;
+
 const stepFacts = {
+  part_of: partOfSchema.nullable().default(null),
   ...lineCounts,
   /** The undo that has taken this step back. */
   undone_by: undoneBySchema.nullable().default(null),
@@ -172,6 +177,7 @@ const deletedNodeSchema = nodeLabelSchema.extend({
   path: pathSchema,
   /** While this holds, it comes back under the root and not at `path`. */
   parent_deleted: z.boolean().default(false),
+  merged_into: nodeLabelSchema.nullable().default(null),
 });
 export type DeletedNode = z.infer<typeof deletedNodeSchema>;
 

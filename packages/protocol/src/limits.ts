@@ -8,6 +8,8 @@ export const LIMITS = {
   treeDepth: 64,
   operationsPerChange: 500,
   nodesAddedPerChange: 5000,
+  nodesPerReplace: 5000,
+  nodesPerRead: 20,
   waitingWrites: 100,
   editsPerPatch: 100,
   nodesPerMark: 500,

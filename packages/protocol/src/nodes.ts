@@ -16,6 +16,12 @@ export const nodeIdSchema = z
   .overwrite((given) => readNodeId(given) ?? "")
   .min(1, "must be a node's id, its first eight characters, or its address");
 
+/** The same, or else a title, which the server looks up. */
+export const nodeNameSchema = z
+  .string()
+  .overwrite((given) => readNodeId(given) ?? given)
+  .pipe(titleSchema);
+
 export const actorSchema = z.object({ kind: z.enum(["user", "agent"]), name: z.string() });
 export type NamedActor = z.infer<typeof actorSchema>;
 export type ActorKind = NamedActor["kind"];

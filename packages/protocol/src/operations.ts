@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { readNodeId } from "./addresses";
 import { LIMITS } from "./limits";
-import { bodySchema, titleSchema } from "./nodes";
+import { bodySchema, nodeLabelSchema, nodeNameSchema, titleSchema } from "./nodes";
 import { fitsInBytes, lineOfText, markdownText, storableText } from "./text";
 
 const REF_NAME = /^[\w-]{1,64}$/;
@@ -43,10 +43,9 @@ const versionSchema = z
 const existing = { node_id: targetSchema, expected_version: versionSchema.optional() };
 const place = { after_id: targetSchema.optional(), before_id: targetSchema.optional() };
 
-const editSchema = z.strictObject({
-  find: markdownText.min(1, "must not be empty"),
-  replace: bodySchema,
-});
+const findAndReplace = { find: markdownText.min(1, "must not be empty"), replace: bodySchema };
+
+const editSchema = z.strictObject({ ...findAndReplace, all: z.boolean().optional() });
 export type Edit = z.infer<typeof editSchema>;
 
 /** Each operation's own fields. */
@@ -54,7 +53,7 @@ export const OPERATION_FIELDS = {
   add: {
     title: titleSchema,
     body_md: markdownText.optional(),
-    parent_id: targetSchema.optional(),
+    parent_id: nodeNameSchema.optional(),
     ...place,
     split_headings: z.boolean().optional(),
     ref: z
@@ -65,10 +64,18 @@ export const OPERATION_FIELDS = {
   },
   rewrite: { ...existing, body_md: bodySchema, title: titleSchema.optional() },
   patch: { ...existing, edits: boundedList(editSchema, LIMITS.editsPerPatch) },
-  append: { ...existing, text: bodySchema },
+  append: {
+    ...existing,
+    node_id: nodeNameSchema,
+    text: bodySchema,
+    heading: lineOfText(500).optional(),
+  },
   rename: { ...existing, title: titleSchema },
-  move: { ...existing, parent_id: targetSchema, ...place },
+  move: { ...existing, parent_id: nodeNameSchema, ...place },
   delete: { ...existing, recursive: z.boolean().optional() },
+  replace: { ...findAndReplace, under_id: nodeNameSchema.optional() },
+  merge: { ...existing, into_id: targetSchema, drop_body: z.boolean().optional() },
+  split: existing,
   restore: { ...existing, version: versionSchema },
 };
 
@@ -80,6 +87,9 @@ const anyOperationSchema = z.discriminatedUnion("op", [
   z.strictObject({ op: z.literal("rename"), ...OPERATION_FIELDS.rename }),
   z.strictObject({ op: z.literal("move"), ...OPERATION_FIELDS.move }),
   z.strictObject({ op: z.literal("delete"), ...OPERATION_FIELDS.delete }),
+  z.strictObject({ op: z.literal("replace"), ...OPERATION_FIELDS.replace }),
+  z.strictObject({ op: z.literal("merge"), ...OPERATION_FIELDS.merge }),
+  z.strictObject({ op: z.literal("split"), ...OPERATION_FIELDS.split }),
   z.strictObject({ op: z.literal("restore"), ...OPERATION_FIELDS.restore }),
 ]);
 export type Operation = z.infer<typeof anyOperationSchema>;
@@ -103,8 +113,8 @@ export function checkOperation(operation: Operation, context: z.RefinementCtx): 
     }
     return;
   }
-  const needsVersion = operation.op !== "append" && !isRef(operation.node_id);
-  if (needsVersion && operation.expected_version === undefined) {
+  if (operation.op === "append" || operation.op === "replace") return;
+  if (!isRef(operation.node_id) && operation.expected_version === undefined) {
     refuse("expected_version", "is required: the version at which you last saw the node");
   }
 }
@@ -127,17 +137,34 @@ export const changeRequestSchema = z.strictObject({
 /** Over HTTP, one actor's changes with the same `run_key` make a run that no other change joins. */
 export const httpChangeRequestSchema = changeRequestSchema.extend({
   run_key: lineOfText(200).optional(),
+  /** Keeps links by title as the text that they are. */
+  verbatim: z.boolean().optional(),
 });
 export type ChangeRequest = z.infer<typeof httpChangeRequestSchema>;
 
+const replaceCountsSchema = z.object({
+  nodes: z.number(),
+  matches: z.number(),
+  /** Further matches, which stay as they are. */
+  in_link_targets: z.number(),
+});
+export type ReplaceCounts = z.infer<typeof replaceCountsSchema>;
+
+export const replacePreviewSchema = replaceCountsSchema.extend({
+  /** A few of the lines, as they would read. */
+  samples: z.array(nodeLabelSchema.extend({ line: z.string() })),
+});
+export type ReplacePreview = z.infer<typeof replacePreviewSchema>;
+
 const outcomeSchema = z.object({
+  /** For a merge the node that stays, and for a replace the top of the subtree. */
   id: z.string(),
   /** The node's version after the whole change. */
   version: z.number(),
   title: z.string(),
   /** False where the operation left the node as it was, and so made no version. */
   changed: z.boolean(),
-  /** How many nodes below it were added, deleted or restored with it. */
+  /** How many nodes below it were added, deleted or restored with it, or how many children a merge moved. */
   descendants: z.number().optional(),
   /** An older sibling of an added node that has the same title. */
   same_title_id: z.string().optional(),
@@ -145,6 +172,15 @@ const outcomeSchema = z.object({
   shortened_from_version: z.number().optional(),
   /** Link targets in the written text that are deleted, unknown or in another wiki. */
   missing_links: z.array(z.string()).optional(),
+  /** The links by title or bare id that it wrote. Those that match one node became node links. */
+  named_links: z
+    .array(z.object({ name: z.string(), matches: z.enum(["none", "one", "several"]) }))
+    .optional(),
+  /** Links from live nodes that lead nowhere after a delete. */
+  broken_links: z.number().optional(),
+  replaced: replaceCountsSchema.optional(),
+  /** The children that a split made. */
+  sections: z.array(nodeLabelSchema).optional(),
   /** The kinds of credential that the written text seems to hold. */
   credentials: z.array(z.string()).optional(),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { partOfSchema } from "./history";
 import { LIMITS } from "./limits";
 import { actorSchema, nextCursorSchema, nodeIdSchema, nodeLabelSchema, pathSchema } from "./nodes";
 import { boundedList, requestIdSchema } from "./operations";
@@ -11,6 +12,7 @@ const authorshipSchema = z.object({
   actor: actorSchema,
   note: z.string().nullable(),
   change_id: z.string(),
+  part_of: partOfSchema.nullable(),
   created_at: z.string(),
 });
 export type Authorship = z.infer<typeof authorshipSchema>;
@@ -47,6 +49,7 @@ const reviewPageSchema = nodeLabelSchema.extend({
   descendants: z.number(),
   /** Links from live pages to those that were deleted. */
   broken_links: z.number(),
+  merged_into: nodeLabelSchema.nullable(),
   /** Where it stood, and the fields of a `move` that puts it back. That is null if the parent is gone. */
   moved: authorshipSchema
     .extend({

@@ -10,7 +10,9 @@ import "./features/search/hits";
 import "./features/search/index-rows";
 import "./doors/site/pages/article-html";
 import "./features/tree/write/edit-node";
+import "./features/tree/write/link-by-name";
 import "./features/tree/write/measure-step";
+import "./features/tree/write/merge-node";
 import "./features/tree/write/new-nodes";
 
 export { answerCall as default } from "./support/workers/jobs";

@@ -6,6 +6,7 @@ import { z } from "zod";
 import { create } from "zustand";
 import { onStorageChange } from "@/device/other-tabs";
 import { readSecret, writeSecret } from "@/device/secret-store";
+import { withMergedAsGone } from "./merges";
 import { abandonSession, endAbandonedSessions } from "./abandoned-sessions";
 import { ReplyCache } from "./offline/reply-cache";
 import { useConnection } from "./online";
@@ -53,7 +54,9 @@ function accountOf({ server, token, user }: StoredSession): Account {
     user,
     token,
     cache: new ReplyCache(AsyncStorage, `${server} ${user.id}`),
-    client: createWikiClient({ server, token, onUnauthorized: () => void end(account, "expired") }),
+    client: withMergedAsGone(
+      createWikiClient({ server, token, onUnauthorized: () => void end(account, "expired") }),
+    ),
   };
   return account;
 }

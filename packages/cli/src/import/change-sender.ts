@@ -17,7 +17,15 @@ const TIMEOUT_MS = 120_000;
 export function createChangeSender(client: WikiClient, wikiId: string, note: string): ChangeSender {
   const run_key = randomUUID();
   return async function send(operations) {
-    const change = { wiki_id: wikiId, operations, note, run_key, request_id: randomUUID() };
+    // The import has led its links itself, by file names. What it left as text must stay so.
+    const change = {
+      wiki_id: wikiId,
+      operations,
+      note,
+      run_key,
+      verbatim: true,
+      request_id: randomUUID(),
+    };
     for (let attempt = 0; ; attempt += 1) {
       try {
         return (await client.call(endpoints.applyChange, change, { timeoutMs: TIMEOUT_MS })).nodes;

@@ -1,3 +1,4 @@
+import type { AddressLink } from "./address-links";
 import type { NodeLink } from "./node-links";
 import { markdownParser } from "./parser";
 
@@ -27,6 +28,11 @@ export function writeFileLink(link: NodeLink, source: string, title: string, pat
   const labelled = link.label === title ? LABELLED : "";
   const prefix = source.includes("\\|") ? LABELLED_WITH_ESCAPED_PIPES : labelled;
   return `[${escapeText(link.label.replaceAll("\\|", "|"))}](${prefix}${encodePath(path)})`;
+}
+
+/** What takes the place of a node's address. */
+export function writeFileAddress({ isBare }: AddressLink, title: string, path: string): string {
+  return isBare ? `[${escapeText(title)}](${encodePath(path)})` : encodePath(path);
 }
 
 /** What follows the id in the node link that a file link stands for, or null if we did not write it. */

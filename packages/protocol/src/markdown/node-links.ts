@@ -43,10 +43,10 @@ export function findNodeLinks(markdown: string): NodeLink[] {
 }
 
 /** The source with each of its links replaced by what `write` makes of it. */
-export function replaceNodeLinks(
+export function replaceLinksIn<Link extends Pick<NodeLink, "start" | "end">>(
   markdown: string,
-  links: readonly NodeLink[],
-  write: (link: NodeLink, source: string) => string,
+  links: readonly Link[],
+  write: (link: Link, source: string) => string,
 ): string {
   let written = "";
   let from = 0;

@@ -90,6 +90,22 @@ export function findFirstHeading(markdown: string): FirstHeading | null {
   };
 }
 
+export interface BodyHeading {
+  title: string;
+  level: number;
+  line: number;
+}
+
+/** The headings at which a body would be split. */
+export function headingsOf(markdown: string): BodyHeading[] {
+  const env: Env = {};
+  return findHeadings(blockParser.parse(markdown, env)).map(({ source, level, start }) => ({
+    title: readHeading(source, env).title,
+    level,
+    line: start,
+  }));
+}
+
 function joinBlocks(...blocks: string[]): string {
   return blocks.filter((block) => block !== "").join("\n\n");
 }

@@ -2,12 +2,13 @@ import { isUuid } from "../addresses";
 import type { Destination, Image, NodeLink, Surroundings } from "./model";
 
 const OUTSIDE = /^(?:https?|mailto|tel):/i;
+const NODE_PATH = /^\/(?:n|wikis\/[^/]+\/pages)\/([^/?#]+)\/?(?:\?[^#]*)?(?:#(.+)?)?$/;
 const EMBEDDED_IMAGE = /^data:image\//i;
 
 /** Where a link leads. Null for one that stays text: a relative link has nothing to be relative to. */
 export function destinationOf(href: string, origin: string): Destination | null {
   const path = href.startsWith(`${origin}/`) ? href.slice(origin.length) : href;
-  const [, id = "", anchor] = /^\/n\/([^/?#]+)[^#]*(?:#(.+))?/.exec(path) ?? [];
+  const [, id = "", anchor] = NODE_PATH.exec(path) ?? [];
   if (isUuid(id)) return { kind: "node", id: id.toLowerCase(), anchor };
   if (OUTSIDE.test(href)) return { kind: "outside", url: href };
   if (href.startsWith("/w/")) return { kind: "public-page", path: href };

@@ -1,4 +1,4 @@
-import type { VersionOp } from "@aiwiki/protocol/history";
+import type { PartOf, VersionOp } from "@aiwiki/protocol/history";
 import type { ActorKind } from "@aiwiki/protocol/nodes";
 import type { ReviewKind } from "@aiwiki/protocol/review";
 import type { Generated } from "kysely";
@@ -31,6 +31,8 @@ export interface ContentTables {
     deleted_at: Timestamp | null;
     /** The top of the subtree with which it was deleted. */
     deleted_with: string | null;
+    /** For a deleted node: the one to which its links and addresses lead. */
+    merged_into: string | null;
     lock: "node" | "subtree" | null;
   };
   /** A node as it stood before one step of a change. */
@@ -58,6 +60,9 @@ export interface ContentTables {
     /** For one that kept later edits instead: the versions whose steps it took back. */
     undoes: number[] | null;
     has_credential: boolean;
+    part_of: PartOf | null;
+    /** The node's `merged_into` after this step. */
+    merged_into: string | null;
     actor_kind: ActorKind;
     actor_id: string;
     created_at: Timestamp;

@@ -57,6 +57,15 @@ async function reviewing(wiki, book, node_id) {
   await owner.call(endpoints.erase, { text: "secret" });
 }
 
+async function tidying(wiki, book) {
+  const owner = workbenchOf(server, wiki, wiki.owner);
+  const twin = await owner.add("Twin", { body_md: `[[Book]] [it](/n/${book})\n\n# Egret` });
+  await owner.edit("split", twin);
+  for (const under_id of [undefined, "Twin"])
+    await owner.change([{ op: "replace", find: "Egret", replace: "Egrets", under_id }]);
+  await owner.edit("merge", twin, { into_id: book });
+}
+
 /** Takes a wiki through every kind of write and read. */
 async function workload() {
   const wiki = await createTestWiki(server, { visibility: "public" });
@@ -104,6 +113,7 @@ async function workload() {
   await call(endpoints.readVersion, { node_id, version: 1 });
   for (const under_id of [undefined, node_id, book])
     await call(endpoints.search, { q: "heron wadding", under_id });
+  await tidying(wiki, book);
   await reviewing(wiki, book, node_id);
   for (const id of [undefined, book]) {
     await call(endpoints.checkWiki, { under_id: id });

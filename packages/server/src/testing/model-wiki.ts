@@ -3,15 +3,23 @@ import type { StoredNode } from "./stored-tree";
 
 export type ModelNode = Pick<
   StoredNode,
-  "id" | "parent_id" | "title" | "body_md" | "version" | "deleted_with"
+  "id" | "parent_id" | "title" | "body_md" | "version" | "deleted_with" | "merged_into"
 >;
+
+type Slot = { after_id?: string | undefined; before_id?: string | undefined };
 
 export interface Snapshot extends ModelNode {
   /** Only for a move: the sibling that it followed, or null. */
   followed?: string | null;
 }
 
+const LIVE = { deleted_with: null, merged_into: null };
+
 export class Refused extends Error {}
+
+function newNode(id = "", title = "", body_md = ""): ModelNode {
+  return { id, parent_id: null, title, body_md, version: 1, ...LIVE };
+}
 
 /** The rules of a wiki, written as plainly as possible, to check the real one against. */
 export class ModelWiki {
@@ -21,14 +29,17 @@ export class ModelWiki {
   snapshots = new Map<string, Snapshot>();
 
   constructor(nodes: readonly ModelNode[]) {
-    this.nodes = nodes.map(({ id, parent_id, title, body_md, version, deleted_with }) => ({
-      id,
-      parent_id,
-      title,
-      body_md,
-      version,
-      deleted_with,
-    }));
+    this.nodes = nodes.map(
+      ({ id, parent_id, title, body_md, version, deleted_with, merged_into }) => ({
+        id,
+        parent_id,
+        title,
+        body_md,
+        version,
+        deleted_with,
+        merged_into,
+      }),
+    );
   }
 
   copy(nodes: readonly ModelNode[] = this.nodes): ModelWiki {
@@ -55,24 +66,20 @@ export class ModelWiki {
   }
 
   /** Throws `Refused` where the real wiki must refuse. Versions are taken to be current. */
-  apply(operation: Operation, newId: string): void {
+  apply(operation: Operation, newIds: readonly string[]): void {
     if (operation.op === "add") {
-      const node = {
-        id: newId,
-        parent_id: null,
-        title: operation.title,
-        body_md: operation.body_md ?? "",
-        version: 1,
-        deleted_with: null,
-      };
-      this.#place(node, this.#live(operation.parent_id), operation);
-      return;
+      const node = newNode(newIds[0], operation.title, operation.body_md ?? "");
+      return this.#place(node, this.#live(operation.parent_id), operation);
     }
+    if (operation.op === "replace") return this.#replace(operation);
     if (operation.op === "restore")
       return this.#restore(this.find(operation.node_id), operation.version);
     const node = this.#live(operation.node_id);
     if (operation.op === "move")
       return this.#move(node, this.#live(operation.parent_id), operation);
+    if (operation.op === "merge")
+      return this.#merge(node, this.#live(operation.into_id), operation.drop_body);
+    if (operation.op === "split") return this.#split(node, newIds);
     if (operation.op === "delete") {
       const doomed = this.liveSubtree(node);
       if (node.parent_id === null || (doomed.length > 1 && !operation.recursive))
@@ -119,11 +126,7 @@ export class ModelWiki {
     Object.assign(node, changes, { version: node.version + 1 });
   }
 
-  #place(
-    node: ModelNode,
-    parent: ModelNode,
-    { after_id, before_id }: { after_id?: string | undefined; before_id?: string | undefined },
-  ): void {
+  #place(node: ModelNode, parent: ModelNode, { after_id, before_id }: Slot): void {
     const siblingId = after_id ?? before_id;
     if (siblingId !== undefined && this.#live(siblingId).parent_id !== parent.id)
       throw new Refused();
@@ -157,10 +160,40 @@ export class ModelWiki {
     return undefined;
   }
 
-  #move(node: ModelNode, parent: ModelNode, slot: Extract<Operation, { op: "move" }>): void {
+  #move(node: ModelNode, parent: ModelNode, slot: Slot): void {
     if (this.subtree(node).includes(parent)) throw new Refused();
     const snapshot = this.#relocate(node, () => this.#place(node, parent, slot));
     if (snapshot) this.#step(node, {}, snapshot);
+  }
+
+  #replace({ under_id, find, replace }: Extract<Operation, { op: "replace" }>): void {
+    for (const node of this.liveSubtree(this.#live(under_id))) {
+      const [title, body_md] = [
+        node.title.replaceAll(find, replace),
+        node.body_md.replaceAll(find, replace),
+      ];
+      if (title !== node.title || body_md !== node.body_md) this.#step(node, { title, body_md });
+    }
+  }
+
+  #merge(node: ModelNode, survivor: ModelNode, dropsBody = false): void {
+    if (this.subtree(node).includes(survivor)) throw new Refused();
+    const isHeld = `\n${survivor.body_md}\n`.includes(`\n${node.body_md}\n`);
+    const bodies = [survivor.body_md, dropsBody || isHeld ? "" : node.body_md];
+    this.#step(survivor, { body_md: bodies.filter(Boolean).join("\n\n") });
+    for (const child of this.#children(node.id).filter(({ deleted_with }) => !deleted_with))
+      this.#move(child, survivor, {});
+    this.#step(node, { deleted_with: node.id, merged_into: survivor.id });
+  }
+
+  #split(node: ModelNode, newIds: readonly string[]): void {
+    const [opening = "", ...sections] = node.body_md.split(/^## /m);
+    if (sections.length === 0) throw new Refused();
+    this.#step(node, { body_md: opening.trimEnd() });
+    for (const [index, section] of sections.entries()) {
+      const [title, ...lines] = section.split("\n");
+      this.#insert(newNode(newIds[index], title, lines.join("\n").trim()), node, () => index);
+    }
   }
 
   #restore(node: ModelNode, version: number): void {
@@ -197,8 +230,8 @@ export class ModelWiki {
         );
     };
     const snapshot = this.#relocate(node, placing, followsDeleted);
-    this.#step(node, { title: old.title, body_md: old.body_md, deleted_with: null }, snapshot);
-    for (const each of below) this.#step(each, { deleted_with: null });
+    this.#step(node, { title: old.title, body_md: old.body_md, ...LIVE }, snapshot);
+    for (const each of below) this.#step(each, LIVE);
   }
 }
 

@@ -7,23 +7,32 @@ import Eraser from "lucide-react-native/icons/eraser";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import ListPlus from "lucide-react-native/icons/list-plus";
+import Merge from "lucide-react-native/icons/merge";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Split from "lucide-react-native/icons/split";
 import TextCursorInput from "lucide-react-native/icons/text-cursor-input";
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
 import User from "lucide-react-native/icons/user";
 import { exactTime } from "@/i18n/time";
 
-type Deed = VersionOp | "extend" | "erase" | "undo";
+type Deed = VersionOp | "extend" | "erase" | "undo" | "mergeAway" | "takeIn" | "split";
 
-/** What a step is called. An append, an erasure and an undo are all stored as plainer operations. */
+/** What a step is called. Appends, erasures, undos, merges and splits are stored as plainer operations. */
 export function deedOf(
-  { op, added_lines, removed_lines }: Pick<ChangedNode, "op" | "added_lines" | "removed_lines">,
+  {
+    op,
+    part_of,
+    added_lines,
+    removed_lines,
+  }: Pick<ChangedNode, "op" | "part_of" | "added_lines" | "removed_lines">,
   { is_undo, erased }: Pick<Version, "is_undo" | "erased">,
 ): Deed {
   if (erased !== null) return "erase";
   if (is_undo && op === "restore") return "undo";
+  if (part_of === "merge" && op !== "move") return op === "delete" ? "mergeAway" : "takeIn";
+  if (part_of === "split" && op === "rewrite") return "split";
   return op === "rewrite" && added_lines && removed_lines === 0 ? "extend" : op;
 }
 
@@ -35,6 +44,9 @@ export const DEED_ICONS: Record<Deed, LucideIcon> = {
   extend: ListPlus,
   erase: Eraser,
   undo: Undo,
+  mergeAway: Merge,
+  takeIn: Merge,
+  split: Split,
   create: FilePlus,
   rewrite: Pencil,
   rename: TextCursorInput,

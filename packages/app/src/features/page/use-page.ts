@@ -1,17 +1,19 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useMemo } from "react";
 import { afterPaint } from "@/components/ui/after-paint";
 import type { Paging } from "@/components/ui/more-button";
 import { useWiki } from "@/data/current-wiki";
 import { isGone } from "@/data/failure";
+import { survivorIn } from "@/data/merges";
 import { readOrRecall } from "@/data/offline/read-through";
 import { recallPage } from "@/data/offline/recall";
 import type { ReadableNode, ReadablePage } from "@/data/offline/stored-wiki";
 import { UNTIL_REVISED } from "@/data/queries";
 import { queryKeyOf } from "@/data/query-client";
 import { revealInTree } from "@/features/tree/tree-state";
+import { links } from "@/navigation/links";
 
 export interface PageRead {
   batches: ReadablePage[] | undefined;
@@ -39,6 +41,11 @@ export function usePage(nodeId: string): PageRead {
   // A reply is drawn in slices, between which the page still scrolls. One from memory is not.
   const batches = useDeferredValue(latest);
   const isFetching = read.isFetching || batches !== latest;
+  // An old failure may date from a merge that has been undone since.
+  const survivorId = focused && !read.isFetching ? survivorIn(error) : undefined;
+  useEffect(() => {
+    if (survivorId) router.replace(links.page(wiki.id, survivorId));
+  }, [survivorId, wiki.id]);
   useRevealInTree(focused ? batches?.[0]?.node : undefined);
   // The read's own object is new at each render, which would draw the whole page again.
   const query = useMemo(

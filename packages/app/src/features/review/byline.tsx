@@ -1,5 +1,6 @@
 import type { Authorship } from "@aiwiki/protocol/review";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Box } from "@/components/ui/bare";
 import { Icon } from "@/components/ui/icon";
@@ -10,6 +11,7 @@ import { size, space } from "@/styles/theme";
 
 /** Who did it, when and why, beside what can be done about it. */
 export function Byline({ of, children }: { of: Authorship; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation("review");
   const time = useRelativeTime(of.created_at);
   return (
     <Box style={styles.byline}>
@@ -20,7 +22,11 @@ export function Byline({ of, children }: { of: Authorship; children?: ReactNode 
             {of.note}
           </Text>
         )}
-        <Text kind="caption" tone="quiet">{`${of.actor.name} · ${time}`}</Text>
+        <Text kind="caption" tone="quiet">
+          {[of.actor.name, time, of.part_of && t(`partOf_${of.part_of}`)]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
       </Box>
       <Box style={styles.actions}>{children}</Box>
     </Box>

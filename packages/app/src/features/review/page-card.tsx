@@ -127,6 +127,7 @@ function Summary({ page }: Pick<Props, "page">): ReactNode {
     shortPathText(page.path.slice(1)),
   ];
   const extent = [
+    page.merged_into && t("feed:mergedInto", { title: page.merged_into.title }),
     descendants > 0 && t("feed:withPages", { count: descendants }),
     broken_links > 0 && t("brokenLinks", { count: broken_links }),
   ].filter(Boolean);

@@ -42,7 +42,7 @@ export function useReverting({ id: node_id, version }: ReviewPage): Action<Rever
           throw new CallError("version_conflict", "The page has changed there.", null);
         inDoubt.current = { operations: [operation], request_id: newRequestId() };
       }
-      return api().call(endpoints.applyChange, { wiki_id, ...inDoubt.current });
+      return api().call(endpoints.applyChange, { wiki_id, verbatim: true, ...inDoubt.current });
     },
     {
       onSuccess({ change_id, nodes }) {

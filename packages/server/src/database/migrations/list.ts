@@ -7,6 +7,7 @@ import * as access from "./0005-access";
 import * as runKeys from "./0006-run-keys";
 import * as wikiKeys from "./0007-wiki-keys";
 import * as review from "./0008-review";
+import * as merges from "./0009-merges";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0006-run-keys": runKeys,
   "0007-wiki-keys": wikiKeys,
   "0008-review": review,
+  "0009-merges": merges,
 };

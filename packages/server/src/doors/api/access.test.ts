@@ -72,6 +72,8 @@ const ROUTES = [
   [`GET ${W}/nodes/:node_id/versions`, READERS],
   [`GET ${W}/nodes/:node_id/versions/:version`, READERS],
   [`POST ${W}/link-titles`, READERS, (scene) => ({ ids: [scene.node_id] })],
+  [`POST ${W}/read-nodes`, READERS, (scene) => ({ node_ids: [scene.node_id] })],
+  [`POST ${W}/replace-preview`, WRITERS, () => ({ find: "secret", replace: "new" })],
   [`POST ${W}/changes`, WRITERS, change({ op: "rename", title: "Renamed" })],
   [`POST ${W}/changes`, OWNERS, change({ op: "restore", version: 1 })],
   [`GET ${W}/changes`, READERS],
@@ -129,6 +131,17 @@ const TOOL_ROWS = [
     (scene) => ({ node_id: scene.node_id, expected_version: 2, parent_id: scene.sibling_id }),
   ],
   ["delete_node", TOOL_WRITERS, on({ expected_version: 2 })],
+  ...[false, true].map((dry_run) => [
+    "replace_text",
+    TOOL_WRITERS,
+    (scene) => ({ find: "secret", replace: "new", under_id: scene.node_id, dry_run }),
+  ]),
+  [
+    "merge_node",
+    TOOL_WRITERS,
+    (scene) => ({ node_id: scene.node_id, expected_version: 2, into_id: scene.sibling_id }),
+  ],
+  ["split_node", TOOL_WRITERS, on({ expected_version: 2 })],
   ["apply_changes", TOOL_WRITERS, change({ op: "rename", title: "New" })],
 ];
 
@@ -166,7 +179,7 @@ async function sceneFor(actor) {
   const { change_id, nodes } = await wiki.change(
     { op: "add", title: "Secret", ref: "n" },
     { op: "add", title: "Sibling" },
-    { op: "append", node_id: "@n", text: "secret" },
+    { op: "append", node_id: "@n", text: "secret\n\n# Part" },
   );
   const home = actor === "other wiki's agent" ? await createTestWiki(server, {}, owner) : wiki;
   const connection = await home.createToken(actor === "read agent" ? "read" : "read_write");

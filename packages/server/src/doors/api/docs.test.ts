@@ -52,6 +52,9 @@ test("docs/api.md lists every operation with its fields", () => {
     title: "T",
     body_md: "",
     text: "",
+    find: "a",
+    replace: "",
+    into_id: "abcdef12",
     edits: [{ find: "a", replace: "" }],
   };
   const actual = Object.entries(OPERATION_FIELDS).map(([op, fields]) => {

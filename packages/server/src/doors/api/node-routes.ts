@@ -1,14 +1,17 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
 import { flagUnchecked } from "../../features/review/unchecked";
 import { searchWiki } from "../../features/search/search";
 import { readLinkTitles } from "../../features/links/link-targets";
 import { listBacklinks } from "../../features/tree/links";
 import { locateNode } from "../../features/tree/locate-node";
+import { readByName } from "../../features/tree/names";
 import { walkOutline } from "../../features/tree/outline";
 import { readPage } from "../../features/tree/page";
 import { readNode, resolveNodeId } from "../../features/tree/read-node";
 import { applyChange } from "../../features/tree/write/apply-change";
+import { previewReplace } from "../../features/tree/write/replace/preview";
 import { callerRoute, type Route, wikiRoute } from "./route";
 
 export const nodeRoutes: Route[] = [
@@ -16,6 +19,16 @@ export const nodeRoutes: Route[] = [
     wiki_id: await locateNode(db, caller, input.node_id),
   })),
   wikiRoute(endpoints.readNode, ({ db, access, input }) => readNode(db, access, input.node_id)),
+  wikiRoute(endpoints.readNodes, async ({ db, access, input }) => {
+    const nodes: WikiNode[] = [];
+    for (const given of input.node_ids)
+      nodes.push(
+        await readByName(db, access, { node_id: given }, ({ node_id }) =>
+          readNode(db, access, node_id),
+        ),
+      );
+    return { nodes };
+  }),
   wikiRoute(
     endpoints.readOutline,
     async ({ db, access, input: { node_id, depth, limit, cursor } }) => {
@@ -44,6 +57,7 @@ export const nodeRoutes: Route[] = [
   wikiRoute(endpoints.applyChange, ({ db, access, input: { wiki_id: _wikiId, ...change } }) =>
     applyChange(db, access, change),
   ),
+  wikiRoute(endpoints.previewReplace, ({ db, access, input }) => previewReplace(db, access, input)),
 
   wikiRoute(endpoints.search, async ({ db, access, input: { q, under_id, limit } }) =>
     searchWiki(db, access, {

@@ -5,6 +5,7 @@ import type { Request, Response } from "express";
 import type { z } from "zod";
 import { authenticate, type Caller, wikiNotFound } from "../../features/access/authenticate";
 import type { Access } from "../../features/access/permissions";
+import { readByName } from "../../features/tree/names";
 import type { Database } from "../../database/connect";
 import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http/context";
 import { admitWithBody, readJsonBody, readSmallJsonBody } from "../http/json-body";
@@ -112,5 +113,9 @@ export function wikiRoute<Input extends z.ZodObject, Output extends z.ZodType>(
     if (!access) throw wikiNotFound();
     return { access: { ...access, hungUp: hangUpSignal(response) } };
   }
-  return defineRoute(endpoint, admit, readJsonBody, handle);
+  return defineRoute(endpoint, admit, readJsonBody, (call) =>
+    endpoint.method === "GET"
+      ? readByName(call.db, call.access, call.input, (input) => handle({ ...call, input }))
+      : handle(call),
+  );
 }

@@ -102,13 +102,14 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
         .join(" ");
     expect(named("readOnlyHint")).toBe("read_outline read_node search read_history check_wiki");
     expect(named("destructiveHint")).toBe(
-      "rewrite_node patch_node rename_node move_node delete_node apply_changes",
+      "rewrite_node patch_node rename_node move_node delete_node replace_text merge_node split_node apply_changes",
     );
     expect(agent.client.getInstructions()).toContain('"Field Notes"');
   });
 
-  test("a node is named by its uuid, short id, link or any address", async () => {
+  test("a node is named by its title, uuid, short id, link or any address", async () => {
     const forms = [
+      "Wide",
       wide.toUpperCase(),
       wide.slice(0, 8),
       `[[node:${wide}|x]]`,
@@ -118,9 +119,6 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
     ];
     for (const node_id of forms)
       expect(await agent.call("read_node", { node_id })).toMatch(/^Wide \[/);
-    await expect(agent.call("read_node", { node_id: "Wide" })).rejects.toThrow(
-      /^400 invalid_input: node_id/,
-    );
     await expect(agent.call("read_node", { node_id: "01234567" })).rejects.toThrow(
       /^404 not_found/,
     );

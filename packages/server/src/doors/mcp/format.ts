@@ -23,6 +23,10 @@ export function mention(node: NodeLabel): string {
   return `${shortTitle(node.title)} [${shortId(node.id)}]`;
 }
 
+export function minuteOf(time: string): string {
+  return `${time.slice(0, 16)}Z`;
+}
+
 export function goOn(cursor: string): string {
   return `More: call again with cursor "${cursor}".`;
 }

@@ -1,9 +1,10 @@
-import { nodePath } from "@aiwiki/protocol/addresses";
+import { nodePath, shortId } from "@aiwiki/protocol/addresses";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { possibleTargets, readLinkTitles } from "../../features/links/link-targets";
+import { findLinksJob } from "../../features/links/stored-links";
 import type { Backlinks } from "../../features/tree/links";
 import type { ChildNode } from "../../features/tree/read-node";
-import { goOn, mention, nodeLine, pathLines, shortTitle } from "./format";
+import { goOn, mention, minuteOf, nodeLine, pathLines, shortTitle } from "./format";
 import { fitting } from "./reply-size";
 import type { ToolContext } from "./tool";
 
@@ -33,32 +34,54 @@ function childLines(node: WikiNode, children: readonly ChildNode[], room: number
   return ["Children:", ...shown, ...(hidden > 0 ? [`  and ${hidden} more: see read_outline`] : [])];
 }
 
+function listLine(name: string, items: readonly string[], room: number): string[] {
+  if (items.length === 0) return [];
+  const shown = fitting(items.slice(0, LINKS_SHOWN), room);
+  return [`${name}: ${shown.join(", ")}${shown.length < items.length ? ", and more" : ""}`];
+}
+
 /** A link is only an id, so the reply says what each leads to. */
-async function linkLines(
+export async function linkLines(
   { db, access }: ToolContext,
   body: string,
   room: number,
 ): Promise<string[]> {
   const targets = possibleTargets([body]);
-  const titles = await readLinkTitles(db, access, targets.slice(0, LINKS_SHOWN));
+  const titles = await readLinkTitles(db, access, targets);
   const mentions = Object.entries(titles).map(([id, title]) => mention({ id, title }));
-  if (mentions.length === 0) return [];
-  const shown = fitting(mentions, room);
-  const hasMore = shown.length < mentions.length || targets.length > LINKS_SHOWN;
-  return [`Links to: ${shown.join(", ")}${hasMore ? ", and more" : ""}`];
+  // Only a parse tells a broken link from an example in code.
+  const links = mentions.length < targets.length ? await findLinksJob(body) : [];
+  const missing = links
+    .map(({ target }) => target)
+    .filter((target) => !Object.hasOwn(titles, target));
+  return [
+    ...listLine("Links to", mentions, room * (2 / 3)),
+    ...listLine("Missing link targets", [...new Set(missing)], room / 3),
+  ];
+}
+
+export function changedLine({ updated_at, updated_by }: WikiNode): string {
+  return `Changed ${minuteOf(updated_at)} by ${updated_by.name}`;
+}
+
+export function mergedLines(askedId: string, node: WikiNode): string[] {
+  return node.id.startsWith(askedId) ? [] : [`[${shortId(askedId)}] was merged into this node.`];
 }
 
 /** All that `read_node` says of a node before its body. */
 export async function nodeHeader(
   context: ToolContext,
+  askedId: string,
   node: WikiNode,
   children: readonly ChildNode[],
 ): Promise<string> {
   const room = context.room * LIST_SHARE;
   return [
     nodeLine(node),
+    ...mergedLines(askedId, node),
     ...pathLines(node.path, room),
     `Address: ${context.origin}${nodePath(node.id)}`,
+    changedLine(node),
     ...childLines(node, children, room),
     ...(await linkLines(context, node.body_md, room)),
     ...backlinkLines({ backlinks: node.backlinks, next_cursor: node.backlinks_cursor }, room),

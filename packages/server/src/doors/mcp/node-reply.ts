@@ -5,7 +5,7 @@ import { invalidCursor } from "../../support/paging";
 import { listBacklinks } from "../../features/tree/links";
 import { walkOutline } from "../../features/tree/outline";
 import { readSections, takeBytes } from "../../features/tree/page";
-import { readNode, readNodeWithChildren } from "../../features/tree/read-node";
+import { readNode, readNodeWithChildren, resolveNodeId } from "../../features/tree/read-node";
 import { bodyPiece, goOn, nodeLine } from "./format";
 import { backlinkLines, LINKS_CURSOR, nodeHeader } from "./node-header";
 import { sizeOf } from "./reply-size";
@@ -113,13 +113,17 @@ async function continuedReply(
 }
 
 export async function nodeReply(context: ToolContext, request: NodeRequest): Promise<string> {
-  if (request.cursor !== undefined) return continuedReply(context, request, request.cursor);
   const { db, access } = context;
+  if (request.cursor !== undefined) {
+    const node_id = await resolveNodeId(db, access, request.node_id);
+    return continuedReply(context, { ...request, node_id }, request.cursor);
+  }
   const { node, children } = await readNodeWithChildren(
     db,
     access,
     request.node_id,
     request.depth === 0 ? CHILDREN_SHOWN : 0,
   );
-  return withBody(context, request, await nodeHeader(context, node, children), node, 0);
+  const header = await nodeHeader(context, request.node_id, node, children);
+  return withBody(context, { ...request, node_id: node.id }, header, node, 0);
 }

@@ -21,7 +21,7 @@ export const TOOLS = new Map<string, WikiTool>(
 
 function instructionsFor(access: Access): string {
   const { title, root_node_id: rootId } = access.wiki;
-  const intro = `This is the wiki ${JSON.stringify(title)}: a tree of markdown nodes that people read as pages. Its root is ${shortId(rootId)}. Use search or read_outline, then read only the nodes you need.`;
+  const intro = `This is the wiki ${JSON.stringify(title)}: a tree of markdown nodes that people read as pages. Its root is ${shortId(rootId)}. Use search or read_outline, then read only the nodes you need. Reads, parents and appends also take a unique title as the id.`;
   if (!isAllowed(access, "write")) return `${intro} This connection is read-only.`;
   return `${intro}
 Your edits go live at once, under your name. To keep the wiki well:
@@ -29,7 +29,8 @@ Your edits go live at once, under your name. To keep the wiki well:
 - Search before adding; extend the node that exists.
 - Keep one topic per node, under the parent where a reader would look.
 - Link related nodes with [[node:ID]]; links survive renames and moves.
-- Patch or append rather than rewrite, and say why in note.`;
+- Patch or append rather than rewrite, and say why in note.
+- To tidy, run check_wiki; mend with merge_node, split_node or replace_text rather than by rewriting.`;
 }
 
 /** A tool error reaches the model, which an HTTP status would not. */

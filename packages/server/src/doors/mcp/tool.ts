@@ -1,6 +1,7 @@
 import type { Tool } from "@modelcontextprotocol/server";
 import { z } from "zod";
 import type { Access } from "../../features/access/permissions";
+import { readByName } from "../../features/tree/names";
 import type { Database } from "../../database/connect";
 import { readInput } from "../../support/read-input";
 import { advertise } from "./advertise";
@@ -52,6 +53,10 @@ export function defineTool<Shape extends z.ZodRawShape>({
       annotations: { ...HINTS[effect], openWorldHint: false },
     },
     writes: effect !== "reads",
-    call: (context, given) => reply(context, readInput(schema, loosen(given ?? {}, schema))),
+    call(context, given) {
+      const request = readInput(schema, loosen(given ?? {}, schema));
+      if (effect !== "reads") return reply(context, request);
+      return readByName(context.db, context.access, request, (named) => reply(context, named));
+    },
   };
 }

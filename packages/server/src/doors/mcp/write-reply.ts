@@ -1,6 +1,6 @@
 import { shortId } from "@aiwiki/protocol/addresses";
-import type { Operation, Outcome } from "@aiwiki/protocol/operations";
-import { nodeLine } from "./format";
+import type { Operation, Outcome, ReplaceCounts } from "@aiwiki/protocol/operations";
+import { mention, nodeLine, shortTitle } from "./format";
 import { fitting, sizeOf } from "./reply-size";
 
 const DONE = {
@@ -11,35 +11,64 @@ const DONE = {
   rename: "renamed",
   move: "moved",
   delete: "deleted",
+  replace: "replaced",
+  merge: "took it in",
+  split: "split",
   restore: "restored",
 };
-const MISSING_LINKS_SHOWN = 10;
+const ITEMS_SHOWN = 10;
+const SECTIONS_SHOWN = 30;
+
+function listed(items: readonly string[], most = ITEMS_SHOWN): string {
+  return items.slice(0, most).join(", ") + (items.length > most ? ", …" : "");
+}
+
+export function countsText({ matches, nodes, in_link_targets }: ReplaceCounts): string {
+  const left = in_link_targets > 0 ? `; ${in_link_targets} more in link targets left alone` : "";
+  return `${matches} ${matches === 1 ? "match" : "matches"} in ${nodes} ${nodes === 1 ? "node" : "nodes"}${left}`;
+}
 
 /** What the caller may not have meant. */
 function remarksOn({
   same_title_id,
   shortened_from_version,
   missing_links = [],
+  named_links = [],
+  broken_links,
+  sections,
   credentials,
 }: Outcome): string {
-  const missing =
-    missing_links.slice(0, MISSING_LINKS_SHOWN).join(", ") +
-    (missing_links.length > MISSING_LINKS_SHOWN ? ", …" : "");
+  const missing = listed(missing_links);
+  const [linked, unknown, ambiguous] = ["one", "none", "several"].map((kind) =>
+    listed(
+      named_links
+        .filter(({ matches }) => matches === kind)
+        .map(({ name }) => `[[${shortTitle(name)}]]`),
+    ),
+  );
   return [
     credentials &&
       `Looks like a credential (${credentials.join(", ")}). History keeps it: tell the user to change it, and to use Erase text in the app`,
     same_title_id && `Same title as its sibling [${shortId(same_title_id)}]`,
     shortened_from_version && `Over half dropped; old text: v${shortened_from_version}`,
     missing && `Missing link targets: ${missing}`,
+    linked && `Saved as node links: ${linked}`,
+    unknown && `Left as text, naming no node: ${unknown}`,
+    ambiguous && `Left as text, naming several nodes: ${ambiguous}`,
+    broken_links &&
+      `Links broken: ${broken_links}; check_wiki lists them. To remove a duplicate and keep its links, use merge_node`,
+    sections && `New children: ${listed(sections.map(mention), SECTIONS_SHOWN)}`,
   ]
     .filter(Boolean)
     .join(". ");
 }
 
 function describeOutcome({ op }: Operation, outcome: Outcome): string {
+  const remarks = remarksOn(outcome);
+  if (outcome.replaced)
+    return [`Replaced ${countsText(outcome.replaced)}`, remarks].filter(Boolean).join(". ");
   if (!outcome.changed) return `${nodeLine(outcome)} unchanged`;
   const below = outcome.descendants ? ` with ${outcome.descendants} below` : "";
-  const remarks = remarksOn(outcome);
   return `${nodeLine(outcome)} ${DONE[op]}${below}${remarks && `. ${remarks}`}`;
 }
 

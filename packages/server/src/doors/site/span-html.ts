@@ -1,6 +1,6 @@
-import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
+import { nodeAtAddress, nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
-import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
+import { type LinkTitles, linkTitle, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
 import type { Destination, Image, Link, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
 import type { Labels } from "./labels";
 
@@ -26,9 +26,24 @@ function hrefOf(destination: Destination): string {
   }
 }
 
+/** The address of one of this wiki's nodes leads to its public page, and not to Sign in. */
+function publicHrefOf(destination: Destination, { wikiSlug, titles }: PageLinks): string | null {
+  const { id, anchor } =
+    destination.kind === "node"
+      ? destination
+      : {
+          id: destination.kind === "outside" ? nodeAtAddress(destination.url) : null,
+          anchor: undefined,
+        };
+  const title = id && linkTitle(id, titles);
+  return id && title
+    ? publicPagePath(wikiSlug, { id, title }) + (anchor ? `#${anchor}` : "")
+    : null;
+}
+
 function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
   const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
-  return `<a href="${escapeHtml(hrefOf(destination))}"${tooltip}>${spansHtml(spans, page)}</a>`;
+  return `<a href="${escapeHtml(publicHrefOf(destination, page) ?? hrefOf(destination))}"${tooltip}>${spansHtml(spans, page)}</a>`;
 }
 
 function nodeLinkHtml(link: NodeLink, { wikiSlug, titles, labels }: PageLinks): string {

@@ -4,7 +4,7 @@ import { createBreather } from "../../support/breather";
 import { type Database, rowsOf } from "../../database/connect";
 import type { ContentTables } from "../../database/content-tables";
 import { FIRST_UUID } from "../../database/node-fragments";
-import { type LinkingNode, linksIn, replaceLinks } from "../links/stored-links";
+import { type LinkingNode, replaceLinks, toLinkingNode } from "../links/stored-links";
 import { clearSearchIndex, indexNodes } from "../search/search-index";
 import { DERIVED_VERSION } from "./version";
 
@@ -21,7 +21,7 @@ async function rebuildWiki(trx: Database, wikiId: string): Promise<void> {
     const nodes = await readNodesAfter(trx, wikiId, after);
     const linking: LinkingNode[] = [];
     for (const { id, body_md } of nodes) {
-      linking.push({ id, links: await linksIn(body_md) });
+      linking.push(await toLinkingNode(id, body_md));
       await breathe();
     }
     await sql`with ${replaceLinks(wikiId, linking)} select`.execute(trx);

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
 import { FIRST_UUID, inWiki, nodeAt } from "../../database/node-fragments";
 import { type Access, permittedWikiId } from "../access/permissions";
-import { linksIn, replaceLinks } from "../links/stored-links";
+import { replaceLinks, toLinkingNode } from "../links/stored-links";
 import { restartReviews } from "../review/marks";
 import { dropUnusedWords } from "../search/vocabulary";
 import { type LockedWiki, queueOf } from "../transactions/wiki-lock";
@@ -36,11 +36,13 @@ async function saveNodes(
     where ${inWiki(wikiId)} and nodes.ctid = given.place returning nodes.id, version`,
   );
   for (const { id, is_deleted, ...text } of nodes) {
-    const links = await linksIn(text.body_md);
     // A step that returns a node to the version that it is at is in no undo's way.
     const revertsTo = saved.find((node) => node.id === id)?.version;
-    if (is_deleted) await sql`with ${replaceLinks(wikiId, [{ id, links }])} select`.execute(db);
-    else await log.add({ id, op: "rewrite", text, bodyBefore: text.body_md, links, revertsTo });
+    if (is_deleted)
+      await sql`with ${replaceLinks(wikiId, [await toLinkingNode(id, text.body_md)])} select`.execute(
+        db,
+      );
+    else await log.add({ id, op: "rewrite", text, bodyBefore: text.body_md, revertsTo });
   }
 }
 

@@ -1,9 +1,11 @@
 import { setImmediate } from "node:timers/promises";
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { wikiNotFound } from "../access/authenticate";
 import { createBreather } from "../../support/breather";
 import { type Database, rowsOf } from "../../database/connect";
+import { survivorOf } from "../../database/merge-fragments";
 import { readTexts } from "../tree/versions/read-texts";
 import { fileContent } from "./file-content";
 import { type NodeRow, type PlacedNode, placeNodes } from "./file-tree";
@@ -21,16 +23,20 @@ const FILES_PER_BATCH = 200;
  */
 export async function* exportFiles(db: Database, reader: Reader): AsyncGenerator<ExportedFile[]> {
   const wikiId = permittedWikiId(reader, "export");
-  const nodes = await placeNodes(
-    await rowsOf(
-      db,
-      sql<NodeRow>`select id, parent_id, title, version from nodes
-        where wiki_id = ${wikiId} and deleted_at is null order by position`,
-    ),
+  const rows = await rowsOf(
+    db,
+    sql<NodeRow & { deleted: boolean; survivor: NodeLabel | null }>`
+    select id, parent_id, title, version, deleted_at is not null as deleted, ${survivorOf(wikiId, "n.merged_into")} as survivor
+    from nodes n where wiki_id = ${wikiId} and (deleted_at is null or merged_into is not null) order by position`,
   );
+  const nodes = await placeNodes(rows.filter(({ deleted }) => !deleted));
   // Only a wiki that has been deleted lacks a root, or a version that it had.
   if (nodes.size === 0) throw wikiNotFound();
   const inOrder = [...nodes.values()];
+  for (const { id, survivor } of rows) {
+    const target = survivor && nodes.get(survivor.id);
+    if (target) nodes.set(id, target);
+  }
   const breathe = createBreather();
   const batchAt = (start: number): PlacedNode[] => inOrder.slice(start, start + FILES_PER_BATCH);
   let reading = readTexts(db, wikiId, batchAt(0));

@@ -1,6 +1,10 @@
 import { posix } from "node:path";
-import { EXCLAMATION_MARK, writeFileLink } from "@aiwiki/protocol/markdown/file-links";
-import { findLinksJob } from "../links/stored-links";
+import {
+  EXCLAMATION_MARK,
+  writeFileAddress,
+  writeFileLink,
+} from "@aiwiki/protocol/markdown/file-links";
+import { findAddressesJob, findLinksJob } from "../links/stored-links";
 import type { PlacedNode } from "./file-tree";
 
 /** A JSON string is a YAML one, but for the few characters that YAML does not allow as they are. */
@@ -19,7 +23,8 @@ async function withFileLinks(
 ): Promise<string> {
   let written = "";
   let offset = 0;
-  for (const link of await findLinksJob(body)) {
+  const links = [...(await findLinksJob(body)), ...(await findAddressesJob(body))];
+  for (const link of links.sort((a, b) => a.start - b.start)) {
     const target = nodes.get(link.target);
     if (!target) continue;
     const path = posix.relative(posix.dirname(`/${from.path}`), `/${target.path}.md`);
@@ -28,7 +33,10 @@ async function withFileLinks(
       while (text[at - backslashes - 1] === "\\") backslashes += 1;
       return backslashes % 2 === 0 ? EXCLAMATION_MARK : mark;
     });
-    written += writeFileLink(link, body.slice(link.start, link.end), target.title, path);
+    written +=
+      "isBare" in link
+        ? writeFileAddress(link, target.title, path)
+        : writeFileLink(link, body.slice(link.start, link.end), target.title, path);
     offset = link.end;
   }
   return written + body.slice(offset);

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
 import { cutPage, invalidCursor, numberCursor } from "../../support/paging";
+import { survivorOf } from "../../database/merge-fragments";
 import { namedActor, pathTo } from "../../database/node-fragments";
 
 const DELETED_PER_PAGE = 50;
@@ -35,7 +36,7 @@ export async function listDeleted(
         where wiki_id = ${wikiId} and node_id = n.id and version = n.version - 1) as title,
       (select count(*) - 1 from nodes where wiki_id = ${wikiId} and deleted_with = n.id) as descendants,
       (select deleted_with is not null from nodes where wiki_id = ${wikiId} and id = n.parent_id) as parent_deleted,
-      ${pathTo(wikiId, "n.parent_id")} as path
+      ${pathTo(wikiId, "n.parent_id")} as path, ${survivorOf(wikiId, "n.merged_into")} as merged_into
     from nodes n
     where n.wiki_id = ${wikiId} and n.deleted_with = n.id and (n.deleted_at, n.id) < (${time}, ${id})
     order by n.deleted_at desc, n.id desc limit ${sql.lit(DELETED_PER_PAGE + 1)}`,

@@ -28,7 +28,7 @@ export interface FeedQuery {
 /** Steps of the change `changes c`, which are numbered from 0 without gaps. */
 function stepsOfChange(wikiId: string, from: number, limit: number): RawBuilder<unknown> {
   return sql`(select coalesce(json_agg(shown), '[]') from (
-    select v.node_id, n.title, n.deleted_at is not null as deleted, v.version, v.op,
+    select v.node_id, n.title, n.deleted_at is not null as deleted, v.version, v.op, v.part_of,
       v.added_lines, v.removed_lines, ${laterUndos(wikiId)}
     from node_versions v, ${nodeAt(wikiId, "v.node_id")} n
     where v.wiki_id = ${wikiId} and v.revision = c.revision and v.step >= ${from}::bigint

@@ -24,7 +24,7 @@ const VERSIONS_PER_PAGE = 50;
 /** Of the step `v` and its change `c`. */
 function versionColumns(wikiId: string): RawBuilder<unknown> {
   return sql`v.version, v.op, ${namedActor("v.actor_kind", "v.actor_id")} as actor, c.note, c.id as change_id, v.created_at,
-    c.is_undo, c.erased, v.added_lines, v.removed_lines, ${laterUndos(wikiId)}`;
+    c.is_undo, c.erased, v.part_of, v.added_lines, v.removed_lines, ${laterUndos(wikiId)}`;
 }
 
 export interface VersionQuery {

@@ -1,14 +1,17 @@
 import { isUuid } from "@aiwiki/protocol/addresses";
+import { findAddressLinks, mayHoldAddresses } from "@aiwiki/protocol/markdown/address-links";
 import { mayHoldNodeLinks } from "@aiwiki/protocol/markdown/node-link-rules";
 import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
 import { type RawBuilder, sql } from "kysely";
-import { inWiki } from "../../database/node-fragments";
+import { inWiki, nodeAt } from "../../database/node-fragments";
 import { defineJob } from "../../support/workers/jobs";
 
 export interface LinkingNode {
   id: string;
   /** The uuids that its body links to. */
   links: readonly string[];
+  /** Those that it links to by their address. Only this wiki's count. */
+  addressed: readonly string[];
 }
 
 /** The targets that the links table keeps. */
@@ -20,16 +23,32 @@ export const findLinksJob = defineJob("find links", findNodeLinks, (body) =>
   mayHoldNodeLinks(body) ? body.length : 0,
 );
 
-export async function linksIn(body: string): Promise<string[]> {
-  return storedTargets((await findLinksJob(body)).map(({ target }) => target));
+export const findAddressesJob = defineJob("find addresses", findAddressLinks, (body) =>
+  mayHoldAddresses(body) ? body.length : 0,
+);
+
+export async function addressedIn(body: string): Promise<string[]> {
+  return storedTargets((await findAddressesJob(body)).map(({ target }) => target));
+}
+
+/** `known` are its node links, if the body has been parsed already. */
+export async function toLinkingNode(
+  id: string,
+  body: string,
+  known?: string[],
+): Promise<LinkingNode> {
+  const links = known ?? storedTargets((await findLinksJob(body)).map(({ target }) => target));
+  return { id, links, addressed: await addressedIn(body) };
 }
 
 /** Parts of a `with` that make these the nodes' only links, and leave alone those that stay. */
 export function replaceLinks(wikiId: string, nodes: readonly LinkingNode[]): RawBuilder<unknown> {
-  const sources = nodes.flatMap(({ id, links }) => links.map(() => id));
-  const targets = nodes.flatMap(({ links }) => links);
+  const pairs = (kind: "links" | "addressed"): RawBuilder<unknown> => sql`
+    select * from unnest(${nodes.flatMap((node) => node[kind].map(() => node.id))}::uuid[],
+      ${nodes.flatMap((node) => node[kind])}::uuid[]) as pair (source_id, target_id)`;
   return sql`
-    link as (select * from unnest(${sources}::uuid[], ${targets}::uuid[]) as pair (source_id, target_id)),
+    link as (${pairs("links")} union all
+      ${pairs("addressed")} where exists (select from ${nodeAt(wikiId, "pair.target_id")} target)),
     unlinked as (
       delete from links where ${inWiki(wikiId)} and ctid = any(array(
         select old.ctid from unnest(${nodes.map(({ id }) => id)}::uuid[]) as source (id), lateral (

@@ -4,7 +4,7 @@ import type { Database } from "../../database/connect";
 import { lockedNodes } from "../../database/node-fragments";
 import type { Access } from "../access/permissions";
 import { withLockedWiki } from "../transactions/wiki-lock";
-import { resolveNodeId } from "../tree/read-node";
+import { WorkingTree } from "../tree/write/working-tree";
 
 /** A lock is no edit, so it makes no version. The write path's `requireUnlocked` enforces it. */
 export function lockNode(
@@ -13,12 +13,14 @@ export function lockNode(
   nodeId: string,
   lock: Lock,
 ): Promise<{ lock: Lock; revision: number }> {
-  return withLockedWiki(db, access, "lock", async ({ db: trx, wikiId, revision }) => {
+  return withLockedWiki(db, access, "lock", async (wiki) => {
+    const { db: trx, wikiId, revision } = wiki;
+    const { id } = await new WorkingTree(wiki).node(nodeId);
     await trx
       .updateTable("nodes")
       .set({ lock: lock === "none" ? null : lock })
       .where("wiki_id", "=", wikiId)
-      .where("id", "=", await resolveNodeId(trx, access, nodeId))
+      .where("id", "=", id)
       .execute();
     await sql`update wikis set has_locks = exists (select from ${lockedNodes(wikiId)} held) where id = ${wikiId}`.execute(
       trx,

@@ -2,7 +2,7 @@ import { hunkLines, hunkText, surroundingsOf } from "@aiwiki/protocol/diff/hunks
 import { linesOf } from "@aiwiki/protocol/diff/lines";
 import type { Authorship, Hunk, ReviewKind } from "@aiwiki/protocol/review";
 import type { NodeText } from "../tree/versions/read-texts";
-import { closesComment } from "../tree/write/text-edits";
+import { closesComment } from "../tree/write/append-text";
 import { isAddition } from "./hiding";
 import { knownText } from "./ledger";
 import type { Trail } from "./trail";

@@ -2,6 +2,7 @@ import { isUuid } from "@aiwiki/protocol/addresses";
 import type { ReviewPage } from "@aiwiki/protocol/review";
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
+import { backlinkCount, survivorOf } from "../../database/merge-fragments";
 import { childrenOf, FIRST_UUID, nodeAt, nodeWithId, pathTo } from "../../database/node-fragments";
 import { invalidCursor } from "../../support/paging";
 import { isAmong, type Member, ofMember, pageAt } from "./fragments";
@@ -17,7 +18,10 @@ export interface ReviewQuery {
 
 type Extent = Pick<ReviewPage, "descendants" | "broken_links">;
 
-export interface ListedPage extends Pick<ReviewPage, "id" | "title" | "path" | "version" | "kind"> {
+export interface ListedPage extends Pick<
+  ReviewPage,
+  "id" | "title" | "path" | "version" | "kind" | "merged_into"
+> {
   trail: string;
   extent: Extent | null;
   cursor: string;
@@ -43,10 +47,8 @@ function measureExtents(
   ids: string[],
 ): Promise<{ id: string; extent: Extent }[]> {
   const { db, wikiId } = reviewer;
-  const linksTo = sql`(select count(*) from (
-      select source_node_id from links where wiki_id = ${wikiId} and target_node_id = folded.id
-      order by target_node_id, source_node_id offset 0) link, ${nodeAt(wikiId, "link.source_node_id")} source
-    where source.deleted_at is null and folded.kind = 'deleted')`;
+  const isLost = sql`(select ${survivorOf(wikiId, "gone.merged_into")} is null from ${nodeAt(wikiId, "folded.id")} gone)`;
+  const linksTo = sql`case when folded.kind = 'deleted' and ${isLost} then ${backlinkCount(wikiId, "folded.id")} else 0 end`;
   return rowsOf(
     db,
     sql<{ id: string; extent: Extent }>`
@@ -77,7 +79,7 @@ export async function readListed(
     db,
     sql<ListedPage & { of: number }>`
     select n.id, n.title, ${pathTo(wikiId, "n.parent_id")} as path, page.version, page.kind, page.trail, page.extent,
-      concat_ws('_', page.rank, page.since, n.id) as cursor, page.of
+      ${survivorOf(wikiId, "n.merged_into")} as merged_into, concat_ws('_', page.rank, page.since, n.id) as cursor, page.of
     from (select * from (
       select *, count(*) over () as of,
         sum(weight) over (order by rank, since, node_id) - weight as weight_before

@@ -26,9 +26,9 @@ async function readAuthors(
     db,
     sql<Authorship & { key: string }>`
     select asked.id || ' ' || asked.version as key, ${namedActor("c.actor_kind", "c.actor_id")} as actor,
-      c.note, c.id as change_id, c.created_at
+      c.note, c.id as change_id, c.created_at, v.part_of
     from (select distinct * from json_to_recordset(${JSON.stringify(steps)}) as given (id uuid, version int)) asked, lateral (
-      select revision from node_versions where wiki_id = ${wikiId} and node_id = asked.id and version = asked.version offset 0) v,
+      select revision, part_of from node_versions where wiki_id = ${wikiId} and node_id = asked.id and version = asked.version offset 0) v,
     ${changeAt(wikiId, "v.revision")} c`,
   );
   const authors = new Map(rows.map(({ key, ...author }) => [key, author]));
@@ -106,7 +106,17 @@ async function describePages(
   const oldPlaces = places.length > 0 ? await readOldPlaces(db, wikiId, places) : [];
 
   const pages: ReviewPage[] = [];
-  for (const { id, title, path, version, kind, extent, trail, hunks: bare } of drafts) {
+  for (const {
+    id,
+    title,
+    path,
+    version,
+    kind,
+    merged_into,
+    extent,
+    trail,
+    hunks: bare,
+  } of drafts) {
     const hunks = bare.map(({ origin, by, ...hunk }) => ({
       ...hunk,
       ...authorOf(id, by),
@@ -125,6 +135,7 @@ async function describePages(
       hunks,
       descendants: extent?.descendants ?? 0,
       broken_links: extent?.broken_links ?? 0,
+      merged_into,
       moved:
         old && trail.place
           ? { from: old.from, back: old.back, ...authorOf(id, trail.place.by) }

@@ -1,11 +1,6 @@
 import { type RawBuilder, sql } from "kysely";
-import {
-  childCount,
-  idRange,
-  isInLockedSubtree,
-  nodeAt,
-  nodeWithId,
-} from "../../database/node-fragments";
+import { nodeToRead } from "../../database/merge-fragments";
+import { childCount, idRange, isInLockedSubtree, nodeAt } from "../../database/node-fragments";
 
 // A node's `place` is the array of positions that leads to it from the top. Places sort in
 // reading order, so one comparison says whether a node comes after the cursor.
@@ -28,7 +23,7 @@ const BEFORE_ALL = sql.lit(Number.MIN_SAFE_INTEGER);
 /** The node itself, even if it is deleted, so that the refusal can name it. */
 function top(wikiId: string, nodeId: string): Part {
   return sql`top as (select ${COLUMNS}, deleted_at is not null as deleted,
-    ${isInLockedSubtree(wikiId, "n.parent_id")} as is_guarded from ${nodeWithId(wikiId, nodeId)} n)`;
+    ${isInLockedSubtree(wikiId, "n.parent_id")} as is_guarded from ${nodeToRead(wikiId, nodeId)} n)`;
 }
 
 /**

@@ -2,13 +2,8 @@ import type { NodeLabel, OutlineNode, WikiNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
-import {
-  childCount,
-  isInLockedSubtree,
-  namedActor,
-  nodeWithId,
-  pathTo,
-} from "../../database/node-fragments";
+import { nodeToRead } from "../../database/merge-fragments";
+import { childCount, isInLockedSubtree, namedActor, pathTo } from "../../database/node-fragments";
 import { backlinksOf, cutBacklinks } from "./links";
 import { requireLive } from "./refusals";
 
@@ -36,7 +31,7 @@ export async function readNodeWithChildren(
           c.lock is not null or n.lock is not distinct from 'subtree' or is_guarded as locked
         from nodes c
         where c.wiki_id = ${wikiId} and c.parent_id = n.id and c.deleted_at is null order by c.position limit ${childLimit}) child) as children
-    from ${nodeWithId(wikiId, nodeId)} n, lateral (select ${isInLockedSubtree(wikiId, "n.parent_id")} as is_guarded offset 0) guard`,
+    from ${nodeToRead(wikiId, nodeId)} n, lateral (select ${isInLockedSubtree(wikiId, "n.parent_id")} as is_guarded offset 0) guard`,
   );
   const { deleted: _deleted, children, ...node } = requireLive(row, nodeId);
   const { backlinks, next_cursor } = cutBacklinks(node.backlinks);
@@ -47,13 +42,13 @@ export async function readNode(db: Database, reader: Reader, nodeId: string): Pr
   return (await readNodeWithChildren(db, reader, nodeId, 0)).node;
 }
 
-/** The uuid of the live node that has this uuid or short id. */
+/** The uuid of the live node to which this uuid or short id leads. */
 export async function resolveNodeId(db: Database, reader: Reader, nodeId: string): Promise<string> {
   const wikiId = permittedWikiId(reader, "read");
   const [row] = await rowsOf(
     db,
     sql<NodeLabel & { deleted: boolean }>`
-    select id, title, deleted_at is not null as deleted from ${nodeWithId(wikiId, nodeId)} n`,
+    select id, title, deleted_at is not null as deleted from ${nodeToRead(wikiId, nodeId)} n`,
   );
   return requireLive(row, nodeId).id;
 }

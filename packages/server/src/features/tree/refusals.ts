@@ -1,7 +1,7 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
-import { shortId } from "@aiwiki/protocol/addresses";
+import { readNodeId, shortId } from "@aiwiki/protocol/addresses";
 
 export function nameOf(node: NodeLabel): string {
   return `"${node.title}" [${shortId(node.id)}]`;
@@ -10,18 +10,24 @@ export function nameOf(node: NodeLabel): string {
 export function nodeNotFound(given: string): WikiError {
   return new WikiError(
     "not_found",
-    `This wiki has no node ${given}. Find the id in the outline or by search.`,
+    `This wiki has no node ${readNodeId(given) ?? `titled "${given}"`}. Find the id in the outline or by search.`,
     { node_id: given },
   );
 }
 
 /** The node that a query found, which must exist and be live. */
-export function requireLive<Node extends NodeLabel & { deleted: boolean }>(
-  node: Node | undefined,
-  given: string,
-): Node {
+export function requireLive<
+  Node extends NodeLabel & { deleted: boolean; survivor?: NodeLabel | null },
+>(node: Node | undefined, given: string): Node {
   if (!node) throw nodeNotFound(given);
   if (!node.deleted) return node;
+  if (node.survivor) {
+    throw new WikiError(
+      "node_deleted",
+      `${nameOf(node)} was merged into ${nameOf(node.survivor)}. Read that node, and write there.`,
+      { node_id: node.id, merged_into: node.survivor.id },
+    );
+  }
   throw new WikiError(
     "node_deleted",
     `${nameOf(node)} was deleted. Its history keeps its text, and the wiki's owner can restore it.`,

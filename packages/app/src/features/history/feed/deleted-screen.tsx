@@ -65,6 +65,11 @@ function DeletedRow({ node, onRestore }: { node: DeletedNode; onRestore: () => v
           <Text kind="small" tone="quiet">
             {`${t("deletedBy", { name: node.deleted_by.name })} · ${time}`}
           </Text>
+          {node.merged_into && (
+            <Text kind="small" tone="quiet">
+              {t("mergedInto", { title: node.merged_into.title })}
+            </Text>
+          )}
           {node.parent_deleted && (
             <Text kind="small" tone="quiet">
               {t("parentDeleted")}

@@ -5,9 +5,40 @@ import { tooDeep } from "../refusals";
 import type { Effect } from "./effect";
 import { toStoredBody } from "./body";
 import type { WorkingTree, WorkingNode } from "./working-tree";
+import { linkByName } from "./link-by-name";
 import type { NewNode } from "./new-nodes";
 import { readSlot } from "./placement";
-import { freePosition } from "./positions";
+import { freePosition, type Slot } from "./positions";
+import type { Step } from "./step";
+
+/** Gives the new node, and the targets of its links. */
+export async function createNode(
+  tree: WorkingTree,
+  { id, title, body }: NewNode,
+  parent: WorkingNode,
+  slot: Slot,
+  details: Pick<Step, "checksTitle" | "partOf">,
+): Promise<{ node: WorkingNode; targets: string[] }> {
+  const ancestor_ids = [parent.id, ...parent.ancestor_ids];
+  if (ancestor_ids.length > LIMITS.treeDepth) throw tooDeep();
+  const place = { parent_id: parent.id, position: await freePosition(tree, parent, slot) };
+  const { body_md, links, targets } = await toStoredBody(tree, body);
+  const text = { title, body_md };
+  const node = await tree.create(
+    {
+      id,
+      ...place,
+      ...text,
+      version: 1,
+      deleted: false,
+      survivor: null,
+      ancestor_ids,
+      last_position: 0,
+    },
+    { id, op: "create", text, links, place: { ...place, followed: null }, ...details },
+  );
+  return { node, targets };
+}
 
 /** Adds a node, or the nodes of a split document, of which the first is the top. */
 export async function addNodes(
@@ -21,40 +52,20 @@ export async function addNodes(
     operation.parent_id ??
     (siblingId && (await tree.node(siblingId)).parent_id) ??
     tree.wiki.rootId;
-  const topParent = await tree.node(parentId);
+  const topParent = await tree.nodeNamed(parentId);
   const topSlot = await readSlot(tree, topParent, operation);
   const breathe = createBreather();
   const added: WorkingNode[] = [];
   const allTargets: string[] = [];
 
-  for (const { id, title, body, parent: parentIndex } of newNodes) {
-    const parent = (parentIndex === null ? undefined : added[parentIndex]) ?? topParent;
-    const ancestor_ids = [parent.id, ...parent.ancestor_ids];
-    if (ancestor_ids.length > LIMITS.treeDepth) throw tooDeep();
+  for (const section of newNodes) {
+    const parent = (section.parent === null ? undefined : added[section.parent]) ?? topParent;
     const isTop = parent === topParent;
-    const position = await freePosition(tree, parent, isTop ? topSlot : "last");
-    const { body_md, links, targets } = await toStoredBody(tree, body);
-    const node = {
-      id,
-      parent_id: parent.id,
-      position,
-      title,
-      body_md,
-      version: 1,
-      deleted: false,
-      ancestor_ids,
-      last_position: 0,
-    };
-    const place = { parent_id: parent.id, position, followed: null };
-    const created = await tree.create(node, {
-      id,
-      op: "create",
-      text: { title, body_md },
-      links,
-      place,
+    const linked = { ...section, body: await linkByName(tree, "", section.body) };
+    const { node, targets } = await createNode(tree, linked, parent, isTop ? topSlot : "last", {
       checksTitle: isTop,
     });
-    added.push(created);
+    added.push(node);
     allTargets.push(...targets);
     await breathe();
   }

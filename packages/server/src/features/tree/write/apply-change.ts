@@ -3,7 +3,6 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import {
   type ChangeRequest,
   type ChangeResult,
-  isRef,
   type Operation,
   type Outcome,
 } from "@aiwiki/protocol/operations";
@@ -13,17 +12,20 @@ import type { Database } from "../../../database/connect";
 import { possibleTargets } from "../../links/link-targets";
 import { nameOf } from "../refusals";
 import { addNodes } from "./add-node";
-import { deleteNode } from "./delete-node";
+import { countBrokenLinks, deleteNode } from "./delete-node";
 import { WorkingTree, type WorkingNode } from "./working-tree";
 import { appendToNode, patchNode, rewriteNode, setText } from "./edit-node";
 import type { Effect } from "./effect";
+import { mergeNode } from "./merge-node";
 import { moveNode } from "./move-node";
 import { type NewNode, planNewNodes, settleIds } from "./new-nodes";
+import { replaceText } from "./replace/replace-text";
 import { restoreNode } from "./restore-node";
+import { splitNode } from "./split-node";
 import type { LockedWiki } from "../../transactions/wiki-lock";
 import { writeOnce } from "./write-once";
 
-type NodeOperation = Exclude<Operation, { op: "add" }>;
+type NodeOperation = Exclude<Operation, { op: "add" | "replace" }>;
 
 interface Applied extends Effect {
   node: WorkingNode;
@@ -31,9 +33,15 @@ interface Applied extends Effect {
   startVersion: number;
 }
 
+function asApplied(tree: WorkingTree, effect: Effect & { node: WorkingNode }): Applied {
+  return { ...effect, startVersion: effect.node.version - tree.log.stepsOf(effect.node.id) };
+}
+
 function namedIds(operation: Operation, rootId: string): string[] {
+  if (operation.op === "replace") return [operation.under_id ?? rootId];
   const ids = [operation.op === "add" ? (operation.parent_id ?? rootId) : operation.node_id];
   if (operation.op === "move") ids.push(operation.parent_id);
+  if (operation.op === "merge") ids.push(operation.into_id);
   const siblingId =
     "after_id" in operation || "before_id" in operation
       ? (operation.after_id ?? operation.before_id)
@@ -90,6 +98,10 @@ function runOn(tree: WorkingTree, node: WorkingNode, operation: NodeOperation): 
       return moveNode(tree, node, operation);
     case "delete":
       return deleteNode(tree, node, operation);
+    case "merge":
+      return mergeNode(tree, node, operation);
+    case "split":
+      return splitNode(tree, node);
     case "restore":
       return restoreNode(tree, node, operation);
   }
@@ -109,15 +121,24 @@ function versionConflict(node: WorkingNode, startVersion: number, expected: numb
 // The refusals that a caller mends by looking at the text as it now stands.
 const SHOWS_CURRENT_TEXT = ["version_conflict", "patch_not_found", "patch_ambiguous"];
 
+/** Only an append takes a title: it could pass to another node between a read and a write. */
+function subjectOf(tree: WorkingTree, { op, node_id }: NodeOperation): Promise<WorkingNode> {
+  if (op === "restore") return tree.anyNode(node_id);
+  return op === "append" ? tree.nodeNamed(node_id) : tree.node(node_id);
+}
+
 async function applyToNode(tree: WorkingTree, operation: NodeOperation): Promise<Applied> {
   const { node_id: given, expected_version: expected } = operation;
-  const node = await (operation.op === "restore" ? tree.anyNode(given) : tree.node(given));
+  const node = await subjectOf(tree, operation);
   const startVersion = node.version - tree.log.stepsOf(node.id);
   try {
-    if (expected !== undefined && expected !== startVersion && !isRef(given)) {
+    if (expected !== undefined && expected !== startVersion && !tree.refs.has(given)) {
       throw versionConflict(node, startVersion, expected);
     }
-    return { ...(await runOn(tree, node, operation)), node, startVersion };
+    const effect = await runOn(tree, node, operation);
+    return effect.node
+      ? asApplied(tree, { ...effect, node: effect.node })
+      : { ...effect, node, startVersion };
   } catch (error) {
     if (error instanceof WikiError && SHOWS_CURRENT_TEXT.includes(error.code)) {
       error.details.node_id = node.id;
@@ -134,25 +155,28 @@ async function applyOne(
   operation: Operation,
   newNodes: readonly NewNode[],
 ): Promise<Applied> {
+  if (operation.op === "replace") return asApplied(tree, await replaceText(tree, operation));
   if (operation.op !== "add") return applyToNode(tree, operation);
   const effect = await addNodes(tree, operation, newNodes);
   return { ...effect, node: await tree.node(newNodes[0]?.id ?? ""), startVersion: 0 };
+}
+
+function unlessEmpty<Item>(list: Item[]): Item[] | undefined {
+  return list.length > 0 ? list : undefined;
 }
 
 function toOutcome(
   tree: WorkingTree,
   { node, startVersion, targets = [], ...effect }: Applied,
 ): Outcome {
-  const missing = [...new Set(targets)].filter(
-    (target) => tree.presenceOf(target)?.deleted ?? true,
-  );
+  const missing = [...new Set(targets)].filter((target) => tree.leadsNowhere(target));
   return {
     id: node.id,
     version: startVersion + tree.log.stepsOf(node.id),
     title: node.title,
     ...effect,
     same_title_id: startVersion === 0 ? tree.log.sameTitles.get(node.id) : undefined,
-    missing_links: missing.length > 0 ? missing : undefined,
+    missing_links: unlessEmpty(missing),
   };
 }
 
@@ -163,7 +187,7 @@ export async function applyUnderLock(
   newNodes: readonly NewNode[][] = [],
 ): Promise<ChangeResult> {
   const { operations } = request;
-  const tree = new WorkingTree(wiki);
+  const tree = new WorkingTree(wiki, { linksByName: !request.verbatim });
   await prepare(tree, operations, newNodes);
   const breathe = createBreather();
   const applied: Applied[] = [];
@@ -171,8 +195,15 @@ export async function applyUnderLock(
     try {
       const one = await applyOne(tree, operation, newNodes[index] ?? []);
       await tree.log.requireUnlocked();
-      const credentials = [...new Set(tree.log.credentials.splice(0))];
-      applied.push(credentials.length > 0 ? { ...one, credentials } : one);
+      const credentials = unlessEmpty([...new Set(tree.log.credentials.splice(0))]);
+      applied.push({
+        ...one,
+        credentials,
+        named_links: unlessEmpty(
+          Array.from(tree.namedLinks, ([name, matches]) => ({ name, matches })),
+        ),
+      });
+      tree.namedLinks.clear();
     } catch (error) {
       if (!(error instanceof WikiError)) throw error;
       const which =
@@ -191,6 +222,12 @@ export async function applyUnderLock(
     applied.flatMap(({ targets = [] }) => targets),
   );
   const change_id = await tree.log.finish({ note: request.note, runKey: request.run_key });
+  const deletes = applied.filter((_, index) => operations[index]?.op === "delete");
+  const brokenLinks = await countBrokenLinks(
+    wiki,
+    deletes.map(({ node }) => node.id),
+  );
+  for (const one of deletes) one.broken_links = brokenLinks.get(one.node.id) || undefined;
   return {
     change_id,
     revision: wiki.revision,

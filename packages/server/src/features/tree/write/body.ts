@@ -1,10 +1,11 @@
 import { isShortId, isUuid } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
-import { replaceNodeLinks, retargetNodeLink } from "@aiwiki/protocol/markdown/node-links";
+import { replaceLinksIn, retargetNodeLink } from "@aiwiki/protocol/markdown/node-links";
 import { byteLength, fitsInBytes } from "@aiwiki/protocol/text";
 import { possibleTargets } from "../../links/link-targets";
-import { findLinksJob, storedTargets } from "../../links/stored-links";
+import { addressedIn, findLinksJob, storedTargets } from "../../links/stored-links";
+import { linkByName } from "./link-by-name";
 import type { WorkingTree } from "./working-tree";
 
 export interface StoredBody {
@@ -15,12 +16,22 @@ export interface StoredBody {
   links?: string[];
 }
 
-export function requireBodyFits(body: string): void {
-  if (fitsInBytes(body, LIMITS.bodyBytes)) return;
-  throw new WikiError(
+const USUAL_ADVICE = "Put the new text in a node of its own.";
+
+function tooLong(bytes: string, advice: string): WikiError {
+  return new WikiError(
     "limit_exceeded",
-    `The body would be ${byteLength(body)} bytes, and the limit is ${LIMITS.bodyBytes}. Put the new text in a node of its own.`,
+    `The body would be ${bytes} bytes, and the limit is ${LIMITS.bodyBytes}. ${advice}`,
   );
+}
+
+export function requireBodyFits(body: string, advice = USUAL_ADVICE): void {
+  if (!fitsInBytes(body, LIMITS.bodyBytes)) throw tooLong(String(byteLength(body)), advice);
+}
+
+/** For a body that is yet to be put together, and may be vast. */
+export function requireLengthFits(length: number): void {
+  if (length > 2 * LIMITS.bodyBytes) throw tooLong(`at least ${length}`, USUAL_ADVICE);
 }
 
 /** The uuid for an @ref or a known short id, which must have been loaded; any other target as it is. */
@@ -36,13 +47,17 @@ export async function toStoredBody(tree: WorkingTree, markdown: string): Promise
   const found = await findLinksJob(markdown);
   await tree.load([], found.map(({ target }) => target).filter(isShortId));
   const targets = new Set<string>();
-  const body_md = replaceNodeLinks(markdown, found, (link, source) => {
+  const body_md = replaceLinksIn(markdown, found, (link, source) => {
     const target = fullTarget(tree, link.target);
     targets.add(target);
     return target === link.target ? source : retargetNodeLink(source, target);
   });
   requireBodyFits(body_md);
-  return { body_md, targets: [...targets], links: storedTargets([...targets]) };
+  const addressed = await addressedIn(body_md);
+  await tree.load([], addressed);
+  // An address that this wiki doesn't know may be right for another.
+  const ours = addressed.filter((id) => tree.presenceOf(id));
+  return { body_md, targets: [...targets, ...ours], links: storedTargets([...targets]) };
 }
 
 /**
@@ -52,9 +67,10 @@ export async function toStoredBody(tree: WorkingTree, markdown: string): Promise
 export async function toEditedBody(
   tree: WorkingTree,
   before: string,
-  markdown: string,
+  written: string,
 ): Promise<StoredBody> {
-  if (markdown === before) return { body_md: before, targets: [] };
+  if (written === before) return { body_md: before, targets: [] };
+  const markdown = await linkByName(tree, before, written);
   const older = new Set(possibleTargets([before]));
   const isSettled = (target: string): boolean => isUuid(target) && older.has(target);
   if (possibleTargets([markdown]).every(isSettled)) {

@@ -2,6 +2,8 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import type { OperationOf } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../../database/connect";
+import { backlinkCount } from "../../../database/merge-fragments";
+import type { LockedWiki } from "../../transactions/wiki-lock";
 import { nameOf } from "../refusals";
 import type { WorkingTree, WorkingNode } from "./working-tree";
 import type { Effect } from "./effect";
@@ -48,4 +50,21 @@ export async function deleteNode(
   }
   await tree.reshape(ids.map((id) => ({ id, op: "delete", deletedWith: node.id })));
   return { changed: true, descendants: ids.length - 1 || undefined };
+}
+
+/** How many links from live nodes lead into each of these deleted subtrees, once the change is saved. */
+export async function countBrokenLinks(
+  { db, wikiId }: LockedWiki,
+  topIds: readonly string[],
+): Promise<Map<string, number>> {
+  if (topIds.length === 0) return new Map();
+  const rows = await rowsOf(
+    db,
+    sql<{ id: string; links: number }>`
+    select top.id, sum(${backlinkCount(wikiId, "gone.id")})::int as links
+    from unnest(${topIds}::uuid[]) as top (id), lateral (
+      select id from nodes where wiki_id = ${wikiId} and deleted_with = top.id offset 0) gone
+    group by top.id`,
+  );
+  return new Map(rows.map(({ id, links }) => [id, links]));
 }

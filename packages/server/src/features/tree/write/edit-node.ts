@@ -4,7 +4,10 @@ import { defineJob } from "../../../support/workers/jobs";
 import type { Effect } from "./effect";
 import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./body";
 import type { WorkingTree, WorkingNode } from "./working-tree";
-import { appendText, closesComment, endingOf, patchText, shortIdsIn } from "./text-edits";
+import { appendText, closesComment, endingOf } from "./append-text";
+import { appendUnder } from "./append-under";
+import { patchText, shortIdsIn } from "./patch-text";
+import type { Step } from "./step";
 
 interface Appended extends StoredBody {
   ending: string;
@@ -12,29 +15,40 @@ interface Appended extends StoredBody {
 
 const appendJob = defineJob("append", appendText, (body) => body.length);
 const endingJob = defineJob("find a body's ending", endingOf, (body) => body.length);
+const appendUnderJob = defineJob(
+  "append under a heading",
+  appendUnder,
+  (body, _heading, text) => body.length + text.length,
+);
+// Matching a whole body loosely costs about a tenth of parsing it.
+const patchJob = defineJob(
+  "patch",
+  patchText,
+  (body, edits) =>
+    (edits.reduce((length, { replace }) => length + replace.length, body.length) * edits.length) /
+    10,
+);
+
+/** The step that gives a node this text, or null if it has it. */
+export function textStep(
+  { id, ...old }: Pick<WorkingNode, "id" | "title" | "body_md">,
+  title: string,
+  { body_md, links }: StoredBody,
+): Step | null {
+  const step = { id, text: { title, body_md }, isRetitled: title !== old.title };
+  if (body_md !== old.body_md) return { ...step, op: "rewrite", bodyBefore: old.body_md, links };
+  return step.isRetitled ? { ...step, op: "rename" } : null;
+}
 
 async function storeText(
   tree: WorkingTree,
   node: WorkingNode,
   title: string,
-  { body_md, links, targets }: StoredBody,
+  body: StoredBody,
 ): Promise<Effect> {
-  const { id, body_md: bodyBefore } = node;
-  const isRetitled = title !== node.title;
-  if (body_md !== bodyBefore) {
-    await tree.edit(node, {
-      id,
-      op: "rewrite",
-      text: { title, body_md },
-      bodyBefore,
-      isRetitled,
-      links,
-    });
-    return { changed: true, targets };
-  }
-  if (!isRetitled) return { changed: false };
-  await tree.edit(node, { id, op: "rename", text: { title, body_md }, isRetitled });
-  return { changed: true };
+  const step = textStep(node, title, body);
+  if (step) await tree.edit(node, step);
+  return { changed: step !== null, targets: step?.op === "rewrite" ? body.targets : [] };
 }
 
 /** Gives a node this title and body. With the same body, it is a rename. */
@@ -66,16 +80,10 @@ export async function patchNode(
   node: WorkingNode,
   { edits }: OperationOf<"patch">,
 ): Promise<Effect> {
-  await tree.load(
-    [],
-    edits.flatMap(({ find }) => shortIdsIn(find)),
-  );
-  return setText(
-    tree,
-    node,
-    node.title,
-    patchText(node.body_md, edits, (id) => fullTarget(tree, id)),
-  );
+  const shortIds = edits.flatMap(({ find }) => shortIdsIn(find));
+  await tree.load([], shortIds);
+  const fullIds = new Map(shortIds.map((id) => [id, fullTarget(tree, id)]));
+  return setText(tree, node, node.title, await patchJob(node.body_md, edits, fullIds));
 }
 
 /**
@@ -109,8 +117,10 @@ async function extendWhole(tree: WorkingTree, node: WorkingNode, text: string): 
 export async function appendToNode(
   tree: WorkingTree,
   node: WorkingNode,
-  { text }: OperationOf<"append">,
+  { text, heading }: OperationOf<"append">,
 ): Promise<Effect> {
+  if (heading !== undefined)
+    return setText(tree, node, node.title, await appendUnderJob(node.body_md, heading, text));
   const body = (await extendEnding(tree, node, text)) ?? (await extendWhole(tree, node, text));
   const effect = await storeText(tree, node, node.title, body);
   node.ending = body.ending;

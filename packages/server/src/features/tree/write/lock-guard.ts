@@ -28,7 +28,7 @@ function carriers(wikiId: string, isNeeded: boolean): RawBuilder<unknown> {
  * They are judged on the stored tree: no step that is allowed changes what is guarded.
  */
 export async function requireUnlocked(
-  { db, wikiId }: LockedWiki,
+  { db, wikiId }: Pick<LockedWiki, "db" | "wikiId">,
   steps: readonly Step[],
 ): Promise<void> {
   const changed = steps.map(({ id }) => id);

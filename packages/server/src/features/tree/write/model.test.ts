@@ -21,6 +21,7 @@ const server = await serverForFile();
 const { db } = server;
 const person = await signUpPerson(server);
 
+const WORDS = ["alpha", "beta", "gamma"];
 const pick = fc.noBias(fc.nat(9999));
 const weighted = (choices) =>
   fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
@@ -33,7 +34,7 @@ function intent(kinds) {
     other: pick,
     sibling: pick,
     side: fc.constantFrom(undefined, "after_id", "before_id"),
-    word: fc.constantFrom("alpha", "beta", "gamma"),
+    word: fc.constantFrom(...WORDS),
     flag: fc.boolean(),
   });
 }
@@ -84,7 +85,11 @@ function toOperation(
   const place = { parent_id: other.id, ...(side && anchor && { [side]: anchor.id }) };
   const known = from(start.nodes, otherPick).id;
   const text = flag ? `${word} [[node:${known}]]` : `${word} \`[[node:${known}]]\``;
-  if (kind === "add") return { op: "add", title: word, body_md: text, ...place };
+  const sectioned = `${word}\n\n## On ${word}\n\n${text}`;
+  if (kind === "add")
+    return { op: "add", title: word, body_md: sibling % 2 ? text : sectioned, ...place };
+  if (kind === "replace")
+    return { op: kind, under_id: other.id, find: word, replace: from(WORDS, sibling) };
   const versions = [...model.snapshots.values()]
     .filter(({ id }) => id === node.id)
     .map(({ version }) => version);
@@ -92,7 +97,9 @@ function toOperation(
   const fields = {
     rewrite: { body_md: text, ...(side && { title: word }) },
     patch: { edits: [{ find: node.body_md.slice(0, 4) || word, replace: word }] },
-    append: { text },
+    append: { text: side ? sectioned : text },
+    merge: { into_id: other.id, drop_body: sibling % 4 === 0 },
+    split: {},
     rename: { title: word },
     move: place,
     delete: { recursive: sibling % 5 > 0 },
@@ -156,7 +163,9 @@ class Trial {
       operations.push({ ...toOperation(each, trial, this.model) });
       if (operations[index].op === "add") operations[index].ref = `n${index}`;
       try {
-        trial.apply(operations[index], `@n${index}`);
+        trial.apply(operations[index], [`@n${index}`]);
+        // Later operations could not name the nodes that it makes.
+        if (operations[index].op === "split") break;
       } catch (error) {
         if (!(error instanceof Refused)) throw error;
         isRefused = true;
@@ -177,7 +186,12 @@ class Trial {
     const resolved = JSON.parse(
       JSON.stringify(operations).replace(/@n(\d)/g, (_, index) => nodes[index].id),
     );
-    resolved.forEach((operation, index) => next.apply(operation, nodes[index].id));
+    resolved.forEach((operation, index) =>
+      next.apply(
+        operation,
+        (nodes[index].sections ?? [nodes[index]]).map(({ id }) => id),
+      ),
+    );
     expect(nodes.map(({ version }) => version)).toEqual(
       nodes.map(({ id }) => next.find(id).version),
     );
@@ -312,6 +326,10 @@ test.each([
       { add: 3, move: 3, rewrite: 1, patch: 1, append: 1, rename: 1, delete: 1, restore: 2 },
       4,
     ),
+  ],
+  [
+    "merges, splits and replaces",
+    batchOf({ add: 4, merge: 4, split: 2, replace: 2, append: 2, move: 1, restore: 1 }, 2),
   ],
   // Only in a small tree do moves and deletes often get in the way of each other's undoing.
   ["moves of a few nodes", batchOf({ move: 12, rewrite: 1, delete: 1, restore: 1 }, 1)],

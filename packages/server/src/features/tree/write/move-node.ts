@@ -12,7 +12,7 @@ export async function moveNode(
 ): Promise<Effect> {
   if (node.parent_id === null)
     throw new WikiError("root_node", "The root cannot be moved. Move its children instead.");
-  const parent = await tree.node(operation.parent_id);
+  const parent = await tree.nodeNamed(operation.parent_id);
   if (isWithin(parent, node)) {
     throw new WikiError(
       "illegal_move",

@@ -19,7 +19,7 @@ function requireFewEnough(count: number): void {
   );
 }
 
-const splitJob = defineJob(
+export const splitJob = defineJob(
   "split a document",
   (title: string, document: string) => {
     const sections = splitDocument(title, document, LIMITS.documentBlocks);
@@ -51,14 +51,16 @@ export async function planNewNodes(operations: readonly Operation[]): Promise<Ne
   return planned;
 }
 
-/** Draws again each id whose short form the wiki, or another of these nodes, already has. */
+/** Draws again each id whose short form the wiki, or another new node, already has. */
 export async function settleIds(tree: WorkingTree, newNodes: readonly NewNode[]): Promise<void> {
-  const taken = new Set<string>();
+  const taken = tree.newShortIds;
+  requireFewEnough(taken.size + newNodes.length);
   for (const node of newNodes) {
     while (taken.has(shortId(node.id)) || tree.presenceOf(shortId(node.id)) !== null) {
       node.id = drawNodeId();
       await tree.load([], [shortId(node.id)]);
     }
     taken.add(shortId(node.id));
+    tree.titles.plan(node);
   }
 }

@@ -51,6 +51,8 @@ function given(nodes: readonly PendingNode[]): Part {
     deleted_with: first.deletedWith,
     reverts_to: first.revertsTo,
     undoes: first.undoes,
+    merged_into: first.mergedInto,
+    part_of: first.partOf,
     added_lines: first.added_lines,
     removed_lines: first.removed_lines,
     has_credential: first.has_credential,
@@ -60,7 +62,13 @@ function given(nodes: readonly PendingNode[]): Part {
     id uuid, op text, step int, difference text, first_cost int, later text, later_count int, later_cost int,
     title text, lower_title text, body_md text, parent_id uuid, position bigint, followed uuid,
     sets_deleted boolean, deleted_with uuid, reverts_to int, checks_title boolean,
-    undoes int[], added_lines int, removed_lines int, has_credential boolean)`;
+    merged_into uuid, part_of text, undoes int[], added_lines int, removed_lines int, has_credential boolean)`;
+}
+
+/** So that undoing the undo of a merge merges again. */
+function mergedIntoAtRevertedVersion(wikiId: string): Part {
+  return sql`(select v.merged_into from node_versions v
+    where given.reverts_to > 0 and v.wiki_id = ${wikiId} and v.node_id = given.id and v.version = given.reverts_to - 1)`;
 }
 
 /**
@@ -70,7 +78,7 @@ function given(nodes: readonly PendingNode[]): Part {
 function transition(wikiId: string, nodes: readonly PendingNode[]): Part {
   return sql`transition as (
     select given.id, op, step, difference, first_cost, later, later_count, later_cost, followed, reverts_to, checks_title,
-      undoes, added_lines, removed_lines, has_credential,
+      undoes, added_lines, removed_lines, has_credential, part_of,
       old.id is not null and given.position is not null as moved,
       old.id is null or old.difference_cost + first_cost + later_cost
         > greatest(octet_length(old.body_md), ${sql.lit(LEAST_ALLOWANCE)}) as keeps_whole,
@@ -80,7 +88,9 @@ function transition(wikiId: string, nodes: readonly PendingNode[]): Part {
       coalesce(given.body_md, old.body_md) as body_md,
       coalesce(given.parent_id, old.parent_id) as parent_id, coalesce(given.position, old.position) as position,
       case when sets_deleted then given.deleted_with else old.deleted_with end as deleted_with,
-      case when not sets_deleted then old.deleted_at when given.deleted_with is not null then at end as deleted_at
+      case when not sets_deleted then old.deleted_at when given.deleted_with is not null then at end as deleted_at,
+      case when not sets_deleted then old.merged_into when given.deleted_with is not null
+        then coalesce(given.merged_into, ${mergedIntoAtRevertedVersion(wikiId)}) end as merged_into
     from context cross join ${given(nodes)} left join ${nodeAt(wikiId, "given.id")} old on true)`;
 }
 
@@ -88,10 +98,11 @@ function transition(wikiId: string, nodes: readonly PendingNode[]): Part {
 const FIRST_VERSIONS = sql.raw(`first_versions as (
   insert into node_versions (wiki_id, revision, actor_kind, actor_id, created_at, node_id, version, step, op, snapshot_title,
     snapshot_body, body_difference, snapshot_parent_id, snapshot_deleted_with, moved, snapshot_after_id, reverts_to,
-    undoes, added_lines, removed_lines, has_credential)
+    undoes, added_lines, removed_lines, has_credential, merged_into, part_of)
   select wiki_id, revision, actor_kind, actor_id, at, id, old_version, step, op, old_title,
     case when keeps_whole then old_body end, case when not keeps_whole then difference end,
-    old_parent_id, old_deleted_with, moved, followed, reverts_to, undoes, added_lines, removed_lines, has_credential
+    old_parent_id, old_deleted_with, moved, followed, reverts_to, undoes, added_lines, removed_lines, has_credential,
+    merged_into, part_of
   from transition, context)`);
 
 /** The versions that its later edits replace. They change only text, so the place is the final one. */
@@ -107,16 +118,16 @@ const LATER_VERSIONS = sql.raw(`later_versions as (
 /** An upsert, so that new nodes and changed ones are one part, and each is found by its key. */
 const WRITTEN = sql.raw(`written as (
   insert into nodes (wiki_id, id, parent_id, position, title, lower_title, body_md, version, difference_cost,
-    updated_at, updated_by_kind, updated_by_id, deleted_at, deleted_with)
+    updated_at, updated_by_kind, updated_by_id, deleted_at, deleted_with, merged_into)
   select wiki_id, id, parent_id, position, title, lower_title, body_md, old_version + 1 + later_count,
     later_cost + case when keeps_whole then 0 else old_cost + first_cost end,
-    at, actor_kind, actor_id, deleted_at, deleted_with
+    at, actor_kind, actor_id, deleted_at, deleted_with, merged_into
   from transition, context
   on conflict (wiki_id, id) do update set parent_id = excluded.parent_id, position = excluded.position,
     title = excluded.title, lower_title = excluded.lower_title, body_md = excluded.body_md,
     version = excluded.version, difference_cost = excluded.difference_cost, updated_at = excluded.updated_at,
     updated_by_kind = excluded.updated_by_kind, updated_by_id = excluded.updated_by_id,
-    deleted_at = excluded.deleted_at, deleted_with = excluded.deleted_with)`);
+    deleted_at = excluded.deleted_at, deleted_with = excluded.deleted_with, merged_into = excluded.merged_into)`);
 
 /** The statement's result. `<> ''` is the condition of the index of titles, and holds for all. */
 function sameTitles(wikiId: string): Part {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { createBreather } from "../../../support/breather";
-import { type LinkingNode, linksIn } from "../../links/stored-links";
+import { type LinkingNode, toLinkingNode } from "../../links/stored-links";
 import { indexNodes, unindexNodes } from "../../search/search-index";
 import { requireUnlocked } from "./lock-guard";
 import { type LineCounts, measureStep } from "./measure-step";
@@ -28,8 +28,8 @@ async function readLinking(nodes: readonly PendingNode[]): Promise<LinkingNode[]
   const linking: LinkingNode[] = [];
   for (const { first, text, writesBody, links: known } of nodes) {
     if (!writesBody || !text) continue;
-    const links = known ?? (await linksIn(text.body_md));
-    if (first.op !== "create" || links.length > 0) linking.push({ id: first.id, links });
+    const node = await toLinkingNode(first.id, text.body_md, known);
+    if (first.op !== "create" || node.links.length + node.addressed.length > 0) linking.push(node);
     await breathe();
   }
   return linking;

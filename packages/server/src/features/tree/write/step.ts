@@ -1,4 +1,4 @@
-import type { VersionOp } from "@aiwiki/protocol/history";
+import type { PartOf, VersionOp } from "@aiwiki/protocol/history";
 import type { NodeText } from "../versions/read-texts";
 
 /** Takes one node to its next version. What is left out stays as it is. */
@@ -16,6 +16,8 @@ export interface Step {
   place?: { parent_id: string | null; position: number; followed: string | null };
   /** The top of the subtree with which it is deleted, or null to bring it back. */
   deletedWith?: string | null;
+  mergedInto?: string;
+  partOf?: PartOf;
   revertsTo?: number;
   undoes?: number[];
   /** Asks for `sameTitles` to name a sibling that already has this title. */

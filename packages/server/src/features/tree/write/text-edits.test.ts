@@ -1,5 +1,7 @@
 import { expect, test } from "vitest";
-import { appendText, patchText } from "./text-edits";
+import { appendText } from "./append-text";
+import { appendUnder } from "./append-under";
+import { patchText } from "./patch-text";
 
 test.each([
   ["", "text", "text"],
@@ -27,5 +29,42 @@ test("each edit of a patch works on the result of the one before", () => {
     { find: "a", replace: "bc" },
     { find: "c", replace: "" },
   ];
-  expect(patchText("xa", edits, String)).toBe("xb");
+  expect(patchText("xa", edits, new Map())).toBe("xb");
+});
+
+test.each([
+  ["Fee:\u00a010 a day", "Fee: 10", "X a day"],
+  ["He said “it’s 3–4”.", `"it's 3-4"`, "He said X."],
+  ["Un cafe\u0301  noir, deux", "café noir", "Un X, deux"],
+  ["one  \ntwo\nthree", "one\ntwo", "X\nthree"],
+  ["it’s  \nmore", "it's", "X  \nmore"],
+  ["a - b, a – b", "a - b", "X, a – b"],
+])("in %j a patch of %j is blind to what a model retypes differently", (body, find, patched) => {
+  expect(patchText(body, [{ find, replace: "X" }], new Map())).toBe(patched);
+});
+
+test("a patch that matches twice, exactly or loosely, needs `all`", () => {
+  for (const body of ["a-b a-b", "a–b a—b"]) {
+    const edit = { find: "a-b", replace: "$&" };
+    expect(() => patchText(body, [edit], new Map())).toThrow("more than once");
+    expect(patchText(body, [{ ...edit, all: true }], new Map())).toBe("$& $&");
+  }
+});
+
+const TASKS =
+  "## Now\n\n- [ ] a\n\n### Soon\ntext\n## **Later**\n\n```\n## Now\n```\n\n## Done\n\n- [x] b";
+
+test.each([
+  ["now", "- [ ] new\n", "- [ ] a\n", "- [ ] a\n- [ ] new\n"],
+  ["## Now", "### New", "text\n", "text\n\n### New\n\n"],
+  ["Soon", "```\nopen", "text\n", "text\n\n```\nopen\n```\n\n"],
+  ["Later", "new", "```\n\n## Done", "```\n\nnew\n\n## Done"],
+  ["Done", "- [x] new", "- [x] b", "- [x] b\n- [x] new"],
+])("under the heading %j, %j lands in that section", (heading, text, before, after) => {
+  expect(appendUnder(TASKS, heading, text)).toBe(TASKS.replace(before, after));
+});
+
+test("an append under a heading that is missing or repeated says so", () => {
+  expect(() => appendUnder(TASKS, "Next", "x")).toThrow('It has "Now", "Soon", "Later", "Done"');
+  expect(() => appendUnder("# A\n# A", "A", "x")).toThrow("several");
 });

@@ -1,24 +1,33 @@
 import { randomUUID } from "node:crypto";
 import { isShortId, isUuid, shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
+import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { isRef } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../../database/connect";
+import { survivorOf } from "../../../database/merge-fragments";
 import { ancestorIds, idRange } from "../../../database/node-fragments";
+import { onlyNamesake } from "../names";
 import { nameOf, nodeNotFound, requireLive } from "../refusals";
 import type { Gap, NodePosition } from "./positions";
 import type { Step } from "./step";
 import type { LockedWiki } from "../../transactions/wiki-lock";
 import { StepLog } from "./step-log";
+import { WorkingTitles } from "./working-titles";
 
-interface LoadedNode {
+/** That the wiki has a node, which is all that a link needs to know of its target. */
+interface Presence {
   id: string;
+  deleted: boolean;
+  survivor: NodeLabel | null;
+}
+
+interface LoadedNode extends Presence {
   parent_id: string | null;
   position: number;
   title: string;
   body_md: string;
   version: number;
-  deleted: boolean;
   ancestor_ids: string[];
   /** The highest position among its children, deleted ones included. */
   last_position: number;
@@ -30,12 +39,6 @@ export interface WorkingNode extends LoadedNode {
   positionsGiven: number[];
   /** After an append: a text that ends as the body does, and that the next append parses in its place. */
   ending?: string | undefined;
-}
-
-/** That the wiki has a node, which is all that a link needs to know of its target. */
-interface Presence {
-  id: string;
-  deleted: boolean;
 }
 
 function toWorkingNode(node: LoadedNode): WorkingNode {
@@ -56,15 +59,22 @@ export class WorkingTree {
   readonly log: StepLog;
   /** The uuid of each "@name", including those of adds still to come. */
   readonly refs = new Map<string, string>();
+  readonly titles: WorkingTitles;
+  readonly newShortIds = new Set<string>();
+  /** Whether links by title become node links, and what has come of those so far. */
+  readonly linksByName: boolean;
+  readonly namedLinks = new Map<string, "none" | "one" | "several">();
   /** By short id. */
   readonly #nodes = new Map<string, WorkingNode>();
   /** By the uuid or short id that was asked for; null where the wiki has no such node. */
   readonly #presences = new Map<string, Presence | null>();
   #isStale = false;
 
-  constructor(wiki: LockedWiki) {
+  constructor(wiki: LockedWiki, { linksByName } = { linksByName: false }) {
     this.wiki = wiki;
     this.log = new StepLog(wiki);
+    this.titles = new WorkingTitles(wiki, this.log);
+    this.linksByName = linksByName;
   }
 
   /** Reads, in one round trip, nodes that operations work on and ids whose mere existence matters. */
@@ -85,7 +95,8 @@ export class WorkingTree {
     const rows = await rowsOf(
       db,
       sql<LoadedNode & { index: number; whole: boolean }>`
-      select (asked.index - 1)::int as index, asked.index <= ${whole.size} as whole, n.id, n.deleted_at is not null as deleted, rest.*
+      select (asked.index - 1)::int as index, asked.index <= ${whole.size} as whole, n.id, n.deleted_at is not null as deleted,
+        ${survivorOf(wikiId, "n.merged_into")} as survivor, rest.*
       from unnest(${ranges.map(([low]) => low)}::uuid[], ${ranges.map(([, high]) => high)}::uuid[])
         with ordinality as asked (low, high, index)
       cross join lateral (select * from nodes where wiki_id = ${wikiId} and id between low and high order by id limit 1) n
@@ -97,7 +108,11 @@ export class WorkingTree {
     );
     for (const given of asked) this.#presences.set(given, null);
     for (const { index, whole: isWhole, ...node } of rows) {
-      this.#presences.set(asked[index] ?? node.id, { id: node.id, deleted: node.deleted });
+      this.#presences.set(asked[index] ?? node.id, {
+        id: node.id,
+        deleted: node.deleted,
+        survivor: node.survivor,
+      });
       if (isWhole) this.#nodes.set(shortId(node.id), toWorkingNode(node));
     }
   }
@@ -105,6 +120,12 @@ export class WorkingTree {
   /** What is known of an id: undefined where it was never loaded, null where there is no such node. */
   presenceOf(given: string): Presence | null | undefined {
     return this.#cached(given) ?? this.#presences.get(given);
+  }
+
+  /** Whether a link to this id, which must have been loaded, is broken. */
+  leadsNowhere(given: string): boolean {
+    const node = this.presenceOf(given);
+    return !node || (node.deleted && !node.survivor);
   }
 
   /** A node, live or deleted, by uuid, short id or @ref. */
@@ -133,6 +154,14 @@ export class WorkingTree {
     return requireLive(node, given);
   }
 
+  /** A live node by id or @ref, or else by a title that only it has. */
+  async nodeNamed(given: string): Promise<WorkingNode> {
+    await this.load([given]);
+    if (this.refs.has(given) || this.#cached(given)) return this.node(given);
+    const found = await this.titles.nodesTitled(given, "so far");
+    return this.node(found.length === 0 ? given : onlyNamesake(given, found));
+  }
+
   async create(fields: LoadedNode, step: Step): Promise<WorkingNode> {
     await this.log.add(step);
     const node = toWorkingNode(fields);
@@ -143,6 +172,7 @@ export class WorkingTree {
   /** Logs a step that changes only this node's text. */
   async edit(node: WorkingNode, step: Step): Promise<void> {
     await this.log.add(step);
+    if (step.isRetitled) this.titles.forget();
     Object.assign(node, step.text, { version: node.version + 1, ending: undefined });
   }
 
@@ -160,10 +190,11 @@ export class WorkingTree {
     this.#nodes.clear();
     this.#presences.clear();
     this.#isStale = true;
+    this.titles.forget();
   }
 
   #cached(given: string): WorkingNode | undefined {
     const node = this.#nodes.get(shortId(given));
-    return node?.id.startsWith(given) ? node : undefined;
+    return isShortId(given) || node?.id === given ? node : undefined;
   }
 }

@@ -1,46 +1,4 @@
-import { WikiError } from "@aiwiki/protocol/errors";
 import { blockParser } from "@aiwiki/protocol/markdown/parser";
-import type { Edit } from "@aiwiki/protocol/operations";
-import { requireBodyFits } from "./body";
-
-const LINK_TARGET = /(?<=\[\[node: ?)[0-9a-f]{8}(?= ?\]| *\\?\|)/gi;
-
-/** The short ids in links, or in starts of links, in a piece of text. */
-export function shortIdsIn(find: string): string[] {
-  return find.toLowerCase().match(LINK_TARGET) ?? [];
-}
-
-/** Applies edits in order. `fullId` writes out a short id in a `find`, as saving did in the body. */
-export function patchText(
-  body: string,
-  edits: readonly Edit[],
-  fullId: (shortId: string) => string,
-): string {
-  return edits.reduce((text, edit, index) => {
-    const find = text.includes(edit.find)
-      ? edit.find
-      : edit.find.replace(LINK_TARGET, (id) => fullId(id.toLowerCase()));
-    const at = text.indexOf(find);
-    const field = `edits.${index}.find`;
-    if (at === -1) {
-      throw new WikiError(
-        "patch_not_found",
-        `${field} matches nowhere. Copy it exactly from the current body, white space included.`,
-        { field },
-      );
-    }
-    if (text.includes(find, at + 1)) {
-      throw new WikiError(
-        "patch_ambiguous",
-        `${field} matches more than once. Add text from around it until it matches once.`,
-        { field },
-      );
-    }
-    const patched = text.slice(0, at) + edit.replace + text.slice(at + find.length);
-    requireBodyFits(patched);
-    return patched;
-  }, body);
-}
 
 // How a text starts when it goes on with the block that ends the body.
 const CONTINUES: Record<string, RegExp> = {
@@ -60,19 +18,22 @@ function endOf(body: string): { type: string; missingFence: string | null } {
   return { type: tokens.at(-4)?.type ?? "", missingFence: null };
 }
 
+/** The body, with the end of a code block that it leaves open. */
+export function withFenceClosed(body: string): string {
+  const fence = FENCE.test(body) && endOf(body).missingFence;
+  return fence ? `${body}${body.endsWith("\n") ? "" : "\n"}${fence}` : body;
+}
+
 /** Adds a paragraph, or more items or rows where the body ends in a list or table. No byte of the body changes. */
 export function appendText(body: string, text: string): string {
   const added = text.replace(/^\n+/, "");
   if (added.trim() === "") return body;
   if (body === "") return added;
   // A text with a fence of its own may be the rest of that code.
-  const mayNeedFence = FENCE.test(body) && !FENCE.test(added);
+  const closed = FENCE.test(added) ? body : withFenceClosed(body);
+  if (closed !== body) return `${closed}\n\n${added}`;
   const mayContinue = Object.values(CONTINUES).some((start) => start.test(added));
-  const end = mayNeedFence || mayContinue ? endOf(body) : undefined;
-  if (mayNeedFence && end?.missingFence) {
-    return `${body}${body.endsWith("\n") ? "" : "\n"}${end.missingFence}\n\n${added}`;
-  }
-  const separator = CONTINUES[end?.type ?? ""]?.test(added) ? "\n" : "\n\n";
+  const separator = mayContinue && CONTINUES[endOf(body).type]?.test(added) ? "\n" : "\n\n";
   const present = ["\n\n", "\n"].find((breaks) => body.endsWith(breaks)) ?? "";
   return body + separator.slice(present.length) + added;
 }
