@@ -31,7 +31,7 @@ export function readNodeText(
 
 interface Write {
   wikiId: string;
-  operation: Exclude<Operation, { op: "add" }>;
+  operation: Exclude<Operation, { op: "add" | "replace" }>;
   requestId: string;
   /** Whether the operation still means the same on this newer version, and so goes through. */
   holdsOn: (current: NodeText) => boolean;
