@@ -195,7 +195,7 @@ export const endpoints = {
     {
       ...wiki,
       since: z.iso.datetime({ offset: true }),
-      node_id: nodeIdSchema.optional(),
+      node_id: nodeNameSchema.optional(),
       ...paged,
     },
     netDiffSchema,
@@ -208,7 +208,7 @@ export const endpoints = {
     `${W}/check`,
     {
       ...wiki,
-      under_id: nodeIdSchema.optional(),
+      under_id: nodeNameSchema.optional(),
       limit: wholeNumber(1, LIMITS.findings).default(5),
       ...paged,
     },
