@@ -42,6 +42,7 @@ import {
 import { markRequestSchema, reviewSchema } from "./review";
 import { querySchema, recentQueriesSchema, searchResultsSchema } from "./search";
 import { storableText } from "./text";
+import { sinceSchema, untilSchema } from "./times";
 import { wholeNumber } from "./whole-number";
 import {
   connectionSchema,
@@ -251,7 +252,11 @@ export const endpoints = {
     `${W}/search`,
     {
       ...wiki,
-      q: querySchema,
+      ...paged,
+      q: querySchema.optional(),
+      since: sinceSchema.optional(),
+      until: untilSchema.optional(),
+      open_tasks: z.union([z.boolean(), z.stringbool()], "must be true or false").optional(),
       under_id: nodeNameSchema.optional(),
       limit: wholeNumber(1, LIMITS.searchResults).default(LIMITS.searchResults),
     },

@@ -6,7 +6,7 @@ import "./features/history/changed-lines";
 import "./features/history/undo/decide";
 import "./features/links/stored-links";
 import "./features/review/replay";
-import "./features/search/hits";
+import "./features/search/hit-text";
 import "./features/search/index-rows";
 import "./doors/site/pages/article-html";
 import "./features/tree/write/edit-node";

@@ -1,11 +1,15 @@
-import type { Block, Span } from "./model";
+import type { Block, ListItem, Span } from "./model";
 
 export interface TextOptions {
   /** Stands for a node link that has no label. */
   titleOf: (nodeId: string) => string;
   /** Whether an image gives its description. */
   images: boolean;
+  /** Whether a task starts with its box. */
+  boxes?: boolean;
 }
+
+const BOXES = { open: "[ ] ", done: "[x] " };
 
 function spanText(span: Span, options: TextOptions): string {
   switch (span.kind) {
@@ -33,6 +37,10 @@ export function spansText(spans: readonly Span[], options: TextOptions): string 
   return text;
 }
 
+function itemText({ task, blocks }: ListItem, options: TextOptions): string {
+  return (task && options.boxes ? BOXES[task] : "") + blocksText(blocks, options);
+}
+
 function blockText(block: Block, options: TextOptions): string {
   switch (block.kind) {
     case "paragraph":
@@ -45,7 +53,7 @@ function blockText(block: Block, options: TextOptions): string {
     case "rule":
       return "";
     case "list":
-      return joinLines(block.items.map((item) => blocksText(item.blocks, options)));
+      return joinLines(block.items.map((item) => itemText(item, options)));
     case "table":
       return joinLines(
         [block.head, ...block.rows]

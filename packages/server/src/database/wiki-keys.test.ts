@@ -111,8 +111,13 @@ async function workload() {
   for (const name of ["readNode", "readPage", "readOutline", "listBacklinks", "listVersions"])
     await call(endpoints[name], { node_id });
   await call(endpoints.readVersion, { node_id, version: 1 });
-  for (const under_id of [undefined, node_id, book])
+  for (const under_id of [undefined, node_id, book]) {
     await call(endpoints.search, { q: "heron wadding", under_id });
+    await call(endpoints.search, { q: "heron 1.2", under_id, cursor: "50-5" });
+    await call(endpoints.search, { under_id, open_tasks: true });
+    for (const q of [undefined, "heron"])
+      await call(endpoints.search, { q, under_id, since: "2020-01-01" });
+  }
   await tidying(wiki, book);
   await reviewing(wiki, book, node_id);
   for (const id of [undefined, book]) {

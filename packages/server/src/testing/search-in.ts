@@ -1,12 +1,13 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { SearchResults } from "@aiwiki/protocol/search";
+import type { z } from "zod";
 import type { TestWiki } from "./test-wiki";
 
 /** A search by the wiki's owner, through the API. */
 export function searchIn(
   wiki: TestWiki,
-  q: string,
-  options: { under_id?: string; limit?: number } = {},
+  q: string | undefined,
+  options: Omit<z.input<typeof endpoints.search.input>, "wiki_id" | "q"> = {},
 ): Promise<SearchResults> {
   return wiki.owner.client.call(endpoints.search, { wiki_id: wiki.id, q, ...options });
 }

@@ -8,6 +8,7 @@ import * as runKeys from "./0006-run-keys";
 import * as wikiKeys from "./0007-wiki-keys";
 import * as review from "./0008-review";
 import * as merges from "./0009-merges";
+import * as searchLookups from "./0010-search-lookups";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0007-wiki-keys": wikiKeys,
   "0008-review": review,
   "0009-merges": merges,
+  "0010-search-lookups": searchLookups,
 };

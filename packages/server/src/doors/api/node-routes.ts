@@ -2,14 +2,15 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
 import { flagUnchecked } from "../../features/review/unchecked";
-import { searchWiki } from "../../features/search/search";
+import { resultsOf } from "../../features/search/search";
+import { searchTree } from "../../features/tree/search-tree";
 import { readLinkTitles } from "../../features/links/link-targets";
 import { listBacklinks } from "../../features/tree/links";
 import { locateNode } from "../../features/tree/locate-node";
 import { readByName } from "../../features/tree/names";
 import { walkOutline } from "../../features/tree/outline";
 import { readPage } from "../../features/tree/page";
-import { readNode, resolveNodeId } from "../../features/tree/read-node";
+import { readNode } from "../../features/tree/read-node";
 import { applyChange } from "../../features/tree/write/apply-change";
 import { previewReplace } from "../../features/tree/write/replace/preview";
 import { callerRoute, type Route, wikiRoute } from "./route";
@@ -59,12 +60,10 @@ export const nodeRoutes: Route[] = [
   ),
   wikiRoute(endpoints.previewReplace, ({ db, access, input }) => previewReplace(db, access, input)),
 
-  wikiRoute(endpoints.search, async ({ db, access, input: { q, under_id, limit } }) =>
-    searchWiki(db, access, {
-      query: q,
-      underId: under_id && (await resolveNodeId(db, access, under_id)),
-      limit,
-    }),
+  wikiRoute(endpoints.search, async ({ db, access, input: { q, under_id, open_tasks, ...rest } }) =>
+    resultsOf(
+      await searchTree(db, access, { ...rest, query: q, underId: under_id, openTasks: open_tasks }),
+    ),
   ),
   wikiRoute(endpoints.listQueries, ({ db, access }) => listQueries(db, access)),
   wikiRoute(endpoints.saveQuery, async ({ db, access, input }) => {

@@ -114,10 +114,11 @@ describe.each(["😀", "\u0001"])("a wiki written in %j", async (sign) => {
       ).toBeGreaterThan(1);
     });
 
-    test("a search counts the hits that it leaves out", async () => {
-      const reply = await call("search", { query: "zeppelin", limit: 50 });
-      const [, hidden = 0] = /^(\d+) more hits don't fit/m.exec(reply) ?? [];
-      expect(reply.match(/^Fan\d+/gm).length + Number(hidden)).toBe(50);
+    test("a search goes on after the last hit that fits", async () => {
+      const replies = await follow("search", { query: "zeppelin", limit: 50 });
+      const [, total] = /^(\d+) hits\./m.exec(replies[0]);
+      const hits = replies.join("\n").match(/\[\w{8} v\d+\]/g);
+      expect([hits.length, new Set(hits).size]).toEqual([Number(total), Number(total)]);
     });
 
     test("a refusal quotes only a body that fits", async () => {

@@ -1,18 +1,18 @@
-import type { SearchHit, SearchResults } from "@aiwiki/protocol/search";
-import { shortenSnippet } from "../../features/search/snippet";
-import { nodeLine } from "./format";
+import type { SearchHit } from "@aiwiki/protocol/search";
+import { cursorAfter } from "../../features/search/cursor";
+import type { Hit } from "../../features/search/hits";
+import type { Findings } from "../../features/search/search";
+import { snippetOf } from "../../features/search/snippet";
+import { goOn, nodeLine } from "./format";
 import { fitting, sizeOf } from "./reply-size";
-
-export const SEARCH_DESCRIPTION =
-  'Full-text search; each hit has a snippet that often answers. Takes keywords, a whole question, or a "phrase". under_id keeps to one subtree. limit: default 5, at most 50.';
 
 /** In characters, before the reply's budget shortens it. */
 export const LONGEST_SNIPPET = 320;
 
 // In estimated tokens. Five hits stay under 350 real ones.
-const TOKENS = { hit: 62, id: 11, title: 18, ancestor: 10, path: 16, leastSnippet: 10 };
+const TOKENS = { hit: 66, id: 11, task: 80, title: 18, ancestor: 10, path: 16, leastSnippet: 10 };
 /** The first hits are the likeliest to answer, so their snippets get more of the budget. */
-const SNIPPET_SHARES = [2.5, 1.5];
+const SNIPPET_SHARES = [4, 2];
 
 // A little more than tokenizers find: long words, other alphabets and signs split into several.
 const TOKEN = /[A-Z]?[a-z]{1,6}|[A-Z]{1,2}|\d{1,2}|[\u0370-\u06FF]{1,2}|\S/g;
@@ -22,6 +22,7 @@ function tokensIn(text: string): number {
 }
 
 function clip(text: string, tokens: number): string {
+  if (text.length <= tokens) return text;
   const end = [...text.matchAll(TOKEN)][tokens]?.index;
   return end === undefined
     ? text
@@ -40,36 +41,76 @@ function pathLine(path: SearchHit["path"]): string {
   return [...(from > 0 ? ["…"] : []), ...titles.slice(from)].join(" > ");
 }
 
-function snippetLine(snippet: SearchHit["snippet"], tokens: number): string {
+function snippetLine({ snippet, excerpt }: Hit, most: number): { text: string; tokens: number } {
   let { text } = snippet;
-  for (let length = text.length; tokensIn(text) > tokens;) {
-    length = Math.floor((Math.min(length, text.length) * tokens) / tokensIn(text));
-    text = shortenSnippet(snippet, length).text;
+  let tokens = tokensIn(text);
+  for (let length = text.length; tokens > most; tokens = tokensIn(text)) {
+    length = Math.floor((Math.min(length, text.length) * most) / tokens);
+    text = snippetOf(excerpt, length).text;
   }
-  return text;
+  return { text, tokens };
 }
 
-export function searchReply({ results, corrections }: SearchResults, room: number): string {
-  if (results.length === 0) return "No matches. Try other words, or read_outline.";
-  const notes = corrections.map(({ from, to }) => `No "${from}"; searched for "${to}".`);
-  let budget = TOKENS.hit * Math.max(5, results.length) - tokensIn(notes.join(" "));
-  const hits = results.map((hit, index) => {
-    const divider = hit.partial && !results[index - 1]?.partial ? "Partial matches:\n" : "";
-    const title = clip(hit.title, TOKENS.title);
-    const place = hit.path.length > 0 ? ` in ${pathLine(hit.path)}` : "";
-    budget -= tokensIn(divider + title + place) + TOKENS.id;
-    const heading = divider + nodeLine({ ...hit, title }) + place;
-    return { heading, snippet: hit.snippet, share: SNIPPET_SHARES[index] ?? 1 };
-  });
-  let shares = hits.reduce((total, { share }) => total + share, 0);
-  const entries = hits.map(({ heading, snippet, share }) => {
-    const text = snippetLine(snippet, Math.max(TOKENS.leastSnippet, (budget * share) / shares));
-    budget -= tokensIn(text);
+/** Each hit's snippet. What one leaves of its share of the tokens goes to those after it. */
+function snippetLines(hits: readonly Hit[], tokens: number): string[] {
+  let budget = tokens;
+  let shares = hits.reduce((total, _, index) => total + (SNIPPET_SHARES[index] ?? 1), 0);
+  return hits.map((hit, index) => {
+    const share = SNIPPET_SHARES[index] ?? 1;
+    const line = snippetLine(hit, Math.max(TOKENS.leastSnippet, (budget * share) / shares));
+    budget -= line.tokens;
     shares -= share;
-    return text === "" ? heading : `${heading}\n${text}`;
+    return line.text;
   });
+}
+
+function taskLines(tasks: readonly string[], room: number): string {
+  const lines = fitting(
+    tasks.map((task) => `- [ ] ${clip(task, TOKENS.task)}`),
+    room,
+  );
+  const hidden = tasks.length - lines.length;
+  return [...lines, ...(hidden > 0 ? [`${hidden} more open tasks: see read_node.`] : [])].join(
+    "\n",
+  );
+}
+
+function headingOf(hit: Hit, previous: Hit | undefined): { text: string; tokens: number } {
+  const divider = hit.partial && !previous?.partial ? "Partial matches:\n" : "";
+  const title = clip(hit.title, TOKENS.title);
+  const place = hit.path.length > 0 ? ` in ${pathLine(hit.path)}` : "";
+  const day = (hit.written_at ?? hit.updated_at).slice(0, 10);
+  const date = ` (${day}${hit.outside_period ? "; text below is not from then" : ""})`;
+  return {
+    text: divider + nodeLine({ ...hit, title }) + place + date,
+    tokens: tokensIn(divider + title + place + date) + TOKENS.id,
+  };
+}
+
+/** The last line, where there are results after the first `shown` of this page. */
+function moreLines(found: Findings, shown: number): string[] {
+  const { results, total, total_is_estimate, next_cursor, place } = found;
+  const cursor = shown < results.length ? cursorAfter(place, shown) : next_cursor;
+  return cursor === null
+    ? []
+    : [`${total_is_estimate ? "About " : ""}${total} hits. ${goOn(cursor)}`];
+}
+
+export function searchReply(found: Findings, room: number): string {
+  const { results, corrections, place } = found;
+  if (results.length === 0) {
+    return place.offset > 0 ? "No more hits." : "No matches. Try other words, or read_outline.";
+  }
+  const notes = corrections.map(({ from, to }) => `No "${from}"; searched for "${to}".`);
+  const headings = results.map((hit, index) => headingOf(hit, results[index - 1]));
+  const frame = tokensIn([...notes, ...moreLines(found, results.length)].join(" "));
+  const spent = headings.reduce((total, { tokens }) => total + tokens, frame);
+  const texts = results.some(({ open_tasks }) => open_tasks)
+    ? results.map(({ open_tasks = [] }) => taskLines(open_tasks, room / 2))
+    : snippetLines(results, TOKENS.hit * Math.max(5, results.length) - spent);
+  const entries = headings.map(({ text }, index) =>
+    texts[index] ? `${text}\n${texts[index]}` : text,
+  );
   const shown = fitting(entries, room - sizeOf(notes.join("\n")));
-  const hidden = entries.length - shown.length;
-  const end = hidden > 0 ? [`${hidden} more hits don't fit. Add words, or give under_id.`] : [];
-  return [...notes, ...shown, ...end].join("\n");
+  return [...notes, ...shown, ...moreLines(found, shown.length)].join("\n");
 }

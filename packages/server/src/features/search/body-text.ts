@@ -1,7 +1,7 @@
 import { createMarkdownParser } from "@aiwiki/protocol/markdown/parser";
-import type { Surroundings } from "@aiwiki/protocol/presentation/model";
+import type { Block, Surroundings } from "@aiwiki/protocol/presentation/model";
 import { readBlocks } from "@aiwiki/protocol/presentation/read-blocks";
-import { blocksText } from "@aiwiki/protocol/presentation/text";
+import { blocksText, type TextOptions } from "@aiwiki/protocol/presentation/text";
 
 // A bare URL reads the same whether or not it is a link, and finding them is slow.
 const parser = createMarkdownParser().disable("linkify");
@@ -9,11 +9,40 @@ const parser = createMarkdownParser().disable("linkify");
 /** A body's text is the same wherever it stands. */
 const ANYWHERE: Surroundings = { level: 1, origin: "", audience: "members" };
 
-/**
- * What a reader sees of a body, one block to a line. A node link without a label gives its
- * target's title where `linkTitles` has it.
- */
-export function bodyText(markdown: string, linkTitles?: ReadonlyMap<string, string>): string {
-  const blocks = readBlocks(parser.parse(markdown, {}), ANYWHERE);
-  return blocksText(blocks, { titleOf: (id) => linkTitles?.get(id) ?? " ", images: true });
+type LinkTitles = ReadonlyMap<string, string>;
+
+export function blocksOf(markdown: string): Block[] {
+  return readBlocks(parser.parse(markdown, {}), ANYWHERE);
+}
+
+function textOptions(linkTitles?: LinkTitles): TextOptions {
+  return { titleOf: (id) => linkTitles?.get(id) ?? " ", images: true };
+}
+
+/** The words of a body itself, one block to a line. */
+export function indexedText(blocks: readonly Block[]): string {
+  return blocksText(blocks, textOptions());
+}
+
+/** What a reader sees of a body: also tasks' boxes, and the titles that unlabelled links show. */
+export function shownText(blocks: readonly Block[], linkTitles: LinkTitles): string {
+  return blocksText(blocks, { ...textOptions(linkTitles), boxes: true });
+}
+
+/** The first block of each unticked item that says anything. */
+export function openItemsIn(blocks: readonly Block[]): Block[] {
+  return blocks.flatMap((block) => {
+    if (block.kind === "quote") return openItemsIn(block.blocks);
+    if (block.kind !== "list") return [];
+    return block.items.flatMap((item) => {
+      const own = item.task === "open" ? item.blocks.slice(0, 1) : [];
+      return [...(indexedText(own) === "" ? [] : own), ...openItemsIn(item.blocks)];
+    });
+  });
+}
+
+export function openTasksIn(blocks: readonly Block[], linkTitles: LinkTitles): string[] {
+  return openItemsIn(blocks).map((item) =>
+    shownText([item], linkTitles).replace(/\s+/g, " ").trim(),
+  );
 }

@@ -6,54 +6,59 @@ import { createBreather } from "../../support/breather";
 import { type Database, rowsOf } from "../../database/connect";
 import { nodeAt, pathTo } from "../../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
-import { defineJob } from "../../support/workers/jobs";
-import { bodyText } from "./body-text";
+import type { Excerpt } from "./excerpt";
+import { hitTextJob, type View } from "./hit-text";
 import { marksIn } from "./marks";
-import type { Candidate } from "./ranking";
+import { readWritings, type TextReader } from "./period-texts";
+import type { Found } from "./ranking";
 import { snippetOf } from "./snippet";
-import type { Term } from "./terms";
 
-type HitRow = Pick<SearchHit, "id" | "title" | "version" | "path"> & { body_md: string };
+export type Hit = SearchHit & { excerpt: Excerpt };
 
-const snippetJob = defineJob(
-  "cut a snippet",
-  (body: string, linkTitles: ReadonlyMap<string, string>, terms: readonly Term[], length: number) =>
-    snippetOf(bodyText(body, linkTitles), terms, length),
-  (body) => body.length,
-  { isForReader: true },
-);
+type HitRow = Pick<SearchHit, "id" | "title" | "version" | "updated_at" | "path"> & {
+  body_md: string;
+};
 
-/** The ranked nodes as results, leaving out any that were deleted since they were ranked. */
+/** The nodes as results, leaving out any that were deleted since they were found. */
 export async function readHits(
   db: Database,
   reader: Reader,
-  ranked: readonly Candidate[],
-  terms: readonly Term[],
-  snippetLength: number,
-): Promise<SearchHit[]> {
+  nodes: readonly Found[],
+  view: View,
+  readTexts: TextReader | undefined,
+): Promise<Hit[]> {
   const wikiId = permittedWikiId(reader, "read");
-  if (ranked.length === 0) return [];
+  if (nodes.length === 0) return [];
+  const ids = nodes.map(({ id }) => id);
   const rows = await rowsOf(
     db,
     sql<HitRow>`
-      select n.id, n.title, n.version, n.body_md, ${pathTo(wikiId, "n.parent_id")} as path
-      from unnest(${ranked.map(({ id }) => id)}::uuid[]) given (id), ${nodeAt(wikiId, "given.id")} n
+      select n.id, n.title, n.version, n.updated_at, n.body_md, ${pathTo(wikiId, "n.parent_id")} as path
+      from unnest(${ids}::uuid[]) given (id), ${nodeAt(wikiId, "given.id")} n
       where n.deleted_at is null`,
   );
   const targets = possibleTargets(rows.map(({ body_md }) => body_md));
   const linkTitles = new Map(Object.entries(await readLinkTitles(db, reader, targets)));
+  const writings =
+    view.period && readTexts && (await readWritings(db, wikiId, ids, view.period, readTexts));
   const breathe = createBreather();
-  const hits: SearchHit[] = [];
-  for (const { id, in_title, is_whole } of ranked) {
+  const hits: Hit[] = [];
+  for (const { id, in_title, is_whole } of nodes) {
     const row = rows.find((each) => each.id === id);
     if (!row) continue;
-    const { body_md, ...node } = row;
+    const { body_md: body, ...node } = row;
+    const writing = writings?.get(id);
+    const title_ranges = rangesOf(marksIn(node.title, view.terms));
+    const titleMatches = title_ranges.length > 0;
+    const text = await hitTextJob({ body, linkTitles, titleMatches, writing }, view);
     hits.push({
       ...node,
+      ...text,
+      ...(writing && { written_at: writing.at }),
       match: in_title ? "title" : "body",
       partial: !is_whole,
-      title_ranges: rangesOf(marksIn(node.title, terms)),
-      snippet: await snippetJob(body_md, linkTitles, terms, snippetLength),
+      title_ranges,
+      snippet: snippetOf(text.excerpt, view.snippetLength),
     });
     await breathe();
   }

@@ -1,6 +1,7 @@
 import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import { defineJob } from "../../support/workers/jobs";
-import { bodyText } from "./body-text";
+import { blocksOf, indexedText, openItemsIn } from "./body-text";
+import { openTaskLexeme } from "./lexemes";
 import { vectorsOf } from "./vectors";
 import { isVocabulary } from "./vocabulary";
 
@@ -23,7 +24,8 @@ function toIndexRows(key: string, nodes: readonly IndexedNode[]): IndexRows {
   const seen = new Set<string>();
   const rows = nodes.map((node) => {
     const title = wordsOf(node.title);
-    const body = wordsOf(bodyText(node.body_md));
+    const blocks = blocksOf(node.body_md);
+    const body = wordsOf(indexedText(blocks));
     const vectors = vectorsOf(key, title, body);
     for (const word of vectors.words) seen.add(word);
     return {
@@ -32,7 +34,7 @@ function toIndexRows(key: string, nodes: readonly IndexedNode[]): IndexRows {
       title_length: title.length,
       title_key: titleKey(title),
       title_words: vectors.title,
-      words: vectors.whole,
+      words: vectors.whole + (openItemsIn(blocks).length > 0 ? ` ${openTaskLexeme(key)}` : ""),
       later_words: vectors.later,
     };
   });

@@ -11,6 +11,11 @@ export function lexeme(key: string, word: string): string {
   return `'${key}${word}'`;
 }
 
+/** Marks a node that has an unticked task. No word is spelt so. */
+export function openTaskLexeme(key: string): string {
+  return lexeme(key, "[]");
+}
+
 export function allOf(queries: readonly string[]): string {
   return `(${queries.join("&")})`;
 }

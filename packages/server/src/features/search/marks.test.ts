@@ -3,7 +3,12 @@ import { marksIn } from "./marks";
 import { parseQuery } from "./query";
 
 function termsOf(query) {
-  return parseQuery(query).map((word) => ({ ...word, relatives: new Set(), rarity: 1 }));
+  return parseQuery(query).map((word) => ({
+    ...word,
+    relatives: new Set(),
+    compounds: new Set(),
+    rarity: 1,
+  }));
 }
 
 test("a match is marked once, however often the query repeats its word", () => {

@@ -19,8 +19,19 @@ function wordsBefore(text: string, terms: readonly Term[]): string[] {
   ];
 }
 
+/** What some matches are worth together. Each term counts once, and repeats break ties. */
+export function worth(marks: readonly Mark[]): number {
+  const best = new Map<string, number>();
+  for (const { sought, weight } of marks) best.set(sought, Math.max(best.get(sought) ?? 0, weight));
+  return (
+    [...best.values()].reduce((total, weight) => total + weight, 0) * (1 + marks.length / 1000)
+  );
+}
+
 export function marksIn(text: string, terms: readonly Term[]): Mark[] {
-  const sought = requiredTerms(terms).map((term) => ({
+  if (terms.length === 0) return [];
+  const doubtful = terms.filter(({ isGuess, isOptional }) => isGuess && isOptional);
+  const sought = [...requiredTerms(terms), ...doubtful].map((term) => ({
     ...term,
     before: wordsBefore(term.text, terms),
   }));

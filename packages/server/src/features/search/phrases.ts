@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from "kysely";
 import { allOf, lexeme } from "./lexemes";
 import type { QueryWord } from "./query";
 
-/** A quoted phrase, as tsqueries. */
+/** A quoted phrase or a figure, as tsqueries. */
 export interface Phrase {
   words: string;
   inOrder: string;
@@ -19,10 +19,14 @@ export function inOrder(key: string, words: readonly QueryWord[]): string {
   return `(${steps.join("")})`;
 }
 
-export function phrasesOf(key: string, words: readonly QueryWord[]): Phrase[] {
-  const numbers = new Set(words.flatMap(({ phrase }) => phrase ?? []));
+export function phrasesOf(
+  key: string,
+  words: readonly QueryWord[],
+  kind: "phrase" | "figure",
+): Phrase[] {
+  const numbers = new Set(words.flatMap((word) => word[kind] ?? []));
   return [...numbers].map((number) => {
-    const quoted = words.filter(({ phrase }) => phrase === number);
+    const quoted = words.filter((word) => word[kind] === number);
     return {
       words: allOf(quoted.map((word) => inOrder(key, [word]))),
       inOrder: inOrder(key, quoted),

@@ -21,11 +21,16 @@ export interface QueryWord {
   isOptional: boolean;
   /** The number of the quoted phrase that it is in. */
   phrase: number | null;
+  /** The number of the figure that it is in: a version, date, price or address, whose order matters. */
+  figure: number | null;
+  /** Whether it is a correction of what was typed. */
+  isGuess: boolean;
 }
 
 /** From this many words on, a query is a sentence, and its stop words are not what is sought. */
 const SENTENCE_WORDS = 4;
 const PHRASE = /["“„«]([^"“”„«»]*)["“”»]/g;
+const FIGURE = /[\w.+-]+@[\w.-]+|\b\d+(?:[.,:/-]\d+)+\b/g;
 const ACRONYM = /^\p{Lu}{2,}$/u;
 
 function piecesOf({ parts }: Word): string[] {
@@ -39,9 +44,22 @@ function piecesOf({ parts }: Word): string[] {
   return pieces.length > 1 && areWords ? pieces : [];
 }
 
+function numberOfHolder(stretches: readonly RegExpExecArray[], { start }: Word): number | null {
+  const found = stretches.findIndex(
+    ({ 0: text, index }) => start >= index && start < index + text.length,
+  );
+  return found === -1 ? null : found;
+}
+
+/** Whether the words are a question or other sentence, rather than keywords. */
+export function isSentence(words: readonly QueryWord[]): boolean {
+  return words.some(({ isOptional }) => isOptional);
+}
+
 /** A query's words, in order. Only a pair of quotes has a meaning. */
 export function parseQuery(query: string): QueryWord[] {
   const phrases = [...query.matchAll(PHRASE)];
+  const figures = [...query.matchAll(FIGURE)];
   const words = wordsOf(query);
   const stopWords = stopWordsAmong(words.map(({ text }) => text));
   const hasLowerCase = /\p{Ll}/u.test(query);
@@ -49,18 +67,17 @@ export function parseQuery(query: string): QueryWord[] {
     const { text, start, end } = word;
     if (repeatsPair(word, words[position - 1])) return [];
     const written = query.slice(start, end);
-    const quoted = phrases.findIndex(
-      ({ 0: phrase, index }) => start > index && start < index + phrase.length,
-    );
+    const phrase = numberOfHolder(phrases, word);
+    const figure = numberOfHolder(figures, word);
     const isStopWord = stopWords.has(text) && !(hasLowerCase && ACRONYM.test(written));
     const isPrefix = isUnspaced(text)
       ? isLoneCharacter(text)
-      : quoted === -1 && end === query.trimEnd().length;
-    const phrase = quoted === -1 ? null : quoted;
+      : phrase === null && end === query.trimEnd().length;
     const parts = piecesOf(word);
-    return [{ text, written, parts, position, isPrefix, isStopWord, isOptional: false, phrase }];
+    const traits = { isPrefix, isStopWord, isOptional: false, isGuess: false };
+    return [{ text, written, parts, position, phrase, figure, ...traits }];
   });
-  const isSentence = parsed.length >= SENTENCE_WORDS || query.includes("?");
-  if (!isSentence || parsed.every(({ isStopWord }) => isStopWord)) return parsed;
+  const mayBeSentence = parsed.length >= SENTENCE_WORDS || query.includes("?");
+  if (!mayBeSentence || parsed.every(({ isStopWord }) => isStopWord)) return parsed;
   return parsed.map((word) => ({ ...word, isOptional: word.isStopWord && word.phrase === null }));
 }

@@ -1,30 +1,37 @@
 import { createBreather } from "../../support/breather";
-import { closeness, requiredTerms, type Term, type WeighedQuery } from "./terms";
+import { type Occurrence, occurrencesIn, requiredTraces, type Trace } from "./occurrences";
+import { areInOneParagraph, closenessInTitle, passageScore } from "./passages";
+import { isSentence } from "./query";
+import { isInCompound, type Term, type WeighedQuery } from "./terms";
+
+/** A node among the results. */
+export interface Found {
+  id: string;
+  in_title: boolean;
+  is_whole: boolean;
+}
 
 /** A node on the shortlist. */
-export interface Candidate {
-  id: string;
+export interface Candidate extends Found {
   /** The score that put it there. */
   rough: number;
   /** In words: of title and body together, and of the title. */
   length: number;
   title_length: number;
   is_exact: boolean;
-  in_title: boolean;
-  is_whole: boolean;
+  has_figures: boolean;
   /** A tsvector of only the words that match the query. */
   positions: string;
-}
-
-interface Occurrence {
-  position: number;
-  closeness: number;
 }
 
 /** The usual values. */
 export const BM25 = { k1: 1.2, b: 0.75 };
 /** How many occurrences in a body of average length one in the title is worth. */
 const TITLE_WEIGHT = 3;
+/** The best passage's share of a node's score. The whole node has the rest. */
+export const PASSAGE_SHARE = 0.6;
+/** What the numbers of 3.7.12 still count for in 3.12.7. */
+const OUT_OF_FIGURE = 0.2;
 /** About a sentence. */
 const NEARBY_WORDS = 20;
 const NEARBY_WEIGHT = 0.3;
@@ -32,31 +39,8 @@ const NEIGHBOUR_WEIGHT = 0.2;
 /** About what the two add for a node that holds the query word for word. */
 export const IN_ORDER_WEIGHT = NEARBY_WEIGHT + NEIGHBOUR_WEIGHT;
 
-// The wiki's key, the word and its positions.
-const LEXEME = /'.{4}([^']+)':(\S+)/g;
-
-function occurrencesIn(vector: string, terms: readonly Term[]): Map<string, Occurrence[]> {
-  const found = new Map(terms.map((term) => [term.text, { term, at: new Map<number, number>() }]));
-  for (const [, word = "", positions = ""] of vector.matchAll(LEXEME)) {
-    for (const { term, at } of found.values()) {
-      const value = closeness(term, word);
-      if (value === 0) continue;
-      for (const entry of positions.split(",")) {
-        const position = Number.parseInt(entry);
-        at.set(position, Math.max(value, at.get(position) ?? 0));
-      }
-    }
-  }
-  return new Map(
-    [...found].map(([text, { at }]) => [
-      text,
-      [...at].map(([position, value]) => ({ position, closeness: value })),
-    ]),
-  );
-}
-
 /** The most that different terms weigh within one stretch of text, leaving out the rarest. */
-function nearbyScore(found: readonly { term: Term; at: Occurrence[] }[]): number {
+function nearbyScore(found: readonly Trace[]): number {
   const all = found
     .flatMap(({ term, at }) => at.map((occurrence) => ({ term, occurrence })))
     .sort((one, other) => one.occurrence.position - other.occurrence.position);
@@ -96,32 +80,61 @@ function neighbourScore(terms: readonly Term[], found: Map<string, Occurrence[]>
   return score;
 }
 
+/** BM25 of the whole node. */
+function wholeScore(
+  traces: readonly Trace[],
+  { length, title_length }: Candidate,
+  averageLength: number,
+): number {
+  const { k1, b } = BM25;
+  const lengthFactor = 1 - b + (b * length) / averageLength;
+  let score = 0;
+  for (const trace of traces) {
+    const inBody = trace.at.reduce(
+      (total, each) => total + (each.position > title_length ? each.closeness : 0),
+      0,
+    );
+    const count = closenessInTitle(trace, title_length) * TITLE_WEIGHT + inBody / lengthFactor;
+    score += (trace.term.rarity * count * (k1 + 1)) / (count + k1);
+  }
+  return score;
+}
+
+function withoutFigure({ term, at }: Trace): Trace {
+  return {
+    term: term.figure === null ? term : { ...term, rarity: term.rarity * OUT_OF_FIGURE },
+    at,
+  };
+}
+
 /** What a node is ordered by, most important first. */
 function scoresOf(candidate: Candidate, { terms, averageLength }: WeighedQuery): number[] {
-  const { k1, b } = BM25;
+  const { in_title, is_exact, is_whole, has_figures, title_length } = candidate;
   const occurrences = occurrencesIn(candidate.positions, terms);
-  const found = requiredTerms(terms).map((term) => ({
-    term,
-    at: occurrences.get(term.text) ?? [],
-  }));
-  const lengthFactor = 1 - b + (b * candidate.length) / averageLength;
-  let score = 0;
-  let titleFit = 0;
-  for (const { term, at } of found) {
-    let inTitle = 0;
-    let inBody = 0;
-    for (const { position, closeness: value } of at) {
-      if (position <= candidate.title_length) inTitle = Math.max(inTitle, value);
-      else inBody += value;
-    }
-    const count = inTitle * TITLE_WEIGHT + inBody / lengthFactor;
-    score += (term.rarity * count * (k1 + 1)) / (count + k1);
-    titleFit += inTitle / Math.sqrt(candidate.title_length || 1);
-  }
-  score +=
-    NEARBY_WEIGHT * nearbyScore(found) + NEIGHBOUR_WEIGHT * neighbourScore(terms, occurrences);
-  const { in_title, is_exact, is_whole } = candidate;
-  return [Number(in_title && is_exact), in_title ? titleFit : 0, Number(is_whole), score];
+  const traces = requiredTraces(terms, occurrences)
+    .filter(({ at }) => at.length > 0)
+    .map((trace) => (has_figures ? trace : withoutFigure(trace)));
+  const inTitle = traces.reduce((total, trace) => total + closenessInTitle(trace, title_length), 0);
+  const needsCompound = traces.some(({ at }) => at.every((each) => isInCompound(each.closeness)));
+  const holdsTypedWord = traces.some(({ term }) => !term.isGuess && !term.isStopWord);
+  return [
+    Number(in_title && is_exact),
+    in_title ? inTitle / Math.sqrt(title_length || 1) : 0,
+    Number(is_whole),
+    Number(is_whole && !needsCompound),
+    Number(holdsTypedWord),
+    (1 - PASSAGE_SHARE) * wholeScore(traces, candidate, averageLength) +
+      PASSAGE_SHARE * passageScore(traces, title_length) +
+      NEARBY_WEIGHT * nearbyScore(traces) +
+      NEIGHBOUR_WEIGHT * neighbourScore(terms, occurrences),
+  ];
+}
+
+/** A long node holds most words somewhere. It matches a sentence wholly only if they are together. */
+export function partialIfScattered(candidate: Candidate, terms: readonly Term[]): Candidate {
+  if (!candidate.is_whole || candidate.in_title || !isSentence(terms)) return candidate;
+  const traces = requiredTraces(terms, occurrencesIn(candidate.positions, terms));
+  return { ...candidate, is_whole: areInOneParagraph(traces, candidate.title_length) };
 }
 
 /** An exact title, other title matches, whole matches and partial ones; within each, by score. */

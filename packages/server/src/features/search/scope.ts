@@ -31,12 +31,12 @@ export async function findScope(
   return nodes.length > SMALL_SUBTREE ? { topId: underId } : { nodeIds: nodes.map(({ id }) => id) };
 }
 
-/** The `size` best rows in the scope, of a query whose rows have a `node_id` and a `rough` score. */
+/** The `size` best rows in the scope, or all, of a query whose rows have a `node_id` and a `rough` score. */
 export function bestInScope(
   wikiId: string,
   scope: Scope,
   matches: RawBuilder<unknown>,
-  size: number,
+  size: number | null,
 ): RawBuilder<unknown> {
   const bestFirst = sql`order by rough desc, node_id`;
   if (scope === null) return sql`${matches} ${bestFirst} limit ${size}`;

@@ -10,7 +10,13 @@ import { indexNodes } from "./search-index";
 const server = await serverForFile();
 const { db } = server;
 const owner = await signUpPerson(server);
-const NOTHING = { results: [], corrections: [] };
+const NOTHING = {
+  results: [],
+  corrections: [],
+  total: 0,
+  total_is_estimate: false,
+  next_cursor: null,
+};
 
 test("each write is findable as soon as it is acknowledged", async () => {
   const wiki = await createTestWiki(server, {}, owner);

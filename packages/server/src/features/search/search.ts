@@ -1,74 +1,80 @@
-import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
+import { WikiError } from "@aiwiki/protocol/errors";
 import type { SearchResults } from "@aiwiki/protocol/search";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import type { Database } from "../../database/connect";
-import { findCandidates } from "./candidates";
-import { readHits } from "./hits";
-import { wikiKey } from "./lexemes";
-import { phrasesOf } from "./phrases";
-import { parseQuery, type QueryWord } from "./query";
-import { type Candidate, rank } from "./ranking";
+import { cursorAfter, type Place, placeOf } from "./cursor";
+import type { Filters } from "./filters";
+import { type Hit, readHits } from "./hits";
+import { listNodes } from "./listing";
+import type { TextReader } from "./period-texts";
+import { rankPage, unrankedPage } from "./ranked-page";
 import { findScope } from "./scope";
-import type { Search } from "./shortlist";
-import { respell, withAccents } from "./spelling";
-import { type Term, weighWords } from "./terms";
+import { correctionsIn } from "./spelling";
 
 export interface SearchRequest {
-  query: string;
+  query?: string | undefined;
   /** The full id of a live node: only it and the nodes below it are searched. */
   underId?: string | undefined;
+  since?: string | undefined;
+  until?: string | undefined;
+  openTasks?: boolean | undefined;
+  cursor?: string | undefined;
   limit: number;
   /** In characters. */
   snippetLength?: number;
 }
 
-interface Ranking {
-  ranked: Candidate[];
-  terms: Term[];
-  corrections: SearchResults["corrections"];
+/** The results, with what it takes to show fewer of them or shorter snippets. */
+export interface Findings extends SearchResults {
+  results: Hit[];
+  place: Place;
 }
 
 const SNIPPET_LENGTH = 160;
 
-async function rankNodes(
-  db: Database,
-  request: Pick<Search, "wikiId" | "titleKey" | "scope" | "limit">,
-  words: readonly QueryWord[],
-): Promise<Ranking> {
-  const { wikiId } = request;
-  const asTyped = await weighWords(db, wikiId, words);
-  const respelt = await respell(db, wikiId, asTyped.terms);
-  const query = respelt ? await weighWords(db, wikiId, respelt.words) : asTyped;
-  const phrases = phrasesOf(wikiKey(wikiId), words);
-  const candidates = await findCandidates(db, { ...request, ...query, phrases });
-  return {
-    ranked: (await rank(candidates, query)).slice(0, request.limit),
-    terms: query.terms,
-    corrections: respelt?.corrections ?? [],
-  };
+function filtersOf({ query, since, until, openTasks = false }: SearchRequest): Filters {
+  if (since && until && Date.parse(since) > Date.parse(until)) {
+    throw new WikiError("invalid_input", "until: must not be before since.", { field: "until" });
+  }
+  const period =
+    since || until ? { since: since ?? "-infinity", until: until ?? "infinity" } : null;
+  if (query === undefined && period === null && !openTasks) {
+    throw new WikiError("invalid_input", "Give a query, or one of since, until and open_tasks.");
+  }
+  return { period, openTasks };
 }
 
 /** The one search behind MCP, the API and the public pages. */
 export async function searchWiki(
   db: Database,
   reader: Reader,
-  { query, underId, limit, snippetLength = SNIPPET_LENGTH }: SearchRequest,
-): Promise<SearchResults> {
-  const wikiId = permittedWikiId(reader, "read");
-  const words = parseQuery(query);
-  if (words.length === 0) return { results: [], corrections: [] };
-  const scope = await findScope(db, wikiId, underId);
-  const request = { wikiId, titleKey: titleKey(wordsOf(query)), scope, limit };
-  let ranking = await rankNodes(db, request, words);
-  if (ranking.ranked.length === 0 && words.some(({ phrase }) => phrase !== null)) {
-    const unquoted = words.map((word) => ({ ...word, phrase: null }));
-    ranking = await rankNodes(db, request, unquoted);
-    ranking.ranked = ranking.ranked.map((node) => ({ ...node, in_title: false, is_whole: false }));
-  }
-  const results = await readHits(db, reader, ranking.ranked, ranking.terms, snippetLength);
-  const corrections = results.length > 0 ? ranking.corrections : [];
+  request: SearchRequest,
+  readTexts?: TextReader,
+): Promise<Findings> {
+  const { query, limit, snippetLength = SNIPPET_LENGTH } = request;
+  const filters = filtersOf(request);
+  const wikiId = permittedWikiId(reader, filters.period ? "read_history" : "read");
+  const place = placeOf(request.cursor, limit);
+  const range = { wikiId, filters, scope: await findScope(db, wikiId, request.underId) };
+  const { nodes, terms, count } =
+    query === undefined
+      ? unrankedPage(await listNodes(db, range, place.offset, limit))
+      : await rankPage(db, range, query, place, limit);
+  const [{ total, isEstimate }, results] = await Promise.all([
+    count(),
+    readHits(db, reader, nodes, { ...filters, terms, snippetLength }, readTexts),
+  ]);
+  const hasMore = nodes.length === limit && place.offset + limit < total;
   return {
     results,
-    corrections: corrections.map(({ from, to }) => ({ from, to: withAccents(to, results) })),
+    corrections: correctionsIn(terms, results),
+    total,
+    total_is_estimate: isEstimate,
+    next_cursor: hasMore ? cursorAfter(place, limit) : null,
+    place,
   };
+}
+
+export function resultsOf({ results, place: _place, ...page }: Findings): SearchResults {
+  return { ...page, results: results.map(({ excerpt: _excerpt, ...hit }) => hit) };
 }

@@ -5,12 +5,15 @@ import editDistance from "damerau-levenshtein";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
 import { lexeme, wikiKey } from "./lexemes";
-import type { QueryWord } from "./query";
+import { isSentence, type QueryWord } from "./query";
+import { isStopWordAnywhere } from "./stop-words";
 import { countMatches, type Term } from "./terms";
 import { isVocabulary } from "./vocabulary";
 
 const SHORTEST_CORRECTED = 4;
 const SHORTEST_WITH_TWO_SLIPS = 8;
+/** A shorter word is one slip from many others, and is more often just missing from the wiki. */
+const SHORTEST_SURELY_MISSPELT = 6;
 const MAX_CORRECTED_WORDS = 4;
 const MAX_CANDIDATES = 30;
 const ALPHABET = "abcdefghijklmnopqrstuvwxyz";
@@ -44,6 +47,7 @@ async function nearestWord(db: Database, wikiId: string, word: string): Promise<
       where exists (select from search_words where wiki_id = ${wikiId} and word = meant offset 0)`,
   );
   const near = similar
+    .filter((row) => !isStopWordAnywhere(row.word))
     .map((row) => ({ word: row.word, distance: editDistance(word, row.word).steps }))
     .filter(({ distance }) => distance <= slips)
     .sort((a, b) => a.distance - b.distance || a.word.localeCompare(b.word))
@@ -58,11 +62,6 @@ async function nearestWord(db: Database, wikiId: string, word: string): Promise<
   return best?.word ?? null;
 }
 
-interface Respelling {
-  words: QueryWord[];
-  corrections: SearchResults["corrections"];
-}
-
 /**
  * Replaces the words that no node holds: an identifier by its parts, another by its nearest
  * spelling. Null where that changes nothing.
@@ -71,22 +70,27 @@ export async function respell(
   db: Database,
   wikiId: string,
   terms: readonly Term[],
-): Promise<Respelling | null> {
+): Promise<QueryWord[] | null> {
   const unknown = terms.filter(({ matches, phrase }) => matches === 0 && phrase === null);
   const misspelt = unknown
     .filter(({ text, parts }) => parts.length === 0 && text.length >= SHORTEST_CORRECTED)
     .filter(({ text, isStopWord }) => !isStopWord && isVocabulary(text))
     .slice(0, MAX_CORRECTED_WORDS);
-  const corrections = new Map<string, { from: string; to: string }>();
-  for (const { text, written } of misspelt) {
+  const corrections = new Map<string, string>();
+  for (const { text } of misspelt) {
     const nearest = await nearestWord(db, wikiId, text);
-    if (nearest !== null) corrections.set(text, { from: written, to: nearest });
+    if (nearest !== null) corrections.set(text, nearest);
   }
   if (corrections.size === 0 && unknown.every(({ parts }) => parts.length === 0)) return null;
-  const words = terms.flatMap((term): QueryWord[] => {
+  const isQuestionWithLeads =
+    isSentence(terms) && terms.some(({ isStopWord, matches }) => !isStopWord && matches > 0);
+  return terms.flatMap((term): QueryWord[] => {
     if (!unknown.includes(term)) return [term];
     const correction = corrections.get(term.text);
-    if (correction) return [{ ...term, text: correction.to, isPrefix: false }];
+    if (correction) {
+      const isOptional = isQuestionWithLeads && term.text.length < SHORTEST_SURELY_MISSPELT;
+      return [{ ...term, text: correction, isPrefix: false, isGuess: true, isOptional }];
+    }
     if (term.parts.length === 0) return [term];
     const last = term.parts.length - 1;
     return term.parts.map((text, at) => ({
@@ -95,11 +99,19 @@ export async function respell(
       isPrefix: term.isPrefix && at === last,
     }));
   });
-  return { words, corrections: [...corrections.values()] };
 }
 
-/** A word of the index with the accents that it has in the results. */
-export function withAccents(word: string, hits: readonly SearchHit[]): string {
-  const written = hits.flatMap(highlightsOf).find((each) => foldText(each) === word) ?? word;
-  return written.normalize("NFC").toLowerCase();
+/** The corrections that bear on these hits, with the accents that they have there. */
+export function correctionsIn(
+  terms: readonly Term[],
+  hits: readonly SearchHit[],
+): SearchResults["corrections"] {
+  const guesses = new Map(
+    terms.filter(({ isGuess }) => isGuess).map((term) => [term.written, term]),
+  );
+  return [...guesses].flatMap(([from, { text, isOptional }]) => {
+    const shown = hits.flatMap(highlightsOf).find((each) => foldText(each) === text);
+    if (hits.length === 0 || (isOptional && shown === undefined)) return [];
+    return [{ from, to: (shown ?? text).normalize("NFC").toLowerCase() }];
+  });
 }

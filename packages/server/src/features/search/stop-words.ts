@@ -27,6 +27,10 @@ const PORTUGUESE = wordSet(`
 
 const LANGUAGES = [ENGLISH, SPANISH, PORTUGUESE];
 
+export function isStopWordAnywhere(word: string): boolean {
+  return LANGUAGES.some((language) => language.has(word));
+}
+
 /** The stop words among `words`, in the language that has most: "son" counts only in Spanish. */
 export function stopWordsAmong(words: readonly string[]): Set<string> {
   const found = LANGUAGES.map((language) => words.filter((word) => language.has(word)));
