@@ -1,5 +1,5 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
-import { nodeIdSchema } from "@aiwiki/protocol/nodes";
+import { nodeNameSchema } from "@aiwiki/protocol/nodes";
 import { querySchema } from "@aiwiki/protocol/search";
 import { untilSchema } from "@aiwiki/protocol/times";
 import { wholeNumber } from "@aiwiki/protocol/whole-number";
@@ -19,7 +19,7 @@ export const searchTool: WikiTool = defineTool({
   effect: "reads",
   input: {
     query: querySchema.optional(),
-    under_id: nodeIdSchema.optional(),
+    under_id: nodeNameSchema.optional(),
     since: since.optional(),
     until: untilSchema.optional(),
     open_tasks: z.boolean().optional(),
