@@ -161,12 +161,12 @@ describe("pages", async () => {
 
   test("of thousands of titles have an estimate at first, and then the count", async () => {
     const large = await createTestWiki(server, {}, owner);
-    const body_md = "# Note\nA heron.\n".repeat(1800);
+    const body_md = "# Heron\n".repeat(1800);
     for (const title of ["One", "Two"]) await large.add(title, { body_md, split_headings: true });
-    const { total, total_is_estimate, next_cursor: cursor } = await searchIn(large, "note");
+    const { total, total_is_estimate, next_cursor: cursor } = await searchIn(large, "heron");
     expect(total_is_estimate).toBe(true);
     expect(Math.abs(total - 3600)).toBeLessThan(1800);
-    expect(await searchIn(large, "note", { cursor })).toMatchObject({
+    expect(await searchIn(large, "heron", { cursor })).toMatchObject({
       total: 3600,
       total_is_estimate: false,
     });
