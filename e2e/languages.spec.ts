@@ -144,6 +144,7 @@ for (const language of ["pt-BR", "es"]) {
       await page.getByRole("menuitem", { name: say.members.leave }).click();
       await expect(page.getByText(say.members.ending)).toBeVisible();
       await inspect("Leave wiki");
+      await visit("Check wiki", `${tree}/check`);
       await visit("Export", `${tree}/export`);
       await visit("Settings", "/settings", say.settings.changePassword);
       await visit("Connect an agent", `/connect?request=${encodeURIComponent(request)}`);

@@ -89,7 +89,7 @@ test("a viewer gets no editing controls", async ({ wiki, openDevice }) => {
   const page = await openDevice(await wiki.addMember("viewer"));
   await page.goto(`/wikis/${wiki.id}`);
   await page.getByRole("button", { name: "Field Notes: wiki menu" }).click();
-  await expect(menuItems(page)).toHaveText(["Export", "Leave wiki", "All wikis"]);
+  await expect(menuItems(page)).toHaveText(["Check wiki", "Export", "Leave wiki", "All wikis"]);
   await page.keyboard.press("Escape");
   await page.getByRole("button", { name: "Actions for Atlas" }).click();
   await expect(menuItems(page)).toHaveText(["History"]);

@@ -5,6 +5,7 @@ export const screenStrings = defineStrings({
   en: {
     allWikis: "All wikis",
     changes: "Recent changes",
+    check: "Check wiki",
     connections: "Agent connections",
     editWiki: "Edit wiki",
     export: "Export",
@@ -19,6 +20,7 @@ export const screenStrings = defineStrings({
   es: {
     allWikis: "Todas las wikis",
     changes: "Cambios recientes",
+    check: "Comprobar wiki",
     connections: "Conexiones de agentes",
     editWiki: "Editar wiki",
     export: "Exportar",
@@ -33,6 +35,7 @@ export const screenStrings = defineStrings({
   "pt-BR": {
     allWikis: "Todas as wikis",
     changes: "Alterações recentes",
+    check: "Verificar wiki",
     connections: "Conexões de agentes",
     editWiki: "Editar wiki",
     export: "Exportar",

@@ -34,6 +34,7 @@ export const links = {
   review: (wikiId: string, node?: string) => withQuery(`/wikis/${wikiId}/review`, { node }),
   changes: (wikiId: string) => `/wikis/${wikiId}/changes`,
   deleted: (wikiId: string) => `/wikis/${wikiId}/deleted`,
+  check: (wikiId: string) => `/wikis/${wikiId}/check`,
   members: (wikiId: string) => `/wikis/${wikiId}/members`,
   connections: (wikiId: string) => `/wikis/${wikiId}/connections`,
   export: (wikiId: string) => `/wikis/${wikiId}/export`,

@@ -1,4 +1,5 @@
 import { accountStrings } from "@/features/account/strings";
+import { checkStrings } from "@/features/check/strings";
 import { connectionStrings } from "@/features/connections/strings";
 import { consentStrings } from "@/features/consent/strings";
 import { crashStrings } from "@/features/crash/strings";
@@ -24,6 +25,7 @@ import { screenStrings } from "@/i18n/screen-strings";
 /** Every feature's strings, by namespace. */
 export const namespaces = {
   account: accountStrings,
+  check: checkStrings,
   common: commonStrings,
   connections: connectionStrings,
   consent: consentStrings,

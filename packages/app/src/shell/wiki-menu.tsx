@@ -7,6 +7,7 @@ import Globe from "lucide-react-native/icons/globe";
 import Library from "lucide-react-native/icons/library";
 import LogOut from "lucide-react-native/icons/log-out";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -46,6 +47,7 @@ export function WikiMenu(): ReactNode {
     const screens = [
       { label: t("connections"), icon: Bot, href: links.connections(wiki.id), shown: isOwner },
       { label: t("members"), icon: Users, href: links.members(wiki.id), shown: isOwner },
+      { label: t("check"), icon: Stethoscope, href: links.check(wiki.id), shown: true },
       { label: t("export"), icon: Download, href: links.export(wiki.id), shown: true },
       {
         label: t("editWiki"),
