@@ -2,10 +2,12 @@ import { foldText } from "@aiwiki/protocol/text";
 import { toBatches } from "../../support/workers/batches";
 import { defineJob } from "../../support/workers/jobs";
 import { sketchAll } from "./sketch";
-import type { PackedSurvey, SurveyedNode } from "./survey";
+import type { PackedSurvey, SourcedLink, SurveyedNode } from "./survey";
 import { findTextLinks } from "./text-links";
 
-export type NodeRow = Omit<SurveyedNode, "titleKey"> & { body_md: string };
+/** Parts the fields of a batch, which is one text so that the main thread only passes it on. */
+export const SEPARATOR = "\u001F";
+const FIELDS = 7;
 
 const COPY_MARK = /^copy of | (?:\(\d\)|\(copy\)|- copy|copy \d)$/;
 
@@ -18,30 +20,32 @@ export function looseKey(title: string): string {
   return key.includes(" ") ? key.replace(/(?<=[a-z]{3})s\b/g, "") : key || title;
 }
 
-function digest(rows: NodeRow[]): PackedSurvey {
-  const nodes = rows.map(({ id, parent_id, title, version, bytes, day }) => ({
-    id,
-    parent_id,
-    title,
-    version,
-    bytes,
-    day,
-    titleKey: looseKey(title),
-  }));
-  const links = rows.flatMap(({ id, body_md }) =>
-    findTextLinks(body_md).map((link) => ({ ...link, source_id: id, node: null })),
-  );
-  return {
-    nodes: toBatches(nodes),
-    links: toBatches(links),
-    sketches: sketchAll(rows.map(({ body_md }) => body_md)),
-  };
+function digest(batch: string): PackedSurvey {
+  const fields = batch.split(SEPARATOR);
+  const nodes: SurveyedNode[] = [];
+  const links: SourcedLink[] = [];
+  const bodies: string[] = [];
+  for (let at = 0; at + FIELDS <= fields.length; at += FIELDS) {
+    const [id = "", parentId, title = "", version, day, bytes, body = ""] = fields.slice(
+      at,
+      at + FIELDS,
+    );
+    nodes.push({
+      id,
+      parent_id: parentId || null,
+      title,
+      titleKey: looseKey(title),
+      version: Number(version),
+      day: Number(day),
+      bytes: Number(bytes),
+    });
+    for (const link of findTextLinks(body)) links.push({ ...link, source_id: id, node: null });
+    bodies.push(body);
+  }
+  return { nodes: toBatches(nodes), links: toBatches(links), sketches: sketchAll(bodies) };
 }
 
-/** Reduces nodes to what a check keeps of them. */
-export const digestJob = defineJob(
-  "digest nodes for a check",
-  digest,
-  (rows) => rows.reduce((sum, { title, body_md }) => sum + title.length + body_md.length, 0),
-  { isForReader: true },
-);
+/** Reduces a batch of nodes to what a check keeps of them. */
+export const digestJob = defineJob("digest nodes for a check", digest, (batch) => batch.length, {
+  isForReader: true,
+});

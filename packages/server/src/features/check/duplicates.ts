@@ -15,6 +15,7 @@ const SAME_SUBJECT = 0.5;
 /** A title under this many parents is part of a template, as "Summary" is. */
 const TEMPLATE_PARENTS = 4;
 const NODES_NAMED = 5;
+const CELLS_PER_BODY = 8;
 
 function isTemplate(namesakes: readonly Candidate[]): boolean {
   if (namesakes.length < TEMPLATE_PARENTS) return false;
@@ -84,16 +85,21 @@ export function likeBodies(survey: Survey): Flaw[] {
     for (const member of [one, other, ...smaller]) groupOf.set(member, larger);
   }
 
+  // A table of the last candidate with each key. Keys that share a cell only cost a band its chance.
+  const cells = new Int32Array(candidates.length * CELLS_PER_BODY);
   for (let band = 0; band < SKETCH_BANDS; band += 1) {
-    const firstWithKey = new Map<number, Candidate>();
-    for (const candidate of candidates) {
-      const key = bandKey(sketches, candidate.index, band);
-      if (key === 0) continue;
-      const first = firstWithKey.get(key);
-      if (!first) firstWithKey.set(key, candidate);
-      else if (likeness(sketches, first.index, candidate.index) >= NEAR_DUPLICATE)
-        join(first, candidate);
-    }
+    cells.fill(-1);
+    const keys = candidates.map(({ index }) => bandKey(sketches, index, band));
+    candidates.forEach((candidate, at) => {
+      const key = keys[at] ?? 0;
+      if (key === 0) return;
+      const cell = (key >>> 1) % cells.length;
+      const held = cells[cell] ?? -1;
+      const last = held >= 0 && keys[held] === key && candidates[held];
+      if (last && likeness(sketches, last.index, candidate.index) >= NEAR_DUPLICATE)
+        join(last, candidate);
+      cells[cell] = at;
+    });
   }
   return [...new Set(groupOf.values())].map((alike) =>
     flawOf(

@@ -4,7 +4,7 @@ import { type Database, rowsOf } from "../../database/connect";
 import { nodeAt } from "../../database/node-fragments";
 import { writeBatches } from "../../support/workers/batches";
 import { readDeadLinks } from "./dead-links";
-import { digestJob, type NodeRow } from "./digest";
+import { digestJob, SEPARATOR } from "./digest";
 import { liveNodes, type Scope } from "./scope";
 import { joinSketches } from "./sketch";
 import type { PackedSurvey } from "./survey";
@@ -28,21 +28,25 @@ function planBatches(db: Database, scope: Scope): Promise<{ ids: string }[]> {
   );
 }
 
-function readRows(
+/** Writes the fields that `digestJob` reads. */
+async function readBatch(
   db: Database,
   wikiId: string,
   ids: string,
   readsBodies: boolean,
-): Promise<NodeRow[]> {
-  return rowsOf(
+): Promise<string> {
+  const separator = sql.lit(SEPARATOR);
+  const [row] = await rowsOf(
     db,
-    sql<NodeRow>`
-    select n.id, parent_id, title, version, floor(date_part('epoch', updated_at) / 86400)::int as day,
+    sql<{ batch: string | null }>`
+    select string_agg(concat_ws(${separator}, n.id, coalesce(parent_id::text, ''), replace(title, ${separator}, ' '), version,
+      floor(date_part('epoch', updated_at) / 86400)::int,
       case when octet_length(body_md) > ${sql.lit(LONGEST_BLANK_BODY)} then octet_length(body_md)
-        else octet_length(btrim(body_md, ${" \t\n"})) end as bytes,
-      case when ${readsBodies} then body_md else '' end as body_md
+        else octet_length(btrim(body_md, ${" \t\n"})) end,
+      case when ${readsBodies} then replace(body_md, ${separator}, ' ') else '' end), ${separator}) as batch
     from unnest(${ids}::uuid[]) as asked (id), ${nodeAt(wikiId, "asked.id")} n`,
   );
+  return row?.batch ?? "";
 }
 
 /** Reads each node once, and holds only a few batches of bodies at a time. */
@@ -55,7 +59,7 @@ export async function readSurvey(
     const batches = await planBatches(db, scope);
     return Promise.all(
       batches.map(({ ids }) =>
-        inTurn(async () => digestJob(await readRows(db, scope.wikiId, ids, readsBodies))),
+        inTurn(async () => digestJob(await readBatch(db, scope.wikiId, ids, readsBodies))),
       ),
     );
   }

@@ -18,10 +18,12 @@ function mix(value: number): number {
 }
 
 function isLetterOrDigit(code: number): boolean {
-  if (code >= 0xc0) return code < 0x2000 || code >= FIRST_IDEOGRAPH;
+  if (code >= 0xc0) return code < 0x2000;
   const lower = code | 0x20;
   return (lower >= 0x61 && lower <= 0x7a) || (code >= 0x30 && code <= 0x39);
 }
+
+const IN_WORDS = new Uint8Array(FIRST_IDEOGRAPH).map((_, code) => Number(isLetterOrDigit(code)));
 
 /** Works on character codes, since making a string of each word takes many times as long. */
 function fillSketch(sketch: Uint16Array, text: string): void {
@@ -31,10 +33,13 @@ function fillSketch(sketch: Uint16Array, text: string): void {
   let letters = 0;
   for (let at = 0; at <= text.length; at += 1) {
     const code = at < text.length ? text.charCodeAt(at) : 0;
-    if (isLetterOrDigit(code)) {
+    if (code >= FIRST_IDEOGRAPH) {
+      word ^= code;
+      letters += 2;
+    } else if (IN_WORDS[code] === 1) {
       word = (Math.imul(word, 31) + (code | 0x20)) | 0;
-      letters += code < FIRST_IDEOGRAPH ? 1 : 2;
-      if (code < FIRST_IDEOGRAPH) continue;
+      letters += 1;
+      continue;
     }
     if (word === 0) continue;
     const run = mix(word ^ Math.imul(previous, 0x9e3779b1) ^ Math.imul(beforePrevious, 0x27d4eb2f));
