@@ -151,6 +151,8 @@ const nodeDiffSchema = textDiffSchema.extend({
   from_version: z.number(),
   version: z.number(),
   effect: z.enum(["added", "changed", "deleted", "restored"]),
+  /** For a node that a merge deleted. */
+  merged_into: nodeLabelSchema.nullable(),
   moved: z.boolean(),
   parent: nodeLabelSchema.nullable(),
   changed_at: z.string(),

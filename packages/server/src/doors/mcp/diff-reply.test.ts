@@ -99,6 +99,14 @@ test("since gives one net diff for each node", async () => {
   });
 });
 
+test("a merged node is told apart from a deleted one", async () => {
+  const { ids, agent, history } = await oldWiki({ Draft: "", Plan: "" });
+  await agent.call("merge_node", { node_id: ids.Draft, expected_version: 1, into_id: ids.Plan });
+  expect(await history({ since, diff: true })).toContain(
+    "Draft [v2] in Field Notes: merged into Plan [",
+  );
+});
+
 test("an edit deep in a long paragraph is shown with the words around it", async () => {
   const paragraph = (word) => `${"before ".repeat(5000)}${word}${" after".repeat(5000)}`;
   const { history, rewrite } = await oldWiki({ Essay: paragraph("Monday") });

@@ -5,7 +5,7 @@ import { readState } from "../../features/history/versions";
 import { versionNotFound } from "../../features/tree/refusals";
 import { invalidCursor, numberCursor } from "../../support/paging";
 import { diffText, lineCounts, withDiff } from "./diff-lines";
-import { goOn, listReply, nodeLine, shortTitle } from "./format";
+import { goOn, listReply, mention, nodeLine, shortTitle } from "./format";
 import { pieceEnd, sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
 
@@ -13,14 +13,18 @@ export const NO_CHANGES = "No changes in that time.";
 const LEAST_DIFF_ROOM = 160;
 const CREDITS_SHOWN = 3;
 
+function effectOf({ effect, merged_into, hunks, old_title }: NodeDiff): string {
+  if (merged_into) return `merged into ${mention(merged_into)}`;
+  return effect === "changed" && hunks.length === 0 && old_title === null ? "same text" : effect;
+}
+
 function headingOf(node: NodeDiff): string {
-  const { effect, parent, hunks } = node;
+  const { parent, hunks } = node;
   const counts = lineCounts({
     added_lines: hunks.reduce((sum, { added }) => sum + added.length, 0),
     removed_lines: hunks.reduce((sum, { removed }) => sum + removed.length, 0),
   });
-  const hasSameText = effect === "changed" && hunks.length === 0 && node.old_title === null;
-  const what = `${hasSameText ? "same text" : effect}${counts}${node.moved ? ", moved" : ""}`;
+  const what = `${effectOf(node)}${counts}${node.moved ? ", moved" : ""}`;
   const where = parent ? ` in ${shortTitle(parent.title)}` : "";
   const who = node.actors
     .slice(0, CREDITS_SHOWN)

@@ -3,6 +3,7 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect, test } from "vitest";
 import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../../testing/test-wiki";
+import { SEPARATOR } from "./digest";
 
 const server = await serverForFile();
 const owner = await signUpPerson(server);
@@ -41,6 +42,28 @@ test("a link is broken while its target is deleted and its source is live", asyn
   ]);
   await owner.client.call(endpoints.undo, { wiki_id: wiki.id, change_ids: [change_id] });
   expect(await findings(wiki, "broken_links")).toEqual([]);
+});
+
+test("a link to a merged node is broken only once its survivor is deleted", async () => {
+  const wiki = await newWiki();
+  const [first, second, third] = [await wiki.add("A"), await wiki.add("B"), await wiki.add("C")];
+  await wiki.add("Source", { body_md: `[[node:${first}]]` });
+  const write = async (op, node_id, fields) =>
+    wiki.change({ op, node_id, expected_version: (await wiki.read(node_id)).version, ...fields });
+  await write("merge", first, { into_id: second });
+  await write("merge", second, { into_id: third });
+  expect(await titles(wiki, "broken_links")).toEqual([]);
+  await write("delete", third);
+  expect(await titles(wiki, "broken_links")).toEqual(["Source"]);
+});
+
+test("a control character in a body shifts no other node's fields", async () => {
+  const wiki = await newWiki();
+  await addAll(wiki, 8, (at) => ({ title: `Odd ${at}`, body_md: `a${SEPARATOR}b [[Lost]]` }));
+  expect(await check(wiki)).toMatchObject({
+    node_count: 9,
+    groups: [{ kind: "broken_links", count: 8 }],
+  });
 });
 
 test("links to unknown nodes, and those that an import left as text, are broken", async () => {

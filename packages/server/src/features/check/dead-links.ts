@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
+import { survivorOf } from "../../database/merge-fragments";
 import { nodeAt } from "../../database/node-fragments";
 import { liveNodes, type Scope } from "./scope";
 import type { SourcedLink } from "./survey";
@@ -13,7 +14,10 @@ function linksFrom(scope: Scope): RawBuilder<unknown> {
 }
 
 /** Whether a link to the node `target`, which is all nulls if unknown, leads to a page. */
-const TARGET_IS_ALIVE = sql.raw("(target.id is not null and target.deleted_at is null)");
+function targetIsAlive(wikiId: string): RawBuilder<boolean> {
+  return sql`(target.id is not null
+    and (target.deleted_at is null or ${survivorOf(wikiId, "target.merged_into")} is not null))`;
+}
 
 /** The node links that lead nowhere. Their sources may be deleted too. */
 export function readDeadLinks(db: Database, scope: Scope): Promise<SourcedLink[]> {
@@ -24,6 +28,6 @@ export function readDeadLinks(db: Database, scope: Scope): Promise<SourcedLink[]
       case when target.id is null then 'unknown' else 'deleted' end as reason,
       case when target.id is not null then json_build_object('id', target.id, 'title', target.title) end as node
     from ${linksFrom(scope)} link left join ${nodeAt(scope.wikiId, "link.target_node_id")} target on true
-    where not ${TARGET_IS_ALIVE}`,
+    where not ${targetIsAlive(scope.wikiId)}`,
   );
 }

@@ -1,7 +1,7 @@
 // A sketch is a one-permutation MinHash of a text's runs of three words: each run's hash falls
 // into a slot, which keeps the least. Two texts agree in about the share of slots that they do in runs.
 
-export const SKETCH_SLOTS = 64;
+const SKETCH_SLOTS = 64;
 const SLOTS_PER_BAND = 4;
 export const SKETCH_BANDS = SKETCH_SLOTS / SLOTS_PER_BAND;
 

@@ -1,6 +1,7 @@
 import type { NetDiff, NodeDiff, TextDiff } from "@aiwiki/protocol/history";
 import { type RawBuilder, sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
+import { survivorOf } from "../../database/merge-fragments";
 import { changeAt, namedActor, nodeAt } from "../../database/node-fragments";
 import { invalidCursor } from "../../support/paging";
 import { type Access, permittedWikiId } from "../access/permissions";
@@ -52,7 +53,7 @@ function netEffects(wikiId: string, steps: RawBuilder<unknown>): RawBuilder<unkn
       select touched.*, coalesce(
         (select snapshot_deleted_with is null from node_versions
           where touched.version < n.version and wiki_id = ${wikiId} and node_id = n.id and version = touched.version),
-        n.deleted_at is null) as is_live, n.parent_id
+        n.deleted_at is null) as is_live, n.parent_id, case when touched.version = n.version then n.merged_into end as merged_into
       from (
         select node_id as id, min(version) as from_version, max(version) + 1 as version,
           max(revision) as revision, min(step) as step, bool_or(moved) as moved,
@@ -85,6 +86,7 @@ export async function readNetDiff(
     db,
     sql<TouchedRow>`
     select shown.id, shown.from_version, shown.version, shown.effect, shown.moved, shown.total, credits.*,
+      ${survivorOf(wikiId, "shown.merged_into")} as merged_into,
       (select json_build_object('id', id, 'title', title) from ${nodeAt(wikiId, "shown.parent_id")} above) as parent
     from (
       select *, count(*) over () as total from ${netEffects(wikiId, stepsSince(wikiId, since, revision, nodeId))} net
