@@ -10,7 +10,7 @@ async function duplicates(wiki, agent) {
   return { kept, twin, merge };
 }
 
-test("an open page, and a link to it, follow a merge until it is restored", async ({
+test("an open page, and a link to it, follow a merge until it is undone", async ({
   page,
   wiki,
   agent,
@@ -31,9 +31,15 @@ test("an open page, and a link to it, follow a merge until it is restored", asyn
 
   await page.goto(`/wikis/${wiki.id}/review`);
   await expect(page.getByTestId("review-page").first()).toContainText("Merged into “Herons”");
-  await button(page, "Restore").click();
-  await button(sheet(page), "Restore").click();
-  await expect(page.getByTestId("review-page")).toHaveCount(1);
+  await page
+    .getByRole("button", { name: /^Herons/, expanded: false })
+    .last()
+    .click();
+  await expect(button(page, "Undo this change")).toHaveCount(2);
+  await expect(button(page, "Revert")).toHaveCount(0);
+  await button(page, "Undo this change").last().click();
+  await button(sheet(page), "Undo").click();
+  await expect(page.getByTestId("review-page")).toHaveCount(0);
   await page.goto(pageOf(wiki, twin));
   await expect(page.getByRole("heading", { name: "Egrets" }).first()).toBeVisible();
 });

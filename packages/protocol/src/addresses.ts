@@ -7,7 +7,7 @@ const SHORT_ID = /^[0-9a-f]{8}$/i;
 // A node's id after /n/ or /pages/ in the app, or at the start of a public page's name.
 const IN_ADDRESS = new RegExp(`(?:/n|/pages|/w/[^/]+)/(${UUID})`, "i");
 /** A node's permanent, public or app address. Group 1 is its id. A server has many names, so any host will do. */
-export const NODE_ADDRESS = String.raw`(?:https?://[\w.:\[\]-]{1,260})?/(?:n|w/[a-z0-9-]{1,40}|wikis/${UUID}/pages)/(${UUID})(?:-[\p{L}\w%-]*)?(?:#[\p{L}\w%-]+)?`;
+export const NODE_ADDRESS = String.raw`(?:https?://[\w.:\[\]-]{1,260})?/(?:n|w/[a-z0-9-]{1,40}|wikis/${UUID}/pages)/(${UUID})(?:(?<=/w/[^/]{1,40}/.{36})-[\p{L}\w%-]*)?/?(?:\?[\w%=&+-]+)?(?:#[\p{L}\w%-]+)?`;
 const WHOLE_ADDRESS = new RegExp(`^${NODE_ADDRESS}$`, "iu");
 const IN_LINK = /^(?:\[\[)?node: ?([0-9a-f-]+) ?(?:\|.*)?(?:\]\])?$/i;
 const LOOPBACK_HOST = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;

@@ -12,7 +12,7 @@ import "./doors/site/pages/article-html";
 import "./features/tree/write/edit-node";
 import "./features/tree/write/link-by-name";
 import "./features/tree/write/measure-step";
-import "./features/tree/write/merge-node";
+import "./features/tree/write/join-bodies";
 import "./features/tree/write/new-nodes";
 
 export { answerCall as default } from "./support/workers/jobs";

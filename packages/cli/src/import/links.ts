@@ -79,7 +79,11 @@ function markdownLink(match: RegExpExecArray, reading: Reading): PlannedLink | n
     inline === undefined
       ? env.references?.[normalizeReference(reference || text)]?.href
       : unescapeAll(inline);
-  const target = destination ? targets.ofDestination(destination, from) : undefined;
+  if (!destination) return null;
+  // In an export, only a link that was a node's address names one of its files.
+  const target = from.exported
+    ? targets.ofExportedPath(destination.replace(/#.*/, ""), from)
+    : targets.ofDestination(destination, from);
   if (!target) return null;
   const tokens = markdownParser.parseInline(text.replace(/\n[\s>]*/g, " "), {});
   const note = (tooltip ?? quoted ?? "").replaceAll("-->", "->");
@@ -93,7 +97,8 @@ function readLink(match: RegExpExecArray, reading: Reading): PlannedLink | null 
     reading.body.slice(Math.max(0, match.index - 9), match.index),
   );
   if (isImage && !isPageName) return null;
-  if (reading.from.exported) return exportedLink(match, reading);
+  if (reading.from.exported)
+    return isPageName ? null : (exportedLink(match, reading) ?? markdownLink(match, reading));
   return isPageName ? pageNameLink(match, reading) : markdownLink(match, reading);
 }
 

@@ -31,8 +31,14 @@ export function writeFileLink(link: NodeLink, source: string, title: string, pat
 }
 
 /** What takes the place of a node's address. */
-export function writeFileAddress({ isBare }: AddressLink, title: string, path: string): string {
-  return isBare ? `[${escapeText(title)}](${encodePath(path)})` : encodePath(path);
+export function writeFileAddress(
+  { isBare }: AddressLink,
+  source: string,
+  title: string,
+  path: string,
+): string {
+  const destination = encodePath(path) + (/#[^>]+/.exec(source)?.[0] ?? "");
+  return isBare ? `[${escapeText(title)}](${destination})` : destination;
 }
 
 /** What follows the id in the node link that a file link stands for, or null if we did not write it. */

@@ -1,4 +1,6 @@
 import { readNodeId } from "../addresses";
+import { LIMITS } from "../limits";
+import { composeUpTo } from "../text";
 import { findNodeLinks } from "./node-links";
 
 /** A link as people and models write it: `[[Title]]`, `[[a1b2c3d4]]` or `[text](a1b2c3d4)`. */
@@ -17,11 +19,20 @@ const TO_AN_ID = String.raw`\[([^[\]\n]{1,500})\]\(((?:node:)?[0-9a-fA-F-]{8,36}
 const NAMED_LINKS = new RegExp(String.raw`(?<![![])(?:${IN_BRACKETS}|${TO_AN_ID})`, "g");
 
 // Pandoc's rule for a single dollar keeps "$5 or $6" from being a formula.
+// A backtick shows that the dollars stand in code.
 const MATHS =
-  /\$\$[^$]+\$\$|\$[^\s$](?:[^$\n]*[^\s$])?\$(?!\d)|\\\((?:(?!\\[()]).)+\\\)|\\\[(?:(?!\\[[\]])[^])+\\\]/g;
+  /\$\$(?:(?!\n\n)[^$`])+\$\$|\$[^\s$`](?:[^$\n`]*[^\s$`])?\$(?!\d)|\\\((?:(?!\\[()])[^\n`])+\\\)|\\\[(?:(?!\\[[\]]|\n\n)[^`])+\\\]/g;
+
+/** The rest of a markdown link's text, in which a node link would break that link. */
+const CLOSES_LINK = /[^[\]\n]{0,500}\][([]/y;
 
 export function mayHoldNamedLinks(markdown: string): boolean {
   return /\[\[(?!node:)|\]\((?:node:)?[0-9a-f]{8}[-)]/i.test(markdown);
+}
+
+/** The source of everything that looks like one, in code too. */
+export function possibleNamedLinks(markdown: string): string[] {
+  return markdown.match(NAMED_LINKS) ?? [];
 }
 
 /** Those that stand outside code, maths and comments. */
@@ -33,8 +44,9 @@ export function findNamedLinks(markdown: string): NamedLink[] {
   for (const found of withoutMaths.matchAll(NAMED_LINKS)) {
     const [source, title, ending = "", text, id = ""] = found;
     const start = found.index;
-    const name = title?.trim() ?? readNodeId(id);
-    if (!name || !markdown.startsWith(source, start)) continue;
+    const name = (title && composeUpTo(title.trim(), LIMITS.titleCharacters)) ?? readNodeId(id);
+    CLOSES_LINK.lastIndex = start + source.length;
+    if (!name || CLOSES_LINK.test(markdown) || !markdown.startsWith(source, start)) continue;
     trial += markdown.slice(done, start);
     done = start + source.length;
     byTrialStart.set(trial.length, { name, ending: text ? `|${text}` : ending, start, end: done });

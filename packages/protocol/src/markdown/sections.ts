@@ -1,7 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
 import { byteLength, composeUpTo, firstCharacters, fitsInBytes, foldText } from "../text";
-import { frontMatterAsCode, splitFrontMatter } from "./front-matter";
+import { frontMatterAsCode, frontMatterOf, splitFrontMatter } from "./front-matter";
 import { NODE_LINK_PATTERN } from "./node-link-rules";
 import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
@@ -98,8 +98,10 @@ export interface BodyHeading {
 
 /** The headings at which a body would be split. */
 export function headingsOf(markdown: string): BodyHeading[] {
+  const front = frontMatterOf(markdown);
+  const blanked = front.replace(/[^\n]/g, "") + markdown.slice(front.length);
   const env: Env = {};
-  return findHeadings(blockParser.parse(markdown, env)).map(({ source, level, start }) => ({
+  return findHeadings(blockParser.parse(blanked, env)).map(({ source, level, start }) => ({
     title: readHeading(source, env).title,
     level,
     line: start,
@@ -119,7 +121,7 @@ function withoutBlankEdges(lines: readonly (string | null)[]): string {
 }
 
 /** Its fields would otherwise read as a rule and an underlined heading. */
-function fenceFrontMatter(markdown: string): string {
+export function fenceFrontMatter(markdown: string): string {
   const split = splitFrontMatter(markdown);
   return split?.hasFields ? frontMatterAsCode(split.yaml) + split.body : markdown;
 }

@@ -58,7 +58,8 @@ export async function saveDraft(initial: Draft, saving: Saving): Promise<string>
   /** A repeated request gets its first reply again, which says nothing of the page as it is now. */
   async function requireStillSaved(): Promise<void> {
     const current = await readNodeText(saving.client, saving.wikiId, pageId());
-    if (survivesIn(draft, current)) return;
+    // The server may have stored its links otherwise than they were typed.
+    if (current.version === draft.base.version || survivesIn(draft, current)) return;
     throw new CallError("version_conflict", "The page changed after this save.", 409, { current });
   }
 

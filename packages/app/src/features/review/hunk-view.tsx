@@ -1,6 +1,7 @@
 import type { Hunk, ReviewPage } from "@aiwiki/protocol/review";
 import Eraser from "lucide-react-native/icons/eraser";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import Undo from "lucide-react-native/icons/undo-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
@@ -18,6 +19,7 @@ import { onFirstTap } from "@/device/second-tap";
 import { selectedText } from "@/device/selection";
 import { askToErase } from "@/features/erase/erase-host";
 import { withNamedLinks } from "@/features/history/diff/named-links";
+import { UndoSheet } from "@/features/history/feed/undo-sheet";
 import { pathText } from "@/features/search/hits";
 import { space } from "@/styles/theme";
 import { Byline } from "./byline";
@@ -38,10 +40,15 @@ function soleLineOf({ before, after }: Hunk): string {
 }
 
 export function HunkView({ hunk, titles, reverting }: Props): ReactNode {
-  const { t } = useTranslation(["review", "erase", "history"]);
+  const { t } = useTranslation(["review", "erase", "history", "feed"]);
   const { isOwner } = useWiki();
   const disabled = !useOnline();
   const [asking, setAsking] = useState(false);
+  const [undoing, setUndoing] = useState(false);
+  // Reverting one end of moved text would lose it, or leave it twice.
+  const moving = [hunk, hunk.first].find(
+    (edit) => edit?.part_of === "merge" || edit?.part_of === "split",
+  );
   const isShared = hunk.has_own_edits || (hunk.first ?? hunk).actor.name !== hunk.actor.name;
   const revert = onFirstTap(() => {
     setAsking(false);
@@ -60,7 +67,15 @@ export function HunkView({ hunk, titles, reverting }: Props): ReactNode {
             onPress={() => askToErase(selectedText() || soleLineOf(hunk))}
           />
         )}
-        {reverting && (
+        {moving && isOwner && (
+          <IconButton
+            icon={Undo}
+            label={t("feed:undoChange")}
+            disabled={disabled}
+            onPress={() => setUndoing(true)}
+          />
+        )}
+        {reverting && !moving && (
           <Button
             compact
             kind="outline"
@@ -87,6 +102,12 @@ export function HunkView({ hunk, titles, reverting }: Props): ReactNode {
         after={named(hunk.after)}
         below={named(hunk.below)}
       />
+      {undoing && moving && (
+        <UndoSheet
+          target={{ change_ids: [...new Set([moving.change_id, hunk.change_id])] }}
+          onClose={() => setUndoing(false)}
+        />
+      )}
       {asking && (
         <Confirmation
           title={t("revertSharedHeading")}

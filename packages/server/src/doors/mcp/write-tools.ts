@@ -104,7 +104,7 @@ export const writeTools: WikiTool[] = [
   defineTool({
     name: "replace_text",
     description:
-      "Replace literal, case-sensitive text in every title and body (or those under under_id), except in link targets. dry_run only counts and shows samples.",
+      "Replace literal, case-sensitive text in every title and body (or those under under_id), except in link targets. dry_run only counts and shows samples. Retry only with the same request_id.",
     effect: "changes",
     input: { ...OPERATION_FIELDS.replace, dry_run: z.boolean().optional(), ...RETRIED_BY_ID },
     async reply(context, { dry_run, ...input }) {

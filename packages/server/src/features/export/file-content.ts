@@ -27,6 +27,7 @@ async function withFileLinks(
   for (const link of links.sort((a, b) => a.start - b.start)) {
     const target = nodes.get(link.target);
     if (!target) continue;
+    const source = body.slice(link.start, link.end);
     const path = posix.relative(posix.dirname(`/${from.path}`), `/${target.path}.md`);
     written += body.slice(offset, link.start).replace(/!$/, (mark, at: number, text: string) => {
       let backslashes = 0;
@@ -35,8 +36,8 @@ async function withFileLinks(
     });
     written +=
       "isBare" in link
-        ? writeFileAddress(link, target.title, path)
-        : writeFileLink(link, body.slice(link.start, link.end), target.title, path);
+        ? writeFileAddress(link, source, target.title, path)
+        : writeFileLink(link, source, target.title, path);
     offset = link.end;
   }
   return written + body.slice(offset);

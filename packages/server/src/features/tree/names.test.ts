@@ -47,18 +47,18 @@ test("a link by title or bare id is saved as a node link where it names one node
   const { wiki, read, cafe } = await start();
   const id = cafe.slice(0, 8);
   const staying =
-    "[[Notes]] [[Tea]] `[[Café]]` $[[Café]]$ <!-- [[Café]] --> \\[[Café]] ![[Café]] [[Café]](https://a.example)\n\n    [[Café]]\n\n$$\n[[Café]]\n$$";
+    "[[Notes]] [[Tea]] `[[Café]]` $[[Café]]$ <!-- [[Café]] --> \\[[Café]] ![[Café]] [[Café]](https://a.example) [see [[Café]] here](https://a.example)\n\n    [[Café]]\n\n$$\n[[Café]]\n$$";
   const { nodes } = await wiki.change(
     {
       op: "add",
       title: "A",
-      body_md: `$5 [[café]] $6 [[Café|there]] [[${id}]] [here](${id}) [[Later]] ${staying}`,
+      body_md: `\`$A\` $5 [[café]] $6 \`$B\` [[Café|there]] [[${id}]] [here](${id}) [[Later]] ${staying}`,
     },
     { op: "add", title: "Later" },
   );
   const link = `[[node:${cafe}`;
   expect((await read("A")).body_md).toBe(
-    `$5 ${link}]] $6 ${link}|there]] ${link}]] ${link}|here]] [[node:${nodes[1].id}]] ${staying}`,
+    `\`$A\` $5 ${link}]] $6 \`$B\` ${link}|there]] ${link}]] ${link}|here]] [[node:${nodes[1].id}]] ${staying}`,
   );
   expect(nodes[0].named_links.filter(({ matches }) => matches !== "one")).toEqual([
     { name: "Notes", matches: "several" },
@@ -87,7 +87,7 @@ test("a link to a node's address gives a backlink, and works on public pages and
   const { wiki, owner, read, cafe } = await start();
   const foreign = `${server.url}/n/${(await start()).cafe}`;
   const address = `${server.url}/n/${cafe}`;
-  const body_md = `[**T**](${address}), ${address}. <${address}> \`${address}\` [F](${foreign})`;
+  const body_md = `[**T**](${address}), ${address}. <${address}#menu> \`${address}\` [F](${foreign})`;
   const { nodes } = await wiki.change({ op: "add", title: "A", body_md });
   expect(nodes[0].missing_links).toBeUndefined();
   await owner.add("In code", { body_md: `\`${address}\`` });
@@ -96,7 +96,7 @@ test("a link to a node's address gives a backlink, and works on public pages and
   expect(html).toContain(`<a href="/w/${wiki.wiki.slug}/${cafe}-caf%C3%A9"><strong>T</strong></a>`);
   const { files } = await owner.call(endpoints.exportWiki);
   expect(files.find(({ path }) => path.endsWith("/A.md")).content).toContain(
-    `[**T**](Café.md), [Café](Café.md). [Café](Café.md) \`${address}\` [F](${foreign})`,
+    `[**T**](Café.md), [Café](Café.md). [Café](Café.md#menu) \`${address}\` [F](${foreign})`,
   );
   expect((await owner.edit("delete", cafe, { recursive: true })).nodes[0].broken_links).toBe(1);
 });

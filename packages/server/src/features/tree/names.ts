@@ -13,19 +13,25 @@ export interface Namesake extends NodeLabel {
 
 const NAMESAKES_SHOWN = 10;
 
-/** The first live nodes with this title, in any case. The last conditions are those of the index of titles. */
-export function nodesTitled(db: Database, wikiId: string, title: string): Promise<Namesake[]> {
+/** The first live nodes with each title, in any case. The last conditions are those of the index of titles. */
+export function nodesTitled(
+  db: Database,
+  wikiId: string,
+  titles: readonly string[],
+): Promise<Namesake[]> {
+  const keys = titles.map((title) => title.toLowerCase());
   return rowsOf(
     db,
     sql<Namesake>`
     select id, title, null as parent_title from (select * from nodes
       where wiki_id = ${wikiId} and id = (select root_node_id from wikis where id = ${wikiId}) offset 0) root
-    where lower_title = ${title.toLowerCase()}
+    where lower_title = any(${keys}::text[])
     union all
-    (select n.id, n.title, (select title from ${nodeAt(wikiId, "n.parent_id")} parent) from nodes n
-      where wiki_id = ${wikiId} and lower_title = ${title.toLowerCase()}
+    select found.* from unnest(${keys}::text[]) as asked (key), lateral (
+      select n.id, n.title, (select title from ${nodeAt(wikiId, "n.parent_id")} parent) from nodes n
+      where wiki_id = ${wikiId} and lower_title = asked.key
         and parent_id is not null and deleted_at is null and lower_title <> ''
-      order by parent_id limit ${sql.lit(NAMESAKES_SHOWN + 1)})`,
+      order by parent_id limit ${sql.lit(NAMESAKES_SHOWN + 1)}) found`,
   );
 }
 
@@ -61,6 +67,6 @@ export async function readByName<Input extends object, Result>(
     const isUnknown = error instanceof WikiError && error.code === "not_found";
     if (!isUnknown || error.details.node_id !== given) throw error;
   }
-  const found = await nodesTitled(db, permittedWikiId(reader, "read"), given);
+  const found = await nodesTitled(db, permittedWikiId(reader, "read"), [given]);
   return read({ ...input, [field]: onlyNamesake(given, found) });
 }

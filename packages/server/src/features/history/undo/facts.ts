@@ -8,6 +8,7 @@ export type PastStep = Pick<
   | "revision"
   | "step"
   | "op"
+  | "part_of"
   | "moved"
   | "reverts_to"
   | "undoes"

@@ -49,7 +49,7 @@ function pastSteps({ wikiId, rootId }: SteadyWiki, chosen: number[]): RawBuilder
       where not (v.node_id = ${rootId} and v.version = 0)
       group by v.node_id) touched,
     lateral (
-      select node_id, version, revision, step, op, moved, reverts_to, undoes, snapshot_parent_id, snapshot_after_id, snapshot_deleted_with
+      select node_id, version, revision, step, op, part_of, moved, reverts_to, undoes, snapshot_parent_id, snapshot_after_id, snapshot_deleted_with
       from node_versions
       where wiki_id = ${wikiId} and node_id = touched.node_id and version >= touched.version offset 0) later`;
 }

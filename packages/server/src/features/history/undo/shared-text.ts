@@ -80,6 +80,10 @@ async function mayHaveMovedOn(
   return found.length > 0;
 }
 
+function carriesText({ part_of, op }: PastStep): boolean {
+  return (part_of === "merge" || part_of === "split") && op !== "move";
+}
+
 /** The revisions of the changes that must stay whole, since they share text with a step that stays. */
 export async function findTornChanges(
   db: Database,
@@ -108,7 +112,9 @@ export async function findTornChanges(
   // Text is lost also where it was moved in two changes. Text that would stand twice holds up only its own.
   const torn = await findTakers(reading, staying, taken);
   for (const [revision, change] of changes) {
-    if ((await findTakers(reading, change.taken, change.staying)).length > 0) torn.push(revision);
+    const isHalved = change.taken.some(carriesText) && change.staying.some(carriesText);
+    if (isHalved || (await findTakers(reading, change.taken, change.staying)).length > 0)
+      torn.push(revision);
   }
   return torn;
 }

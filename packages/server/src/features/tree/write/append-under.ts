@@ -1,9 +1,11 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import { type BodyHeading, headingsOf } from "@aiwiki/protocol/markdown/sections";
 import { firstCharacters, foldText } from "@aiwiki/protocol/text";
-import { appendText, withFenceClosed } from "./append-text";
+import { appendText, closesComment, withFenceClosed } from "./append-text";
 
 const HEADINGS_SHOWN = 30;
+/** One before a heading parts the sections, and stays between them. */
+const RULE = /^(?:-{3,}|\*{3,}|_{3,}) *$/;
 
 function refuse(message: string): WikiError {
   return new WikiError("invalid_input", message, { field: "heading" });
@@ -41,7 +43,16 @@ export function appendUnder(body: string, given: string, text: string): string {
   const next = headings.find((other) => other.line > line && (!isSection || other.level <= level));
   if (!next) return appendText(body, text);
   const lines = body.split("\n");
-  const end = lines.slice(0, next.line).findLastIndex((each) => each.trim() !== "") + 1;
+  const end =
+    lines
+      .slice(0, next.line)
+      .findLastIndex(
+        (each, at) => each.trim() !== "" && !(RULE.test(each) && lines[at - 1]?.trim() === ""),
+      ) + 1;
   const extended = withFenceClosed(appendText(lines.slice(0, end).join("\n"), text.trimEnd()));
+  if (closesComment(text, lines.slice(end).join("\n")))
+    throw refuse(
+      "The text leaves a comment open, which would hide what follows. Close it with -->.",
+    );
   return [extended, ...(end === next.line ? [""] : []), ...lines.slice(end)].join("\n");
 }

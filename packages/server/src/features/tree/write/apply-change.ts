@@ -187,7 +187,7 @@ export async function applyUnderLock(
   newNodes: readonly NewNode[][] = [],
 ): Promise<ChangeResult> {
   const { operations } = request;
-  const tree = new WorkingTree(wiki, { linksByName: !request.verbatim });
+  const tree = new WorkingTree(wiki, request);
   await prepare(tree, operations, newNodes);
   const breathe = createBreather();
   const applied: Applied[] = [];

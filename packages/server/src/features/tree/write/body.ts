@@ -5,7 +5,6 @@ import { replaceLinksIn, retargetNodeLink } from "@aiwiki/protocol/markdown/node
 import { byteLength, fitsInBytes } from "@aiwiki/protocol/text";
 import { possibleTargets } from "../../links/link-targets";
 import { addressedIn, findLinksJob, storedTargets } from "../../links/stored-links";
-import { linkByName } from "./link-by-name";
 import type { WorkingTree } from "./working-tree";
 
 export interface StoredBody {
@@ -67,10 +66,9 @@ export async function toStoredBody(tree: WorkingTree, markdown: string): Promise
 export async function toEditedBody(
   tree: WorkingTree,
   before: string,
-  written: string,
+  markdown: string,
 ): Promise<StoredBody> {
-  if (written === before) return { body_md: before, targets: [] };
-  const markdown = await linkByName(tree, before, written);
+  if (markdown === before) return { body_md: before, targets: [] };
   const older = new Set(possibleTargets([before]));
   const isSettled = (target: string): boolean => isUuid(target) && older.has(target);
   if (possibleTargets([markdown]).every(isSettled)) {

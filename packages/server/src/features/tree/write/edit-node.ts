@@ -6,6 +6,7 @@ import { fullTarget, requireBodyFits, type StoredBody, toEditedBody } from "./bo
 import type { WorkingTree, WorkingNode } from "./working-tree";
 import { appendText, closesComment, endingOf } from "./append-text";
 import { appendUnder } from "./append-under";
+import { linkByName } from "./link-by-name";
 import { patchText, shortIdsIn } from "./patch-text";
 import type { Step } from "./step";
 
@@ -28,6 +29,14 @@ const patchJob = defineJob(
     (edits.reduce((length, { replace }) => length + replace.length, body.length) * edits.length) /
     10,
 );
+
+async function toWrittenBody(
+  tree: WorkingTree,
+  before: string,
+  markdown: string,
+): Promise<StoredBody> {
+  return toEditedBody(tree, before, await linkByName(tree, before, markdown));
+}
 
 /** The step that gives a node this text, or null if it has it. */
 export function textStep(
@@ -58,7 +67,7 @@ export async function setText(
   title: string,
   markdown: string,
 ): Promise<Effect> {
-  const body = await toEditedBody(tree, node.body_md, markdown);
+  const body = await toWrittenBody(tree, node.body_md, markdown);
   return storeText(tree, node, title, body);
 }
 
@@ -97,7 +106,7 @@ async function extendEnding(
 ): Promise<Appended | undefined> {
   if (node.ending === undefined || closesComment(node.body_md, text)) return undefined;
   const before = await endingJob(node.ending);
-  const { body_md: ending, targets } = await toEditedBody(
+  const { body_md: ending, targets } = await toWrittenBody(
     tree,
     before,
     await appendJob(before, text),
@@ -110,7 +119,7 @@ async function extendEnding(
 }
 
 async function extendWhole(tree: WorkingTree, node: WorkingNode, text: string): Promise<Appended> {
-  const body = await toEditedBody(tree, node.body_md, await appendJob(node.body_md, text));
+  const body = await toWrittenBody(tree, node.body_md, await appendJob(node.body_md, text));
   return { ...body, ending: body.body_md };
 }
 

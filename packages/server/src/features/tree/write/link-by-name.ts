@@ -4,29 +4,33 @@ import {
   findNamedLinks,
   mayHoldNamedLinks,
   type NamedLink,
+  possibleNamedLinks,
 } from "@aiwiki/protocol/markdown/named-links";
 import { replaceLinksIn } from "@aiwiki/protocol/markdown/node-links";
 import { createBreather } from "../../../support/breather";
 import { defineJob } from "../../../support/workers/jobs";
 import type { WorkingTree } from "./working-tree";
 
+const MOST_REPORTED = 50;
+
 /** Those in changed lines, less any that the replaced lines held too. */
 function addedLinks(before: string, after: string): NamedLink[] {
   const [oldLines, newLines] = [linesOf(before), linesOf(after)];
-  const spans = lineSpans(oldLines, newLines).filter(({ to }) =>
-    newLines.slice(...to).some(mayHoldNamedLinks),
-  );
+  const changed = lineSpans(oldLines, newLines);
+  const spans = changed.filter(({ to }) => newLines.slice(...to).some(mayHoldNamedLinks));
   if (spans.length === 0) return [];
+  const replaced = new Set(
+    possibleNamedLinks(changed.flatMap(({ from }) => oldLines.slice(...from)).join("\n")),
+  );
   const lineStarts = [0];
   for (const line of newLines) lineStarts.push((lineStarts.at(-1) ?? 0) + line.length + 1);
   const links = findNamedLinks(after).values();
   const added: NamedLink[] = [];
   let link = links.next().value;
-  for (const { from, to } of spans) {
-    const replaced = oldLines.slice(...from).join("\n");
+  for (const { to } of spans) {
     for (; link && link.start < (lineStarts[to[1]] ?? 0); link = links.next().value) {
       const isInSpan = link.start >= (lineStarts[to[0]] ?? 0);
-      if (isInSpan && !replaced.includes(after.slice(link.start, link.end))) added.push(link);
+      if (isInSpan && !replaced.has(after.slice(link.start, link.end))) added.push(link);
     }
   }
   return added;
@@ -41,9 +45,7 @@ async function idsNamed(tree: WorkingTree, name: string): Promise<string[]> {
   if (node) return tree.leadsNowhere(id) ? [] : [node.id];
   const ref = tree.refs.get(name);
   if (ref) return [ref];
-  return (await tree.titles.nodesTitled(name.normalize("NFC"), "in the end")).map(
-    (found) => found.id,
-  );
+  return (await tree.titles.nodesTitled(name, "in the end")).map((found) => found.id);
 }
 
 /** Makes a node link of each link by name that a write adds, if it names exactly one node. */
@@ -52,19 +54,21 @@ export async function linkByName(
   before: string,
   after: string,
 ): Promise<string> {
-  if (!tree.linksByName || !mayHoldNamedLinks(after)) return after;
+  if (tree.isVerbatim || !mayHoldNamedLinks(after)) return after;
   const links = await addedLinksJob(before, after);
   const names = [...new Set(links.map(({ name }) => name))];
   await tree.load(
     [],
     names.flatMap((name) => readNodeId(name) ?? []),
   );
+  await tree.titles.load(names);
   const breathe = createBreather();
   const ids = new Map<string, string[]>();
   for (const name of names) {
     const found = await idsNamed(tree, name);
     ids.set(name, found);
-    tree.namedLinks.set(name, (["none", "one"] as const)[found.length] ?? "several");
+    if (tree.namedLinks.size < MOST_REPORTED)
+      tree.namedLinks.set(name, (["none", "one"] as const)[found.length] ?? "several");
     await breathe();
   }
   return replaceLinksIn(after, links, ({ name, ending }, source) => {

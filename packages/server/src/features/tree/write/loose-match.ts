@@ -1,8 +1,8 @@
-// What a model retypes differently from how it is stored.
-const LOOK_ALIKES =
-  /(?<spaces>[^\S\n]+)|(?<single>[‘’‚‛′ʼ])|(?<double>[“”„‟″«»])|(?<dash>[‐-―−])|\P{M}\p{M}{1,8}|[\u1100-\u1112][\u1161-\u11c2]{1,2}/gu;
+import { exactMatches, type Stretch } from "./stretches";
 
-export type Stretch = [start: number, end: number];
+// What a model retypes differently from how it is stored. Indentation has a meaning, so it stays exact.
+const LOOK_ALIKES =
+  /(?<=\S)(?<spaces>[^\S\n]+)|(?<single>[‘’‚‛′ʼ])|(?<double>[“”„‟″«»])|(?<dash>[‐-―−])|\P{M}\p{M}{1,8}|[\u1100-\u1112][\u1161-\u11c2]{1,2}/gu;
 
 interface Plain {
   text: string;
@@ -34,23 +34,11 @@ function toPlain(source: string): Plain {
   return plain;
 }
 
-/** Where `find` stands in a text: everywhere, or else twice at most, overlapping or not. */
-export function exactMatches(text: string, find: string, wantsAll: boolean): Stretch[] {
-  const found: Stretch[] = [];
-  const most = wantsAll ? Infinity : 2;
-  let at = text.indexOf(find);
-  while (at !== -1 && found.length < most) {
-    found.push([at, at + find.length]);
-    at = text.indexOf(find, at + (wantsAll ? find.length : 1));
-  }
-  return found;
-}
-
-/** The same, blind to the kind and number of spaces, to the kind of quote or dash, and to how an accent is encoded. */
-export function looseMatches(text: string, find: string, wantsAll: boolean): Stretch[] {
+/** As `exactMatches`, but blind to the kind and number of spaces, to the kind of quote or dash, and to how an accent is encoded. */
+export function looseMatches(text: string, find: string): Stretch[] {
   if (find.trim() === "") return [];
   const { text: plain, offsets } = toPlain(text);
-  return exactMatches(plain, toPlain(find).text, wantsAll).flatMap((stretch): Stretch[] => {
+  return exactMatches(plain, toPlain(find).text, false).flatMap((stretch): Stretch[] => {
     const [start, end] = stretch.map((offset) => offsets[offset]);
     return start === undefined || end === undefined ? [] : [[start, end]];
   });

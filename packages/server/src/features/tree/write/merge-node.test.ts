@@ -52,6 +52,7 @@ test("after merges in a chain, reads, links, backlinks, public pages and the exp
 
   const linked = await agent.change([{ op: "add", title: "New", body_md: `[[node:${twin}]]` }]);
   expect(linked.nodes[0].missing_links).toBeUndefined();
+  expect(JSON.stringify(await owner.call(endpoints.checkWiki))).not.toContain(twin);
   const gone = {
     status: 410,
     details: { merged_into: last },
@@ -100,9 +101,14 @@ test("a merge that would lose or alter something is refused, and writes nothing"
   expect(await refusal(wiki.rootId, kept)).toBe("root_node");
   const full = await owner.add("Full", { body_md: "x".repeat(102_395) });
   expect(await refusal(twin, full)).toBe("limit_exceeded");
-  const one = await owner.add("One", { body_md: "[a][1]\n\n[1]: https://one.example" });
-  const two = await owner.add("Two", { body_md: "[b][1]\n\n[1]: https://two.example" });
-  expect(await refusal(one, two)).toBe("invalid_input");
+  for (const bodies of [
+    ["[a][1]\n\n[1]: https://one.example", "[b][1]\n\n[1]: https://two.example"],
+    ["[^1]: One note", "[^1]: Another note"],
+    ["Visible <!-- aside -->", "<!-- open"],
+  ]) {
+    const [one, two] = await Promise.all(bodies.map((body_md) => owner.add("Clash", { body_md })));
+    expect(await refusal(one, two)).toBe("invalid_input");
+  }
   for (const node_id of [kept, twin, child]) {
     await owner.call(endpoints.lockNode, { node_id, lock: "node" });
     expect(await refusal(twin, kept, { drop_body: true })).toBe("node_locked");

@@ -1,46 +1,15 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
-import { blockParser } from "@aiwiki/protocol/markdown/parser";
 import type { OperationOf } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../../database/connect";
-import { defineJob } from "../../../support/workers/jobs";
 import { nameOf, tooDeep } from "../refusals";
-import { appendText, withFenceClosed } from "./append-text";
-import { requireBodyFits } from "./body";
 import type { Effect } from "./effect";
+import { joinJob } from "./join-bodies";
 import { isWithin, subtreeHeight } from "./placement";
 import { freePosition } from "./positions";
 import type { Step } from "./step";
 import type { WorkingNode, WorkingTree } from "./working-tree";
-
-function definitionsIn(body: string): Map<string, string> {
-  const env: Parameters<typeof blockParser.parse>[1] = {};
-  if (body.includes("]:")) blockParser.parse(body, env);
-  return new Map(Object.entries(env.references ?? {}).map(([label, { href }]) => [label, href]));
-}
-
-/** Text that the kept body holds already is not added again. */
-function joinBodies(kept: string, joining: string): string {
-  if (`\n${kept}\n`.includes(`\n${joining.trim()}\n`) || joining.trim() === "") return kept;
-  const defined = definitionsIn(kept);
-  for (const [label, href] of definitionsIn(joining)) {
-    if ((defined.get(label) ?? href) === href) continue;
-    throw new WikiError(
-      "invalid_input",
-      `The two bodies define the link [${label.toLowerCase()}] differently, and only the first would count. Rename it in one of them, then merge.`,
-    );
-  }
-  const joined = appendText(withFenceClosed(kept), joining);
-  requireBodyFits(joined, "Shorten or split one of the two first, or move it under the other.");
-  return joined;
-}
-
-const joinJob = defineJob(
-  "join two bodies",
-  joinBodies,
-  (kept, joining) => kept.length + joining.length,
-);
 
 /** The steps that put a node's live children last under another, in their order. */
 async function handOverChildren(

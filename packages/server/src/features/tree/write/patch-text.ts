@@ -1,33 +1,14 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { Edit } from "@aiwiki/protocol/operations";
-import { requireBodyFits, requireLengthFits } from "./body";
-import { exactMatches, looseMatches, type Stretch } from "./loose-match";
+import { requireBodyFits } from "./body";
+import { looseMatches } from "./loose-match";
+import { exactMatches, replaceStretches, type Stretch } from "./stretches";
 
 const LINK_TARGET = /(?<=\[\[node: ?)[0-9a-f]{8}(?= ?\]| *\\?\|)/gi;
 
 /** The short ids in links, or in starts of links, in a piece of text. */
 export function shortIdsIn(find: string): string[] {
   return find.toLowerCase().match(LINK_TARGET) ?? [];
-}
-
-/** The text with each of these stretches replaced. One that would be too long for a body is never built. */
-export function replaceStretches(
-  text: string,
-  stretches: readonly Stretch[],
-  replacement: string,
-): string {
-  requireLengthFits(
-    stretches.reduce(
-      (length, [start, end]) => length + replacement.length - (end - start),
-      text.length,
-    ),
-  );
-  let [written, done] = ["", 0];
-  for (const [start, end] of stretches) {
-    written += text.slice(done, start) + replacement;
-    done = end;
-  }
-  return written + text.slice(done);
 }
 
 function matchesOf(
@@ -37,7 +18,10 @@ function matchesOf(
 ): Stretch[] {
   if (text.includes(find)) return exactMatches(text, find, all);
   const asSaved = find.replace(LINK_TARGET, (id) => fullIds.get(id.toLowerCase()) ?? id);
-  return (text.includes(asSaved) ? exactMatches : looseMatches)(text, asSaved, all);
+  // Loosely, replacing all em dashes in a body that has none would replace every hyphen.
+  return all || text.includes(asSaved)
+    ? exactMatches(text, asSaved, all)
+    : looseMatches(text, asSaved);
 }
 
 /** Applies edits in order. `fullIds` writes out the short ids in a `find`, as saving did in the body. */

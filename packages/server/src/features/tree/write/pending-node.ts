@@ -61,7 +61,7 @@ export class PendingNode {
   /** Takes in a further step, or says that the node must be saved before it. */
   absorb(step: Step, facts: StepFacts): boolean {
     const isEdit = step.op === "rewrite" || step.op === "rename";
-    if (!isEdit || !this.text) return false;
+    if (!isEdit || step.partOf || !this.text) return false;
     // Only the first step's version can be stored whole.
     if (this.laterCost > Math.max(LEAST_ALLOWANCE, this.text.body_md.length)) return false;
     const version = toVersion(step, facts);

@@ -38,17 +38,17 @@ test.each([
   ["Un cafe\u0301  noir, deux", "café noir", "Un X, deux"],
   ["one  \ntwo\nthree", "one\ntwo", "X\nthree"],
   ["it’s  \nmore", "it's", "X  \nmore"],
+  ["    - it’s", " - it's", "   X"],
   ["a - b, a – b", "a - b", "X, a – b"],
 ])("in %j a patch of %j is blind to what a model retypes differently", (body, find, patched) => {
   expect(patchText(body, [{ find, replace: "X" }], new Map())).toBe(patched);
 });
 
-test("a patch that matches twice, exactly or loosely, needs `all`", () => {
-  for (const body of ["a-b a-b", "a–b a—b"]) {
-    const edit = { find: "a-b", replace: "$&" };
-    expect(() => patchText(body, [edit], new Map())).toThrow("more than once");
-    expect(patchText(body, [{ ...edit, all: true }], new Map())).toBe("$& $&");
-  }
+test("`all` takes every exact match, and never a look-alike", () => {
+  const patch = (body, edit) => patchText(body, [{ replace: "$&", ...edit }], new Map());
+  expect(patch("a-b a-b a–b", { find: "a-b", all: true })).toBe("$& $& a–b");
+  expect(() => patch("a–b a—b", { find: "a-b" })).toThrow("more than once");
+  expect(() => patch("- item", { find: "—", all: true })).toThrow("nowhere");
 });
 
 const TASKS =
@@ -62,6 +62,13 @@ test.each([
   ["Done", "- [x] new", "- [x] b", "- [x] b\n- [x] new"],
 ])("under the heading %j, %j lands in that section", (heading, text, before, after) => {
   expect(appendUnder(TASKS, heading, text)).toBe(TASKS.replace(before, after));
+});
+
+test("an append under a heading stays above a rule, and hides nothing below", () => {
+  const body = "# A\n\n- a\n\n---\n\n# B\n<!-- b -->";
+  expect(appendUnder(body, "A", "- new")).toBe(body.replace("- a", "- a\n- new"));
+  expect(() => appendUnder(body, "A", "<!-- open")).toThrow("comment");
+  expect(() => appendUnder("---\ntags: a\n---\n# A", "B", "x")).toThrow('It has "A".');
 });
 
 test("an append under a heading that is missing or repeated says so", () => {

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { serverForFile } from "../../../testing/server-for-file";
 import { createTestWiki, signUpPerson } from "../../../testing/test-wiki";
 import { workbenchOf } from "../../../testing/workbench";
+import { occurrencesIn } from "./replace/occurrences";
 
 const server = await serverForFile();
 const person = await signUpPerson(server);
@@ -43,6 +44,27 @@ test("a split makes children of the headings, before the older ones, and their l
   await expect(agent.edit("split", id)).rejects.toMatchObject({ code: "node_locked" });
 });
 
+test("a split keeps front matter, and is undone whole or not at all", async () => {
+  const { owner, agent, read } = await start();
+  const front = "---\ntags: soup\n---";
+  const node_id = await owner.add("Soup", { body_md: front });
+  const { change_id, nodes } = await agent.change([
+    { op: "append", node_id, text: "## Empty" },
+    { op: "split", node_id },
+  ]);
+  await owner.edit("append", nodes[1].sections[0].id, { text: "Mine" });
+  expect((await owner.call(endpoints.undo, { change_ids: [change_id] })).undone).toEqual([]);
+  expect((await read(node_id)).node).toMatchObject({ body_md: front, child_count: 1 });
+  expect((await owner.call(endpoints.listVersions, { node_id })).versions[0].part_of).toBe("split");
+});
+
+test.each([
+  ['[x]( /Acme/y ) <ftp://h/Acme> <a href="/Acme"> ![[Acme.png]]\n> [r]: /Acme/z', 0],
+  ["见https://example.com/a，Acme是好的 |https://x.example|Acme| Awww.Acme [[Acme]]", 4],
+])("in %j, a replace finds %i matches outside link targets", (text, count) => {
+  expect(occurrencesIn(text, "Acme").free).toHaveLength(count);
+});
+
 test("a replace changes titles and bodies of its subtree, as its preview said, but no link's target", async () => {
   const { owner, agent, read } = await start();
   const top = await owner.add("About acme");
@@ -68,7 +90,9 @@ test("a replace changes titles and bodies of its subtree, as its preview said, b
   for (const find of ["node", top.slice(0, 8)])
     expect((await agent.change([{ op: "replace", find, replace: "x" }])).change_id).toBeNull();
 
-  await agent.change([{ op: "replace", find: `[[node:${top}|$& co]]`, replace: "[[acme]] $5" }]);
+  await agent.change([
+    { op: "replace", find: `[[node:${top}|$& co]]`, replace: `[[node:${outside.slice(0, 8)}]]` },
+  ]);
   expect((await read(outside)).node.backlinks).toMatchObject([{ id: inner }]);
   expect((await read(top)).node.backlinks).toEqual([]);
 });

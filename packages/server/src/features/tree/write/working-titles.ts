@@ -28,13 +28,22 @@ export class WorkingTitles {
     this.#isStale = true;
   }
 
+  async load(titles: readonly string[]): Promise<void> {
+    if (this.#isStale) await this.#refresh();
+    const keys = [...new Set(titles.map((title) => title.toLowerCase()))].filter(
+      (key) => !this.#stored.has(key),
+    );
+    if (keys.length === 0) return;
+    for (const key of keys) this.#stored.set(key, []);
+    for (const node of await nodesTitled(this.#wiki.db, this.#wiki.wikiId, keys))
+      this.#stored.get(node.title.toLowerCase())?.push(node);
+  }
+
   /** "in the end" also counts those that the change has yet to add. */
   async nodesTitled(title: string, when: "so far" | "in the end"): Promise<Namesake[]> {
-    if (this.#isStale) await this.#refresh();
+    await this.load([title]);
     const key = title.toLowerCase();
-    const stored =
-      this.#stored.get(key) ?? (await nodesTitled(this.#wiki.db, this.#wiki.wikiId, key));
-    this.#stored.set(key, stored);
+    const stored = this.#stored.get(key) ?? [];
     const unsaved = this.#planned
       .get(key)
       ?.filter(({ id }) => when === "in the end" || this.#log.stepsOf(id) > 0)

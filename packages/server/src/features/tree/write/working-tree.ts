@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isShortId, isUuid, shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
-import { isRef } from "@aiwiki/protocol/operations";
+import { type ChangeRequest, isRef } from "@aiwiki/protocol/operations";
 import { sql } from "kysely";
 import { rowsOf } from "../../../database/connect";
 import { survivorOf } from "../../../database/merge-fragments";
@@ -61,8 +61,9 @@ export class WorkingTree {
   readonly refs = new Map<string, string>();
   readonly titles: WorkingTitles;
   readonly newShortIds = new Set<string>();
-  /** Whether links by title become node links, and what has come of those so far. */
-  readonly linksByName: boolean;
+  /** Whether links by title stay text. */
+  readonly isVerbatim: boolean;
+  /** How many nodes each link by title in the present operation has matched. */
   readonly namedLinks = new Map<string, "none" | "one" | "several">();
   /** By short id. */
   readonly #nodes = new Map<string, WorkingNode>();
@@ -70,11 +71,11 @@ export class WorkingTree {
   readonly #presences = new Map<string, Presence | null>();
   #isStale = false;
 
-  constructor(wiki: LockedWiki, { linksByName } = { linksByName: false }) {
+  constructor(wiki: LockedWiki, { verbatim = false }: Pick<ChangeRequest, "verbatim"> = {}) {
     this.wiki = wiki;
     this.log = new StepLog(wiki);
     this.titles = new WorkingTitles(wiki, this.log);
-    this.linksByName = linksByName;
+    this.isVerbatim = verbatim;
   }
 
   /** Reads, in one round trip, nodes that operations work on and ids whose mere existence matters. */

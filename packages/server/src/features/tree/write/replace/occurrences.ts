@@ -1,5 +1,5 @@
 import { NODE_LINK_PATTERN } from "@aiwiki/protocol/markdown/node-link-rules";
-import { exactMatches, type Stretch } from "../loose-match";
+import { exactMatches, type Stretch } from "../stretches";
 
 /** What must stay of a link, unless all of `whole` is replaced. */
 interface Target {
@@ -7,16 +7,19 @@ interface Target {
   whole: Stretch;
 }
 
-const LINKS = new RegExp(
-  [
-    NODE_LINK_PATTERN.source,
-    String.raw`(?<=\]\()(?:<[^<>\n]*>|(?:[^\s()]|\([^\s()]*\))+)`,
-    String.raw`(?<=^ {0,3}\[[^^\]\n][^\]\n]{0,200}\]: {0,8})(?=\S*[/.#:]\w)\S+`,
-    String.raw`(?:https?://|mailto:|www\.)[^\s<>\]]*[^\s<>\].,;:!?)"'*_\x60]`,
-    String.raw`(?<![\w.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`,
-  ].join("|"),
-  "gm",
-);
+const URL_END = String.raw`\s<>\]|\u3000-\u303f\uff00-\uff65`;
+
+const LINK_FORMS = {
+  nodeLink: NODE_LINK_PATTERN.source,
+  inline: String.raw`(?<=\]\( ?)(?:<[^<>\n]*>|(?:[^\s()]|\([^\s()]*\))+)`,
+  definition: String.raw`(?<=^[ >*+-]{0,12}\[[^^\]\n][^\]\n]{0,200}\]: {0,8})(?=\S*[/.#:]\w)\S+`,
+  autolink: String.raw`(?<=<)[a-z][a-z\d+.-]{1,31}:[^\s<>]+(?=>)`,
+  attribute: String.raw`(?<=\b(?:href|src)=["'])[^"'\s<>]+`,
+  embed: String.raw`(?<=!\[\[)[^[\]|\n]+`,
+  bareUrl: String.raw`(?:https?://|mailto:|\bwww\.)[^${URL_END}]*[^${URL_END}.,;:!?)"'*_\x60]`,
+  mailAddress: String.raw`(?<![\w.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`,
+};
+const LINKS = new RegExp(Object.values(LINK_FORMS).join("|"), "gm");
 
 function targetsIn(text: string): Target[] {
   return Array.from(text.matchAll(LINKS), ({ 0: link, 1: nodeId, 2: label = "", index }) => ({

@@ -22,7 +22,7 @@ function sampleOf({ after, firstAt }: Replacement): string {
   );
 }
 
-/** What a `replace` would do now. It is refused where the replace would be, and takes no lock. */
+/** What a `replace` would do now. A limit or a locked node refuses it too. */
 export async function previewReplace(
   db: Database,
   access: Access,

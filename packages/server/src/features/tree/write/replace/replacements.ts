@@ -10,7 +10,7 @@ import type { LockedWiki } from "../../../transactions/wiki-lock";
 import { nameOf } from "../../refusals";
 import { type NodeText, readTexts } from "../../versions/read-texts";
 import { requireBodyFits } from "../body";
-import { replaceStretches } from "../patch-text";
+import { replaceStretches } from "../stretches";
 import { occurrencesIn } from "./occurrences";
 
 type Wiki = Pick<LockedWiki, "db" | "wikiId" | "rootId">;
