@@ -97,8 +97,11 @@ function readLink(match: RegExpExecArray, reading: Reading): PlannedLink | null 
     reading.body.slice(Math.max(0, match.index - 9), match.index),
   );
   if (isImage && !isPageName) return null;
-  if (reading.from.exported)
-    return isPageName ? null : (exportedLink(match, reading) ?? markdownLink(match, reading));
+  if (reading.from.exported) {
+    // With a bracket in its text, it may be a stray one and the start of a link that follows.
+    const mayBeAddress = match.groups?.["text"]?.includes("[") === false;
+    return exportedLink(match, reading) ?? (mayBeAddress ? markdownLink(match, reading) : null);
+  }
   return isPageName ? pageNameLink(match, reading) : markdownLink(match, reading);
 }
 
