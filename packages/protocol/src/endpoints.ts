@@ -195,7 +195,7 @@ export const endpoints = {
     `${W}/diff`,
     {
       ...wiki,
-      since: z.iso.datetime({ offset: true }),
+      since: sinceSchema,
       node_id: nodeNameSchema.optional(),
       ...paged,
     },

@@ -96,7 +96,9 @@ function shareRoom(groups: readonly FindingGroup[]): Map<FindingGroup, number> {
   return counts;
 }
 
-export function checkReply({ node_count, groups }: CheckReport): string {
+export function checkReply({ node_count, groups }: CheckReport, isOfOneKind: boolean): string {
+  if (isOfOneKind && groups.every(({ findings }) => findings.length === 0))
+    return "No more of this kind.";
   const counts = shareRoom(groups);
   const sections = groups.flatMap((group) => {
     const [name, mend] = HEADINGS[group.kind];
@@ -108,5 +110,9 @@ export function checkReply({ node_count, groups }: CheckReport): string {
     ];
   });
   const checked = `Nodes checked: ${node_count}.`;
-  return sections.length > 0 ? [checked, ...sections].join("\n") : `${checked} Nothing found.`;
+  if (sections.length === 0) return `${checked} Nothing found.`;
+  return [
+    isOfOneKind ? checked : `${checked} Kinds not listed have no findings.`,
+    ...sections,
+  ].join("\n");
 }

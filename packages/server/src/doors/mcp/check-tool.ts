@@ -13,5 +13,8 @@ export const checkTool: WikiTool = defineTool({
   effect: "reads",
   input: { under_id, cursor },
   reply: async ({ db, access }, input) =>
-    checkReply(await checkWiki(db, access, { ...input, limit: LIMITS.findings })),
+    checkReply(
+      await checkWiki(db, access, { ...input, limit: LIMITS.findings }),
+      input.cursor !== undefined,
+    ),
 });

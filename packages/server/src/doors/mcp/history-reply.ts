@@ -6,7 +6,7 @@ import { withTextDiffs } from "../../features/history/text-diffs";
 import { listVersions, readState, readVersion } from "../../features/history/versions";
 import { lineCounts, withDiff } from "./diff-lines";
 import { netDiffReply, NO_CHANGES, stepDiffReply } from "./diff-reply";
-import { bodyPiece, listReply, nodeLine, pathLines, shortTitle } from "./format";
+import { bodyPiece, listReply, minuteOf, nodeLine, pathLines, shortTitle } from "./format";
 import { fitting, sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
 
@@ -39,19 +39,23 @@ async function diffsOf(
   return new Map((await withTextDiffs(db, access, ranges)).map((diff) => [diff.step, diff]));
 }
 
+function deedOf({ op, part_of }: Pick<Version, "op" | "part_of">): string {
+  return part_of ? `${op} (${part_of})` : op;
+}
+
 function byline({
   created_at,
   actor,
   note,
 }: Pick<Version, "created_at" | "actor" | "note">): string {
-  return `${created_at.slice(0, 16)}Z ${actor.name} (${actor.kind})${note ? `: ${note}` : ""}`;
+  return `${minuteOf(created_at)} ${actor.name} (${actor.kind})${note ? `: ${note}` : ""}`;
 }
 
 function changeLines(change: Change, diffs: Map<StepId, TextDiff>, room: number): string {
   const steps = fitting(
     change.versions.map((step) => {
       const node = { id: step.node_id, title: shortTitle(step.title), version: step.version + 1 };
-      const line = `  ${step.op} ${nodeLine(node)}${lineCounts(step)}`;
+      const line = `  ${deedOf(step)} ${nodeLine(node)}${lineCounts(step)}`;
       return withDiff(line, diffs.get(step), room / DIFFED_STEPS);
     }),
     room / 2,
@@ -83,7 +87,7 @@ async function snapshotReply(
   const header = [
     `${nodeLine({ id: detail.current.id, title: detail.snapshot_title, version })}, an old version; now v${detail.current.version}`,
     ...pathLines(detail.snapshot_path, room / 4),
-    `Then came: ${detail.op}, ${byline(detail)}`,
+    `Then came: ${deedOf(detail)}, ${byline(detail)}`,
   ];
   return withBody(header.join("\n"), detail.snapshot_body);
 }
@@ -126,7 +130,7 @@ async function versionsReply(
   const steps = listReply(
     shown,
     (step) => {
-      const line = `v${step.version} to v${step.version + 1} ${step.op}${lineCounts(step)}, ${byline(step)}`;
+      const line = `v${step.version} to v${step.version + 1} ${deedOf(step)}${lineCounts(step)}, ${byline(step)}`;
       return withDiff(line, diffs.get(step), room / DIFFED_STEPS);
     },
     (step) => step.version,

@@ -80,7 +80,7 @@ function headingOf(hit: Hit, previous: Hit | undefined): { text: string; tokens:
   const title = clip(hit.title, TOKENS.title);
   const place = hit.path.length > 0 ? ` in ${pathLine(hit.path)}` : "";
   const day = (hit.written_at ?? hit.updated_at).slice(0, 10);
-  const date = ` (${day}${hit.outside_period && !hit.open_tasks ? "; text below is not from then" : ""})`;
+  const date = ` (${day}${hit.outside_period ? "; text below is not from then" : ""})`;
   return {
     text: divider + nodeLine({ ...hit, title }) + place + date,
     tokens: tokensIn(divider + title + place + date) + TOKENS.id,

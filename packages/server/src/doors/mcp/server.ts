@@ -21,11 +21,11 @@ export const TOOLS = new Map<string, WikiTool>(
 
 function instructionsFor(access: Access): string {
   const { title, root_node_id: rootId } = access.wiki;
-  const intro = `This is the wiki ${JSON.stringify(title)}: a tree of markdown nodes that people read as pages. Its root is ${shortId(rootId)}. Use search or read_outline, then read only the nodes you need. Reads, parents and appends also take a unique title as the id.`;
+  const intro = `This is the wiki ${JSON.stringify(title)}: a tree of markdown nodes that people read as pages. Its root is ${shortId(rootId)}. Use search or read_outline, then read only the nodes you need. Reads, parents and appends also take a unique title as the id. For what changed, use read_history with since and diff.`;
   if (!isAllowed(access, "write")) return `${intro} This connection is read-only.`;
   return `${intro}
 Your edits go live at once, under your name. To keep the wiki well:
-- Read the root's body first and follow its conventions.
+- Follow the conventions in the root's body. Read it before adding, or along with others in node_ids.
 - Search before adding; extend the node that exists.
 - Keep one topic per node, under the parent where a reader would look.
 - Link related nodes with [[node:ID]]; links survive renames and moves.

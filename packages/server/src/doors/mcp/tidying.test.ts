@@ -22,7 +22,7 @@ test("each tidying tool says what it did, with the ids and versions to go on wit
   );
   expect(
     await agent.call("merge_node", { node_id: twin, expected_version: 1, into_id: kept }),
-  ).toBe(`Herons [${kept} v2] took it in`);
+  ).toBe(`Herons [${kept} v2] took it in, links and all`);
   expect(await agent.call("read_node", { node_id: twin, depth: 1 })).toContain(
     `Herons [${kept} v2]\n[${twin}] was merged into this node.`,
   );

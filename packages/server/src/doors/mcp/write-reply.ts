@@ -12,7 +12,7 @@ const DONE = {
   move: "moved",
   delete: "deleted",
   replace: "replaced",
-  merge: "took it in",
+  merge: "took it in, links and all",
   split: "split",
   restore: "restored",
 };

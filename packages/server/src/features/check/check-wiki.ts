@@ -10,6 +10,7 @@ import pLimit from "p-limit";
 import { type Database, rowsOf } from "../../database/connect";
 import { isInLockedSubtree, nodeAt, pathTo } from "../../database/node-fragments";
 import { type Access, permittedWikiId } from "../access/permissions";
+import { callerHungUp } from "../transactions/write-queue";
 import { resolveNodeId } from "../tree/read-node";
 import { readCursor, writeCursor } from "./cursor";
 import { findFlawsJob, type FlawGroup } from "./find-flaws";
@@ -66,15 +67,16 @@ export async function checkWiki(
   const kinds = from ? [from.kind] : FINDING_KINDS;
   const underId = under_id && (await resolveNodeId(db, access, under_id));
   const readsBodies = kinds.some((kind) => NEED_BODIES.has(kind));
-  const found = await inTurn(async () =>
-    findFlawsJob(await readSurvey(db, { wikiId, underId }, readsBodies), {
+  const found = await inTurn(async () => {
+    if (access.hungUp?.aborted) throw callerHungUp();
+    return findFlawsJob(await readSurvey(db, { wikiId, underId }, readsBodies), {
       topId: underId ?? access.wiki.root_node_id,
       today: Math.floor(Date.now() / DAY_MS),
       kinds,
       after: from?.after,
       limit,
-    }),
-  );
+    });
+  });
   const groups = await describe(db, wikiId, found.groups);
   const last = from && groups[0]?.has_more ? groups[0].findings.at(-1) : undefined;
   return { node_count: found.nodeCount, groups, next_cursor: last?.cursor ?? null };

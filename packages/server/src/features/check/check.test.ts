@@ -69,7 +69,7 @@ test("a control character in a body shifts no other node's fields", async () => 
 test("links to unknown nodes, and those that an import left as text, are broken", async () => {
   const wiki = await newWiki();
   const elsewhere = await (await newWiki()).add("Private");
-  const body_md = `[[node:${elsewhere}]] [[node:nothing]] [[Lost]] [[notes/Later#Part|it]] [a](../My%20file.md#top) [b][ref]\n\n[ref]: other.md`;
+  const body_md = `[[node:${elsewhere}]] [[node:nothing]] [[Lost]] [[notes/Later#Part|it]] [a](../My%20file.md#top) [b][ref] [c](Note%20(1).md) [[__init__]]\n\n[ref]: other.md`;
   await wiki.add("Source", { body_md });
   const later = await wiki.add("Later");
   const links = (await findings(wiki, "broken_links")).map(({ link }) => link);
@@ -80,6 +80,8 @@ test("links to unknown nodes, and those that an import left as text, are broken"
       { reason: "title", target: "[[Lost]]", node: null },
       { reason: "title", target: "[[notes/Later#Part|it]]", node: { id: later, title: "Later" } },
       { reason: "file", target: "../My file.md#top", node: null },
+      { reason: "file", target: "Note (1).md", node: null },
+      { reason: "title", target: "[[__init__]]", node: null },
       { reason: "file", target: "other.md", node: null },
     ]),
   );
@@ -93,6 +95,7 @@ test.each([
   "[[1, 2]] and if [[ -f x ]]",
   "[[note]](https://example.com) [a](https://example.com/b.md)",
   "![[picture.png]]",
+  "$a[[i]]$",
 ])("%j is no broken link", async (body_md) => {
   const wiki = await newWiki();
   await wiki.add("Source", { body_md });
@@ -106,6 +109,8 @@ test("titles are alike among siblings, and elsewhere when the subject is the sam
     "cafe-plan",
     "Budget",
     "Budget (2)",
+    "Part (1)",
+    "Part (2)",
     "C",
     "C++",
     "Week 1",

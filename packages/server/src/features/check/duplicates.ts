@@ -22,6 +22,12 @@ function isTemplate(namesakes: readonly Candidate[]): boolean {
   return new Set(namesakes.map(({ node }) => node.parent_id)).size >= TEMPLATE_PARENTS;
 }
 
+/** "Part (1)" and "Part (2)" are no copies, where there is no "Part". */
+function isSeries(namesakes: readonly Candidate[]): boolean {
+  const titles = namesakes.map(({ node }) => node.title);
+  return titles.every((title) => /\(\d\)$/.test(title)) && new Set(titles).size === titles.length;
+}
+
 function candidatesOf({ nodes }: Survey): Candidate[] {
   return nodes.map((node, index) => ({ node, index }));
 }
@@ -55,7 +61,7 @@ export function likeTitles(survey: Survey): Flaw[] {
 
   const flaws: Flaw[] = [];
   for (const [key, namesakes] of groupBy(candidatesOf(survey), ({ node }) => node.titleKey)) {
-    if (namesakes.length < 2) continue;
+    if (namesakes.length < 2 || isSeries(namesakes)) continue;
     const families = [...groupBy(namesakes, ({ node }) => node.parent_id).values()];
     for (const siblings of families)
       if (siblings.length > 1) flaws.push(flawOf(siblings, siblings.length));

@@ -13,8 +13,8 @@ export interface Filters {
   openTasks: boolean;
 }
 
-/** A condition on a row of `node_versions`. A move or a deletion notes nothing. */
-export const IS_WRITING = sql<boolean>`op not in ('move', 'delete')`;
+/** A condition on a row of `node_versions`. Moving, deleting and tidying note nothing. */
+export const IS_WRITING = sql<boolean>`op not in ('move', 'delete') and part_of is null`;
 
 /** The steps that wrote to a node in a period, as `node_id` and `created_at`. */
 export function writesIn(wikiId: string, { since, until }: Period): RawBuilder<unknown> {

@@ -43,9 +43,16 @@ function hitText(
   }
   const noted = linesGained(text, textOf(writing.before), textOf(writing.after));
   const excerpt = excerptOf(noted, terms, snippetLength);
+  if (tasks) {
+    const tasksOf = (version: string): Set<string> =>
+      new Set(openTasksIn(blocksOf(version), linkTitles));
+    const [had, got] = [tasksOf(writing.before), tasksOf(writing.after)];
+    const gained = tasks.open_tasks.filter((task) => got.has(task) && !had.has(task));
+    if (gained.length > 0) return { open_tasks: gained, excerpt, outside_period: false };
+  }
   const isOnSubject = terms.length === 0 || titleMatches || excerpt.marks.length > 0;
-  return noted === text || (noted !== "" && isOnSubject)
-    ? { ...tasks, excerpt, outside_period: false }
+  return !tasks && (noted === text || (noted !== "" && isOnSubject))
+    ? { excerpt, outside_period: false }
     : { ...tasks, excerpt: excerptOf(text, terms, snippetLength), outside_period: true };
 }
 

@@ -54,6 +54,7 @@ export async function rankPage(
   query: string,
   { offset, firstLimit }: Place,
   limit: number,
+  reorder: (ranked: Found[], terms: Term[]) => Promise<Found[]>,
 ): Promise<RankedPage> {
   const words = parseQuery(query);
   if (words.length === 0) return unrankedPage({ ids: [], total: 0 });
@@ -64,7 +65,7 @@ export async function rankPage(
   const { search, ranked, all, total } = lacksPhrase
     ? await rankNodes(db, request, unquoted)
     : asQuoted;
-  const nodes = ranked.slice(offset, offset + limit);
+  const nodes = (await reorder(ranked, search.terms)).slice(offset, offset + limit);
   if (nodes.length < limit && total !== ranked.length) {
     const page = { offset: Math.max(0, offset - ranked.length), limit: limit - nodes.length };
     const beyond = await readBeyond(db, search, all, ranked, page);

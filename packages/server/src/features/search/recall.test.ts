@@ -172,3 +172,31 @@ describe("pages", async () => {
     });
   });
 });
+
+test("in a period, what was noted then comes first, and older text is never passed off as new", async () => {
+  const wiki = await createTestWiki(server);
+  const old = [];
+  for (const title of ["House", "Cellar"])
+    old.push(await wiki.add(title, { body_md: "boiler boiler\n\n- [ ] Old task" }));
+  const long = await wiki.add("Manual", { body_md: "# Heating\n\nThe boiler" });
+  const since = new Date(Date.parse((await wiki.read(long)).updated_at) + 1).toISOString();
+  await wiki.change(
+    { op: "append", node_id: old[0], text: "The roof" },
+    { op: "append", node_id: old[1], text: "- [ ] New task" },
+    { op: "split", node_id: long, expected_version: 1 },
+    {
+      op: "add",
+      title: "Diary",
+      body_md: "We found that the boiler must be replaced before winter.",
+    },
+  );
+  const agent = await wiki.connectAgent();
+  expect(await agent.call("search", { query: "boiler", since, limit: 1 })).toMatch(
+    /^Diary[^]*\n3 hits/,
+  );
+  const tasks = await agent.call("search", { open_tasks: true, since });
+  expect(tasks.match(/.{5}\n- \[ ] .*/g).sort()).toEqual([
+    expect.stringMatching(/\d\)\n- \[ ] New task/),
+    "then)\n- [ ] Old task",
+  ]);
+});

@@ -8,8 +8,10 @@ import { type Hit, readHits } from "./hits";
 import { listNodes } from "./listing";
 import type { TextReader } from "./period-texts";
 import { rankPage, unrankedPage } from "./ranked-page";
+import type { Found } from "./ranking";
 import { findScope } from "./scope";
 import { correctionsIn } from "./spelling";
+import type { Term } from "./terms";
 
 export interface SearchRequest {
   query?: string | undefined;
@@ -31,6 +33,8 @@ export interface Findings extends SearchResults {
 }
 
 const SNIPPET_LENGTH = 160;
+/** Telling when a match was written takes three texts of its node. */
+const MOST_DATED = 100;
 
 function filtersOf({ query, since, until, openTasks = false }: SearchRequest): Filters {
   if (since && until && Date.parse(since) > Date.parse(until)) {
@@ -56,14 +60,22 @@ export async function searchWiki(
   const wikiId = permittedWikiId(reader, filters.period ? "read_history" : "read");
   const place = placeOf(request.cursor, limit);
   const range = { wikiId, filters, scope: await findScope(db, wikiId, request.underId) };
+  const hitsOf = (found: readonly Found[], terms: Term[]): Promise<Hit[]> =>
+    readHits(db, reader, found, { ...filters, terms, snippetLength }, readTexts);
+  /** Old pages on the subject, which the period touched elsewhere, would bury what it noted on it. */
+  async function notedFirst(ranked: Found[], terms: Term[]): Promise<Found[]> {
+    if (!filters.period) return ranked;
+    const hits = await hitsOf(ranked.slice(0, MOST_DATED), terms);
+    const noted = new Set(hits.filter((hit) => !hit.outside_period).map(({ id }) => id));
+    const rankOf = ({ id, is_whole }: Found): number =>
+      (is_whole ? 0 : 2) + (noted.has(id) ? 0 : 1);
+    return ranked.toSorted((one, other) => rankOf(one) - rankOf(other));
+  }
   const { nodes, terms, count } =
     query === undefined
       ? unrankedPage(await listNodes(db, range, place.offset, limit))
-      : await rankPage(db, range, query, place, limit);
-  const [{ total, isEstimate }, results] = await Promise.all([
-    count(),
-    readHits(db, reader, nodes, { ...filters, terms, snippetLength }, readTexts),
-  ]);
+      : await rankPage(db, range, query, place, limit, notedFirst);
+  const [{ total, isEstimate }, results] = await Promise.all([count(), hitsOf(nodes, terms)]);
   const hasMore = nodes.length === limit && place.offset + limit < total;
   return {
     results,

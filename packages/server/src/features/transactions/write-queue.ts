@@ -21,7 +21,7 @@ function tooManyWaiting(): WikiError {
   );
 }
 
-function callerHungUp(): WikiError {
+export function callerHungUp(): WikiError {
   return new WikiError("unavailable", "The caller hung up before its turn. Nothing was written.");
 }
 
