@@ -10,7 +10,7 @@ import { fitting, sizeOf } from "./reply-size";
 export const LONGEST_SNIPPET = 320;
 
 // In estimated tokens. Five hits stay under 350 real ones.
-const TOKENS = { hit: 66, id: 11, task: 80, title: 18, ancestor: 10, path: 16, leastSnippet: 10 };
+const TOKENS = { hit: 65, id: 11, task: 80, title: 18, ancestor: 10, path: 16, leastSnippet: 10 };
 /** The first hits are the likeliest to answer, so their snippets get more of the budget. */
 const SNIPPET_SHARES = [4, 2];
 

@@ -1,7 +1,7 @@
 import type { Trace } from "./occurrences";
 
 /** In words: two or three sentences, and a long paragraph. */
-const PASSAGE = 50;
+const PASSAGE = 60;
 const PARAGRAPH = 100;
 /** BM25's k1. It is low, since within a passage another term says far more than a repeat. */
 const K1 = 0.5;
