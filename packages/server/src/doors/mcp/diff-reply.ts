@@ -10,7 +10,8 @@ import { pieceEnd, sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
 
 export const NO_CHANGES = "No changes in that time.";
-const LEAST_DIFF_ROOM = 160;
+/** Holds both sides of an edited line, of which the first alone would read as a deletion. */
+const LEAST_DIFF_ROOM = 500;
 const CREDITS_SHOWN = 3;
 
 function effectOf({ effect, merged_into, hunks, old_title }: NodeDiff): string {
