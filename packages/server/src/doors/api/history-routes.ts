@@ -4,6 +4,7 @@ import { listChanges, listChangeVersions, listRuns } from "../../features/histor
 import { readNetDiff } from "../../features/history/net-diff";
 import { undoChanges } from "../../features/history/undo/undo";
 import { listVersions, readVersion } from "../../features/history/versions";
+import { inPiecesIfLong } from "./long-reply";
 import { type Route, wikiRoute } from "./route";
 
 export const historyRoutes: Route[] = [
@@ -22,7 +23,9 @@ export const historyRoutes: Route[] = [
   wikiRoute(endpoints.listDeleted, ({ db, access, input }) =>
     listDeleted(db, access, input.cursor),
   ),
-  wikiRoute(endpoints.undo, ({ db, access, input: { wiki_id: _wikiId, ...request } }) =>
-    undoChanges(db, access, request),
+  wikiRoute(
+    endpoints.undo,
+    async ({ db, access, response, input: { wiki_id: _wikiId, ...request } }) =>
+      inPiecesIfLong(response, await undoChanges(db, access, request)),
   ),
 ];

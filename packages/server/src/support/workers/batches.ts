@@ -1,28 +1,34 @@
 import { createBreather } from "../breather";
 
 /**
- * A long list as pieces of JSON. Text passes between threads at the speed of a copy, where many
- * small objects would hold the event loop while they are cloned.
+ * A long list as pieces of JSON. They lie in memory that threads share, since cloning many small
+ * objects, or copying megabytes of text, would hold the event loop.
  */
 export interface Batches<Item> {
-  json: string[];
+  json: Uint8Array[];
   /** Never set. It carries the type. */
   item?: Item;
 }
 
 export const BATCH_ITEMS = 1000;
 
+export function sharedText(text: string): Uint8Array {
+  const bytes = Buffer.from(new SharedArrayBuffer(Buffer.byteLength(text)));
+  bytes.write(text);
+  return bytes;
+}
+
 export function toBatches<Item>(items: readonly Item[]): Batches<Item> {
-  const json: string[] = [];
+  const json: Uint8Array[] = [];
   for (let start = 0; start < items.length; start += BATCH_ITEMS)
-    json.push(JSON.stringify(items.slice(start, start + BATCH_ITEMS)));
+    json.push(sharedText(JSON.stringify(items.slice(start, start + BATCH_ITEMS))));
   return { json };
 }
 
 /** `toBatches` for the main thread, which answers other requests in between. */
 export async function writeBatches<Item>(items: readonly Item[]): Promise<Batches<Item>> {
   const breathe = createBreather();
-  const json: string[] = [];
+  const json: Uint8Array[] = [];
   for (let start = 0; start < items.length; start += BATCH_ITEMS) {
     json.push(...toBatches(items.slice(start, start + BATCH_ITEMS)).json);
     await breathe();
@@ -32,7 +38,7 @@ export async function writeBatches<Item>(items: readonly Item[]): Promise<Batche
 
 /** For a job, which may take its time. */
 export function itemsOf<Item>({ json }: Batches<Item>): Item[] {
-  return json.flatMap((batch): Item[] => JSON.parse(batch));
+  return json.flatMap((batch): Item[] => JSON.parse(Buffer.from(batch.buffer).toString()));
 }
 
 /** For the main thread, which answers other requests in between. */

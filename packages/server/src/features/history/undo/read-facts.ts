@@ -4,7 +4,8 @@ import { type RawBuilder, sql } from "kysely";
 import { rowsOf } from "../../../database/connect";
 import { childrenOf } from "../../../database/node-fragments";
 import type { LockedWiki } from "../../transactions/wiki-lock";
-import { BATCH_ITEMS } from "../../../support/workers/batches";
+import { createBreather } from "../../../support/breather";
+import { BATCH_ITEMS, sharedText } from "../../../support/workers/batches";
 import type { PackedFacts } from "./facts";
 
 // Joins are lateral and end in `offset 0`, which keeps them index lookups whatever the statistics.
@@ -108,15 +109,21 @@ export async function readFacts(
     ${sql.join(["steps", "next_steps", "known_nodes"].map(inBatches), sql` union all `)}
     order by batch`,
   );
-  const batchesOf = (list: string): { json: string[] } => ({
-    json: rows.filter((row) => row.list === list).map(({ json }) => json),
-  });
+  const breathe = createBreather();
+  async function batchesOf(list: string): Promise<{ json: Uint8Array[] }> {
+    const json: Uint8Array[] = [];
+    for (const row of rows) {
+      if (row.list === list) json.push(sharedText(row.json));
+      await breathe();
+    }
+    return { json };
+  }
   return {
     rootId: wiki.rootId,
     chosen,
     previewed,
-    steps: batchesOf("steps"),
-    nextSteps: batchesOf("next_steps"),
-    nodes: batchesOf("known_nodes"),
+    steps: await batchesOf("steps"),
+    nextSteps: await batchesOf("next_steps"),
+    nodes: await batchesOf("known_nodes"),
   };
 }

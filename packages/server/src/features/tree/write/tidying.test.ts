@@ -116,6 +116,14 @@ test("a replace that one node can't take writes nothing, and it and its preview 
   expect((await read(plain)).node.version).toBe(1);
 });
 
+test("a replace in 2,001 nodes is undone, with each of them in the reply", async () => {
+  const { owner, agent } = await start();
+  await owner.add("A", { body_md: "# term\n".repeat(2001), split_headings: true });
+  const { change_id } = await agent.change([{ op: "replace", find: "term", replace: "x" }]);
+  const { undone, skipped } = await owner.call(endpoints.undo, { change_ids: [change_id] });
+  expect([new Set(undone.map(({ id }) => id)).size, skipped]).toEqual([2001, []]);
+});
+
 test("a replace in more nodes than the limit is refused", async () => {
   const { owner, agent } = await start();
   for (const title of ["A", "B"])
