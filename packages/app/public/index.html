@@ -113,6 +113,17 @@
       .overlay[inert] {
         opacity: 0;
       }
+      .zoom-stage {
+        position: absolute;
+        inset: 0;
+        overflow: hidden;
+        touch-action: none;
+        user-select: none;
+      }
+      .zoom-stage > * {
+        position: absolute;
+        cursor: grab;
+      }
       .reading {
         flex: 1;
         min-height: 0;

@@ -27,6 +27,7 @@ export const commonStrings = defineStrings({
     showMore: "Show more",
     unconfirmed: "Back online. Your last action was not confirmed.",
     actionsFor: "Actions for {{name}}",
+    zoom: { in: "Zoom in", out: "Zoom out", fit: "Fit to screen" },
     wait: {
       seconds_one: "{{count}} second",
       seconds_other: "{{count}} seconds",
@@ -67,6 +68,7 @@ export const commonStrings = defineStrings({
     showMore: "Mostrar más",
     unconfirmed: "Vuelve a haber conexión. Tu última acción no se confirmó.",
     actionsFor: "Acciones de {{name}}",
+    zoom: { in: "Acercar", out: "Alejar", fit: "Ajustar a la pantalla" },
     wait: {
       seconds_one: "{{count}} segundo",
       seconds_other: "{{count}} segundos",
@@ -107,6 +109,7 @@ export const commonStrings = defineStrings({
     showMore: "Mostrar mais",
     unconfirmed: "A conexão voltou. Sua última ação não foi confirmada.",
     actionsFor: "Ações de {{name}}",
+    zoom: { in: "Aumentar o zoom", out: "Diminuir o zoom", fit: "Ajustar à tela" },
     wait: {
       seconds_one: "{{count}} segundo",
       seconds_other: "{{count}} segundos",
