@@ -92,5 +92,10 @@ export const pageSchema = z.object({
   /** The current title of each live node that these bodies link to. Other links are missing. */
   link_titles: z.record(z.string(), z.string()),
   next_cursor: nextCursorSchema,
+  // A server from before these two leaves them out.
+  /** The largest page that ends where this one begins, or else its parent. */
+  previous: nodeLabelSchema.nullable().optional(),
+  /** The first node that this page doesn't show whole. It comes with the last batch. */
+  next: nodeLabelSchema.nullable().optional(),
 });
 export type Page = z.infer<typeof pageSchema>;

@@ -1,6 +1,6 @@
 import { shortId } from "@aiwiki/protocol/addresses";
 import { LIMITS } from "@aiwiki/protocol/limits";
-import type { Page, Section } from "@aiwiki/protocol/nodes";
+import type { NodeLabel, Page, Section, WikiNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
@@ -8,9 +8,8 @@ import { nodeAt } from "../../database/node-fragments";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import { type SizedNode, walkOutline } from "./outline";
 import { readNode } from "./read-node";
+import { firstBranch, readNeighbours, wholeArticle } from "./reading-order";
 
-// A subtree this small reads straight through as one article.
-const ARTICLE_NODES = 60;
 const PAGE_BYTES = LIMITS.bodyBytes;
 const SECTIONS_PER_BATCH = 30;
 const LINKED_CHILDREN = 30;
@@ -45,26 +44,20 @@ export async function readSections(
   });
 }
 
+interface Batch extends Pick<Page, "sections" | "next_cursor"> {
+  /** With the last batch, the first section of any batch whose children were only listed. */
+  unfinished?: NodeLabel | undefined;
+}
+
 async function readBatch(
   db: Database,
   reader: Reader,
-  nodeId: string,
+  { id: nodeId, child_count }: WikiNode,
   cursor: string | undefined,
-): Promise<Pick<Page, "sections" | "next_cursor">> {
-  if (cursor === undefined) {
-    const whole = await walkOutline(db, reader, {
-      nodeId,
-      depth: LIMITS.treeDepth,
-      limit: ARTICLE_NODES - 1,
-    });
-    const bytes = whole.below.reduce(
-      (total, node) => total + node.body_bytes,
-      whole.top.body_bytes,
-    );
-    if (whole.next_cursor === null && bytes <= PAGE_BYTES) {
-      return { sections: await readSections(db, reader, whole.below, 0), next_cursor: null };
-    }
-  }
+): Promise<Batch> {
+  if (child_count === 0) return { sections: [], next_cursor: null };
+  const whole = cursor === undefined && (await wholeArticle(db, reader, nodeId));
+  if (whole) return { sections: await readSections(db, reader, whole, 0), next_cursor: null };
   const { below, next_cursor } = await walkOutline(db, reader, {
     nodeId,
     depth: 1,
@@ -76,6 +69,7 @@ async function readBatch(
   return {
     sections: await readSections(db, reader, batch, LINKED_CHILDREN),
     next_cursor: cutAfter ? shortId(cutAfter.id) : next_cursor,
+    unfinished: cutAfter || next_cursor ? undefined : await firstBranch(db, reader, nodeId),
   };
 }
 
@@ -87,10 +81,16 @@ export async function readPage(
   cursor?: string,
 ): Promise<Page> {
   const node = await readNode(db, reader, nodeId);
-  const batch =
-    node.child_count === 0
-      ? { sections: [], next_cursor: null }
-      : await readBatch(db, reader, node.id, cursor);
+  const [{ unfinished, ...batch }, { previous, following }] = await Promise.all([
+    readBatch(db, reader, node, cursor),
+    readNeighbours(db, reader, node),
+  ]);
   const targets = possibleTargets([node, ...batch.sections].map(({ body_md }) => body_md));
-  return { node, ...batch, link_titles: await readLinkTitles(db, reader, targets) };
+  return {
+    node,
+    ...batch,
+    link_titles: await readLinkTitles(db, reader, targets),
+    previous,
+    next: batch.next_cursor === null ? (unfinished ?? following) : null,
+  };
 }
