@@ -31,8 +31,8 @@ export function ensureCommand() {
       outdir: path.dirname(COMMAND_FILE),
       outExtension: { ".js": ".mjs" },
       bundle: true,
-      // It starts its threads from a file of its own package.
-      external: ["piscina"],
+      // piscina starts its threads from a file of its own package, and sharp is native.
+      external: ["piscina", "sharp"],
       platform: "node",
       format: "esm",
       target: "node20.19",

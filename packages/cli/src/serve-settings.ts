@@ -26,3 +26,11 @@ export function switchFromEnv(name: string): boolean {
   if (parsed.success) return parsed.data;
   throw new SetupError(`${name} must be true or false.`);
 }
+
+/** Gives bytes, or nothing where the variable is not set. */
+export function megabytesFromEnv(name: string): number | undefined {
+  const text = process.env[name]?.trim();
+  if (!text) return undefined;
+  if (/^\d{1,9}$/.test(text)) return Number(text) * 1024 * 1024;
+  throw new SetupError(`${name} must be a whole number of megabytes, such as 2048.`);
+}

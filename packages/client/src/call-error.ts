@@ -60,8 +60,22 @@ export function toCallError(error: unknown): unknown {
       ? new CallError("timeout", "The server took too long to answer.", null)
       : new CallError("unreachable", "Server not reachable.", null);
   }
-  const { status, data } = error.response;
-  const reply = errorReplySchema.safeParse(data);
+  return refusalOf(error.response.status, error.response.data);
+}
+
+function asJson(body: unknown): unknown {
+  const isBytes = body instanceof ArrayBuffer || body instanceof Uint8Array;
+  const text = isBytes ? new TextDecoder().decode(body) : body;
+  try {
+    return typeof text === "string" ? JSON.parse(text) : text;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The error in a reply that failed. Its body may be parsed, text or bytes. */
+export function refusalOf(status: number, body: unknown): CallError {
+  const reply = errorReplySchema.safeParse(asJson(body));
   if (!reply.success) {
     return status === ERROR_STATUS.request_too_large
       ? new CallError("request_too_large", "A proxy refused the request as too large.", status)

@@ -8,6 +8,8 @@ import {
 } from "./accounts";
 import { checkReportSchema } from "./check";
 import { erasableTextSchema, erasureSchema } from "./erasing";
+import { fileListSchema } from "./file-list";
+import { attachedFileSchema, fileNameSchema, filesByIdSchema } from "./files";
 import {
   changedNodeSchema,
   changeListSchema,
@@ -70,6 +72,8 @@ export interface Endpoint<
   path: string;
   input: Input;
   output: Output;
+  /** The side that is raw bytes, not JSON. Beside such a request, the fields go in the query. */
+  bytes?: "request" | "reply";
 }
 
 function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
@@ -81,8 +85,15 @@ function endpoint<Shape extends z.ZodRawShape, Output extends z.ZodType>(
   return { method, path, input: z.strictObject(input), output };
 }
 
-export function takesBody(method: Method): boolean {
-  return method === "POST" || method === "PATCH";
+function withBytes<Input extends z.ZodObject, Output extends z.ZodType>(
+  side: "request" | "reply",
+  plain: Endpoint<Input, Output>,
+): Endpoint<Input, Output> {
+  return { ...plain, bytes: side };
+}
+
+export function takesJson({ method, bytes }: Pick<Endpoint, "method" | "bytes">): boolean {
+  return (method === "POST" || method === "PATCH") && bytes !== "request";
 }
 
 const W = "/api/wikis/:wiki_id";
@@ -93,6 +104,7 @@ const paged = { cursor: storableText.max(200).optional() };
 const byActor = { actor_kind: actorSchema.shape.kind.optional() };
 const repeatable = { request_id: requestIdSchema.optional() };
 const member = { ...wiki, user_id: z.guid().toLowerCase() };
+const file = { ...wiki, file_id: z.string() };
 const done = z.object({});
 
 export const endpoints = {
@@ -246,6 +258,28 @@ export const endpoints = {
     { ...wiki, text: erasableTextSchema, dry_run: z.boolean().optional() },
     erasureSchema,
   ),
+
+  uploadFile: withBytes(
+    "request",
+    endpoint("POST", `${W}/files`, { ...wiki, name: fileNameSchema }, attachedFileSchema),
+  ),
+  downloadFile: withBytes(
+    "reply",
+    endpoint(
+      "GET",
+      `${W}/files/:file_id`,
+      { ...file, width: wholeNumber(1, 10_000).optional() },
+      done,
+    ),
+  ),
+  listFiles: endpoint("GET", `${W}/files`, { ...wiki, ...paged }, fileListSchema),
+  readFileDetails: endpoint(
+    "POST",
+    `${W}/file-details`,
+    { ...wiki, ids: z.array(z.string().max(64)).max(5000) },
+    z.object({ files: filesByIdSchema }),
+  ),
+  eraseFile: endpoint("DELETE", `${W}/files/:file_id`, file, done),
 
   search: endpoint(
     "GET",

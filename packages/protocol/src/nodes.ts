@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { readNodeId } from "./addresses";
+import { filesByIdSchema } from "./files";
 import { LIMITS } from "./limits";
 import { fitsInBytes, lineOfText, markdownText } from "./text";
 
@@ -91,6 +92,8 @@ export const pageSchema = z.object({
   sections: z.array(sectionSchema),
   /** The current title of each live node that these bodies link to. Other links are missing. */
   link_titles: z.record(z.string(), z.string()),
+  /** The files that these bodies name. A server from before files leaves it out. */
+  files: filesByIdSchema.optional(),
   next_cursor: nextCursorSchema,
   // A server from before these two leaves them out.
   /** The largest page that ends where this one begins, or else its parent. */

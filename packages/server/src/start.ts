@@ -1,3 +1,4 @@
+import { LIMITS } from "@aiwiki/protocol/limits";
 import { pino, type Logger } from "pino";
 import { dropOldPlaces } from "./features/accounts/guesses";
 import { dropExpiredAttempts } from "./features/accounts/rate-limit";
@@ -22,6 +23,7 @@ export interface ServerOptions {
   publicUrl?: string | undefined;
   signUpCode?: string | undefined;
   openSignUp: boolean;
+  fileBytesPerWiki?: number | undefined;
   /** The app's web build. */
   webDir?: string | undefined;
   logger?: Logger | undefined;
@@ -71,6 +73,7 @@ export async function startServer(
         isOpen: options.openSignUp,
       },
       publicUrl: options.publicUrl && new URL(options.publicUrl).origin,
+      fileBytesPerWiki: options.fileBytesPerWiki ?? LIMITS.fileBytesPerWiki,
     };
     const listener = await listen(buildApp(context, options), options.host, options.port);
     const tidying = setInterval(() => void tidy(context), TIDY_EVERY_MS).unref();

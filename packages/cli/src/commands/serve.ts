@@ -11,7 +11,13 @@ import {
   type DatabaseOptions,
 } from "../database-options";
 import { greeting } from "../greeting";
-import { parseHost, parsePort, parsePublicUrl, switchFromEnv } from "../serve-settings";
+import {
+  megabytesFromEnv,
+  parseHost,
+  parsePort,
+  parsePublicUrl,
+  switchFromEnv,
+} from "../serve-settings";
 import { stopSignal } from "../stop-signal";
 
 interface ServeOptions extends DatabaseOptions {
@@ -44,7 +50,8 @@ export function serveCommand(webDir: string): Command {
     .option("--open-sign-up", "let anyone sign up with no code (env: AIWIKI_OPEN_SIGN_UP)")
     .addHelpText(
       "after",
-      "  AIWIKI_SIGN_UP_CODE  the code that sign-up needs, instead of a generated one",
+      "  AIWIKI_SIGN_UP_CODE  the code that sign-up needs, instead of a generated one\n" +
+        "  AIWIKI_FILES_PER_WIKI_MB  how much a wiki's files may take (default: 2048)",
     )
     .action((options: ServeOptions) => serve(options, webDir));
 }
@@ -52,6 +59,7 @@ export function serveCommand(webDir: string): Command {
 async function serve(options: ServeOptions, webDir: string): Promise<void> {
   const { host, publicUrl } = options;
   const openSignUp = options.openSignUp ?? switchFromEnv("AIWIKI_OPEN_SIGN_UP");
+  const fileBytesPerWiki = megabytesFromEnv("AIWIKI_FILES_PER_WIKI_MB");
   const cluster = clusterOptions(options);
   const external = externalDatabase();
   const stopRequested = once(stopSignal(), "abort");
@@ -71,6 +79,7 @@ async function serve(options: ServeOptions, webDir: string): Promise<void> {
       publicUrl,
       signUpCode: process.env.AIWIKI_SIGN_UP_CODE?.trim(),
       openSignUp,
+      fileBytesPerWiki,
       webDir: existsSync(webDir) ? webDir : undefined,
     });
     console.log(

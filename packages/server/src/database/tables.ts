@@ -1,10 +1,11 @@
 import type { Role, Scope, Visibility } from "@aiwiki/protocol/wikis";
 import type { Generated } from "kysely";
 import type { ContentTables } from "./content-tables";
+import type { FileTables } from "./file-tables";
 import type { Timestamp } from "./timestamp";
 
 /** Every table: those of accounts and access here, and those of a wiki's content. */
-export interface Tables extends ContentTables {
+export interface Tables extends ContentTables, FileTables {
   settings: { name: string; value: string };
   users: {
     id: string;
@@ -38,6 +39,8 @@ export interface Tables extends ContentTables {
     /** Spares the writes of a wiki with no lock the look for one. */
     has_locks: Generated<boolean>;
     erased_revision: Generated<number>;
+    /** What its files take. Content that several share counts once. */
+    file_bytes: Generated<number>;
     last_change_at: Generated<Timestamp>;
     created_at: Generated<Timestamp>;
   };

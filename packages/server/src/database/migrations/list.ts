@@ -9,6 +9,7 @@ import * as wikiKeys from "./0007-wiki-keys";
 import * as review from "./0008-review";
 import * as merges from "./0009-merges";
 import * as searchLookups from "./0010-search-lookups";
+import * as files from "./0011-files";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0008-review": review,
   "0009-merges": merges,
   "0010-search-lookups": searchLookups,
+  "0011-files": files,
 };

@@ -1,4 +1,4 @@
-import { type Endpoint, takesBody } from "@aiwiki/protocol/endpoints";
+import { type Endpoint, takesJson } from "@aiwiki/protocol/endpoints";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import type { Request, Response } from "express";
@@ -55,7 +55,7 @@ function defineRoute<Input extends z.ZodObject, Output extends z.ZodType, Extra>
     async answer(context, request, response) {
       const { db } = context;
       const admitCaller = (): Promise<Extra> => admit(db, request, response);
-      const [extra, fields = {}] = takesBody(endpoint.method)
+      const [extra, fields = {}] = takesJson(endpoint)
         ? await admitWithBody(request, response, readBody, admitCaller)
         : [await admitCaller(), request.query];
       if (!isRecord(fields))

@@ -5,6 +5,7 @@ import { accountRoutes } from "./account-routes";
 import { checkRoutes } from "./check-routes";
 import { consentRoutes } from "./consent-routes";
 import { exportRoutes } from "./export-routes";
+import { fileRoutes } from "./file-routes";
 import { historyRoutes } from "./history-routes";
 import { nodeRoutes } from "./node-routes";
 import { reviewRoutes } from "./review-routes";
@@ -19,6 +20,7 @@ export const API_ROUTES: readonly Route[] = [
   ...historyRoutes,
   ...reviewRoutes,
   ...checkRoutes,
+  ...fileRoutes,
   ...exportRoutes,
 ];
 

@@ -11,6 +11,7 @@ export interface ServerContext {
   signUp: SignUpPolicy;
   /** The origin under which others reach the server, where the operator has set one. */
   publicUrl: string | undefined;
+  fileBytesPerWiki: number;
 }
 
 // A name or an IP address, and a port. Anything else never gets into an address that we give out.

@@ -4,7 +4,10 @@ import type { RequestHandler } from "express";
 export const allowAnyOrigin: RequestHandler = (request, response, next) => {
   response.setHeader("Access-Control-Allow-Origin", "*");
   // The challenge is how a client in a browser finds out where to sign in.
-  response.setHeader("Access-Control-Expose-Headers", "WWW-Authenticate, Retry-After");
+  response.setHeader(
+    "Access-Control-Expose-Headers",
+    "WWW-Authenticate, Retry-After, Content-Disposition, Content-Range",
+  );
   response.setHeader("Cache-Control", "no-store");
   if (request.method !== "OPTIONS") return next();
   response.set({

@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
 import { nodeAt } from "../../database/node-fragments";
+import { readFilesNamedIn } from "../files/file-details";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import { type SizedNode, walkOutline } from "./outline";
 import { readNode } from "./read-node";
@@ -85,11 +86,12 @@ export async function readPage(
     readBatch(db, reader, node, cursor),
     readNeighbours(db, reader, node),
   ]);
-  const targets = possibleTargets([node, ...batch.sections].map(({ body_md }) => body_md));
+  const bodies = [node, ...batch.sections].map(({ body_md }) => body_md);
   return {
     node,
     ...batch,
-    link_titles: await readLinkTitles(db, reader, targets),
+    link_titles: await readLinkTitles(db, reader, possibleTargets(bodies)),
+    files: await readFilesNamedIn(db, reader, bodies),
     previous,
     next: batch.next_cursor === null ? (unfinished ?? following) : null,
   };

@@ -23,7 +23,19 @@ import { StepLog } from "../tree/write/step-log";
 import { type LockedWiki, lockWiki, queueOf, withLockedWiki } from "../transactions/wiki-lock";
 
 // The tables of a wiki's content, which have no foreign key to cascade along.
-const CONTENT_TABLES = ["nodes", "node_versions", "links", "changes", "runs", "requests"];
+const CONTENT_TABLES = [
+  "nodes",
+  "node_versions",
+  "links",
+  "changes",
+  "runs",
+  "requests",
+  "files",
+  "file_chunks",
+  "file_previews",
+  "file_uses",
+  "file_uploads",
+];
 
 function slugTaken(slug: string): WikiError {
   return new WikiError(

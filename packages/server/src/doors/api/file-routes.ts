@@ -1,0 +1,34 @@
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { eraseFile } from "../../features/files/erase-file";
+import { readFileDetails } from "../../features/files/file-details";
+import { listFiles } from "../../features/files/list-files";
+import { openFile } from "../../features/files/open-file";
+import { uploadFile } from "../../features/files/upload";
+import { rawBody } from "../http/raw-body";
+import { sendFile } from "../http/send-file";
+import { type Route, STREAMED, wikiRoute } from "./route";
+
+export const fileRoutes: Route[] = [
+  wikiRoute(endpoints.uploadFile, ({ db, access, input, context, request }) =>
+    uploadFile(db, access, {
+      name: input.name,
+      limitBytes: context.fileBytesPerWiki,
+      ...rawBody(request),
+    }),
+  ),
+  wikiRoute(endpoints.downloadFile, async ({ db, access, input, request, response }) => {
+    await sendFile(request, response, await openFile(db, access, input.file_id));
+    return STREAMED;
+  }),
+  wikiRoute(endpoints.listFiles, async ({ db, access, input, context }) => ({
+    ...(await listFiles(db, access, input.cursor)),
+    limit_bytes: context.fileBytesPerWiki,
+  })),
+  wikiRoute(endpoints.readFileDetails, async ({ db, access, input }) => ({
+    files: await readFileDetails(db, access, input.ids),
+  })),
+  wikiRoute(endpoints.eraseFile, async ({ db, access, input }) => {
+    await eraseFile(db, access, input.file_id);
+    return {};
+  }),
+];

@@ -1,0 +1,31 @@
+import { WikiError } from "@aiwiki/protocol/errors";
+import type { Request } from "express";
+import type { Upload } from "../../features/files/upload";
+
+async function* bytesOf(request: Request): AsyncGenerator<Buffer> {
+  try {
+    // The connection stays open after a refusal, so that the sender can read it.
+    yield* request.iterator({ destroyOnReturn: false });
+  } catch {
+    throw new WikiError(
+      "invalid_input",
+      "The upload broke off, so nothing was stored. Send it again.",
+    );
+  } finally {
+    request.resume();
+  }
+}
+
+/** A request whose body is a file. */
+export function rawBody(request: Request): Pick<Upload, "content" | "announcedBytes"> {
+  if (
+    request.is("multipart/form-data") ||
+    (request.get("Content-Encoding") ?? "identity") !== "identity"
+  ) {
+    throw new WikiError(
+      "invalid_input",
+      "Send the file's own bytes as the body, as curl's --data-binary does: not in a form, and not compressed.",
+    );
+  }
+  return { content: bytesOf(request), announcedBytes: Number(request.get("Content-Length") ?? 0) };
+}
