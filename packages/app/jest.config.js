@@ -2,7 +2,7 @@ const path = require("node:path");
 
 /** Jest loads these from source, so Babel has to compile them. */
 const UNCOMPILED =
-  "react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|@gorhom|github-slugger";
+  "react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|@gorhom|github-slugger|markdown-it-cjk-friendly|get-east-asian-width";
 
 function folderOf(name) {
   return require.resolve(name).replace(/[\\/]dist[\\/].*/, "");

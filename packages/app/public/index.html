@@ -66,6 +66,11 @@
       :where(:not(.words)) > .words {
         unicode-bidi: plaintext;
       }
+      sub,
+      sup {
+        font-size: 0.75em;
+        line-height: 0;
+      }
       .line {
         max-width: 100%;
         overflow: hidden;

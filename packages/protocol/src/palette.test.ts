@@ -15,7 +15,9 @@ function contrast(a, b) {
 
 const grounds = ["page", "card", "fill", "selected", "sidebar", "notice"];
 const pairs = [
-  ...["text", "quiet", "link", "danger"].flatMap((ink) => grounds.map((ground) => [ink, ground])),
+  ...["text", "quiet", "link", "danger", "info", "accent", "warning"].flatMap((ink) =>
+    grounds.map((ground) => [ink, ground]),
+  ),
   ...["added", "removed"].flatMap((ink) => [
     [ink, "page"],
     [ink, `${ink}Tint`],

@@ -22,8 +22,9 @@ export interface Document extends Pick<FrontMatter, "order" | "aliases" | "expor
 
 const FOLDER_PAGE = /^(?:readme|_?index)$/i;
 const NOT_PROSE = /<!--[^]*?(?:-->|$)|<[^<>]*>|\[?!\[[^[\]]*\]\([^()]*\)(?:\]\([^()]*\))?/g;
-// "Setup {#setup}" and "<a name="setup"></a>Setup"
-const OWN_ANCHOR = /\{:? ?#([^\s{}]+) ?\}$|<a (?:id|name)="([^"]*)" ?\/?>(?:<\/a>)?/;
+// "Setup {#setup}"
+const OWN_ANCHOR = /\{:? ?#([^\s{}]+) ?\}$/;
+const NAMED_PLACE = /<a (?:id|name)="([^"]*)"/g;
 
 /** The same for a heading and for the anchor that any site generator makes of it. */
 export function anchorKey(text: string): string {
@@ -62,7 +63,7 @@ function collectAnchors(sections: DocumentSection[]): Map<string, number> {
   sections.forEach((section, index) => {
     const own = OWN_ANCHOR.exec(section.title);
     if (own) {
-      anchors.set(anchorKey(own[1] ?? own[2] ?? ""), index);
+      anchors.set(anchorKey(own[1] ?? ""), index);
       section.title = asTitle(section.title.replace(OWN_ANCHOR, " "));
     }
     const key = anchorKey(section.title);
@@ -71,6 +72,11 @@ function collectAnchors(sections: DocumentSection[]): Map<string, number> {
     const numbered = repeat === 0 ? key : `${key}${repeat}`;
     if (!anchors.has(numbered)) anchors.set(numbered, index);
     if (!anchors.has(headingKey(section.title))) anchors.set(headingKey(section.title), index);
+  });
+  sections.forEach(({ body }, index) => {
+    for (const [, name = ""] of body.matchAll(NAMED_PLACE)) {
+      if (!anchors.has(anchorKey(name))) anchors.set(anchorKey(name), index);
+    }
   });
   return anchors;
 }

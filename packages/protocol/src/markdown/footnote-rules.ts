@@ -1,16 +1,63 @@
-import type { MarkdownIt, StateBlock } from "markdown-it";
+import type { Env, MarkdownIt, StateBlock, StateInline } from "markdown-it";
+import { matchAt, readParagraph, textStart } from "./block-lines";
+import { gatherFootnotes } from "./gather-footnotes";
 
-const FOOTNOTE = /\[(?:\^[^\]\n]{1,99}|erased)\]:/y;
+const DEFINITION = /\[(?:\^([^\]\n]{1,99})|erased)\]:[ \t]*/y;
+const MARK = /\[\^([^\]\n]{1,99})\]/y;
 
-function footnote(state: StateBlock, startLine: number, endLine: number, silent: boolean): boolean {
-  if ((state.sCount[startLine] ?? 0) - state.blkIndent >= 4) return false;
-  FOOTNOTE.lastIndex = (state.bMarks[startLine] ?? 0) + (state.tShift[startLine] ?? 0);
-  if (!FOOTNOTE.test(state.src)) return false;
-  const paragraph = state.md.block.ruler.getRules("").at(-1);
-  return silent || (paragraph?.(state, startLine, endLine, false) ?? false);
+const labels = new WeakMap<Env, Set<string>>();
+
+export function definesFootnotes(env: Env): boolean {
+  return labels.has(env);
 }
 
-/** Makes each `[^1]: note` and `[erased]: name` a paragraph. One of a single word would vanish as a link definition. */
+/** Reads the rest of the line, and what is indented under it, as a list reads an item. */
+function readIndented(state: StateBlock, line: number, endLine: number, from: number): void {
+  const { blkIndent, listIndent, tight } = state;
+  const [start = 0, shift = 0, count = 0] = [state.bMarks, state.tShift, state.sCount].map(
+    (byLine) => byLine[line],
+  );
+  state.blkIndent += 2;
+  [state.bMarks[line], state.tShift[line], state.sCount[line]] = [from, 0, state.blkIndent];
+  state.md.block.tokenize(state, line, endLine);
+  [state.bMarks[line], state.tShift[line], state.sCount[line]] = [start, shift, count];
+  Object.assign(state, { blkIndent, listIndent, tight });
+}
+
+function definition(state: StateBlock, line: number, endLine: number, silent: boolean): boolean {
+  const [opening, label] = matchAt(state, line, DEFINITION) ?? [];
+  if (opening === undefined || silent) return opening !== undefined;
+  // What is left of "[secret]: word" would vanish as a link's definition.
+  if (label === undefined || label.includes("<!--")) return readParagraph(state, line, endLine);
+  labels.set(state.env, (labels.get(state.env) ?? new Set<string>()).add(label.toLowerCase()));
+  const open = state.push("footnote_open", "", 1);
+  open.info = label;
+  readIndented(state, line, endLine, textStart(state, line) + opening.length);
+  let end = state.line;
+  while (end > line + 1 && state.isEmpty(end - 1)) end -= 1;
+  open.map = [line, end];
+  state.push("footnote_close", "", -1);
+  return true;
+}
+
+function mark(state: StateInline, silent: boolean): boolean {
+  if (!state.src.startsWith("[^", state.pos)) return false;
+  MARK.lastIndex = state.pos;
+  const label = MARK.exec(state.src)?.[1];
+  if (!label || MARK.lastIndex > state.posMax) return false;
+  if (!labels.get(state.env)?.has(label.toLowerCase())) return false;
+  if (!silent) state.push("footnote_mark", "", 0).info = label;
+  state.pos = MARK.lastIndex;
+  return true;
+}
+
+/** Adds `footnote` and `footnote_mark` tokens, with their label in `info`. An undefined mark is text. */
 export function footnoteRules(parser: MarkdownIt): void {
-  parser.block.ruler.before("reference", "footnote", footnote, { alt: ["paragraph"] });
+  parser.block.ruler.before("reference", "footnote", definition, {
+    alt: ["paragraph", "reference", "blockquote"],
+  });
+  parser.inline.ruler.after("image", "footnote_mark", mark);
+  parser.core.ruler.after("inline", "gather_footnotes", (state) => {
+    if (definesFootnotes(state.env)) gatherFootnotes(state);
+  });
 }

@@ -21,12 +21,6 @@ export function splitFrontMatter(markdown: string): FrontMatterSplit | null {
   return { yaml, hasFields, body: markdown.slice(whole.length) };
 }
 
-/** Its source, fences included, or "" where there are no fields. */
-export function frontMatterOf(markdown: string): string {
-  const split = splitFrontMatter(markdown);
-  return split?.hasFields ? markdown.slice(0, markdown.length - split.body.length) : "";
-}
-
 /** A block of code, with a fence that none of its lines can close. */
 export function frontMatterAsCode(yaml: string): string {
   const longest = (yaml.match(/~+/g) ?? []).reduce((most, run) => Math.max(most, run.length), 3);

@@ -18,10 +18,8 @@ const IN_BRACKETS = String.raw`\[\[(?!node:)([^[\]|\n]{1,400}?)(\\?\|[^[\]\n]{1,
 const TO_AN_ID = String.raw`\[([^[\]\n]{1,500})\]\(((?:node:)?[0-9a-fA-F-]{8,36})\)`;
 const NAMED_LINKS = new RegExp(String.raw`(?<![![])(?:${IN_BRACKETS}|${TO_AN_ID})`, "g");
 
-// Pandoc's rule for a single dollar keeps "$5 or $6" from being a formula.
-// A backtick shows that the dollars stand in code.
-const MATHS =
-  /\$\$(?:(?!\n\n)[^$`])+\$\$|\$[^\s$`](?:[^$\n`]*[^\s$`])?\$(?!\d)|\\\((?:(?!\\[()])[^\n`])+\\\)|\\\[(?:(?!\\[[\]]|\n\n)[^`])+\\\]/g;
+/** Formulas in LaTeX's own brackets, which the dialect reads as text. */
+const MATHS = /\\\((?:(?!\\[()])[^\n`])+\\\)|\\\[(?:(?!\\[[\]]|\n\n)[^`])+\\\]/g;
 
 /** The rest of a markdown link's text, in which a node link would break that link. */
 const CLOSES_LINK = /[^[\]\n]{0,500}\][([]/y;

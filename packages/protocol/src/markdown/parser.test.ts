@@ -14,7 +14,7 @@ test.each([
   ["```\n[[node:a|b]]\n```", "<pre><code>[[node:a|b]]</code></pre>"],
   ["<script>x</script> a<br>b", "<p>&lt;script&gt;x&lt;/script&gt; a<br>b</p>"],
   ["a <!-- x --> b\n<!--\n# y\n\nz\n-->\nc <!-- open", "<p>a  b</p><p>c &lt;!-- open</p>"],
-  ["a[^1]\n\n[^1]: Ibid.\n[^2]: *b* c", "<p>a[^1]</p><p>[^1]: Ibid.</p><p>[^2]: <em>b</em> c</p>"],
+  ["[erased]: name", "<p>[erased]: name</p>"],
   ["[x](javascript:alert(1)) [y](file:///etc)", "<p>[x](javascript:alert(1)) [y](file:///etc)</p>"],
   [
     "README.md https://example.com",

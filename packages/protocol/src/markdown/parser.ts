@@ -1,20 +1,35 @@
 import markdownIt, { type Env, type MarkdownIt, type Token } from "markdown-it";
+import cjkFriendly from "markdown-it-cjk-friendly";
 import { WikiError } from "../errors";
+import { calloutRules } from "./callout-rules";
+import { commentRules } from "./comment-rules";
 import { footnoteRules } from "./footnote-rules";
-import { htmlRules } from "./html-rules";
+import { formulaRules } from "./formula-rules";
+import { lineEndRules } from "./line-end-rules";
 import { nodeLinkRules } from "./node-link-rules";
+import { propertyRules } from "./property-rules";
 import { tableRules } from "./table-rules";
+import { blockTagRules } from "./tags/block-tag-rules";
+import { inlineTagRules } from "./tags/inline-tag-rules";
 import { taskRules } from "./task-rules";
 
 const ANY_SCHEME = /^[a-z][a-z0-9+.-]*:/i;
-const SAFE_SCHEME = /^(?:https?:|mailto:|tel:|data:image\/(?:gif|png|jpeg|webp);)/i;
+const SAFE_SCHEME =
+  /^(?:https?:|mailto:|tel:|attachment:[\w-]{1,64}$|data:image\/(?:gif|png|jpeg|webp);)/i;
 
 /** A parser of the wiki's dialect. Make one of your own only to turn rules off. */
 export function createMarkdownParser(): MarkdownIt {
   const parser = markdownIt({ linkify: true })
+    .use(cjkFriendly)
     .use(nodeLinkRules)
-    .use(htmlRules)
+    .use(commentRules)
+    .use(propertyRules)
+    .use(formulaRules)
+    .use(calloutRules)
+    .use(blockTagRules)
+    .use(inlineTagRules)
     .use(footnoteRules)
+    .use(lineEndRules)
     .use(tableRules)
     .use(taskRules);
   parser.validateLink = (url) => SAFE_SCHEME.test(url.trim()) || !ANY_SCHEME.test(url.trim());
@@ -23,7 +38,15 @@ export function createMarkdownParser(): MarkdownIt {
 
 export const markdownParser = createMarkdownParser();
 
-const AFTER_BLOCKS = ["strip_references", "task_boxes", "inline", "linkify", "text_join"];
+const AFTER_BLOCKS = [
+  "strip_references",
+  "task_boxes",
+  "inline",
+  "inline_tags",
+  "gather_footnotes",
+  "linkify",
+  "text_join",
+];
 
 /** Finds blocks and link definitions only, which is many times faster than a whole parse. */
 export const blockParser = createMarkdownParser().disable(AFTER_BLOCKS);

@@ -15,10 +15,45 @@ test("a first heading that repeats the title is the document's own", () => {
   ]);
 });
 
-test("headings in quotes, lists and comments stay in the body, and front matter becomes code", () => {
-  const body = "> # quoted\n\n- # listed\n\n<!--\n# hidden\n-->";
-  expect(split(`---\ntags: a\n---\n${body}`)).toEqual([
-    [null, "Doc", `~~~~yaml\ntags: a\n~~~~\n${body}`],
+test.each([
+  "> # quoted\n\n- # listed\n\n<!--\n# hidden\n-->",
+  "---\ntags: a\n---\nText",
+  "$$\na + b\n=\nc\n$$",
+  "> [!note] Title\n> # Inside",
+  "<details>\n<summary>More</summary>\n\n# Inside\n\n</details>",
+  "<pre>\n# a prompt\n\n# another\n</pre>",
+  "a[^1]\n\n[^1]: Note\n\n    # Inside",
+])("no heading is found in %j", (body) => {
+  expect(split(body)).toEqual([[null, "Doc", body]]);
+});
+
+test("a wrapper around a whole document doesn't keep it from splitting", () => {
+  expect(split("<div>\n\n# A\n\na\n\n</div>").map(([, title]) => title)).toEqual(["Doc", "A"]);
+});
+
+test("a title holds no markup, and what it can't hold stays in the body", () => {
+  const formula = "Cost $O(n \\log n)$";
+  const headings = ['<a name="x"></a>==Set== <kbd>up</kbd>', formula, "Vec<T>"];
+  expect(split(headings.map((heading) => `# ${heading}`).join("\n")).slice(1)).toEqual([
+    [0, "Set up", '<a id="x"></a>'],
+    [0, "Cost O(n log n)", formula],
+    [0, "Vec<T>", ""],
+  ]);
+});
+
+test("footnotes follow the sections that cite them, with what they use themselves", () => {
+  const notes = "[^1]: [One][l][^2]\n\n    More\n\n[^2]: Two\n[^3]: Spare\n\n[l]: /l";
+  expect(split(`# A\n\na[^1]\n\n# B\n\nb[^2]\n\n# Notes\n\n${notes}`).slice(1)).toEqual([
+    [0, "A", "a[^1]\n\n[l]: /l\n[^1]: [One][l][^2]\n\n    More\n[^2]: Two"],
+    [0, "B", "b[^2]\n\n[^2]: Two"],
+    [0, "Notes", "[^3]: Spare"],
+  ]);
+});
+
+test("sections that each have a footnote of one label keep their own", () => {
+  expect(split("# A\n\na[^1]\n\n[^1]: One\n\n# B\n\nb[^1]\n\n[^1]: Two").slice(1)).toEqual([
+    [0, "A", "a[^1]\n\n[^1]: One"],
+    [0, "B", "b[^1]\n\n[^1]: Two"],
   ]);
 });
 

@@ -1,7 +1,7 @@
 import type { Env, Token } from "markdown-it";
 import { LIMITS } from "../limits";
 import { byteLength, composeUpTo, firstCharacters, fitsInBytes, foldText } from "../text";
-import { frontMatterAsCode, frontMatterOf, splitFrontMatter } from "./front-matter";
+import { commentRanges } from "./comments";
 import { NODE_LINK_PATTERN } from "./node-link-rules";
 import { blockParser, markdownParser, parseBlocks } from "./parser";
 import { splitIntoParts } from "./parts";
@@ -25,7 +25,7 @@ interface Heading {
   end: number;
 }
 
-const COMMENT = /<!--(?:(?!<!--)[^])*?-->/g;
+const MORE_THAN_TEXT = new Set(["link_open", "image", "node_link", "formula", "footnote_mark"]);
 
 // Leaves room for link definitions, and for short ids to be written out.
 const PART_BYTES = LIMITS.bodyBytes * 0.75;
@@ -61,10 +61,14 @@ function readHeading(source: string, env: Env): { title: string; kept: string } 
     LIMITS.titleCharacters,
   );
   const title = firstCharacters(text, LIMITS.titleCharacters).trim();
-  const holdsMore =
-    title !== text || tokens.some(({ type }) => ["link_open", "image", "node_link"].includes(type));
-  const comments = source.match(COMMENT)?.filter((comment) => !text.includes(comment)) ?? [];
-  return { title: title || "…", kept: holdsMore ? source : comments.join(" ") };
+  const holdsMore = title !== text || tokens.some(({ type }) => MORE_THAN_TEXT.has(type));
+  const comments = commentRanges(source)
+    .map((range) => source.slice(...range))
+    .filter((comment) => !text.includes(comment));
+  const anchors = tokens
+    .filter(({ type }) => type === "anchor")
+    .map(({ info }) => `<a id="${markdownParser.utils.escapeHtml(info)}"></a>`);
+  return { title: title || "…", kept: holdsMore ? source : [...anchors, ...comments].join(" ") };
 }
 
 interface FirstHeading {
@@ -98,10 +102,8 @@ export interface BodyHeading {
 
 /** The headings at which a body would be split. */
 export function headingsOf(markdown: string): BodyHeading[] {
-  const front = frontMatterOf(markdown);
-  const blanked = front.replace(/[^\n]/g, "") + markdown.slice(front.length);
   const env: Env = {};
-  return findHeadings(blockParser.parse(blanked, env)).map(({ source, level, start }) => ({
+  return findHeadings(blockParser.parse(markdown, env)).map(({ source, level, start }) => ({
     title: readHeading(source, env).title,
     level,
     line: start,
@@ -120,12 +122,6 @@ function withoutBlankEdges(lines: readonly (string | null)[]): string {
     .trimEnd();
 }
 
-/** Its fields would otherwise read as a rule and an underlined heading. */
-export function fenceFrontMatter(markdown: string): string {
-  const split = splitFrontMatter(markdown);
-  return split?.hasFields ? frontMatterAsCode(split.yaml) + split.body : markdown;
-}
-
 function continuationTitle(title: string, part: number): string {
   const suffix = ` (${part})`;
   return firstCharacters(title, LIMITS.titleCharacters - suffix.length) + suffix;
@@ -141,7 +137,7 @@ export function splitDocument(
   markdown: string,
   maxBlocks?: number,
 ): DocumentSection[] {
-  const source = fenceFrontMatter(markdown.replace(/^\uFEFF/, ""));
+  const source = markdown.replace(/^\uFEFF/, "");
   const env: Env = {};
   const tokens =
     maxBlocks === undefined ? blockParser.parse(source, env) : parseBlocks(source, env, maxBlocks);

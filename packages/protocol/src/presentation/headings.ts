@@ -1,5 +1,3 @@
-import Slugger from "github-slugger";
-
 const DEEPEST_LEVEL = 6;
 
 /** The level of the title of a node that stands this far below the page's own. */
@@ -10,10 +8,4 @@ export function titleLevel(depth: number): number {
 /** A body's headings rank below its title. `#` and `##` both come next, as writers start with either. */
 export function headingLevel(written: number, under: number): number {
   return Math.min(DEEPEST_LEVEL, under + Math.max(1, written - 1));
-}
-
-/** Gives GitHub's anchors to one page's headings, which are to be named in reading order. */
-export function createAnchors(): (heading: string) => string {
-  const slugger = new Slugger();
-  return (heading) => slugger.slug(heading) || slugger.slug("section");
 }

@@ -1,4 +1,5 @@
 import { isUuid } from "../addresses";
+import { fileAt } from "../markdown/attachments";
 import type { Destination, Image, NodeLink, Surroundings } from "./model";
 
 const OUTSIDE = /^(?:https?|mailto|tel):/i;
@@ -11,6 +12,8 @@ export function destinationOf(href: string, origin: string): Destination | null 
   const [, id = "", anchor] = NODE_PATH.exec(path) ?? [];
   if (isUuid(id)) return { kind: "node", id: id.toLowerCase(), anchor };
   if (OUTSIDE.test(href)) return { kind: "outside", url: href };
+  const fileId = fileAt(href);
+  if (fileId !== null) return { kind: "file", id: fileId };
   if (href.startsWith("/w/")) return { kind: "public-page", path: href };
   return href.startsWith("#") ? { kind: "heading", anchor: href.slice(1) } : null;
 }
@@ -20,7 +23,7 @@ export function destinationOf(href: string, origin: string): Destination | null 
  * first. A public page has nothing private and no script to ask with, and loads what is encrypted.
  */
 export function imageLoading(url: string, audience: Surroundings["audience"]): Image["loading"] {
-  if (EMBEDDED_IMAGE.test(url)) return { when: "at-once" };
+  if (EMBEDDED_IMAGE.test(url) || fileAt(url) !== null) return { when: "at-once" };
   const host = /^https?:/i.test(url) ? hostOf(url) : null;
   if (host === null) return { when: "never" };
   if (audience === "members") return { when: "on-request", host };

@@ -3,16 +3,75 @@
 export type Block =
   | { kind: "paragraph"; spans: Span[] }
   | Heading
-  | { kind: "code-block"; text: string }
+  | CodeBlock
+  | Diagram
+  | { kind: "formula-block"; tex: string }
   | { kind: "quote"; blocks: Block[] }
+  | Callout
+  | Details
   | { kind: "rule" }
   | List
-  | Table;
+  | Table
+  | Properties
+  | Footnotes
+  | Anchor;
 
-interface Heading {
+export interface Heading {
   kind: "heading";
   /** Its level on the page, from 2 to 6, which depends on where the body stands. */
   level: number;
+  spans: Span[];
+}
+
+export interface CodeBlock {
+  kind: "code-block";
+  text: string;
+  /** The fence's first word, in lower case. */
+  language: string | null;
+}
+
+/** A `mermaid` block. One that can't be drawn is shown as code. */
+export interface Diagram {
+  kind: "diagram";
+  text: string;
+}
+
+export type CalloutType =
+  | "note"
+  | "abstract"
+  | "info"
+  | "todo"
+  | "tip"
+  | "important"
+  | "success"
+  | "question"
+  | "warning"
+  | "caution"
+  | "failure"
+  | "danger"
+  | "bug"
+  | "example"
+  | "quote";
+
+export interface Callout {
+  kind: "callout";
+  type: CalloutType;
+  /** Without spans, the type's name stands for it. */
+  title: Title;
+  /** Null where it doesn't fold. */
+  open: boolean | null;
+  blocks: Block[];
+}
+
+export interface Details {
+  kind: "details";
+  title: Title;
+  open: boolean;
+  blocks: Block[];
+}
+
+export interface Title {
+  kind: "title";
   spans: Span[];
 }
 
@@ -33,7 +92,8 @@ export interface ListItem {
 
 export interface Table {
   kind: "table";
-  head: Row;
+  /** One that is written in tags may have none. */
+  head: Row | null;
   rows: Row[];
 }
 
@@ -48,16 +108,68 @@ export interface Cell {
   spans: Span[];
 }
 
+/** The front matter that opens a body. */
+export interface Properties {
+  kind: "properties";
+  /** Open where the body has nothing else. */
+  open: boolean;
+  items: Property[];
+}
+
+export interface Property {
+  kind: "property";
+  name: string;
+  spans: Span[];
+}
+
+/** A body's footnotes, at its end. */
+export interface Footnotes {
+  kind: "footnotes";
+  items: Footnote[];
+}
+
+export interface Footnote {
+  kind: "footnote";
+  /** Unique within its body. */
+  number: number;
+  /** Whether the text refers to it. */
+  cited: boolean;
+  blocks: Block[];
+}
+
 export type Span =
   | { kind: "text"; text: string }
   | { kind: "code"; text: string }
+  | { kind: "formula"; tex: string }
   | { kind: "break" }
-  | { kind: "strong"; spans: Span[] }
-  | { kind: "italic"; spans: Span[] }
-  | { kind: "struck"; spans: Span[] }
+  | { [Kind in Emphasis]: { kind: Kind; spans: Span[] } }[Emphasis]
   | Link
   | NodeLink
-  | Image;
+  | Image
+  | FootnoteMark
+  | Anchor;
+
+export type Emphasis =
+  | "strong"
+  | "italic"
+  | "struck"
+  | "underlined"
+  | "marked"
+  | "subscript"
+  | "superscript"
+  | "key";
+
+export interface FootnoteMark {
+  kind: "footnote-mark";
+  number: number;
+}
+
+/** A place that a writer named with `id`. It shows nothing. */
+export interface Anchor {
+  kind: "anchor";
+  /** Prefixed, so that it captures no anchor of the page's own. */
+  id: string;
+}
 
 export interface Link {
   kind: "link";
@@ -71,7 +183,8 @@ export type Destination =
   | { kind: "outside"; url: string }
   | { kind: "node"; id: string; anchor?: string | undefined }
   | { kind: "public-page"; path: string }
-  | { kind: "heading"; anchor: string };
+  | { kind: "heading"; anchor: string }
+  | { kind: "file"; id: string };
 
 /** Titles change while a body doesn't, so `resolveNodeLink` adds them when the link is drawn. */
 export interface NodeLink {
@@ -84,7 +197,11 @@ export interface NodeLink {
 export interface Image {
   kind: "image";
   url: string;
+  /** Set where it is one of the wiki's own files. */
+  fileId: string | null;
   alt: string;
+  /** In pixels, where the writer gave one. */
+  width: number | null;
   loading: { when: "at-once" } | { when: "on-request"; host: string } | { when: "never" };
 }
 

@@ -18,11 +18,11 @@ function spansOf(markdown, surroundings) {
 }
 
 test("every kind of block", () => {
-  const source = "> a\nb\n\n---\n\n```js\nx\n```\n\n3. [x] c\n4. d\n\n| e | f |\n| - | -: |\n| g |";
+  const source = "> a b\n\n---\n\n```js\nx\n```\n\n3. [x] c\n4. d\n\n| e | f |\n| - | -: |\n| g |";
   expect(presentBody(source, HERE)).toEqual([
     { kind: "quote", blocks: [paragraph("a b")] },
     { kind: "rule" },
-    { kind: "code-block", text: "x" },
+    { kind: "code-block", text: "x", language: "js" },
     {
       kind: "list",
       start: 3,
@@ -90,7 +90,9 @@ test.each([
   ["/api/me", { when: "never" }, "never"],
   ["https://", { when: "never" }, "never"],
 ])("the image %s loads for members %j, and in public %s", (url, loading, when) => {
-  expect(spansOf(`![*a*](${url})`)).toEqual([{ kind: "image", url, alt: "a", loading }]);
+  expect(spansOf(`![*a*](${url})`)).toEqual([
+    { kind: "image", url, fileId: null, alt: "a", width: null, loading },
+  ]);
   expect(spansOf(`![a](${url})`, { audience: "public" })[0].loading).toEqual({ when });
 });
 

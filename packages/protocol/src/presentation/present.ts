@@ -1,6 +1,8 @@
 import type { Env, Token } from "markdown-it";
+import { definesFootnotes } from "../markdown/footnote-rules";
 import { blockParser, markdownParser, parseInlines } from "../markdown/parser";
 import type { Block, Surroundings } from "./model";
+import { type Landmark, landmarksIn } from "./places";
 import { readBlocks } from "./read-blocks";
 
 const CHARACTERS_PER_LINE = 80;
@@ -17,32 +19,45 @@ export interface LazyBlock {
   /** Roughly how many lines it takes. */
   lines: number;
   present: (surroundings: Surroundings) => Block[];
+  /** Parses only a block that may have some. */
+  landmarks: (surroundings: Surroundings) => Landmark[];
 }
 
 /** The same blocks as `presentBody` gives, for drawing a long body a screenful at a time. */
 export function presentLazily(markdown: string): LazyBlock[] {
   const env: Env = {};
   const tokens = blockParser.parse(markdown, env);
-  // Link definitions reach across blocks, and the parser bounds their use per call.
-  const atOnce = env.references !== undefined;
+  // Footnotes and link definitions reach across blocks, and the parser bounds their use per call.
+  const atOnce = env.references !== undefined || definesFootnotes(env);
   const repeats = new Map<string, number>();
   return groupTopLevel(atOnce ? parseInlines(tokens, env) : tokens).map((group) => {
     const content = signature(group);
     const repeat = repeats.get(content) ?? 0;
     repeats.set(content, repeat + 1);
     let parsed = atOnce ? group : undefined;
+    const present = (surroundings: Surroundings): Block[] =>
+      readBlocks((parsed ??= parseInlines(group, env)), surroundings);
     return {
       key: `${repeat} ${content}`,
       lines: Math.max(1, countLines(group)),
-      present: (surroundings) => readBlocks((parsed ??= parseInlines(group, env)), surroundings),
+      present,
+      landmarks: (surroundings) =>
+        group.some(mayBeLandmark) ? landmarksIn(present(surroundings)) : [],
     };
   });
 }
 
+function mayBeLandmark({ type, tag, content }: Token): boolean {
+  if (type === "inline") return /\s(?:id|name)\s*=/i.test(content);
+  return type === "anchor" || /^h\d$/.test(tag);
+}
+
 function groupTopLevel(tokens: Token[]): Token[][] {
   const groups: Token[][] = [];
+  let depth = 0;
   for (const token of tokens) {
-    if (token.level === 0 && token.nesting >= 0) groups.push([]);
+    if (depth === 0) groups.push([]);
+    depth += token.nesting;
     groups.at(-1)?.push(token);
   }
   return groups;
@@ -51,8 +66,8 @@ function groupTopLevel(tokens: Token[]): Token[][] {
 /** Includes link targets, which a definition elsewhere in the body can change. */
 function signature(tokens: Token[]): string {
   let text = "";
-  for (const { tag, nesting, attrs, content, children } of tokens) {
-    text += `<${tag}${nesting}${attrs?.join() ?? ""}>${content}`;
+  for (const { type, tag, info, attrs, content, children } of tokens) {
+    text += `<${type} ${tag} ${info} ${attrs?.join() ?? ""}>${content}`;
     for (const child of children ?? []) text += child.attrs?.join() ?? "";
   }
   return text;

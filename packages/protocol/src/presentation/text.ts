@@ -1,3 +1,4 @@
+import { formulaText } from "../markdown/plain-text";
 import type { Block, ListItem, Span } from "./model";
 
 export interface TextOptions {
@@ -9,6 +10,9 @@ export interface TextOptions {
   boxes?: boolean;
 }
 
+const DIAGRAM_SETTING = /^\s*(?:%%|(?:classDef|linkStyle|style|direction)\s)/;
+const DIAGRAM_SIGNS =
+  /^\s*(?:(?:graph|flowchart)(?: [A-Z]{2})?|\w{1,20}Diagram(?:-v2)?|subgraph|participant|end)\b|<br ?\/?>|[<>=.~-]{2,}|[[\]{}()|";]/g;
 const BOXES = { open: "[ ] ", done: "[x] " };
 
 function spanText(span: Span, options: TextOptions): string {
@@ -16,17 +20,19 @@ function spanText(span: Span, options: TextOptions): string {
     case "text":
     case "code":
       return span.text;
+    case "formula":
+      return formulaText(span.tex);
     case "break":
       return " ";
-    case "strong":
-    case "italic":
-    case "struck":
-    case "link":
-      return spansText(span.spans, options);
+    case "footnote-mark":
+    case "anchor":
+      return "";
     case "node-link":
       return span.label || options.titleOf(span.id);
     case "image":
       return options.images ? span.alt : "";
+    default:
+      return spansText(span.spans, options);
   }
 }
 
@@ -35,6 +41,14 @@ export function spansText(spans: readonly Span[], options: TextOptions): string 
   let text = "";
   for (const span of spans) text += spanText(span, options);
   return text;
+}
+
+/** A diagram's labels, without its arrows, shapes and settings. */
+function diagramText(source: string): string {
+  const lines = source.split("\n").filter((line) => !DIAGRAM_SETTING.test(line));
+  return joinLines(
+    lines.map((line) => line.replace(DIAGRAM_SIGNS, " ").replace(/\s+/g, " ").trim()),
+  );
 }
 
 function itemText({ task, blocks }: ListItem, options: TextOptions): string {
@@ -50,14 +64,28 @@ function blockText(block: Block, options: TextOptions): string {
       return block.text;
     case "quote":
       return blocksText(block.blocks, options);
+    case "diagram":
+      return diagramText(block.text);
+    case "formula-block":
+      return formulaText(block.tex);
+    case "callout":
+    case "details":
+      return joinLines([spansText(block.title.spans, options), blocksText(block.blocks, options)]);
+    case "properties":
+      return joinLines(
+        block.items.map(({ name, spans }) => `${name}: ${spansText(spans, options)}`),
+      );
+    case "footnotes":
+      return joinLines(block.items.map(({ blocks }) => blocksText(blocks, options)));
     case "rule":
+    case "anchor":
       return "";
     case "list":
       return joinLines(block.items.map((item) => itemText(item, options)));
     case "table":
       return joinLines(
         [block.head, ...block.rows]
-          .flatMap((row) => row.cells)
+          .flatMap((row) => row?.cells ?? [])
           .map((cell) => spansText(cell.spans, options)),
       );
   }

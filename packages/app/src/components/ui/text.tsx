@@ -6,7 +6,16 @@ import { Words, type WordsProps } from "./bare";
 
 export type Tone = keyof Pick<
   Palette,
-  "text" | "quiet" | "link" | "danger" | "onFill" | "added" | "removed"
+  | "text"
+  | "quiet"
+  | "link"
+  | "danger"
+  | "info"
+  | "accent"
+  | "warning"
+  | "onFill"
+  | "added"
+  | "removed"
 >;
 
 const kindStyles = StyleSheet.create({
@@ -24,6 +33,9 @@ export const toneStyles = StyleSheet.create(({ colors }) => ({
   quiet: { color: colors.quiet },
   link: { color: colors.link },
   danger: { color: colors.danger },
+  info: { color: colors.info },
+  accent: { color: colors.accent },
+  warning: { color: colors.warning },
   onFill: { color: colors.onFill },
   added: { color: colors.added },
   removed: { color: colors.removed },

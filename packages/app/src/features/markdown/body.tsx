@@ -91,9 +91,10 @@ const TopBlock = memo(
   function TopBlock({ block, surroundings, matchRef }: BlockProps): ReactNode {
     const draw = use(Terms).length > 0 ? drawMarking : drawPlain;
     const presented = block.present(surroundings);
+    const first = presented.find(({ kind }) => kind !== "anchor");
     const props = {
       collapsable: false,
-      style: presented[0]?.kind === "heading" ? prose.headingBlock : prose.block,
+      style: first && (first.kind === "heading" ? prose.headingBlock : prose.block),
       children: draw(presented),
     };
     // Only a real view can be measured.

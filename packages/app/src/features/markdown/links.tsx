@@ -56,6 +56,7 @@ function hrefOf(destination: Destination, origin: string): string | null {
       return origin + destination.path;
     // A page here has no anchors to scroll to.
     case "heading":
+    case "file":
       return null;
   }
 }

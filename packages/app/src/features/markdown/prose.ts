@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native-unistyles";
+import type { Tone } from "@/components/ui/text";
 import { font, size, space } from "@/styles/theme";
 
 const HEADING_SIZES = [26, 21, 18, 16];
@@ -24,10 +25,30 @@ export const prose = StyleSheet.create((theme) => ({
     lineHeight: 21,
     textAlign,
   }),
+  title: (tone: Tone) => ({
+    color: theme.colors[tone],
+    fontFamily: font.medium,
+    fontSize: 16,
+    lineHeight: 26,
+  }),
   strong: { fontFamily: font.strong },
   italic: { fontFamily: font.italic },
   strongItalic: { fontFamily: font.strongItalic },
   struck: { textDecorationLine: "line-through" },
+  underlined: { textDecorationLine: "underline" },
+  marked: { backgroundColor: theme.colors.highlight, borderRadius: 2 },
+  key: {
+    fontFamily: font.mono,
+    fontSize: 13,
+    backgroundColor: theme.colors.selected,
+    _web: {
+      padding: "1px 5px",
+      border: `1px solid ${theme.colors.outline}`,
+      borderBottomWidth: 2,
+      borderRadius: 4,
+      backgroundColor: theme.colors.card,
+    },
+  },
   inlineCode: {
     fontFamily: font.mono,
     fontSize: 14,
@@ -43,8 +64,8 @@ export const prose = StyleSheet.create((theme) => ({
     lineHeight: 21,
     _web: { whiteSpace: "pre", unicodeBidi: "normal", tabSize: 4, fontVariantLigatures: "none" },
   },
-  block: { paddingTop: space.lg },
-  headingBlock: { paddingTop: space.xl },
+  block: { gap: space.lg, paddingTop: space.lg },
+  headingBlock: { gap: space.lg, paddingTop: space.xl },
   quote: {
     gap: space.md,
     paddingLeft: space.lg,
@@ -53,6 +74,16 @@ export const prose = StyleSheet.create((theme) => ({
   },
   rule: { height: 1, marginVertical: space.sm, backgroundColor: theme.colors.border },
   stack: { gap: 6 },
+  // Each level takes 28 points, which would leave a deep one no room on a phone.
+  deepList: (levels: number) => ({ gap: 6, marginLeft: levels < 10 ? -18 : -28 }),
+  footnotes: {
+    gap: 6,
+    marginTop: space.sm,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+  },
+  footnote: { color: theme.colors.text, fontFamily: font.regular, fontSize: 14, lineHeight: 26 },
   item: { flexDirection: "row", gap: space.sm },
   itemBody: { flex: 1, gap: 6 },
   marker: {

@@ -1,8 +1,8 @@
-import type { Block, Cell, ListItem, Row, Span } from "@aiwiki/protocol/presentation/model";
+import type { Block } from "@aiwiki/protocol/presentation/model";
+import { type Part, partsWithin } from "@aiwiki/protocol/presentation/parts";
 import type { ReactNode } from "react";
 import { AstRenderer, type RenderFunction } from "react-native-markdown-display";
 
-export type Part = Block | ListItem | Row | Cell | Span;
 type PartByKind = { [One in Part as One["kind"]]: One };
 
 export interface Place {
@@ -25,14 +25,6 @@ interface LibraryNode {
   index: number;
   attributes: { part: Part };
   children: LibraryNode[];
-}
-
-function partsWithin(part: Part): readonly Part[] {
-  if ("spans" in part) return part.spans;
-  if ("blocks" in part) return part.blocks;
-  if ("items" in part) return part.items;
-  if ("cells" in part) return part.cells;
-  return "rows" in part ? [part.head, ...part.rows] : [];
 }
 
 function libraryNode(part: Part, index: number): LibraryNode {

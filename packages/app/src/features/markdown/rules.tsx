@@ -1,17 +1,23 @@
 import type { Cell, Image, ListItem } from "@aiwiki/protocol/presentation/model";
+import type { Part } from "@aiwiki/protocol/presentation/parts";
 import type { ReactNode } from "react";
 import { Box, Words } from "@/components/ui/bare";
 import { Gradual } from "@/components/ui/gradual";
 import { TextLink } from "@/components/ui/text-link";
+import { CalloutView } from "./callout";
+import { FramedFold } from "./fold";
 import { Highlighted } from "./highlight";
 import { Inline } from "./inline";
 import { LinkView, NodeLinkView } from "./links";
 import { ListItemView } from "./list-item";
 import { Picture } from "./picture";
+import { PropertiesView, PropertyView } from "./properties";
 import { prose } from "./prose";
-import type { Part, Place, Rules } from "./renderer";
+import type { Place, Rules } from "./renderer";
+import { Shifted } from "./shifted";
 import { Sideways } from "./sideways";
 import { TableCell, TableRow, TableView } from "./table";
+import { TitleView } from "./title";
 
 const ROWS_PER_STEP = 20;
 
@@ -71,10 +77,45 @@ function image(part: Image, { index, ancestors }: Place): ReactNode {
   );
 }
 
+function styled(
+  { kind }: { kind: "struck" | "underlined" | "marked" | "key" },
+  { index, children }: Place,
+): ReactNode {
+  return (
+    <Words key={index} style={prose[kind]}>
+      {children}
+    </Words>
+  );
+}
+
+function shifted({ kind }: { kind: "subscript" | "superscript" }, place: Place): ReactNode {
+  return (
+    <Shifted key={place.index} to={kind}>
+      {place.children}
+    </Shifted>
+  );
+}
+
+function codeBlock({ text }: { text: string }, { index }: Place): ReactNode {
+  return (
+    <Box key={index} style={prose.codeBlock}>
+      <Sideways>
+        <Words selectable style={prose.code}>
+          <Highlighted text={text} />
+        </Words>
+      </Sideways>
+    </Box>
+  );
+}
+
 /** How each part of the presentation model is drawn. */
 export const rules: Rules = {
-  paragraph: ({ spans }, { index, children }) => (
-    <Inline key={index} spans={spans} style={prose.text}>
+  paragraph: ({ spans }, { index, children, ancestors }) => (
+    <Inline
+      key={index}
+      spans={spans}
+      style={ancestors().at(-1)?.kind === "footnotes" ? prose.footnote : prose.text}
+    >
       {children}
     </Inline>
   ),
@@ -95,21 +136,70 @@ export const rules: Rules = {
     </Box>
   ),
   rule: (_, { index }) => <Box key={index} role="separator" style={prose.rule} />,
-  "code-block": ({ text }, { index }) => (
-    <Box key={index} style={prose.codeBlock}>
-      <Sideways>
-        <Words selectable style={prose.code}>
-          <Highlighted text={text} />
-        </Words>
-      </Sideways>
-    </Box>
+  "code-block": codeBlock,
+  diagram: codeBlock,
+  "formula-block": ({ tex }, place) => codeBlock({ text: tex }, place),
+  anchor: () => null,
+
+  callout: (callout, { index, children: [title, ...blocks] }) => (
+    <CalloutView key={index} callout={callout} title={title}>
+      <Gradual step={ROWS_PER_STEP}>{blocks}</Gradual>
+    </CalloutView>
+  ),
+  details: ({ open }, { index, children: [title, ...blocks] }) => (
+    <FramedFold key={index} open={open} title={title}>
+      <Gradual step={ROWS_PER_STEP}>{blocks}</Gradual>
+    </FramedFold>
+  ),
+  title: ({ spans }, { index, children, ancestors }) => {
+    const [holder] = ancestors();
+    return (
+      <TitleView
+        key={index}
+        of={holder?.kind === "callout" ? holder.type : "details"}
+        spans={spans}
+      >
+        {children}
+      </TitleView>
+    );
+  },
+  properties: ({ open }, { index, children }) => (
+    <PropertiesView key={index} open={open}>
+      <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
+    </PropertiesView>
+  ),
+  property: ({ name, spans }, { index, children }) => (
+    <PropertyView key={index} name={name}>
+      <Inline spans={spans} style={prose.cell(false, "auto")}>
+        {children}
+      </Inline>
+    </PropertyView>
   ),
 
-  list: (_, { index, children }) => (
-    <Box key={index} role="list" style={prose.stack}>
+  footnotes: (_, { index, children }) => (
+    <Box key={index} role="list" style={prose.footnotes}>
       <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
     </Box>
   ),
+  footnote: ({ number }, { index, children }) => (
+    <ListItemView key={index} task={null} number={number}>
+      {children}
+    </ListItemView>
+  ),
+  "footnote-mark": ({ number }, { index }) => (
+    <Shifted key={index} to="superscript">
+      [{number}]
+    </Shifted>
+  ),
+
+  list: (_, { index, children, ancestors }) => {
+    const levels = ancestors().filter(({ kind }) => kind === "list").length;
+    return (
+      <Box key={index} role="list" style={levels < 3 ? prose.stack : prose.deepList(levels)}>
+        <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
+      </Box>
+    );
+  },
   item,
 
   table: (table, { index, children }) => (
@@ -117,8 +207,8 @@ export const rules: Rules = {
       <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
     </TableView>
   ),
-  row: (_, { index, children }) => (
-    <TableRow key={index} head={index === 0}>
+  row: (row, { index, children, ancestors }) => (
+    <TableRow key={index} head={isInTableHead([row, ...ancestors()])}>
       {children}
     </TableRow>
   ),
@@ -128,11 +218,13 @@ export const rules: Rules = {
   break: () => "\n",
   strong: emphasis,
   italic: emphasis,
-  struck: (_, { index, children }) => (
-    <Words key={index} style={prose.struck}>
-      {children}
-    </Words>
-  ),
+  struck: styled,
+  underlined: styled,
+  marked: styled,
+  key: styled,
+  subscript: shifted,
+  superscript: shifted,
+  formula: ({ tex }, place) => rules.code({ kind: "code", text: tex }, place),
   code: ({ text }, { index }) => (
     <Words key={index} style={prose.inlineCode}>
       <Highlighted text={text} />

@@ -1,7 +1,9 @@
+import { DIALECT_WORDS } from "@aiwiki/protocol/presentation/words";
 import { defineStrings } from "@/i18n/define-strings";
 
 export const markdownStrings = defineStrings({
   en: {
+    ...DIALECT_WORDS.en,
     done: "Done",
     image: "Image",
     imageFailed: "The image did not load. Try again",
@@ -11,6 +13,7 @@ export const markdownStrings = defineStrings({
     toDo: "To do",
   },
   es: {
+    ...DIALECT_WORDS.es,
     done: "Hecho",
     image: "Imagen",
     imageFailed: "La imagen no se cargó. Reintentar",
@@ -20,6 +23,7 @@ export const markdownStrings = defineStrings({
     toDo: "Pendiente",
   },
   "pt-BR": {
+    ...DIALECT_WORDS["pt-BR"],
     done: "Feito",
     image: "Imagem",
     imageFailed: "A imagem não carregou. Tentar de novo",

@@ -1,6 +1,8 @@
+import { DIALECT_WORDS } from "@aiwiki/protocol/presentation/words";
 import type { Language } from "../http/language";
 
 const en = {
+  ...DIALECT_WORDS.en,
   done: "Done",
   empty: "This page is empty.",
   firstSections: "Back to the start",
@@ -31,6 +33,7 @@ const en = {
 export type Labels = typeof en;
 
 const es: Labels = {
+  ...DIALECT_WORDS.es,
   done: "Hecho",
   empty: "Esta página está vacía.",
   firstSections: "Volver al principio",
@@ -59,6 +62,7 @@ const es: Labels = {
 };
 
 const ptBR: Labels = {
+  ...DIALECT_WORDS["pt-BR"],
   done: "Feito",
   empty: "Esta página está vazia.",
   firstSections: "Voltar ao início",

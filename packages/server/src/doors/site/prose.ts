@@ -1,8 +1,21 @@
-import { createAnchors } from "@aiwiki/protocol/presentation/headings";
+import { CALLOUT_TONES } from "@aiwiki/protocol/presentation/callouts";
+import { titleLevel } from "@aiwiki/protocol/presentation/headings";
 import { linkTitle } from "@aiwiki/protocol/presentation/links";
-import type { Block, List, ListItem, Row, Span, Table } from "@aiwiki/protocol/presentation/model";
+import type {
+  Block,
+  Callout,
+  Footnote,
+  List,
+  ListItem,
+  Properties,
+  Row,
+  Span,
+  Table,
+} from "@aiwiki/protocol/presentation/model";
+import { landmarksIn, type Place, placesOf } from "@aiwiki/protocol/presentation/places";
 import { presentBody } from "@aiwiki/protocol/presentation/present";
 import { spansText } from "@aiwiki/protocol/presentation/text";
+import { PageAnchors } from "./page-anchors";
 import { concat, escapeHtml, type PageLinks, spansHtml } from "./span-html";
 
 export interface Prose {
@@ -11,26 +24,45 @@ export interface Prose {
   opening: string;
 }
 
+interface PageNode {
+  id: string;
+  title: string;
+  /** 0 for the page's own node. */
+  depth: number;
+  body_md: string;
+}
+
 const OPENING_CHARACTERS = 300;
+
+function fold(classes: string, open: boolean, title: string, content: string): string {
+  return `<details class="${classes}"${open ? " open" : ""}><summary><span>${title}</span></summary>${content}</details>\n`;
+}
 
 /** Draws the bodies of one page as HTML, in reading order. */
 export class ProseWriter {
-  /** An id for a heading, unique on the page. */
-  readonly anchorFor = createAnchors();
-  private readonly origin: string;
+  /** By node. */
+  readonly bodies: ReadonlyMap<string, Block[]>;
+  readonly places: Place[];
+  readonly anchors: PageAnchors;
   private readonly page: PageLinks;
   private opening = "";
 
-  constructor(origin: string, page: PageLinks) {
-    this.origin = origin;
-    this.page = page;
+  constructor(origin: string, page: Omit<PageLinks, "anchors">, nodes: readonly PageNode[]) {
+    const shown = nodes.map((node) => {
+      const level = titleLevel(node.depth);
+      const blocks = presentBody(node.body_md, { level, origin, audience: "public" });
+      return { ...node, blocks, landmarks: [landmarksIn(blocks)] };
+    });
+    this.bodies = new Map(shown.map(({ id, blocks }) => [id, blocks]));
+    this.places = placesOf(shown, page.titles);
+    this.anchors = new PageAnchors(this.places);
+    this.page = { ...page, anchors: this.anchors };
   }
 
-  /** Draws a body that stands under a heading of this level. */
-  write(markdown: string, level: number): Prose {
+  write(nodeId: string): Prose {
     this.opening = "";
-    const blocks = presentBody(markdown, { level, origin: this.origin, audience: "public" });
-    return { html: this.blocks(blocks), opening: this.opening };
+    this.anchors.startBody(nodeId);
+    return { html: this.blocks(this.bodies.get(nodeId) ?? []), opening: this.opening };
   }
 
   private blocks(blocks: readonly Block[]): string {
@@ -38,29 +70,69 @@ export class ProseWriter {
   }
 
   private block(block: Block): string {
+    const { labels } = this.page;
     switch (block.kind) {
       case "paragraph":
         return `<p>${this.prose(block.spans)}</p>\n`;
-      case "heading": {
-        const id = escapeHtml(this.anchorFor(this.textOf(block.spans)));
-        return `<h${block.level} id="${id}">${spansHtml(block.spans, this.page)}</h${block.level}>\n`;
-      }
+      case "heading":
+        return `<h${block.level} id="${escapeHtml(this.anchors.of(block))}">${spansHtml(block.spans, this.page)}</h${block.level}>\n`;
       case "code-block":
+      case "diagram":
         return `<pre tabindex="0" dir="ltr"><code>${escapeHtml(block.text)}\n</code></pre>`;
+      case "formula-block":
+        return `<pre tabindex="0" dir="ltr"><code>${escapeHtml(block.tex)}\n</code></pre>`;
       case "quote":
         return `<blockquote>${this.blocks(block.blocks)}</blockquote>\n`;
+      case "callout":
+        return this.callout(block);
+      case "details": {
+        const title = spansHtml(block.title.spans, this.page) || labels.details;
+        return fold("fold", block.open, title, this.blocks(block.blocks));
+      }
       case "rule":
         return "<hr>\n";
       case "list":
         return this.list(block);
       case "table":
         return this.table(block);
+      case "properties":
+        return this.properties(block);
+      case "footnotes":
+        return `<ol class="footnotes" aria-label="${labels.footnotes}">${concat(block.items, (note) => this.footnote(note))}</ol>\n`;
+      case "anchor":
+        return spansHtml([block], this.page);
     }
   }
 
   private prose(spans: readonly Span[]): string {
-    if (this.opening.length < OPENING_CHARACTERS) this.opening += `${this.textOf(spans)} `;
+    if (this.opening.length < OPENING_CHARACTERS) {
+      const titleOf = (id: string): string => linkTitle(id, this.page.titles) ?? "";
+      this.opening += `${spansText(spans, { titleOf, images: false })} `;
+    }
     return spansHtml(spans, this.page);
+  }
+
+  private callout({ type, title, open, blocks }: Callout): string {
+    const classes = `callout tone-${CALLOUT_TONES[type]}`;
+    const name = spansHtml(title.spans, this.page) || this.page.labels[type];
+    return open === null
+      ? `<div class="${classes}" role="note"><p><span>${name}</span></p>${this.blocks(blocks)}</div>\n`
+      : fold(classes, open, name, this.blocks(blocks));
+  }
+
+  private properties({ open, items }: Properties): string {
+    const html = concat(
+      items,
+      ({ name, spans }) => `<dt>${escapeHtml(name)}</dt><dd>${spansHtml(spans, this.page)}</dd>`,
+    );
+    return fold("fold properties", open, this.page.labels.properties, `<dl>${html}</dl>`);
+  }
+
+  private footnote({ number, cited, blocks }: Footnote): string {
+    const { note, mark } = this.anchors.ofFootnote(number);
+    const back = ` <a class="back" href="#${mark}" aria-label="${this.page.labels.backToText}">↩︎</a>`;
+    const html = this.blocks(blocks).replace(/(?:<\/p>\n)?$/, (end) => (cited ? back : "") + end);
+    return `<li id="${note}" value="${number}">${html}</li>`;
   }
 
   private list({ start, tight, items }: List): string {
@@ -87,7 +159,7 @@ export class ProseWriter {
 
   private table({ head, rows }: Table): string {
     const body = concat(rows, (row) => this.row(row, "td"));
-    return `<div class="table" tabindex="0"><table><thead>${this.row(head, "th")}</thead>${body && `<tbody>${body}</tbody>`}</table></div>`;
+    return `<div class="table" tabindex="0"><table>${head ? `<thead>${this.row(head, "th")}</thead>` : ""}${body && `<tbody>${body}</tbody>`}</table></div>`;
   }
 
   private row({ cells }: Row, tag: "th" | "td"): string {
@@ -98,10 +170,5 @@ export class ProseWriter {
         `<${tag}${align ? ` class="${align}"` : ""}>${spansHtml(spans, this.page)}</${tag}>`,
     );
     return `<tr>${html}</tr>\n`;
-  }
-
-  private textOf(spans: readonly Span[]): string {
-    const titleOf = (id: string): string => linkTitle(id, this.page.titles) ?? "";
-    return spansText(spans, { titleOf, images: false });
   }
 }

@@ -1,8 +1,16 @@
 import { nodeAtAddress, nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import { type LinkTitles, linkTitle, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
-import type { Destination, Image, Link, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
+import type {
+  Destination,
+  Emphasis,
+  Image,
+  Link,
+  NodeLink,
+  Span,
+} from "@aiwiki/protocol/presentation/model";
 import type { Labels } from "./labels";
+import type { PageAnchors } from "./page-anchors";
 
 /** Every text and attribute of the model passes through this. */
 export const { escapeHtml } = markdownParser.utils;
@@ -11,9 +19,21 @@ export interface PageLinks {
   wikiSlug: string;
   titles: LinkTitles;
   labels: Labels;
+  anchors: PageAnchors;
 }
 
-function hrefOf(destination: Destination): string {
+const EMPHASIS_TAGS: Record<Emphasis, string> = {
+  strong: "strong",
+  italic: "em",
+  struck: "s",
+  underlined: "u",
+  marked: "mark",
+  subscript: "sub",
+  superscript: "sup",
+  key: "kbd",
+};
+
+function hrefOf(destination: Destination, { anchors }: PageLinks): string {
   switch (destination.kind) {
     case "outside":
       return destination.url;
@@ -22,7 +42,9 @@ function hrefOf(destination: Destination): string {
     case "public-page":
       return destination.path;
     case "heading":
-      return `#${destination.anchor}`;
+      return `#${anchors.meantBy(destination.anchor) ?? destination.anchor}`;
+    case "file":
+      return "#";
   }
 }
 
@@ -43,7 +65,7 @@ function publicHrefOf(destination: Destination, { wikiSlug, titles }: PageLinks)
 
 function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
   const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
-  return `<a href="${escapeHtml(publicHrefOf(destination, page) ?? hrefOf(destination))}"${tooltip}>${spansHtml(spans, page)}</a>`;
+  return `<a href="${escapeHtml(publicHrefOf(destination, page) ?? hrefOf(destination, page))}"${tooltip}>${spansHtml(spans, page)}</a>`;
 }
 
 function nodeLinkHtml(link: NodeLink, { wikiSlug, titles, labels }: PageLinks): string {
@@ -63,6 +85,11 @@ function imageHtml({ url, alt, loading }: Image, labels: Labels): string {
     : `<span class="missing">[${escapeHtml(alt) || labels.image}]</span>`;
 }
 
+function footnoteMarkHtml(number: number, { anchors }: PageLinks): string {
+  const { note, mark } = anchors.ofFootnote(number);
+  return `<sup><a href="#${note}"${anchors.cite(number) ? ` id="${mark}"` : ""}>[${number}]</a></sup>`;
+}
+
 function spanHtml(span: Span, page: PageLinks): string {
   switch (span.kind) {
     case "text":
@@ -71,18 +98,20 @@ function spanHtml(span: Span, page: PageLinks): string {
       return `<code>${escapeHtml(span.text)}</code>`;
     case "break":
       return "<br>";
-    case "strong":
-      return `<strong>${spansHtml(span.spans, page)}</strong>`;
-    case "italic":
-      return `<em>${spansHtml(span.spans, page)}</em>`;
-    case "struck":
-      return `<s>${spansHtml(span.spans, page)}</s>`;
+    case "formula":
+      return `<code>${escapeHtml(span.tex)}</code>`;
+    case "footnote-mark":
+      return footnoteMarkHtml(span.number, page);
+    case "anchor":
+      return `<span id="${escapeHtml(page.anchors.of(span))}"></span>`;
     case "link":
       return linkHtml(span, page);
     case "node-link":
       return nodeLinkHtml(span, page);
     case "image":
       return imageHtml(span, page.labels);
+    default:
+      return `<${EMPHASIS_TAGS[span.kind]}>${spansHtml(span.spans, page)}</${EMPHASIS_TAGS[span.kind]}>`;
   }
 }
 

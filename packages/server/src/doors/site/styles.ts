@@ -1,4 +1,5 @@
 import { type Palette, palette } from "@aiwiki/protocol/palette";
+import { PROSE_STYLES } from "./prose-styles";
 
 function variables(colours: Palette): string {
   return Object.entries(colours)
@@ -53,31 +54,7 @@ h2.label { margin: 32px 0 4px; color: var(--quiet); font-size: .75rem; font-weig
 .anchor { margin-block: -9px; padding: 9px 16px; color: var(--quiet); }
 @media (hover: hover) { .head:not(:hover) .anchor:not(:focus) { opacity: 0; } }
 
-.prose :is(p, ul, ol, pre, blockquote, .table, hr) { margin: 16px 0 0; }
-.prose :is(ul, ol) { padding-inline-start: 28px; }
-.prose li + li, .prose li > :is(ul, ol) { margin-top: 6px; }
-.prose :is(li, blockquote) > p:first-child { margin-top: 0; }
-.prose ::marker { color: var(--quiet); }
-.prose li:has(> input, > p > input) { list-style: none; }
-.prose input { appearance: auto; width: 16px; height: 16px; margin: 0 8px 0 -24px; padding: 0; vertical-align: -2px; }
-.prose img { max-width: 100%; }
-strong, th { font-weight: 600; }
-blockquote { padding-inline-start: 16px; border-inline-start: 3px solid var(--outline); }
-hr { border: 0; border-top: 1px solid var(--border); }
-code { padding: 1px 4px; border-radius: 4px; background: var(--fill);
-  font: .875em "JetBrains Mono", ui-monospace, monospace; font-variant-ligatures: none; }
-pre, .table { overflow-x: auto; border-radius: 8px; }
-pre { padding: 16px; background: var(--fill); line-height: 1.3125rem; tab-size: 4; }
-pre code { padding: 0; font-size: .8125rem; }
-.table { border: 1px solid var(--border); }
-table { min-width: 100%; border-collapse: collapse; font-size: .875rem; line-height: 1.5; }
-th, td { min-width: 88px; padding: 8px 12px; text-align: start; vertical-align: top; }
-th { background: var(--card); }
-td { border-top: 1px solid var(--border); }
-.center { text-align: center; }
-.right { text-align: right; }
-.missing { color: var(--quiet); }
-
+${PROSE_STYLES}
 .links, .results { margin: 0; padding: 0; list-style: none; }
 .links a, .more { display: block; padding-block: 9px; }
 section > .links { margin-top: 16px; padding-inline-start: 16px; border-inline-start: 1px solid var(--border); }

@@ -2,27 +2,32 @@ import { linesOf } from "@aiwiki/protocol/diff/lines";
 import { presentBody } from "@aiwiki/protocol/presentation/present";
 import { type Divergence, knownText } from "./ledger";
 
-// Without one of these, a text has no comment, link definition, link title, image or table to hide in.
-const MAY_HIDE = /-->|\]:|\]\(|\|/;
+// Without one of these, a text has no comment, link definition, link title, image, table, tag or fold to hide in.
+const MAY_HIDE = /[<|]|\]:|\]\(|\[!|^---/;
+const MAY_FOLD = /<details|\]-|^---/;
 
 export function isAddition({ count, known }: Divergence): boolean {
   return count > 0 && known.every((line) => line.trim() === "");
 }
 
+function isFolded(part: unknown): boolean {
+  return part instanceof Object && "open" in part && part.open === false;
+}
+
 /** The values of some fields of all that a reader sees, in order. */
-function shownIn(lines: readonly string[], fields: readonly string[]): string[] {
+function shownIn(lines: readonly string[], fields: readonly string[], unfolded = true): string[] {
   const shown: string[] = [];
   const blocks = presentBody(lines.join("\n"), { level: 1, origin: "", audience: "members" });
   JSON.stringify(blocks, (field, value: unknown) => {
     if (fields.includes(field)) shown.push(String(value));
-    return value;
+    return unfolded || !isFolded(value) ? value : undefined;
   });
   return shown;
 }
 
-function wordsShown(lines: readonly string[]): string[] {
+function wordsShown(lines: readonly string[], unfolded: boolean): string[] {
   return (
-    shownIn(lines, ["text"])
+    shownIn(lines, ["text", "tex", "name"], unfolded)
       .join(" ")
       .match(/[\p{L}\p{N}]+/gu) ?? []
   );
@@ -36,8 +41,9 @@ function keepsAll(now: readonly string[], before: readonly string[]): boolean {
 
 /** A line with its markup, and with words that cannot pass for any that it hides. */
 function disguised(line: string): string {
-  return line.replace(/^[\s>]*\d+[.)]|\[[^\]]*\]:|([\p{L}\p{N}]+)/gu, (kept, word?: string) =>
-    word ? `${word}zq` : kept,
+  return line.replace(
+    /^[\s>]*\d+[.)]|\[[^\]]*\]:|<\/?\w+|\w+=|\bopen>|([\p{L}\p{N}]+)/gu,
+    (kept, word?: string) => (word ? `${word}zq` : kept),
   );
 }
 
@@ -50,7 +56,9 @@ export function additionsHide(body: string, divergences: readonly Divergence[]):
   const masked = [...lines];
   for (const { line, count } of additions)
     for (let at = line; at < line + count; at += 1) masked[at] = disguised(lines[at] ?? "");
-  if (!keepsAll(wordsShown(masked), wordsShown(without))) return true;
+  const loses = (unfolded: boolean): boolean =>
+    !keepsAll(wordsShown(masked, unfolded), wordsShown(without, unfolded));
+  if (loses(true) || (MAY_FOLD.test(body) && loses(false))) return true;
   const defines = additions.some(({ line, count }) =>
     lines
       .slice(line, line + count)

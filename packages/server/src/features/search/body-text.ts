@@ -32,7 +32,7 @@ export function shownText(blocks: readonly Block[], linkTitles: LinkTitles): str
 /** The first block of each unticked item that says anything. */
 export function openItemsIn(blocks: readonly Block[]): Block[] {
   return blocks.flatMap((block) => {
-    if (block.kind === "quote") return openItemsIn(block.blocks);
+    if ("blocks" in block) return openItemsIn(block.blocks);
     if (block.kind !== "list") return [];
     return block.items.flatMap((item) => {
       const own = item.task === "open" ? item.blocks.slice(0, 1) : [];

@@ -33,12 +33,15 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
   const { node, next_cursor, link_titles } = page;
   const labels = LABELS[setting.language];
   const path = publicPagePath(wiki.slug, node);
-  const writer = new ProseWriter(origin, { wikiSlug: wiki.slug, titles: link_titles, labels });
-  const body = writer.write(from.after === undefined ? node.body_md : "", 1);
+  const writer = new ProseWriter(origin, { wikiSlug: wiki.slug, titles: link_titles, labels }, [
+    { ...node, depth: 0, body_md: from.after === undefined ? node.body_md : "" },
+    ...page.sections,
+  ]);
+  const body = writer.write(node.id);
   const sections = page.sections.map((section) => ({
     section,
-    anchor: writer.anchorFor(section.title),
-    prose: writer.write(section.body_md, titleLevel(section.depth)),
+    anchor: writer.anchors.of(section.id),
+    prose: writer.write(section.id),
   }));
   const head = (
     <ArticleHead
@@ -59,7 +62,9 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
         </nav>
       )}
       <article>
-        <h1 dir="auto">{node.title}</h1>
+        <h1 id={writer.anchors.of(node.id)} dir="auto">
+          {node.title}
+        </h1>
         {from.after !== undefined && <More href={path} label={labels.firstSections} />}
         {node.body_md === "" && node.child_count === 0 && <p className="quiet">{labels.empty}</p>}
         <Body prose={body} />

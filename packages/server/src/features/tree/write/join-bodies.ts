@@ -1,6 +1,6 @@
 import { WikiError } from "@aiwiki/protocol/errors";
+import { splitFrontMatter } from "@aiwiki/protocol/markdown/front-matter";
 import { blockParser } from "@aiwiki/protocol/markdown/parser";
-import { fenceFrontMatter } from "@aiwiki/protocol/markdown/sections";
 import { defineJob } from "../../../support/workers/jobs";
 import { appendText, closesComment, withFenceClosed } from "./append-text";
 import { requireBodyFits } from "./body";
@@ -16,6 +16,14 @@ function definitionsIn(body: string): Map<string, string> {
   );
   for (const [, label = "", note = ""] of body.matchAll(FOOTNOTE)) defined.set(label, note.trim());
   return defined;
+}
+
+/** Front matter counts only where it opens a body, so the joining one's fields go there. */
+function appendBody(kept: string, joining: string): string {
+  const [own, joins] = [splitFrontMatter(kept), splitFrontMatter(joining)];
+  if (!joins?.hasFields) return appendText(kept, joining);
+  const { yaml, body } = own?.hasFields ? own : { yaml: "", body: `\n${kept}` };
+  return `---\n${yaml}${joins.yaml}---\n${appendText(body, joins.body)}`;
 }
 
 /** Text that the kept body holds already is not added again. */
@@ -35,10 +43,7 @@ function joinBodies(kept: string, joining: string): string {
       "The kept body leaves a comment open, which would hide the joining text. Close it with -->, then merge.",
     );
   }
-  const joined = appendText(
-    withFenceClosed(kept),
-    kept === "" ? joining : fenceFrontMatter(joining),
-  );
+  const joined = kept === "" ? joining : appendBody(withFenceClosed(kept), joining);
   requireBodyFits(joined, "Shorten or split one of the two first, or move it under the other.");
   return joined;
 }

@@ -1,6 +1,5 @@
 import { shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { frontMatterOf } from "@aiwiki/protocol/markdown/front-matter";
 import { createBreather } from "../../../support/breather";
 import { nameOf } from "../refusals";
 import { createNode } from "./add-node";
@@ -12,8 +11,7 @@ import { drawNodeId, type WorkingNode, type WorkingTree } from "./working-tree";
 /** Makes a child of each heading's section. They go before its older children, as their text did. */
 export async function splitNode(tree: WorkingTree, node: WorkingNode): Promise<Effect> {
   const { id, title, body_md: bodyBefore } = node;
-  const front = frontMatterOf(bodyBefore);
-  const [opening, ...sections] = await splitJob(title, bodyBefore.slice(front.length));
+  const [opening, ...sections] = await splitJob(title, bodyBefore);
   if (!opening || sections.length === 0) {
     throw new WikiError(
       "invalid_input",
@@ -26,7 +24,7 @@ export async function splitNode(tree: WorkingTree, node: WorkingNode): Promise<E
     newNodes.map((each) => shortId(each.id)),
   );
   await settleIds(tree, newNodes);
-  const text = { title, body_md: [front.trimEnd(), opening.body].filter(Boolean).join("\n\n") };
+  const text = { title, body_md: opening.body };
   await tree.edit(node, { id, op: "rewrite", text, bodyBefore, partOf: "split" });
 
   const breathe = createBreather();

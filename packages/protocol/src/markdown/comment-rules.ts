@@ -1,6 +1,5 @@
 import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
-
-const LINE_BREAK = /<br ?\/?>/iy;
+import { indentOf, textStart } from "./block-lines";
 
 // Remembered per text, so that thousands of unclosed comments cost one scan and not one each.
 const lastSearch = new WeakMap<object, { from: number; found: number }>();
@@ -24,8 +23,8 @@ function commentBlock(
   endLine: number,
   silent: boolean,
 ): boolean {
-  if ((state.sCount[startLine] ?? 0) - state.blkIndent >= 4) return false;
-  const end = commentEnd(state, (state.bMarks[startLine] ?? 0) + (state.tShift[startLine] ?? 0));
+  if (indentOf(state, startLine) >= 4) return false;
+  const end = commentEnd(state, textStart(state, startLine));
   if (end === -1 || end > (state.eMarks[endLine - 1] ?? 0)) return false;
   const afterComment = state.skipSpaces(end);
   if (afterComment < state.src.length && state.src[afterComment] !== "\n") return false;
@@ -36,21 +35,17 @@ function commentBlock(
   return true;
 }
 
-function commentOrBreak(state: StateInline, silent: boolean): boolean {
-  if (state.src[state.pos] !== "<") return false;
-  LINE_BREAK.lastIndex = state.pos;
-  const isBreak = LINE_BREAK.test(state.src);
-  const end = isBreak ? LINE_BREAK.lastIndex : commentEnd(state, state.pos);
+function comment(state: StateInline): boolean {
+  const end = commentEnd(state, state.pos);
   if (end === -1 || end > state.posMax) return false;
-  if (isBreak && !silent) state.push("hardbreak", "br", 0);
   state.pos = end;
   return true;
 }
 
-/** The only HTML with a meaning: comments are hidden and `<br>` breaks the line. */
-export function htmlRules(parser: MarkdownIt): void {
+/** Comments leave no token, so no reader sees them. */
+export function commentRules(parser: MarkdownIt): void {
   parser.block.ruler.before("html_block", "comment_block", commentBlock, {
     alt: ["paragraph", "reference", "blockquote"],
   });
-  parser.inline.ruler.before("html_inline", "comment_or_break", commentOrBreak);
+  parser.inline.ruler.before("html_inline", "comment", comment);
 }

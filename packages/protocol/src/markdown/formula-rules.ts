@@ -1,0 +1,80 @@
+import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
+import { indentOf, lineText, matchAt, startsInComment } from "./block-lines";
+
+const OPENS_BLOCK = /\$\$/y;
+const WHOLE_BLOCK = /^\$\$([^]+)\$\$$/;
+const SIGNS = /\\[^]|\$/g;
+/** Signs that the dollars belong to prose, code or a link. A comment must stay one. */
+const NOT_TEX = /<!--|`|:\/\/|^["')\],;]/;
+
+function isTex(text: string): boolean {
+  return text.trim() !== "" && !NOT_TEX.test(text);
+}
+
+/** As in TeX, it ends at the latest before a blank line. */
+function formulaBlock(state: StateBlock, start: number, endLine: number, silent: boolean): boolean {
+  if (!matchAt(state, start, OPENS_BLOCK) || startsInComment(state, start)) return false;
+  const lines = [lineText(state, start)];
+  let end = start + 1;
+  while (!lines.at(-1)?.includes("$$", end === start + 1 ? 2 : 0)) {
+    if (end >= endLine || state.isEmpty(end)) return false;
+    if (!silent && indentOf(state, end) < 0) return false;
+    lines.push(lineText(state, end++));
+  }
+  const tex = WHOLE_BLOCK.exec(lines.join("\n").trimEnd())?.[1] ?? "";
+  if (!isTex(tex) || tex.includes("$$")) return false;
+  if (silent) return true;
+  const token = state.push("formula_block", "", 0);
+  token.content = tex.trim();
+  token.map = [start, end];
+  state.line = end;
+  return true;
+}
+
+function nextDollar(text: string, from: number): number {
+  SIGNS.lastIndex = from;
+  for (let sign = SIGNS.exec(text); sign; sign = SIGNS.exec(text)) {
+    if (sign[0] === "$") return sign.index;
+  }
+  return text.length;
+}
+
+/** Whether two single dollars hold a formula, and are not two prices or shell variables. */
+function holdFormula(before: string, tex: string, after: string): boolean {
+  if (tex !== tex.trim() || /\d/.test(after)) return false;
+  // H$_2$O
+  if (/^[_^]/.test(tex)) return true;
+  // US$5, $HOME/$USER, $name.$ext
+  if (/\w/.test(before) || /[A-Z({]/.test(after)) return false;
+  return !(/[a-z_]/.test(after) && /[/:,.=_*+"'(<>[-]$/.test(tex));
+}
+
+function formula(state: StateInline, silent: boolean): boolean {
+  const { src, pos } = state;
+  if (src[pos] !== "$") return false;
+  const fence = src[pos + 1] === "$" ? "$$" : "$";
+  const close = nextDollar(src, pos + fence.length);
+  const end = close + fence.length;
+  const inner = src.slice(pos + fence.length, close);
+  // GitHub's other form, $`x`$.
+  const tex = inner.replace(/^`([^`]+)`$/, "$1");
+  const isFormula =
+    end <= state.posMax &&
+    src.startsWith(fence, close) &&
+    isTex(tex) &&
+    (fence === "$$" || holdFormula(src.charAt(pos - 1).replace("_", ""), inner, src.charAt(end)));
+  if (!silent) {
+    if (isFormula) state.push("formula", "", 0).content = tex.trim();
+    else state.pending += fence;
+  }
+  state.pos = isFormula ? end : pos + fence.length;
+  return true;
+}
+
+/** Adds `formula` and `formula_block` tokens, whose `content` is TeX. */
+export function formulaRules(parser: MarkdownIt): void {
+  parser.block.ruler.before("table", "formula_block", formulaBlock, {
+    alt: ["paragraph", "reference", "blockquote"],
+  });
+  parser.inline.ruler.before("backticks", "formula", formula);
+}
