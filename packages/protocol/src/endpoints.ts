@@ -263,6 +263,10 @@ export const endpoints = {
     "request",
     endpoint("POST", `${W}/files`, { ...wiki, name: fileNameSchema }, attachedFileSchema),
   ),
+  uploadToAddress: withBytes(
+    "request",
+    endpoint("POST", `${W}/uploads/:secret`, { ...wiki, secret: z.string() }, attachedFileSchema),
+  ),
   downloadFile: withBytes(
     "reply",
     endpoint(

@@ -17,6 +17,25 @@ export function isFileId(text: string): boolean {
   return FILE_ID.test(text);
 }
 
+/** The id in a file's id or address, or null where there is none. */
+export function readFileId(text: string): string | null {
+  const id = text.trim().replace(/^attachment:|^\S{0,400}?\/files\/(\w+)(?:[/?].*)?$/, "$1");
+  return isFileId(id) ? id : null;
+}
+
+/** It needs no escape in HTML or markdown. */
+export function publicFilePath(
+  wikiSlug: string,
+  { id, name }: Pick<WikiFile, "id" | "name">,
+  width?: number,
+): string {
+  const escaped = encodeURIComponent(name).replace(
+    /[!'()*]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+  return `/w/${wikiSlug}/files/${id}/${escaped}${width === undefined ? "" : `?width=${width}`}`;
+}
+
 /** Whether every browser and phone can draw it. */
 export function isPicture({ type }: { type: string }): boolean {
   return PICTURE_TYPES.has(type);

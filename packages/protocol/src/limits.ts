@@ -9,6 +9,7 @@ export const LIMITS = {
   fileBytesPerWiki: 2048 * 1024 * 1024,
   fileNameCharacters: 255,
   picturePixels: 250_000_000,
+  pictureSide: 65_500,
   uploadsAtOnce: 32,
   treeDepth: 64,
   operationsPerChange: 500,

@@ -11,6 +11,7 @@ import { createApp } from "./doors/app";
 import type { ServerContext } from "./doors/http/context";
 import { logFailure } from "./doors/http/failures";
 import { listen } from "./doors/http/listen";
+import { dropExpiredUploadAddresses } from "./features/files/upload-addresses";
 import { dropExpiredGrants } from "./features/grants/expiry";
 import { keepReviewsReady } from "./features/review/keep-ready";
 import { dropExpiredRequests } from "./features/transactions/once";
@@ -50,6 +51,7 @@ async function tidy({ db, logger }: ServerContext): Promise<void> {
     await dropExpiredSessions(db);
     await dropOldPlaces(db);
     await dropExpiredGrants(db);
+    await dropExpiredUploadAddresses(db);
   } catch (error) {
     logFailure(logger, error);
   }

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { createWikiClient, type WikiClient } from "@aiwiki/client/wiki-client";
 import type { User } from "@aiwiki/protocol/accounts";
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import type { AttachedFile } from "@aiwiki/protocol/files";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import type { ChangeResult, Operation, OperationOf } from "@aiwiki/protocol/operations";
 import type { Role, Scope, Wiki, WikiSettings } from "@aiwiki/protocol/wikis";
@@ -32,6 +33,7 @@ export interface TestWiki {
   /** Adds a node as the owner and gives its uuid. */
   add(title: string, fields?: Partial<OperationOf<"add">>): Promise<string>;
   read(nodeId: string): Promise<WikiNode>;
+  attach(name: string, content: string | Uint8Array): Promise<AttachedFile>;
   addMember(role: Role, handle?: string): Promise<TestPerson>;
   createToken(scope?: Scope, name?: string): Promise<{ id: string; token: string }>;
   /** A new connection, with the official MCP client on it. */
@@ -77,6 +79,7 @@ export async function createTestWiki(
     add: async (title, fields) =>
       (await self.change({ op: "add", title, ...fields })).nodes[0]?.id ?? "",
     read: (node_id) => client.call(endpoints.readNode, { wiki_id, node_id }),
+    attach: (name, content) => client.upload({ wiki_id, name }, new Blob([Buffer.from(content)])),
     async addMember(role, handle) {
       const person = await signUpPerson(server, handle);
       await client.call(endpoints.addMember, { wiki_id, handle: person.user.handle, role });

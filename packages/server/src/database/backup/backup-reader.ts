@@ -4,7 +4,7 @@ import { createGunzip } from "node:zlib";
 import splitLines from "split2";
 import { SetupError } from "../../support/setup-error";
 import { errorCode } from "../../support/system-error";
-import { END_OF_TABLE, headerSchema, type Header } from "./format";
+import { END_OF_TABLE, headerSchema, type Header, PIECE_BYTES } from "./format";
 
 export interface BackupReader {
   header: Header;
@@ -19,7 +19,12 @@ const BATCH_CHARACTERS = 256 * 1024;
 
 export async function openBackup(file: string): Promise<BackupReader> {
   // A failure anywhere in the pipeline surfaces on reading its last stream.
-  const stream = pipeline(createReadStream(file), createGunzip(), splitLines(), () => {});
+  const stream = pipeline(
+    createReadStream(file),
+    createGunzip({ chunkSize: PIECE_BYTES }),
+    splitLines(),
+    () => {},
+  );
   const lines: AsyncIterator<string> = stream[Symbol.asyncIterator]();
   const damaged = new SetupError(`${file} is not a whole aiwiki backup. Nothing was restored.`);
 

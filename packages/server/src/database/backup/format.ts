@@ -10,6 +10,9 @@ export const FORMAT = "aiwiki-backup";
 /** COPY escapes backslashes, so no row reads like this. */
 export const END_OF_TABLE = "\\.";
 
+/** What zlib gives at a time. Its default is far shorter than the row of a file's chunk. */
+export const PIECE_BYTES = 256 * 1024;
+
 const tableSchema = z.object({ name: z.string(), columns: z.array(z.string()) });
 export type Table = z.infer<typeof tableSchema>;
 

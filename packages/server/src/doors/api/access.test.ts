@@ -6,6 +6,9 @@ import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki, signUpPerson, TEST_PASSWORD } from "../../testing/test-wiki";
 import { startSession } from "../../features/accounts/sessions";
 import { readAccount } from "../../features/accounts/users";
+import { authenticate, authenticateAgent } from "../../features/access/authenticate";
+import { uploadFile } from "../../features/files/upload";
+import { createUploadSecret } from "../../features/files/upload-addresses";
 import { API_ROUTES } from "./router";
 
 const server = await serverForFile();
@@ -89,6 +92,14 @@ const ROUTES = [
   [`POST ${W}/nodes/:node_id/lock`, OWNERS, () => ({ lock: "node" })],
   [`POST ${W}/erase`, OWNERS, () => ({ text: "secret" })],
   [`POST ${W}/erase`, OWNERS, () => ({ text: "secret", dry_run: true })],
+  [`POST ${W}/files`, WRITERS, () => ({ name: "new.txt" })],
+  // The address is the authority, and no token counts. Its maker's access is tested further down.
+  [`POST ${W}/uploads/:secret`, ANYONE],
+  [`GET ${W}/files`, READERS],
+  [`GET ${W}/files/:file_id`, READERS],
+  [`GET ${W}/files/:file_id`, READERS, () => ({ width: 160 })],
+  [`POST ${W}/file-details`, READERS, (scene) => ({ ids: [scene.file_id] })],
+  [`DELETE ${W}/files/:file_id`, OWNERS],
   [`GET ${W}/search`, READERS, () => ({ q: "secret" })],
   [`GET ${W}/queries`, MEMBERS],
   [`POST ${W}/queries`, MEMBERS, () => ({ text: "secret" })],
@@ -113,6 +124,7 @@ const on = (fields) => (scene) => ({ node_id: scene.node_id, ...fields });
 const TOOL_ROWS = [
   ["read_outline", TOOL_READERS, on({})],
   ["read_node", TOOL_READERS, on({})],
+  ["read_node", TOOL_READERS, (scene) => ({ node_id: scene.file_id })],
   ["read_history", TOOL_READERS, on({})],
   ["check_wiki", TOOL_READERS, (scene) => ({ under_id: scene.node_id })],
   ["search", TOOL_READERS, (scene) => ({ query: "secret", under_id: scene.node_id })],
@@ -142,11 +154,17 @@ const TOOL_ROWS = [
     (scene) => ({ node_id: scene.node_id, expected_version: 2, into_id: scene.sibling_id }),
   ],
   ["split_node", TOOL_WRITERS, on({ expected_version: 2 })],
+  // The other wiki's agent stores it in its own.
+  ...[{ text: "new" }, { base64: "bmV3" }, {}].map((content) => [
+    "attach_file",
+    { ...TOOL_WRITERS, "other wiki's agent": 200 },
+    () => ({ name: "new.txt", ...content }),
+  ]),
   ["apply_changes", TOOL_WRITERS, change({ op: "rename", title: "New" })],
 ];
 
-async function send(token, method, path, input) {
-  const hasBody = method === "POST" || method === "PATCH";
+async function send(token, method, path, input, bytes) {
+  const hasBody = (method === "POST" || method === "PATCH") && !bytes;
   const response = await fetch(
     `${server.url}${path}${hasBody ? "" : `?${new URLSearchParams(input)}`}`,
     {
@@ -157,6 +175,7 @@ async function send(token, method, path, input) {
         ...(token && { Authorization: `Bearer ${token}` }),
       },
       ...(hasBody && { body: JSON.stringify(input) }),
+      ...(bytes && { body: bytes }),
     },
   );
   return { status: response.status, text: await response.text() };
@@ -185,6 +204,9 @@ async function sceneFor(actor) {
   const connection = await home.createToken(actor === "read agent" ? "read" : "read_write");
   if (actor === "revoked agent")
     await send(ownerToken, "DELETE", `/api/wikis/${wiki.id}/connections/${connection.id}`);
+  const { access } = await authenticate(server.db, ownerToken, wiki.id);
+  const secretFile = { name: "secret.txt", content: [Buffer.from("secret")], limitBytes: 100 };
+  const file = await uploadFile(server.db, access, secretFile);
   const personToken = people[actor] && (await sessionOf(people[actor])).token;
   return {
     token: actor.endsWith("agent") ? connection.token : personToken,
@@ -196,6 +218,8 @@ async function sceneFor(actor) {
     change_id,
     user_id: people.viewer.user.id,
     connection_id: connection.id,
+    file_id: file.id,
+    wiki,
   };
 }
 
@@ -216,6 +240,25 @@ async function statusesOf(call) {
   return statuses;
 }
 
+async function uploadSecretOf({ token }) {
+  return createUploadSecret(server.db, await authenticateAgent(server.db, token), "new.txt");
+}
+
+test("an upload address opens only its own wiki, and dies with its connection", async () => {
+  const [scene, other] = [await sceneFor("write agent"), await sceneFor("owner")];
+  const secret = await uploadSecretOf(scene);
+  const sendTo = async ({ wiki_id }) =>
+    (await send(other.token, "POST", `/api/wikis/${wiki_id}/uploads/${secret}`, {}, "new")).status;
+  expect(await sendTo(other)).toBe(401);
+  expect((await send(secret, "GET", `/api/wikis/${scene.wiki_id}/files`, {})).status).toBe(401);
+  await send(
+    other.token,
+    "DELETE",
+    `/api/wikis/${scene.wiki_id}/connections/${scene.connection_id}`,
+  );
+  expect(await sendTo(scene)).toBe(401);
+});
+
 test("every route and tool has a row", () => {
   expect(new Set(ROUTES.map(([route]) => route))).toEqual(
     new Set(API_ROUTES.map(({ endpoint }) => `${endpoint.method} ${endpoint.path}`)),
@@ -226,14 +269,20 @@ test("every route and tool has a row", () => {
 describe("who may call", () => {
   test.for(ROUTES)("%s", async ([route, expected, input]) => {
     const [method, path] = route.split(" ");
-    const statuses = await statusesOf((scene) =>
-      send(
+    const { endpoint } = API_ROUTES.find(
+      ({ endpoint: one }) => one.method === method && one.path === path,
+    );
+    const statuses = await statusesOf(async (scene) => {
+      if (path.includes("/uploads/"))
+        scene.secret = await uploadSecretOf(await scene.wiki.createToken());
+      return send(
         scene.token,
         method,
         path.replace(/:(\w+)/g, (_, name) => scene[name]),
         input?.(scene) ?? {},
-      ),
-    );
+        endpoint.bytes === "request" && "new",
+      );
+    });
     expect(statuses).toEqual(expected);
   });
 

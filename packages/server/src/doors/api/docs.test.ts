@@ -32,13 +32,13 @@ test("docs/api.md lists every route with its fields", () => {
     takes,
     objects[gives] ?? gives,
   ]);
-  const actual = Object.values(endpoints).map(({ method, path, input, output }) => [
+  const actual = Object.values(endpoints).map(({ method, path, input, output, bytes }) => [
     `${method} ${path.replace("/api/wikis/:wiki_id", "W")}`,
     listed(
       Object.keys(input.shape).filter((name) => !path.includes(`:${name}`)),
       (name) => !input.shape[name].safeParse(undefined).success,
     ),
-    Object.keys(output.shape).join(", "),
+    bytes === "reply" ? "The bytes" : Object.keys(output.shape).join(", "),
   ]);
   expect(documented.sort()).toEqual(actual.sort());
 });

@@ -4,9 +4,11 @@ import { readFileDetails } from "../../features/files/file-details";
 import { listFiles } from "../../features/files/list-files";
 import { openFile } from "../../features/files/open-file";
 import { uploadFile } from "../../features/files/upload";
+import { uploadToAddress } from "../../features/files/upload-addresses";
+import { hangUpSignal } from "../http/context";
 import { rawBody } from "../http/raw-body";
 import { sendFile } from "../http/send-file";
-import { type Route, STREAMED, wikiRoute } from "./route";
+import { openRoute, type Route, STREAMED, wikiRoute } from "./route";
 
 export const fileRoutes: Route[] = [
   wikiRoute(endpoints.uploadFile, ({ db, access, input, context, request }) =>
@@ -16,8 +18,18 @@ export const fileRoutes: Route[] = [
       ...rawBody(request),
     }),
   ),
+  openRoute(endpoints.uploadToAddress, ({ db, input, context, request, response }) =>
+    uploadToAddress(db, {
+      wikiId: input.wiki_id.toLowerCase(),
+      secret: input.secret,
+      limitBytes: context.fileBytesPerWiki,
+      hungUp: hangUpSignal(response),
+      ...rawBody(request),
+    }),
+  ),
   wikiRoute(endpoints.downloadFile, async ({ db, access, input, request, response }) => {
-    await sendFile(request, response, await openFile(db, access, input.file_id));
+    const wanted = { id: input.file_id, width: input.width, hungUp: access.hungUp };
+    await sendFile(request, response, await openFile(db, access, wanted));
     return STREAMED;
   }),
   wikiRoute(endpoints.listFiles, async ({ db, access, input, context }) => ({

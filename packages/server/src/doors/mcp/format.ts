@@ -1,4 +1,5 @@
 import { shortId } from "@aiwiki/protocol/addresses";
+import { formatBytes, type WikiFile } from "@aiwiki/protocol/files";
 import type { NodeLabel } from "@aiwiki/protocol/nodes";
 import { firstCharacters } from "@aiwiki/protocol/text";
 import { fitting, pieceEnd } from "./reply-size";
@@ -21,6 +22,11 @@ export function shortTitle(title: string): string {
 /** A node named in passing, as in a path or among backlinks. */
 export function mention(node: NodeLabel): string {
   return `${shortTitle(node.title)} [${shortId(node.id)}]`;
+}
+
+export function fileLine({ id, name, type, size, width, height }: WikiFile): string {
+  const pixels = width === null ? "" : `, ${width}x${height}`;
+  return `${shortTitle(name)} [${id}] (${type}, ${formatBytes(size)}${pixels})`;
 }
 
 export function minuteOf(time: string): string {

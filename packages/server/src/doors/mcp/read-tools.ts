@@ -8,6 +8,7 @@ import { z } from "zod";
 import { walkOutline } from "../../features/tree/outline";
 import { cursor, since } from "./arguments";
 import { checkTool } from "./check-tool";
+import { alsoReadingFiles } from "./file-reply";
 import { listReply, nodeLine } from "./format";
 import { historyReply } from "./history-reply";
 import { nodeReply } from "./node-reply";
@@ -46,31 +47,33 @@ export const readTools: WikiTool[] = [
       return outline || "No more nodes.";
     },
   }),
-  defineTool({
-    name: "read_node",
-    description:
-      "A node's exact markdown body, with its version, path, address, children and backlinks. depth 1 to 5 adds the bodies of its descendants. node_ids reads up to 20 bodies at once.",
-    effect: "reads",
-    input: {
-      node_id: nodeNameSchema.optional(),
-      node_ids: boundedList(nodeNameSchema, LIMITS.nodesPerRead).optional(),
-      depth: depth.default(0),
-      cursor,
-    },
-    reply(context, { node_id, node_ids = [], ...rest }) {
-      if (node_id !== undefined && node_ids.length === 0)
-        return nodeReply(context, { node_id, ...rest });
-      if (node_ids.length > 0 && rest.depth === 0 && rest.cursor === undefined)
-        return severalNodesReply(
-          context,
-          node_id === undefined ? node_ids : [node_id, ...node_ids],
+  alsoReadingFiles(
+    defineTool({
+      name: "read_node",
+      description:
+        "A node's exact markdown body, with its version, path, address, children and backlinks. depth 1 to 5 adds the bodies of its descendants. node_ids reads up to 20 bodies at once. A file's id gives its picture or text.",
+      effect: "reads",
+      input: {
+        node_id: nodeNameSchema.optional(),
+        node_ids: boundedList(nodeNameSchema, LIMITS.nodesPerRead).optional(),
+        depth: depth.default(0),
+        cursor,
+      },
+      reply(context, { node_id, node_ids = [], ...rest }) {
+        if (node_id !== undefined && node_ids.length === 0)
+          return nodeReply(context, { node_id, ...rest });
+        if (node_ids.length > 0 && rest.depth === 0 && rest.cursor === undefined)
+          return severalNodesReply(
+            context,
+            node_id === undefined ? node_ids : [node_id, ...node_ids],
+          );
+        throw new WikiError(
+          "invalid_input",
+          "Give node_id, or else node_ids without depth and cursor.",
         );
-      throw new WikiError(
-        "invalid_input",
-        "Give node_id, or else node_ids without depth and cursor.",
-      );
-    },
-  }),
+      },
+    }),
+  ),
   searchTool,
   defineTool({
     name: "read_history",

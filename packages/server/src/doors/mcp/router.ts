@@ -73,6 +73,7 @@ export function mcpRouter(context: ServerContext): Router {
         access,
         origin: originOf(context, request),
         room: roomFor(request.get("User-Agent")),
+        fileBytesPerWiki: context.fileBytesPerWiki,
       };
       await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
     },

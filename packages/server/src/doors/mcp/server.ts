@@ -10,13 +10,14 @@ import type { Logger } from "pino";
 import { type Access, isAllowed } from "../../features/access/permissions";
 import { toRefusal } from "../http/failures";
 import { VERSION } from "../../support/version";
+import { attachTool } from "./attach-tool";
 import { readTools } from "./read-tools";
 import { sizeOf } from "./reply-size";
-import type { ToolContext, WikiTool } from "./tool";
+import type { ToolContext, ToolReply, WikiTool } from "./tool";
 import { writeTools } from "./write-tools";
 
 export const TOOLS = new Map<string, WikiTool>(
-  [...readTools, ...writeTools].map((tool) => [tool.listing.name, tool]),
+  [...readTools, ...writeTools, attachTool].map((tool) => [tool.listing.name, tool]),
 );
 
 function instructionsFor(access: Access): string {
@@ -31,6 +32,17 @@ Your edits go live at once, under your name. To keep the wiki well:
 - Link related nodes with [[node:ID]]; links survive renames and moves.
 - Patch or append rather than rewrite, and say why in note.
 - To tidy, run check_wiki; mend with merge_node, split_node or replace_text rather than by rewriting.`;
+}
+
+function toResult(reply: ToolReply): CallToolResult {
+  if (typeof reply === "string") return { content: [{ type: "text", text: reply }] };
+  const { text, picture } = reply;
+  return {
+    content: [
+      { type: "text", text },
+      { type: "image", mimeType: picture.type, data: picture.bytes.toString("base64") },
+    ],
+  };
 }
 
 /** A tool error reaches the model, which an HTTP status would not. */
@@ -71,7 +83,7 @@ export function createToolServer(context: ToolContext, logger: Logger): Server {
       );
     }
     try {
-      return { content: [{ type: "text", text: await tool.call(context, params.arguments) }] };
+      return toResult(await tool.call(context, params.arguments));
     } catch (error) {
       return errorResult(toRefusal(logger, error), context.room);
     }

@@ -1,8 +1,10 @@
 import { shortId } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
+import { readFileId } from "@aiwiki/protocol/files";
+import { findFiles } from "../../features/files/file-details";
 import { readByName } from "../../features/tree/names";
 import { readNode } from "../../features/tree/read-node";
-import { nodeLine } from "./format";
+import { fileLine, nodeLine } from "./format";
 import { changedLine, linkLines, mergedLines } from "./node-header";
 import { sizeOf } from "./reply-size";
 import type { ToolContext } from "./tool";
@@ -16,6 +18,11 @@ async function formsOf(
   given: string,
 ): Promise<[whole: string, brief: string]> {
   const { db, access, room } = context;
+  const [file] = await findFiles(db, access, [readFileId(given) ?? ""]);
+  if (file) {
+    const advice = "is a file: read it by itself, as node_id.";
+    return [`=== ${fileLine(file)} ${advice}`, `=== ${file.id} ${advice}`];
+  }
   try {
     return await readByName(db, access, { node_id: given }, async ({ node_id }) => {
       const node = await readNode(db, access, node_id);

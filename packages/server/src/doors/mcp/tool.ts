@@ -1,6 +1,7 @@
 import type { Tool } from "@modelcontextprotocol/server";
 import { z } from "zod";
 import type { Access } from "../../features/access/permissions";
+import type { Scaled } from "../../features/files/pictures";
 import { readByName } from "../../features/tree/names";
 import type { Database } from "../../database/connect";
 import { readInput } from "../../support/read-input";
@@ -13,13 +14,16 @@ export interface ToolContext {
   origin: string;
   /** How large a reply this client takes whole, as `sizeOf` counts. */
   room: number;
+  fileBytesPerWiki: number;
 }
+
+export type ToolReply = string | { text: string; picture: Scaled };
 
 export interface WikiTool {
   listing: Tool;
   writes: boolean;
-  /** Gives the reply's text, or throws a `WikiError`. */
-  call(context: ToolContext, given: unknown): Promise<string>;
+  /** Gives the reply, or throws a `WikiError`. */
+  call(context: ToolContext, given: unknown): Promise<ToolReply>;
 }
 
 interface ToolDefinition<Shape extends z.ZodRawShape> {

@@ -12,11 +12,13 @@ import { preparePage } from "./pages/frame";
 import { RefusalPage } from "./pages/refusal-page";
 import { createReplyCache, redirect, send } from "./replies";
 import { showArticle } from "./show-article";
+import { showFile } from "./show-file";
 import { showSearch } from "./show-search";
 import { Sitemaps } from "./sitemaps";
 import type { Visit } from "./visit";
 
-const WIKI_PATH = /^\/w\/([a-z0-9-]{1,40})(?:\/([^/]*))?\/?$/i;
+const WIKI_PATH = /^\/w\/([a-z0-9-]{1,40})(?:\/([^/]*|files\/\w+(?:\/[^/]+)?))?\/?$/i;
+const FILE_NAME = /^files\/(\w+)/;
 const SITEMAP_NAME = /^sitemap(?:-([1-9]\d{0,4}))?\.xml$/;
 
 /** Public wikis, for readers who are not signed in and for crawlers. */
@@ -29,6 +31,8 @@ export function siteRouter(context: ServerContext): Router {
 
   async function showInWiki(visit: Visit, slug: string, name: string): Promise<void> {
     const { request, response, origin, wiki } = visit;
+    const [, fileId] = FILE_NAME.exec(name) ?? [];
+    if (fileId) return showFile(visit, fileId);
     const sitemap = SITEMAP_NAME.exec(name);
     if (!sitemap && name !== "search") return showArticle(visit, name);
     if (slug !== wiki.slug)

@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { WikiError } from "@aiwiki/protocol/errors";
 import { sql } from "kysely";
 import pLimit from "p-limit";
@@ -10,6 +11,14 @@ export const CHUNK_BYTES = 128 * 1024;
 export interface ByteRange {
   start: number;
   end: number;
+}
+
+export interface Content {
+  type: string;
+  size: number;
+  /** Differs whenever the bytes do. */
+  tag: string;
+  read(range?: ByteRange): AsyncIterable<Buffer> | Iterable<Buffer>;
 }
 
 /**
@@ -60,6 +69,28 @@ export async function* readChunks(
     if (!chunk) throw fileNotFound();
     yield chunk.bytes.subarray(Math.max(start - at, 0), end - at);
   }
+}
+
+export function storedContent(
+  db: Database,
+  wikiId: string,
+  { content_id, type, size }: { content_id: string; type: string; size: number },
+): Content {
+  return {
+    type,
+    size,
+    tag: content_id,
+    read: (range = { start: 0, end: size }) => readChunks(db, wikiId, content_id, range),
+  };
+}
+
+export function heldContent({ bytes, type }: { bytes: Buffer; type: string }): Content {
+  return {
+    type,
+    size: bytes.length,
+    tag: createHash("sha256").update(bytes).digest("base64url"),
+    read: (range) => [bytes.subarray(range?.start, range?.end)],
+  };
 }
 
 export async function deleteChunks(

@@ -1,9 +1,11 @@
 import { sql } from "kysely";
 import type { Access } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
+import { dropUnusedWords } from "../search/vocabulary";
 import { withLockedWiki } from "../transactions/wiki-lock";
 import { deleteChunks } from "./chunks";
 import { findFile } from "./file-details";
+import { reindexUsersOf } from "./reindex";
 import { findSameContent } from "./store-file";
 
 /** Removes a file for good. Bodies that name it stay as they are, and show it as missing. */
@@ -13,6 +15,7 @@ export function eraseFile(db: Database, access: Access, id: string): Promise<voi
     await sql`delete from files where wiki_id = ${wikiId} and id = ${id}`.execute(trx);
     // This tells each device to drop its copies.
     await sql`update wikis set erased_revision = ${revision} where id = ${wikiId}`.execute(trx);
+    if ((await reindexUsersOf(trx, wikiId, [id])) > 0) await dropUnusedWords(trx, wikiId);
     if (await findSameContent(trx, wikiId, file)) return;
     const previews = await rowsOf(
       trx,

@@ -4,12 +4,16 @@ import { isAllowed, permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
 import type { FileTables } from "../../database/file-tables";
 import { type Column, nodeAt } from "../../database/node-fragments";
-import { fileNotFound } from "./chunks";
+import { type Content, fileNotFound, storedContent } from "./chunks";
 
 export type StoredFile = FileTables["files"];
 
 export function detailsOf({ id, name, type, size, width, height }: WikiFile): WikiFile {
   return { id, name, type, size, width, height };
+}
+
+export function contentOf(db: Database, file: StoredFile): Content {
+  return storedContent(db, file.wiki_id, file);
 }
 
 /** A subquery for the id and title of each live node that draws or links a file. */
@@ -22,7 +26,7 @@ export function usersOf(wikiId: string, fileId: Column): RawBuilder<unknown> {
 }
 
 /** Those of the files that the reader may see. A visitor sees only what a live page draws or links. */
-async function findFiles(
+export async function findFiles(
   db: Database,
   reader: Reader,
   ids: readonly string[],

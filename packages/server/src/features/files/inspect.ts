@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { isPicture } from "@aiwiki/protocol/files";
 import { CHUNK_BYTES } from "./chunks";
 import type { StoredFile } from "./file-details";
+import { locationRemover } from "./location/remove-location";
 import { measurePicture, withPictureRoom } from "./pictures";
 import type { Spool } from "./spool";
 import { measureSvg } from "./svg";
@@ -44,14 +45,19 @@ async function identify(spool: Spool): Promise<Omit<Inspection, "content_hash">>
   const found = await fileTypeFromBuffer(head).catch(() => undefined);
   const isAnimatedPng = found?.mime === "image/apng";
   const type = isAnimatedPng ? "image/png" : (found?.mime ?? "application/octet-stream");
-  if (!isPicture({ type })) return { ...NO_PICTURE, type };
+  const removeLocation = locationRemover(type, head);
+  if (!removeLocation && !isPicture({ type })) return { ...NO_PICTURE, type };
   return withPictureRoom(async (room) => {
-    const measures = await measurePicture(await spool.readInto(room));
+    const given = await spool.readInto(room);
+    const bytes = (await removeLocation?.(given)) ?? given;
+    if (removeLocation) await spool.replace(bytes);
+    if (!isPicture({ type })) return { ...NO_PICTURE, type };
+    const measures = await measurePicture(bytes);
     return { ...measures, type, is_scalable: measures.is_scalable && !isAnimatedPng };
   });
 }
 
-/** Tells what an upload is from its content alone. */
+/** Tells what an upload is from its content alone, and takes the location out of a photo or video. */
 export async function inspect(spool: Spool): Promise<Inspection> {
   return { ...(await identify(spool)), content_hash: await hashOf(spool) };
 }

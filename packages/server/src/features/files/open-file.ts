@@ -1,25 +1,27 @@
 import type { Reader } from "../access/permissions";
 import type { Database } from "../../database/connect";
-import { type ByteRange, readChunks } from "./chunks";
-import { findFile } from "./file-details";
+import type { Content } from "./chunks";
+import { contentOf, findFile } from "./file-details";
+import { previewOf } from "./previews";
 
 /** A file, or a smaller copy of a picture, ready to be read. */
-export interface OpenFile {
+export interface OpenFile extends Content {
   name: string;
-  type: string;
-  size: number;
-  /** Differs whenever the bytes do. */
-  tag: string;
-  read(range?: ByteRange): AsyncIterable<Buffer>;
 }
 
-export async function openFile(db: Database, reader: Reader, id: string): Promise<OpenFile> {
-  const { wiki_id, content_id, name, type, size } = await findFile(db, reader, id);
-  return {
-    name,
-    type,
-    size,
-    tag: content_id,
-    read: (range = { start: 0, end: size }) => readChunks(db, wiki_id, content_id, range),
-  };
+export interface FileRequest {
+  id: string;
+  /** The most pixels that a picture need be wide. Other files ignore it. */
+  width?: number | undefined;
+  hungUp?: AbortSignal | undefined;
+}
+
+export async function openFile(
+  db: Database,
+  reader: Reader,
+  { id, width, hungUp }: FileRequest,
+): Promise<OpenFile> {
+  const file = await findFile(db, reader, id);
+  const preview = width === undefined ? undefined : await previewOf(db, file, width, hungUp);
+  return { name: file.name, ...(preview ?? contentOf(db, file)) };
 }

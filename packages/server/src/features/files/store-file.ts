@@ -53,6 +53,22 @@ async function requireSpace(
   );
 }
 
+/** Refuses before a byte is read, unless the upload may be content that the wiki has already. */
+export async function requireLikelySpace(
+  db: Database,
+  wikiId: string,
+  size: number,
+  { name, limitBytes }: Storing,
+): Promise<void> {
+  await requireSpace(db, wikiId, size, limitBytes).catch(async (error: unknown) => {
+    const alike = await rowsOf(
+      db,
+      sql`select 1 from files where wiki_id = ${wikiId} and (size = ${size} or name = ${name}) limit 1`,
+    );
+    if (alike.length === 0) throw error;
+  });
+}
+
 /** One transaction, which takes the wiki's lock only once the content is written, so that no edit waits for that. */
 export function storeFile(
   db: Database,

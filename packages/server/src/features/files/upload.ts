@@ -9,7 +9,7 @@ import { inTurn } from "./chunks";
 import { detailsOf } from "./file-details";
 import { inspect } from "./inspect";
 import { Spool } from "./spool";
-import { storeFile, type Storing } from "./store-file";
+import { requireLikelySpace, storeFile, type Storing } from "./store-file";
 
 export interface Upload extends Storing {
   content: AsyncIterable<Buffer> | Iterable<Buffer>;
@@ -46,8 +46,10 @@ export async function uploadFile(
   upload: Upload,
 ): Promise<AttachedFile> {
   requirePermission(writer, "write");
-  requireFit(upload.announcedBytes ?? 0);
+  const { announcedBytes = 0 } = upload;
+  requireFit(announcedBytes);
   requireRoom(db);
+  await requireLikelySpace(db, writer.wiki.id, announcedBytes, upload);
   const ticket = {
     wikiId: writer.wiki.id,
     actorId: writer.actor.id,

@@ -4,6 +4,7 @@ import type { SearchResults } from "@aiwiki/protocol/search";
 import type { Reader } from "../access/permissions";
 import { countAttempt, type RateLimit } from "../accounts/rate-limit";
 import { invalidCursor } from "../../support/paging";
+import { type FileRequest, type OpenFile, openFile } from "../files/open-file";
 import { searchWiki } from "../search/search";
 import { listBacklinks } from "../tree/links";
 import { readPage } from "../tree/page";
@@ -34,6 +35,10 @@ export function readPublicPage(
     );
     return { ...page, node: { ...page.node, backlinks, backlinks_cursor: next_cursor } };
   });
+}
+
+export function openPublicFile(publication: Publication, request: FileRequest): Promise<OpenFile> {
+  return whilePublic(publication, () => openFile(publication.db, visitorOf(publication), request));
 }
 
 export async function searchPublicWiki(
