@@ -4,6 +4,7 @@ import { nextCursorSchema, nodeLabelSchema, pathSchema } from "./nodes";
 /** In the order of a report. */
 export const FINDING_KINDS = [
   "broken_links",
+  "missing_files",
   "like_titles",
   "like_bodies",
   "oversized",
@@ -14,9 +15,9 @@ export const FINDING_KINDS = [
 export type FindingKind = (typeof FINDING_KINDS)[number];
 
 const brokenLinkSchema = z.object({
-  /** A node link's target is `deleted` or `unknown`. A `title` or `file` link is only text. */
-  reason: z.enum(["deleted", "unknown", "title", "file"]),
-  /** A node's id, the whole `[[Title]]`, or a file's path. */
+  /** A node link's target is `deleted` or `unknown`. A `title` or `file` link is only text. An `attachment` is not in the wiki. */
+  reason: z.enum(["deleted", "unknown", "title", "file", "attachment"]),
+  /** A node's id, the whole `[[Title]]`, a file's path, or `attachment:<id>`. */
   target: z.string(),
   /** The deleted node, or the one checked node that has the title. */
   node: nodeLabelSchema.nullable(),

@@ -261,7 +261,12 @@ export const endpoints = {
 
   uploadFile: withBytes(
     "request",
-    endpoint("POST", `${W}/files`, { ...wiki, name: fileNameSchema }, attachedFileSchema),
+    endpoint(
+      "POST",
+      `${W}/files`,
+      { ...wiki, name: fileNameSchema, ...repeatable },
+      attachedFileSchema,
+    ),
   ),
   uploadToAddress: withBytes(
     "request",

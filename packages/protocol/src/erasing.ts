@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { fileSchema } from "./files";
 import { LIMITS } from "./limits";
 import { bodySchema, nodeLabelSchema } from "./nodes";
 import { firstCharacters } from "./text";
@@ -26,6 +27,8 @@ export const erasureSchema = z.object({
   }),
   /** The first of the pages that hold it. */
   pages: z.array(nodeLabelSchema.extend({ where: z.enum(["text", "deleted", "history"]) })),
+  /** The first of the text files that hold it. They are not changed: an owner erases each whole. */
+  files: z.array(fileSchema).default([]),
 });
 export type Erasure = z.infer<typeof erasureSchema>;
 

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { LIMITS } from "./limits";
 import { composeUpTo, firstCharacters, storableText } from "./text";
 
-const FILE_ID = /^f[0-9a-f]{11}$/;
+export const FILE_ID = "f[0-9a-f]{11}";
+const WHOLE_FILE_ID = new RegExp(`^${FILE_ID}$`);
 // Control characters, and those that reverse the text after them and so disguise an extension.
 const UNSEEN = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/gu;
 
@@ -14,7 +15,7 @@ const PICTURE_TYPES = new Set(
 );
 
 export function isFileId(text: string): boolean {
-  return FILE_ID.test(text);
+  return WHOLE_FILE_ID.test(text);
 }
 
 /** The id in a file's id or address, or null where there is none. */

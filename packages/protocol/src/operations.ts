@@ -172,6 +172,8 @@ const outcomeSchema = z.object({
   shortened_from_version: z.number().optional(),
   /** Link targets in the written text that are deleted, unknown or in another wiki. */
   missing_links: z.array(z.string()).optional(),
+  /** Files that the written text draws or links, and that the wiki does not have. */
+  missing_files: z.array(z.string()).optional(),
   /** The links by title or bare id that it wrote. Those that match one node became node links. */
   named_links: z
     .array(z.object({ name: z.string(), matches: z.enum(["none", "one", "several"]) }))

@@ -24,6 +24,7 @@ const SUBJECTS = new Map<Endpoint, z.ZodType<string>>([
  */
 export function withMergedAsGone(client: WikiClient): WikiClient {
   return {
+    ...client,
     async call(endpoint, input, options) {
       const reply = await client.call(endpoint, input, options);
       const asked = String(input["node_id"]).toLowerCase();

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { pino } from "pino";
 import { expect, onTestFinished, test } from "vitest";
 import { rebuildStaleWikis } from "../features/derived/rebuild";
+import { samplePhoto } from "../testing/sample-pictures";
 import { serverForFile } from "../testing/server-for-file";
 import { statementsDuring } from "../testing/statements";
 import { startTestServer } from "../testing/test-server";
@@ -66,6 +67,19 @@ async function tidying(wiki, book) {
   await owner.edit("merge", twin, { into_id: book });
 }
 
+async function attaching(wiki) {
+  const owner = workbenchOf(server, wiki, wiki.owner);
+  const { id, markdown } = await wiki.attach("cove.jpg", await samplePhoto("jpeg"));
+  const node_id = await owner.add("Photo", { body_md: markdown });
+  await owner.call(endpoints.readPage, { node_id });
+  await owner.call(endpoints.listFiles);
+  await wiki.owner.client.download({ wiki_id: wiki.id, file_id: id, width: 160 });
+  const agent = await wiki.connectAgent();
+  const [address] = /http\S+/.exec(await agent.call("attach_file", { name: "note.txt" }));
+  await fetch(address, { method: "POST", body: "A note" });
+  await owner.call(endpoints.eraseFile, { file_id: id });
+}
+
 /** Takes a wiki through every kind of write and read. */
 async function workload() {
   const wiki = await createTestWiki(server, { visibility: "public" });
@@ -119,6 +133,7 @@ async function workload() {
       await call(endpoints.search, { q, under_id, since: "2020-01-01" });
   }
   await tidying(wiki, book);
+  await attaching(wiki);
   await reviewing(wiki, book, node_id);
   for (const id of [undefined, book]) {
     await call(endpoints.checkWiki, { under_id: id });
@@ -155,7 +170,7 @@ function scansOf(db, text, parameterCount) {
 
 const NAMES_WIKI = /\bwiki_id = /;
 const NARROWS =
-  /\((?:id|parent_id|node_id|source_node_id|target_node_id|revision|run_id|run_key|actor_id|lower_title|word) = /;
+  /\((?:id|parent_id|node_id|source_node_id|target_node_id|revision|run_id|run_key|actor_id|lower_title|word|file_id|content_id|content_hash) = /;
 
 function faultOf(scan) {
   const lookup = scan["Index Cond"] ?? scan["Recheck Cond"] ?? scan["TID Cond"] ?? "";

@@ -1,5 +1,6 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { erasableTextSchema, type Erasure, placesIn } from "@aiwiki/protocol/erasing";
+import { formatBytes, type WikiFile } from "@aiwiki/protocol/files";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactNode, useState } from "react";
@@ -31,11 +32,15 @@ export function EraseSheet({ start, onClose }: { start: string; onClose: () => v
   const [text, setText] = useState(start.trim());
   const [error, setError] = useState<string | null>(null);
   const [found, setFound] = useState<{ text: string; preview: Erasure } | null>(null);
+  const [files, setFiles] = useState<WikiFile[]>([]);
   const finding = useAction((sought: string) => callErase(wiki.id, sought, true), {
     refresh: false,
     retry: find,
-    onSuccess: (preview, sought) =>
-      placesIn(preview) > 0 ? setFound({ text: sought, preview }) : setError(t("nowhere")),
+    onSuccess(preview, sought) {
+      setFiles(preview.files);
+      if (placesIn(preview) > 0) setFound({ text: sought, preview });
+      else if (preview.files.length === 0) setError(t("nowhere"));
+    },
   });
 
   function find(): void {
@@ -68,10 +73,24 @@ export function EraseSheet({ start, onClose }: { start: string; onClose: () => v
         onChangeText={(typed) => {
           setText(typed);
           setError(null);
+          setFiles([]);
         }}
       />
+      <HoldingFiles files={files} />
       {found && <EraseConfirmation {...found} onErased={onClose} onClose={() => setFound(null)} />}
     </FormSheet>
+  );
+}
+
+function HoldingFiles({ files }: { files: readonly WikiFile[] }): ReactNode {
+  const { t, i18n } = useTranslation("erase");
+  if (files.length === 0) return null;
+  return (
+    <Card label={t("inFiles", { count: files.length })}>
+      {files.map(({ id, name, size }) => (
+        <Row key={id} title={name} detail={formatBytes(size, i18n.language)} />
+      ))}
+    </Card>
   );
 }
 
@@ -112,6 +131,7 @@ function EraseConfirmation({ text, preview, onErased, onClose }: ConfirmationPro
           <Row key={id} title={title} detail={t(`where.${where}`)} />
         ))}
       </Card>
+      <HoldingFiles files={preview.files} />
     </Confirmation>
   );
 }

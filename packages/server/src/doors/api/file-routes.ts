@@ -14,6 +14,7 @@ export const fileRoutes: Route[] = [
   wikiRoute(endpoints.uploadFile, ({ db, access, input, context, request }) =>
     uploadFile(db, access, {
       name: input.name,
+      request_id: input.request_id,
       limitBytes: context.fileBytesPerWiki,
       ...rawBody(request),
     }),

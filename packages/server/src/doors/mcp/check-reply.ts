@@ -20,6 +20,7 @@ const ALIKE_SHOWN = 3;
 
 const HEADINGS: Record<FindingKind, [name: string, mend: string]> = {
   broken_links: ["Broken links", "patch_node"],
+  missing_files: ["Missing files", "attach_file and patch_node"],
   like_titles: ["Like titles", "merge_node or rename_node"],
   like_bodies: ["Near-duplicate bodies", "merge_node"],
   oversized: ["Oversized", "split_node"],

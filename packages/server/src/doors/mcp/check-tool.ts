@@ -9,7 +9,7 @@ const { under_id, cursor } = endpoints.checkWiki.input.shape;
 export const checkTool: WikiTool = defineTool({
   name: "check_wiki",
   description:
-    "Finds broken links, duplicates, and oversized, empty, overcrowded or stale nodes: counts, the worst few, and the tool that mends each.",
+    "Finds broken links, missing files, duplicates, and oversized, empty, overcrowded or stale nodes: counts, the worst few, and the tool that mends each.",
   effect: "reads",
   input: { under_id, cursor },
   reply: async ({ db, access }, input) =>

@@ -1,5 +1,6 @@
 import { nodePath, shortId } from "@aiwiki/protocol/addresses";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
+import { missingFilesIn } from "../../features/links/file-uses";
 import { possibleTargets, readLinkTitles } from "../../features/links/link-targets";
 import { findLinksJob } from "../../features/links/stored-links";
 import type { Backlinks } from "../../features/tree/links";
@@ -55,8 +56,9 @@ export async function linkLines(
     .map(({ target }) => target)
     .filter((target) => !Object.hasOwn(titles, target));
   return [
-    ...listLine("Links to", mentions, room * (2 / 3)),
-    ...listLine("Missing link targets", [...new Set(missing)], room / 3),
+    ...listLine("Links to", mentions, room * (3 / 5)),
+    ...listLine("Missing link targets", [...new Set(missing)], room / 5),
+    ...listLine("Missing files", await missingFilesIn(db, access.wiki.id, body), room / 5),
   ];
 }
 

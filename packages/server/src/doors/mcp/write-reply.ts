@@ -33,6 +33,7 @@ function remarksOn({
   same_title_id,
   shortened_from_version,
   missing_links = [],
+  missing_files,
   named_links = [],
   broken_links,
   sections,
@@ -52,6 +53,8 @@ function remarksOn({
     same_title_id && `Same title as its sibling [${shortId(same_title_id)}]`,
     shortened_from_version && `Over half dropped; old text: v${shortened_from_version}`,
     missing && `Missing link targets: ${missing}`,
+    missing_files &&
+      `Missing files: ${listed(missing_files)}; attach_file gives the markdown for one`,
     linked && `Saved as node links: ${linked}`,
     unknown && `Left as text, naming no node: ${unknown}`,
     ambiguous && `Left as text, naming several nodes: ${ambiguous}`,

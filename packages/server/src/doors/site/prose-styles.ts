@@ -26,7 +26,9 @@ export const PROSE_STYLES = `
 .prose ::marker { color: var(--quiet); }
 .prose li:has(> input, > p > input) { list-style: none; }
 .prose input { appearance: auto; width: 16px; height: 16px; margin: 0 8px 0 -24px; padding: 0; vertical-align: -2px; }
-.prose img { max-width: 100%; }
+/* Most transparent pictures are drawn in black, for a white page. */
+.prose img { max-width: 100%; height: auto; vertical-align: middle; border-radius: 4px; background: #fff; color: #000; }
+.prose .size { white-space: nowrap; }
 strong, th { font-weight: 600; }
 sub, sup { font-size: .75em; line-height: 0; }
 kbd { padding: 1px 5px; border: 1px solid var(--outline); border-bottom-width: 2px; border-radius: 4px;

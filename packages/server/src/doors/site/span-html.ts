@@ -1,4 +1,5 @@
 import { nodeAtAddress, nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
+import { isPicture } from "@aiwiki/protocol/files";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import { type LinkTitles, linkTitle, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
 import type {
@@ -9,17 +10,22 @@ import type {
   NodeLink,
   Span,
 } from "@aiwiki/protocol/presentation/model";
-import type { Labels } from "./labels";
+import {
+  fileIn,
+  fileLinkHtml,
+  openablePictureHtml,
+  type PageFiles,
+  pictureHtml,
+} from "./file-html";
 import type { PageAnchors } from "./page-anchors";
 
 /** Every text and attribute of the model passes through this. */
 export const { escapeHtml } = markdownParser.utils;
 
-export interface PageLinks {
-  wikiSlug: string;
+export interface PageLinks extends PageFiles {
   titles: LinkTitles;
-  labels: Labels;
   anchors: PageAnchors;
+  isInLink?: boolean;
 }
 
 const EMPHASIS_TAGS: Record<Emphasis, string> = {
@@ -33,7 +39,10 @@ const EMPHASIS_TAGS: Record<Emphasis, string> = {
   key: "kbd",
 };
 
-function hrefOf(destination: Destination, { anchors }: PageLinks): string {
+function hrefOf(
+  destination: Exclude<Destination, { kind: "file" }>,
+  { anchors }: PageLinks,
+): string {
   switch (destination.kind) {
     case "outside":
       return destination.url;
@@ -43,8 +52,6 @@ function hrefOf(destination: Destination, { anchors }: PageLinks): string {
       return destination.path;
     case "heading":
       return `#${anchors.meantBy(destination.anchor) ?? destination.anchor}`;
-    case "file":
-      return "#";
   }
 }
 
@@ -63,23 +70,43 @@ function publicHrefOf(destination: Destination, { wikiSlug, titles }: PageLinks)
     : null;
 }
 
-function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
-  const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
-  return `<a href="${escapeHtml(publicHrefOf(destination, page) ?? hrefOf(destination, page))}"${tooltip}>${spansHtml(spans, page)}</a>`;
+/** `label` is HTML. */
+function missingHtml(label: string, { labels: { missing } }: PageLinks): string {
+  return `<span class="missing"><s>${label || missing}</s>${label && ` (${missing})`}</span>`;
 }
 
-function nodeLinkHtml(link: NodeLink, { wikiSlug, titles, labels }: PageLinks): string {
+function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
+  const label = spansHtml(spans, { ...page, isInLink: true });
+  if (destination.kind === "file") {
+    const file = fileIn(page, destination.id);
+    return file ? fileLinkHtml(file, label, page) : missingHtml(label, page);
+  }
+  const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
+  return `<a href="${escapeHtml(publicHrefOf(destination, page) ?? hrefOf(destination, page))}"${tooltip}>${label}</a>`;
+}
+
+function nodeLinkHtml(link: NodeLink, page: PageLinks): string {
+  const { wikiSlug, titles } = page;
   const { id, label } = link;
   const live = resolveNodeLink(link, titles);
   if (live) {
     const href = publicPagePath(wikiSlug, { id, title: live.title });
     return `<a href="${escapeHtml(href)}">${escapeHtml(live.text)}</a>`;
   }
-  const { missing } = labels;
-  return `<span class="missing"><s>${escapeHtml(label || missing)}</s>${label && ` (${missing})`}</span>`;
+  return missingHtml(escapeHtml(label), page);
 }
 
-function imageHtml({ url, alt, loading }: Image, labels: Labels): string {
+/** A file that is no picture, such as an embedded PDF, becomes a link. */
+function ownImageHtml(image: Image, page: PageLinks): string {
+  const file = fileIn(page, image.fileId);
+  const alt = escapeHtml(image.alt);
+  if (!file) return missingHtml(alt || page.labels.image, page);
+  if (isPicture(file))
+    return (page.isInLink ? pictureHtml : openablePictureHtml)(image, file, page);
+  return page.isInLink ? alt || escapeHtml(file.name) : fileLinkHtml(file, alt, page);
+}
+
+function imageHtml({ url, alt, loading }: Image, { labels }: PageLinks): string {
   return loading.when === "at-once"
     ? `<img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}" loading="lazy" referrerpolicy="no-referrer">`
     : `<span class="missing">[${escapeHtml(alt) || labels.image}]</span>`;
@@ -109,7 +136,7 @@ function spanHtml(span: Span, page: PageLinks): string {
     case "node-link":
       return nodeLinkHtml(span, page);
     case "image":
-      return imageHtml(span, page.labels);
+      return span.fileId === null ? imageHtml(span, page) : ownImageHtml(span, page);
     default:
       return `<${EMPHASIS_TAGS[span.kind]}>${spansHtml(span.spans, page)}</${EMPHASIS_TAGS[span.kind]}>`;
   }

@@ -7,10 +7,21 @@ import { type Flaw, groupBy, type Survey } from "./survey";
 import { titleNamedBy } from "./text-links";
 
 /** A link that once worked comes before one that never did. */
-const WEIGHTS: Record<BrokenLink["reason"], number> = { deleted: 3, unknown: 2, title: 1, file: 0 };
+const WEIGHTS: Record<BrokenLink["reason"], number> = {
+  deleted: 3,
+  unknown: 2,
+  title: 1,
+  file: 0,
+  attachment: 0,
+};
 
 /** One flaw for each node and target. The key keeps those with one target together. */
-export function brokenLinks({ nodes, links }: Survey): Flaw[] {
+export function brokenLinks(
+  survey: Survey,
+  isWanted: (reason: BrokenLink["reason"]) => boolean,
+): Flaw[] {
+  const { nodes } = survey;
+  const links = survey.links.filter(({ reason }) => isWanted(reason));
   const sourceIds = new Set(links.map(({ source_id }) => source_id));
   const sources = new Map(
     nodes.filter(({ id }) => sourceIds.has(id)).map((node) => [node.id, node]),

@@ -24,7 +24,12 @@ interface CheckRequest {
 }
 
 const DAY_MS = 86_400_000;
-const NEED_BODIES = new Set<FindingKind>(["broken_links", "like_titles", "like_bodies"]);
+const NEED_BODIES = new Set<FindingKind>([
+  "broken_links",
+  "missing_files",
+  "like_titles",
+  "like_bodies",
+]);
 
 /** A check holds a row for each node, so only so many run at once. */
 const inTurn = pLimit(2);

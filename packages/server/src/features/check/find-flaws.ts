@@ -18,7 +18,8 @@ export interface FlawGroup extends Omit<FindingGroup, "findings"> {
 }
 
 const FINDERS: Record<FindingKind, (survey: Survey) => Flaw[]> = {
-  broken_links: brokenLinks,
+  broken_links: (survey) => brokenLinks(survey, (reason) => reason !== "attachment"),
+  missing_files: (survey) => brokenLinks(survey, (reason) => reason === "attachment"),
   like_titles: likeTitles,
   like_bodies: likeBodies,
   oversized,

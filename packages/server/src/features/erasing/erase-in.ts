@@ -1,5 +1,6 @@
 import { isUuid, UUID } from "@aiwiki/protocol/addresses";
 import { ERASED } from "@aiwiki/protocol/erasing";
+import { FILE_ID } from "@aiwiki/protocol/files";
 import { NODE_LINK_PATTERN } from "@aiwiki/protocol/markdown/node-link-rules";
 
 /** Must not be cut between `start` and `end`, unless all from `from` to `to` goes. */
@@ -10,7 +11,7 @@ interface Guard {
   to: number;
 }
 
-const ADDRESS = new RegExp(`/n/${UUID}`, "gi");
+const ADDRESS = new RegExp(`/n/${UUID}|attachment:${FILE_ID}\\b`, "gi");
 
 function guardsIn(text: string): Guard[] {
   const guards: Guard[] = [];
@@ -30,7 +31,7 @@ function guardsIn(text: string): Guard[] {
   return guards.sort((a, b) => a.start - b.start);
 }
 
-/** The text without the secret. A link to a node goes whole or keeps its id, and a marker is left alone. */
+/** The text without the secret. A link to a node or file goes whole or keeps its id, and a marker is left alone. */
 export function eraseIn(text: string, secret: string): string {
   let at = text.indexOf(secret);
   if (at === -1) return text;

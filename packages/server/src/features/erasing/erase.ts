@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
 import { FIRST_UUID, inWiki, nodeAt } from "../../database/node-fragments";
 import { type Access, permittedWikiId } from "../access/permissions";
+import { textFilesHolding } from "../files/text-files";
 import { replaceLinks, toLinkingNode } from "../links/stored-links";
 import { restartReviews } from "../review/marks";
 import { dropUnusedWords } from "../search/vocabulary";
@@ -71,7 +72,7 @@ async function sweepWiki(sweep: Sweep, save?: (swept: Swept) => Promise<void>): 
   return { counts, pages: pages.map((page) => ({ ...page, title: eraseIn(page.title, secret) })) };
 }
 
-async function eraseUnderLock(wiki: LockedWiki, secret: string): Promise<Erasure> {
+async function eraseUnderLock(wiki: LockedWiki, secret: string): Promise<Omit<Erasure, "files">> {
   const { db, wikiId, revision } = wiki;
   const log = new StepLog(wiki);
   const findings = await sweepWiki(
@@ -95,14 +96,13 @@ async function eraseUnderLock(wiki: LockedWiki, secret: string): Promise<Erasure
 }
 
 /** Replaces a text wherever the wiki holds it, its history included. Nothing keeps it, so nothing can undo this. */
-export function eraseText(
+export async function eraseText(
   db: Database,
   access: Access,
   secret: string,
   isDryRun = false,
 ): Promise<Erasure> {
   const wikiId = permittedWikiId(access, "erase");
-  if (!isDryRun) return writeOnce(db, access, "erase", {}, (wiki) => eraseUnderLock(wiki, secret));
   // A preview takes no lock, but holds a connection for as long as a write, so previews take turns too.
   const ticket = {
     wikiId: NO_WIKI,
@@ -110,11 +110,19 @@ export function eraseText(
     isUrgent: false,
     hungUp: access.hungUp,
   };
+  // Files never change, so searching them needs no lock either.
+  const holders = await queueOf(db).run(ticket, () => textFilesHolding(db, wikiId, secret));
+  const files = holders.map((file) => ({ ...file, name: eraseIn(file.name, secret) }));
+  if (!isDryRun)
+    return {
+      ...(await writeOnce(db, access, "erase", {}, (wiki) => eraseUnderLock(wiki, secret))),
+      files,
+    };
   return queueOf(db).run(ticket, async () => {
     const snapshot = db.transaction().setIsolationLevel("repeatable read");
     const findings = await snapshot.execute((trx) =>
       sweepWiki({ db: trx, wikiId, secret, isDryRun }),
     );
-    return { change_id: null, revision: access.wiki.revision, ...findings };
+    return { change_id: null, revision: access.wiki.revision, ...findings, files };
   });
 }

@@ -1,6 +1,7 @@
 import { ERASED, type Erasure } from "@aiwiki/protocol/erasing";
 import { sql } from "kysely";
 import { type Database, rowsOf } from "../../database/connect";
+import { reindexUsersOf } from "../files/reindex";
 import { eraseIn } from "./erase-in";
 
 export interface Sweep {
@@ -76,6 +77,24 @@ async function sweepRunKeys({ db, wikiId, secret, isDryRun }: Sweep): Promise<nu
   return (await rowsOf(db, statement)).length;
 }
 
+async function sweepFileNames(sweep: Sweep): Promise<number> {
+  const { db, wikiId, secret, isDryRun } = sweep;
+  const files = await rowsOf(
+    db,
+    sql<{
+      id: string;
+    }>`select id from files where wiki_id = ${wikiId} and strpos(name, ${secret}) > 0`,
+  );
+  const count = await sweepColumn(sweep, "files", "name");
+  if (!isDryRun)
+    await reindexUsersOf(
+      db,
+      wikiId,
+      files.map(({ id }) => id),
+    );
+  return count + (await sweepColumn(sweep, "file_uploads", "name"));
+}
+
 /** All that a wiki holds of its users' text outside its nodes and their versions. */
 export async function sweepRecords(
   sweep: Sweep,
@@ -87,6 +106,7 @@ export async function sweepRecords(
     others:
       (await sweepColumn(sweep, "wikis", "title")) +
       (await sweepColumn(sweep, "agent_connections", "name")) +
+      (await sweepFileNames(sweep)) +
       (await sweepRunKeys(sweep)) +
       (await sweepQueries(sweep)) +
       (await sweepReplies(sweep)),

@@ -1,4 +1,5 @@
 import { type FilesById, isFileId, type WikiFile } from "@aiwiki/protocol/files";
+import { possibleAttachments } from "@aiwiki/protocol/markdown/attachments";
 import { type RawBuilder, sql } from "kysely";
 import { isAllowed, permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
@@ -63,9 +64,5 @@ export function readFilesNamedIn(
   reader: Reader,
   bodies: readonly string[],
 ): Promise<FilesById> {
-  return readFileDetails(
-    db,
-    reader,
-    bodies.flatMap((body) => body.match(/(?<=attachment:)[\w-]{1,64}/g) ?? []),
-  );
+  return readFileDetails(db, reader, bodies.flatMap(possibleAttachments));
 }

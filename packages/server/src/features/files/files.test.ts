@@ -95,6 +95,14 @@ describe("storing", () => {
     expect(erased_revision).toBe(revision);
   });
 
+  test("a request_id can be repeated, but not used for another file", async () => {
+    const { id: wiki_id } = await newWiki();
+    const send = (text) =>
+      owner.client.upload({ wiki_id, name: "a.txt", request_id: "one" }, new Blob([text]));
+    expect(await send("first")).toEqual(await send("first"));
+    await expect(send("second")).rejects.toMatchObject({ code: "request_id_reused" });
+  });
+
   test("a file belongs to one wiki, and goes with it", async () => {
     const [wiki, other] = [await newWiki(), await newWiki()];
     const photo = await samplePhoto("png");

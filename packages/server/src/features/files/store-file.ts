@@ -5,13 +5,14 @@ import { sql } from "kysely";
 import { wikiNotFound } from "../access/authenticate";
 import { requirePermission } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
+import { once, type Repeatable } from "../transactions/once";
 import { lockWiki, type Writer } from "../transactions/wiki-lock";
 import { deleteChunks, writeChunks } from "./chunks";
 import type { StoredFile } from "./file-details";
 import type { Inspection } from "./inspect";
 import type { Spool } from "./spool";
 
-export interface Storing {
+export interface Storing extends Repeatable {
   name: string;
   /** How much the wiki's files may take. */
   limitBytes: number;
@@ -73,7 +74,7 @@ export async function requireLikelySpace(
 export function storeFile(
   db: Database,
   writer: Writer,
-  { name, limitBytes, claim }: Storing,
+  { name, limitBytes, claim, request_id }: Storing,
   spool: Spool,
   inspection: Inspection,
 ): Promise<StoredFile> {
@@ -91,6 +92,9 @@ export function storeFile(
     const locked = await lockWiki(trx, wikiId, writer, false);
     await claim?.(trx);
     requirePermission(locked, "write");
+    // A repeat finds its file by the content, so the id is kept only to refuse another use of it.
+    const request = { request_id, name, content: given.content_hash };
+    await once(locked, request, () => Promise.resolve(null));
     // Before the lock was ours, another server may have stored or erased the same content.
     const same = await findSameContent(trx, wikiId, given);
     if (same && written) await deleteChunks(trx, wikiId, written);

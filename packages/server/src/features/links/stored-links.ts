@@ -5,9 +5,9 @@ import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
 import { type RawBuilder, sql } from "kysely";
 import { inWiki, nodeAt } from "../../database/node-fragments";
 import { defineJob } from "../../support/workers/jobs";
+import { findFilesJob, replaceFileUses, type UsingNode } from "./file-uses";
 
-export interface LinkingNode {
-  id: string;
+export interface LinkingNode extends UsingNode {
   /** The uuids that its body links to. */
   links: readonly string[];
   /** Those that it links to by their address. Only this wiki's count. */
@@ -38,10 +38,10 @@ export async function toLinkingNode(
   known?: string[],
 ): Promise<LinkingNode> {
   const links = known ?? storedTargets((await findLinksJob(body)).map(({ target }) => target));
-  return { id, links, addressed: await addressedIn(body) };
+  return { id, links, addressed: await addressedIn(body), files: await findFilesJob(body) };
 }
 
-/** Parts of a `with` that make these the nodes' only links, and leave alone those that stay. */
+/** Parts of a `with` that make these the nodes' only links and files, and leave alone those that stay. */
 export function replaceLinks(wikiId: string, nodes: readonly LinkingNode[]): RawBuilder<unknown> {
   const pairs = (kind: "links" | "addressed"): RawBuilder<unknown> => sql`
     select * from unnest(${nodes.flatMap((node) => node[kind].map(() => node.id))}::uuid[],
@@ -55,5 +55,6 @@ export function replaceLinks(wikiId: string, nodes: readonly LinkingNode[]): Raw
           select ctid, source_node_id, target_node_id from links
           where wiki_id = ${wikiId} and source_node_id = source.id order by target_node_id offset 0) old
         where (source_node_id, target_node_id) not in (select * from link)))),
-    linked as (insert into links select ${wikiId}, source_id, target_id from link on conflict do nothing)`;
+    linked as (insert into links select ${wikiId}, source_id, target_id from link on conflict do nothing),
+    ${replaceFileUses(wikiId, nodes)}`;
 }

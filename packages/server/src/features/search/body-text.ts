@@ -2,6 +2,7 @@ import { createMarkdownParser } from "@aiwiki/protocol/markdown/parser";
 import type { Block, Surroundings } from "@aiwiki/protocol/presentation/model";
 import { readBlocks } from "@aiwiki/protocol/presentation/read-blocks";
 import { blocksText, type TextOptions } from "@aiwiki/protocol/presentation/text";
+import { type FileNames, filesShownIn } from "../links/file-uses";
 
 // A bare URL reads the same whether or not it is a link, and finding them is slow.
 const parser = createMarkdownParser().disable("linkify");
@@ -27,6 +28,13 @@ export function indexedText(blocks: readonly Block[]): string {
 /** What a reader sees of a body: also tasks' boxes, and the titles that unlabelled links show. */
 export function shownText(blocks: readonly Block[], linkTitles: LinkTitles): string {
   return blocksText(blocks, { ...textOptions(linkTitles), boxes: true });
+}
+
+/** Adds to a body's text the names of its files, where it doesn't give them itself. */
+export function withFileNames(text: string, blocks: readonly Block[], names: FileNames): string {
+  if (names.size === 0) return text;
+  const own = filesShownIn(blocks).flatMap((id) => names.get(id) ?? []);
+  return [text, ...own.filter((name) => !text.includes(name))].join("\n");
 }
 
 /** The first block of each unticked item that says anything. */

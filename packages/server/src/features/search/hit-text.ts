@@ -1,6 +1,8 @@
+import type { Block } from "@aiwiki/protocol/presentation/model";
 import type { SearchHit } from "@aiwiki/protocol/search";
 import { defineJob } from "../../support/workers/jobs";
-import { blocksOf, openTasksIn, shownText } from "./body-text";
+import type { FileNames } from "../links/file-uses";
+import { blocksOf, openTasksIn, shownText, withFileNames } from "./body-text";
 import { type Excerpt, excerptOf } from "./excerpt";
 import type { Filters } from "./filters";
 import { marksIn, worth } from "./marks";
@@ -16,6 +18,7 @@ export interface View extends Filters {
 interface Source {
   body: string;
   linkTitles: ReadonlyMap<string, string>;
+  fileNames: FileNames;
   titleMatches: boolean;
   writing: Writing | undefined;
 }
@@ -30,16 +33,18 @@ function matchingFirst(tasks: readonly string[], terms: readonly Term[]): string
 }
 
 function hitText(
-  { body, linkTitles, titleMatches, writing }: Source,
+  { body, linkTitles, fileNames, titleMatches, writing }: Source,
   { terms, snippetLength, openTasks }: View,
 ): HitText {
   const blocks = blocksOf(body);
-  const text = shownText(blocks, linkTitles);
+  const shown = (parts: readonly Block[]): string =>
+    withFileNames(shownText(parts, linkTitles), parts, fileNames);
+  const text = shown(blocks);
   const tasks = openTasks && { open_tasks: matchingFirst(openTasksIn(blocks, linkTitles), terms) };
   if (!writing) return { ...tasks, excerpt: excerptOf(text, terms, snippetLength) };
 
   function textOf(version: string): string {
-    return version === body ? text : shownText(blocksOf(version), linkTitles);
+    return version === body ? text : shown(blocksOf(version));
   }
   const noted = linesGained(text, textOf(writing.before), textOf(writing.after));
   const excerpt = excerptOf(noted, terms, snippetLength);

@@ -5,6 +5,7 @@ import { permittedWikiId, type Reader } from "../access/permissions";
 import { createBreather } from "../../support/breather";
 import { type Database, rowsOf } from "../../database/connect";
 import { nodeAt, pathTo } from "../../database/node-fragments";
+import { readFileNames } from "../links/file-uses";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
 import type { Excerpt } from "./excerpt";
 import { hitTextJob, type View } from "./hit-text";
@@ -37,7 +38,9 @@ export async function readHits(
       from unnest(${ids}::uuid[]) given (id), ${nodeAt(wikiId, "given.id")} n
       where n.deleted_at is null`,
   );
-  const targets = possibleTargets(rows.map(({ body_md }) => body_md));
+  const bodies = rows.map(({ body_md }) => body_md);
+  const fileNames = await readFileNames(db, wikiId, bodies);
+  const targets = possibleTargets(bodies);
   const linkTitles = new Map(Object.entries(await readLinkTitles(db, reader, targets)));
   const writings =
     view.period && readTexts && (await readWritings(db, wikiId, ids, view.period, readTexts));
@@ -50,7 +53,7 @@ export async function readHits(
     const writing = writings?.get(id);
     const title_ranges = rangesOf(marksIn(node.title, view.terms));
     const titleMatches = title_ranges.length > 0;
-    const text = await hitTextJob({ body, linkTitles, titleMatches, writing }, view);
+    const text = await hitTextJob({ body, linkTitles, fileNames, titleMatches, writing }, view);
     hits.push({
       ...node,
       ...text,

@@ -1,6 +1,7 @@
 import { titleKey, wordsOf } from "@aiwiki/protocol/matching/words";
 import { defineJob } from "../../support/workers/jobs";
-import { blocksOf, indexedText, openItemsIn } from "./body-text";
+import type { FileNames } from "../links/file-uses";
+import { blocksOf, indexedText, openItemsIn, withFileNames } from "./body-text";
 import { openTaskLexeme } from "./lexemes";
 import { vectorsOf } from "./vectors";
 import { isVocabulary } from "./vocabulary";
@@ -20,12 +21,12 @@ interface IndexRows {
   length: number;
 }
 
-function toIndexRows(key: string, nodes: readonly IndexedNode[]): IndexRows {
+function toIndexRows(key: string, nodes: readonly IndexedNode[], fileNames: FileNames): IndexRows {
   const seen = new Set<string>();
   const rows = nodes.map((node) => {
     const title = wordsOf(node.title);
     const blocks = blocksOf(node.body_md);
-    const body = wordsOf(indexedText(blocks));
+    const body = wordsOf(withFileNames(indexedText(blocks), blocks, fileNames));
     const vectors = vectorsOf(key, title, body);
     for (const word of vectors.words) seen.add(word);
     return {

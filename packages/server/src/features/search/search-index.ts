@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { Database } from "../../database/connect";
 import { inWiki } from "../../database/node-fragments";
+import { readFileNames } from "../links/file-uses";
 import { type IndexedNode, indexRowsJob } from "./index-rows";
 import { wikiKey } from "./lexemes";
 
@@ -13,7 +14,12 @@ export async function indexNodes(
   if (nodes.length === 0) return;
   const key = wikiKey(wikiId);
   const latest = new Map(nodes.map((node) => [node.id, node]));
-  const { rows, words, length } = await indexRowsJob(key, [...latest.values()]);
+  const fileNames = await readFileNames(
+    db,
+    wikiId,
+    nodes.map(({ body_md }) => body_md),
+  );
+  const { rows, words, length } = await indexRowsJob(key, [...latest.values()], fileNames);
   await sql`
     with given as (
       select * from json_to_recordset(${rows}) as given (

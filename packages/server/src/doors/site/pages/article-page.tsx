@@ -33,10 +33,14 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
   const { node, next_cursor, link_titles } = page;
   const labels = LABELS[setting.language];
   const path = publicPagePath(wiki.slug, node);
-  const writer = new ProseWriter(origin, { wikiSlug: wiki.slug, titles: link_titles, labels }, [
-    { ...node, depth: 0, body_md: from.after === undefined ? node.body_md : "" },
-    ...page.sections,
-  ]);
+  const writer = new ProseWriter(
+    origin,
+    { wikiSlug: wiki.slug, titles: link_titles, files: page.files, labels },
+    [
+      { ...node, depth: 0, body_md: from.after === undefined ? node.body_md : "" },
+      ...page.sections,
+    ],
+  );
   const body = writer.write(node.id);
   const sections = page.sections.map((section) => ({
     section,

@@ -9,6 +9,7 @@ import {
 import { type Access, requirePermission } from "../../access/permissions";
 import { createBreather } from "../../../support/breather";
 import type { Database } from "../../../database/connect";
+import { missingFilesIn } from "../../links/file-uses";
 import { possibleTargets } from "../../links/link-targets";
 import { nameOf } from "../refusals";
 import { addNodes } from "./add-node";
@@ -54,6 +55,14 @@ function writtenTexts(operation: Operation): string[] {
     return operation.edits.flatMap(({ find, replace }) => [find, replace]);
   if (operation.op === "append") return [operation.text];
   return "body_md" in operation ? [operation.body_md ?? ""] : [];
+}
+
+function addedText(operation: Operation): string {
+  const texts =
+    operation.op === "patch"
+      ? operation.edits.map(({ replace }) => replace)
+      : writtenTexts(operation);
+  return texts.join("\n\n");
 }
 
 /** Reads in one round trip all that the operations name, and gives the new nodes their ids and refs. */
@@ -199,6 +208,9 @@ export async function applyUnderLock(
       applied.push({
         ...one,
         credentials,
+        missing_files: unlessEmpty(
+          await missingFilesIn(wiki.db, wiki.wikiId, addedText(operation)),
+        ),
         named_links: unlessEmpty(
           Array.from(tree.namedLinks, ([name, matches]) => ({ name, matches })),
         ),

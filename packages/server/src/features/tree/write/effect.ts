@@ -9,6 +9,7 @@ export interface Effect extends Pick<
   | "shortened_from_version"
   | "credentials"
   | "named_links"
+  | "missing_files"
   | "broken_links"
   | "replaced"
   | "sections"

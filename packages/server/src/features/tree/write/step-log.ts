@@ -29,7 +29,8 @@ async function readLinking(nodes: readonly PendingNode[]): Promise<LinkingNode[]
   for (const { first, text, writesBody, links: known } of nodes) {
     if (!writesBody || !text) continue;
     const node = await toLinkingNode(first.id, text.body_md, known);
-    if (first.op !== "create" || node.links.length + node.addressed.length > 0) linking.push(node);
+    if (first.op !== "create" || node.links.length + node.addressed.length + node.files.length > 0)
+      linking.push(node);
     await breathe();
   }
   return linking;
