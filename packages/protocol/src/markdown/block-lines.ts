@@ -15,10 +15,17 @@ export function indentOf(state: StateBlock, line: number): number {
   return (state.sCount[line] ?? 0) - state.blkIndent;
 }
 
-/** What a sticky pattern matches at the start of a line that is not code. */
-export function matchAt(state: StateBlock, line: number, pattern: RegExp): RegExpExecArray | null {
-  pattern.lastIndex = textStart(state, line);
-  return indentOf(state, line) < 4 ? pattern.exec(state.src) : null;
+/** Matches a sticky pattern at the start of a line that is not code. `sign` is its first character. */
+export function lineMatcher(
+  sign: string,
+  pattern: RegExp,
+): (state: StateBlock, line: number) => RegExpExecArray | null {
+  return (state, line) => {
+    const start = textStart(state, line);
+    if (state.src[start] !== sign || indentOf(state, line) >= 4) return null;
+    pattern.lastIndex = start;
+    return pattern.exec(state.src);
+  };
 }
 
 const commented = new WeakMap<StateBlock, Set<number>>();

@@ -6,7 +6,7 @@ const lastSearch = new WeakMap<object, { from: number; found: number }>();
 
 /** The offset just past the first `-->` of the comment that opens at `start`, or -1. */
 function commentEnd(state: StateBlock | StateInline, start: number): number {
-  if (!state.src.startsWith("<!--", start)) return -1;
+  if (state.src[start] !== "<" || !state.src.startsWith("<!--", start)) return -1;
   const from = start + 2;
   let search = lastSearch.get(state);
   if (!search || from < search.from || (search.found !== -1 && from > search.found)) {

@@ -1,8 +1,8 @@
 import type { Env, MarkdownIt, StateBlock, StateInline } from "markdown-it";
-import { matchAt, readParagraph, textStart } from "./block-lines";
+import { lineMatcher, readParagraph, startsInComment, textStart } from "./block-lines";
 import { gatherFootnotes } from "./gather-footnotes";
 
-const DEFINITION = /\[(?:\^([^\]\n]{1,99})|erased)\]:[ \t]*/y;
+const matchDefinition = lineMatcher("[", /\[(?:\^([^\]\n]{1,99})|erased)\]:[ \t]*/y);
 const MARK = /\[\^([^\]\n]{1,99})\]/y;
 
 const labels = new WeakMap<Env, Set<string>>();
@@ -25,8 +25,10 @@ function readIndented(state: StateBlock, line: number, endLine: number, from: nu
 }
 
 function definition(state: StateBlock, line: number, endLine: number, silent: boolean): boolean {
-  const [opening, label] = matchAt(state, line, DEFINITION) ?? [];
-  if (opening === undefined || silent) return opening !== undefined;
+  const match = matchDefinition(state, line);
+  if (!match) return false;
+  const [opening, label] = match;
+  if (silent) return !startsInComment(state, line);
   // What is left of "[secret]: word" would vanish as a link's definition.
   if (label === undefined || label.includes("<!--")) return readParagraph(state, line, endLine);
   labels.set(state.env, (labels.get(state.env) ?? new Set<string>()).add(label.toLowerCase()));
@@ -41,7 +43,7 @@ function definition(state: StateBlock, line: number, endLine: number, silent: bo
 }
 
 function mark(state: StateInline, silent: boolean): boolean {
-  if (!state.src.startsWith("[^", state.pos)) return false;
+  if (state.src[state.pos + 1] !== "^") return false;
   MARK.lastIndex = state.pos;
   const label = MARK.exec(state.src)?.[1];
   if (!label || MARK.lastIndex > state.posMax) return false;

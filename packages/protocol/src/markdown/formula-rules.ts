@@ -1,7 +1,7 @@
 import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
-import { indentOf, lineText, matchAt, startsInComment } from "./block-lines";
+import { indentOf, lineMatcher, lineText, startsInComment } from "./block-lines";
 
-const OPENS_BLOCK = /\$\$/y;
+const opensBlock = lineMatcher("$", /\$\$/y);
 const WHOLE_BLOCK = /^\$\$([^]+)\$\$$/;
 const SIGNS = /\\[^]|\$/g;
 /** Signs that the dollars belong to prose, code or a link. A comment must stay one. */
@@ -13,7 +13,7 @@ function isTex(text: string): boolean {
 
 /** As in TeX, it ends at the latest before a blank line. */
 function formulaBlock(state: StateBlock, start: number, endLine: number, silent: boolean): boolean {
-  if (!matchAt(state, start, OPENS_BLOCK) || startsInComment(state, start)) return false;
+  if (!opensBlock(state, start) || startsInComment(state, start)) return false;
   const lines = [lineText(state, start)];
   let end = start + 1;
   while (!lines.at(-1)?.includes("$$", end === start + 1 ? 2 : 0)) {

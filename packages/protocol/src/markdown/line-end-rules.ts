@@ -6,11 +6,14 @@ const NARROWEST_WRAP = 60;
 const UNSPACED = String.raw`\u2e80-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uff60`;
 const WIDE = new RegExp(`[${UNSPACED}\\uac00-\\ud7a3]`, "g");
 const WITHIN_UNSPACED = new RegExp(`^[${UNSPACED}]\n[${UNSPACED}]`);
-const FIRST_WORD = new RegExp(`^(?:[${UNSPACED}\\u0e00-\\u0eff]|\\S*)`);
+/** Thai and Lao have no spaces either, and a link is seldom wrapped. */
+const FIRST_WORD = new RegExp(String.raw`^(?:[${UNSPACED}\u0e00-\u0eff]|(?:\[[^\]]*\])?\S*)`);
 
 const LABEL = String.raw`[ \t]*[*_]{0,2}\p{L}[^\s:：]{0,30}(?: [^\s:：]{1,30}){0,3}(?::[*_]{0,2}(?:\s|$)|：)`;
 const LABEL_HERE = new RegExp(LABEL, "uy");
 const SYMBOL_HERE = /[ \t]*[•◦▪‣✓✗☐→\p{Extended_Pictographic}]/uy;
+/** How most wrapped lines go on, which spares them the other tests. */
+const PLAIN_WORDS_HERE = /[a-z][^:：\n]*(?:\n|$)/y;
 const LOWER_CASE = /^[^\p{L}\p{N}]*\p{Ll}/u;
 const ADDRESS = /^\S+(?:@|:\/\/)\S+$/;
 const NO_TEXT = /<[^<>]*>|\[?!\[[^[\]]*\][([][^()[\]]*[)\]](?:\][([][^()[\]]*[)\]])?/g;
@@ -51,6 +54,7 @@ function columnsOf(text: string): number {
 function isMeant(state: StateInline): boolean {
   const { src, pos } = state;
   const line = src.slice(src.lastIndexOf("\n", pos - 1) + 1, pos);
+  if (line.length >= NARROWEST_WRAP && startsWith(PLAIN_WORDS_HERE, src, pos + 1)) return false;
   const nextEnd = src.indexOf("\n", pos + 1);
   const next = src.slice(pos + 1, nextEnd === -1 ? undefined : nextEnd).trim();
   if (/<br ?\/?> ?$/i.test(line.slice(-7))) return false;

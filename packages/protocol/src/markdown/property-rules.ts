@@ -41,7 +41,7 @@ function readFields(yaml: string): { name: string; text: string }[] {
 }
 
 function properties(state: StateBlock, startLine: number): boolean {
-  const split = startLine === 0 && state.level === 0 && splitFrontMatter(state.src);
+  const split = startLine === 0 && state.src[0] === "-" && splitFrontMatter(state.src);
   if (!split || !split.hasFields) return false;
   const end = split.yaml.split("\n").length + 1;
   if (startsInComment(state, end)) return false;

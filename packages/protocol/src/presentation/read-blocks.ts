@@ -160,7 +160,13 @@ function readBlock(element: Element, surroundings: Surroundings): Block | Block[
 }
 
 function blocksIn(elements: readonly Element[], surroundings: Surroundings): Block[] {
-  return elements.flatMap((element) => readBlock(element, surroundings));
+  const blocks: Block[] = [];
+  for (const element of elements) {
+    const read = readBlock(element, surroundings);
+    if (Array.isArray(read)) for (const block of read) blocks.push(block);
+    else blocks.push(read);
+  }
+  return blocks;
 }
 
 /** The blocks that fully parsed tokens stand for. */

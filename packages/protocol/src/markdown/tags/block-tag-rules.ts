@@ -1,11 +1,11 @@
 import type { MarkdownIt, StateBlock, StateCore, Token } from "markdown-it";
-import { indentOf, lineText, matchAt, readParagraph, startsInComment } from "../block-lines";
+import { indentOf, lineMatcher, lineText, readParagraph, startsInComment } from "../block-lines";
 import { holderOf } from "../tokens";
 import { type Cut, cutAtTags } from "./cut-at-tags";
 import { fillsLine, pairTags, type Tag, tagOf } from "./find-tags";
 import { isAlwaysText, isBlockTag, isKnownTag } from "./vocabulary";
 
-const STARTS_LINE = /<(\/?)([a-zA-Z][\w.-]*)(?:(>[ \t]*(?:\n|$))|[\s/>])/y;
+const matchTag = lineMatcher("<", /<(\/?)([a-zA-Z][\w.-]*)(?:(>[ \t]*(?:\n|$))|[\s/>])/y);
 const TAG_NAMES = /<(\/?)([a-zA-Z][\w.-]*)[\s/>]/g;
 
 /** The line after the one that closes a `pre`, which may hold blank lines. */
@@ -21,7 +21,9 @@ function endOfPre(state: StateBlock, start: number, endLine: number): number | n
 
 /** A block's tag starts a paragraph of its own, so that it doesn't fall into the list or quote above. */
 function tagLine(state: StateBlock, start: number, endLine: number, silent: boolean): boolean {
-  const [, slash, name = "", isAlone] = matchAt(state, start, STARTS_LINE) ?? [];
+  const match = matchTag(state, start);
+  if (!match) return false;
+  const [, slash, name = "", isAlone] = match;
   const closesOther = slash && isAlone && !isKnownTag(name) && !isAlwaysText(name);
   if (!(isBlockTag(name) || closesOther) || startsInComment(state, start)) return false;
   if (silent) return true;

@@ -187,7 +187,7 @@ test("serves its stylesheet and fonts itself, to be kept for ever", async () => 
   );
   const css = await visit(server, stylesheet);
   expect(css.headers["cache-control"]).toContain("immutable");
-  const fonts = css.text.match(/(?<=url\()[^)]+/g);
+  const fonts = css.text.match(/(?<=url\()(?!"data:)[^)]+/g);
   expect(fonts).toHaveLength(4);
   for (const font of fonts) expect((await visit(server, font)).text).toMatch(/^wOF2/);
 });
