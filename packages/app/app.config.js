@@ -42,11 +42,15 @@ module.exports = {
     es: {
       ios: {
         NSLocalNetworkUsageDescription: "Para conectar con un servidor de wikis de tu propia red.",
+        NSCameraUsageDescription: "Para hacer una foto y adjuntarla a una página.",
+        NSPhotoLibraryUsageDescription: "Para adjuntar a una página las fotos que elijas.",
       },
     },
     "pt-BR": {
       ios: {
         NSLocalNetworkUsageDescription: "Para acessar um servidor de wikis na sua própria rede.",
+        NSCameraUsageDescription: "Para tirar uma foto e anexá-la a uma página.",
+        NSPhotoLibraryUsageDescription: "Para anexar a uma página as fotos que você escolher.",
       },
     },
   },
@@ -55,6 +59,14 @@ module.exports = {
   plugins: [
     "expo-router",
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "To take a photo and attach it to a page.",
+        photosPermission: "To attach the photos that you choose to a page.",
+        microphonePermission: false,
+      },
+    ],
     [
       "expo-splash-screen",
       {

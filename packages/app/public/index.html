@@ -62,6 +62,9 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      .words[role="button"] {
+        cursor: pointer;
+      }
       /* A paragraph runs the way of its own script. */
       :where(:not(.words)) > .words {
         unicode-bidi: plaintext;
@@ -117,6 +120,26 @@
       }
       .overlay[inert] {
         opacity: 0;
+      }
+      .picture {
+        position: relative;
+        display: inline-block;
+        flex: none;
+        max-width: 100%;
+        overflow: hidden;
+        padding: 0;
+        border: 0;
+        vertical-align: middle;
+      }
+      button.picture {
+        cursor: zoom-in;
+      }
+      .bitmap {
+        position: absolute;
+        inset: 0;
+        width: 100%;
+        height: 100%;
+        object-fit: contain;
       }
       .zoom-stage {
         position: absolute;

@@ -4,10 +4,13 @@ import { type Session, sessionSchema, type User } from "@aiwiki/protocol/account
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { create } from "zustand";
+import { clearOfferedFiles } from "@/device/offer-file";
 import { onStorageChange } from "@/device/other-tabs";
+import { pictureStorage } from "@/device/picture-storage";
 import { readSecret, writeSecret } from "@/device/secret-store";
 import { withMergedAsGone } from "./merges";
 import { abandonSession, endAbandonedSessions } from "./abandoned-sessions";
+import { PictureCache } from "./offline/picture-cache";
 import { ReplyCache } from "./offline/reply-cache";
 import { useConnection } from "./online";
 import { queryClient } from "./query-client";
@@ -32,6 +35,7 @@ export interface Account {
   /** Sends the token to `server` alone. */
   client: WikiClient;
   cache: ReplyCache;
+  pictures: PictureCache;
 }
 
 interface SessionState {
@@ -54,6 +58,7 @@ function accountOf({ server, token, user }: StoredSession): Account {
     user,
     token,
     cache: new ReplyCache(AsyncStorage, `${server} ${user.id}`),
+    pictures: new PictureCache(pictureStorage, user.id),
     client: withMergedAsGone(
       createWikiClient({ server, token, onUnauthorized: () => void end(account, "expired") }),
     ),
@@ -79,7 +84,8 @@ async function switchTo(session: StoredSession | null, ended: Ending | null): Pr
   });
   useConnection.setState({ online: true });
   queryClient.clear();
-  await before?.cache.close();
+  if (!before) return;
+  await Promise.allSettled([before.cache.close(), before.pictures.close(), clearOfferedFiles()]);
 }
 
 /** The stored session is the one that counts: every tab is on that one. */

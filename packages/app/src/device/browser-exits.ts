@@ -2,6 +2,10 @@
 
 export function watchBrowserHistory(): void {}
 
+export function holdTab(): () => void {
+  return () => undefined;
+}
+
 export function holdBrowserExits(_ask: (leave: () => void) => void): () => void {
   return () => undefined;
 }

@@ -6,8 +6,11 @@ export function watchBrowserHistory(): void {
   addEventListener("popstate", (event) => [...holds].at(-1)?.(event));
 }
 
-function askBeforeUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
+/** Until the returned function is called, the browser asks before it closes or reloads the tab. */
+export function holdTab(): () => void {
+  const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+  addEventListener("beforeunload", ask);
+  return () => removeEventListener("beforeunload", ask);
 }
 
 /**
@@ -17,10 +20,11 @@ function askBeforeUnload(event: BeforeUnloadEvent): void {
 export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
   const { href } = location;
   const entry: unknown = history.state;
+  const releaseTab = holdTab();
 
   function release(): void {
     holds.delete(onHistoryStep);
-    if (holds.size === 0) removeEventListener("beforeunload", askBeforeUnload);
+    releaseTab();
   }
 
   function onHistoryStep(event: PopStateEvent): void {
@@ -34,7 +38,6 @@ export function holdBrowserExits(ask: (leave: () => void) => void): () => void {
     });
   }
 
-  addEventListener("beforeunload", askBeforeUnload);
   holds.add(onHistoryStep);
   return release;
 }

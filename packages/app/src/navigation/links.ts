@@ -35,6 +35,7 @@ export const links = {
   changes: (wikiId: string) => `/wikis/${wikiId}/changes`,
   deleted: (wikiId: string) => `/wikis/${wikiId}/deleted`,
   check: (wikiId: string) => `/wikis/${wikiId}/check`,
+  files: (wikiId: string) => `/wikis/${wikiId}/files`,
   members: (wikiId: string) => `/wikis/${wikiId}/members`,
   connections: (wikiId: string) => `/wikis/${wikiId}/connections`,
   export: (wikiId: string) => `/wikis/${wikiId}/export`,

@@ -1,12 +1,15 @@
 import { accountStrings } from "@/features/account/strings";
+import { attachmentStrings } from "@/features/attachments/strings";
 import { checkStrings } from "@/features/check/strings";
 import { connectionStrings } from "@/features/connections/strings";
 import { consentStrings } from "@/features/consent/strings";
 import { crashStrings } from "@/features/crash/strings";
 import { draftStrings } from "@/features/drafts/strings";
+import { attachStrings } from "@/features/editor/attach/strings";
 import { editorStrings } from "@/features/editor/strings";
 import { eraseStrings } from "@/features/erase/strings";
 import { exportStrings } from "@/features/export/strings";
+import { fileStrings } from "@/features/files/strings";
 import { feedStrings } from "@/features/history/feed/strings";
 import { historyStrings } from "@/features/history/strings";
 import { markdownStrings } from "@/features/markdown/strings";
@@ -25,6 +28,8 @@ import { screenStrings } from "@/i18n/screen-strings";
 /** Every feature's strings, by namespace. */
 export const namespaces = {
   account: accountStrings,
+  attach: attachStrings,
+  attachments: attachmentStrings,
   check: checkStrings,
   common: commonStrings,
   connections: connectionStrings,
@@ -36,6 +41,7 @@ export const namespaces = {
   errors: errorStrings,
   export: exportStrings,
   feed: feedStrings,
+  files: fileStrings,
   history: historyStrings,
   markdown: markdownStrings,
   members: memberStrings,

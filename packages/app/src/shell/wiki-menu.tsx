@@ -6,6 +6,7 @@ import Download from "lucide-react-native/icons/download";
 import Globe from "lucide-react-native/icons/globe";
 import Library from "lucide-react-native/icons/library";
 import LogOut from "lucide-react-native/icons/log-out";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Stethoscope from "lucide-react-native/icons/stethoscope";
 import Users from "lucide-react-native/icons/users";
@@ -47,6 +48,7 @@ export function WikiMenu(): ReactNode {
     const screens = [
       { label: t("connections"), icon: Bot, href: links.connections(wiki.id), shown: isOwner },
       { label: t("members"), icon: Users, href: links.members(wiki.id), shown: isOwner },
+      { label: t("files"), icon: Paperclip, href: links.files(wiki.id), shown: isOwner },
       { label: t("check"), icon: Stethoscope, href: links.check(wiki.id), shown: true },
       { label: t("export"), icon: Download, href: links.export(wiki.id), shown: true },
       {

@@ -30,6 +30,24 @@ export function Words(props: WordsProps): ReactNode {
       </a>
     );
   }
+  // A real button could not wrap with the text around it.
+  if (props.role === "button") {
+    return (
+      <span
+        role="button"
+        tabIndex={0}
+        className={className}
+        onClick={props.onPress}
+        onKeyDown={(event) => {
+          if (event.key !== "Enter" && event.key !== " ") return;
+          event.preventDefault();
+          props.onPress?.(event);
+        }}
+      >
+        {children}
+      </span>
+    );
+  }
   const heading = props.role === "heading";
   return createElement(
     heading ? `h${props["aria-level"] ?? 1}` : "span",

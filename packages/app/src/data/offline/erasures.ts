@@ -8,7 +8,7 @@ const honouredHere = new Map<string, number>();
 
 /** The device isn't told which text was erased, so it drops all that it kept of the wiki from before. */
 export async function honourErasures(
-  { server, user, cache }: Account,
+  { server, user, cache, pictures }: Account,
   wikis: readonly Wiki[],
 ): Promise<void> {
   for (const { id, erased_revision: revision } of wikis) {
@@ -18,7 +18,7 @@ export async function honourErasures(
     honouredHere.set(key, revision);
     queryClient.removeQueries({ queryKey: [id], type: "inactive", fetchStatus: "idle" });
     if (Number(await AsyncStorage.getItem(key).catch(() => null)) === revision) continue;
-    await cache.forget((scope) => scope === id);
+    await Promise.all([cache, pictures].map((store) => store.forget((scope) => scope === id)));
     await AsyncStorage.setItem(key, String(revision)).catch(() => undefined);
   }
 }

@@ -32,7 +32,9 @@ export function forgetOtherWikis(keptIds: readonly string[]): Promise<void> {
 }
 
 async function forgetWikis(isLost: (wikiId: string) => boolean): Promise<void> {
-  await useSession.getState().account?.cache.forget(isLost);
+  const { account } = useSession.getState();
+  void account?.pictures.forget(isLost);
+  await account?.cache.forget(isLost);
   void queryClient.resetQueries({
     predicate: ({ queryKey, state }) => state.data !== undefined && isLost(String(queryKey[0])),
   });

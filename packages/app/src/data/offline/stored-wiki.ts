@@ -109,6 +109,7 @@ export class StoredWiki {
       node: { ...this.withPresentLinks(section), path: this.lineOf(nodeId).slice(0, -1) },
       sections: holder.sections.map((below) => ({ ...below, depth: below.depth - section.depth })),
       link_titles: holder.link_titles,
+      files: holder.files,
       next_cursor: null,
     });
   }

@@ -26,6 +26,7 @@ import {
 import { titleError } from "@/features/node-actions/title-rule";
 import type { NodeText } from "@/features/node-actions/write-node";
 import { goBack, links } from "@/navigation/links";
+import { useAttaching } from "./attach/use-attaching";
 import { ConflictView } from "./conflict-view";
 import { SourceForm } from "./source-form";
 import { type Start, useDraft } from "./use-draft";
@@ -67,6 +68,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
   );
   const [submitted, setSubmitted] = useState(false);
   const save = useSave({ nodeId, editing, deleted, onAdded, onConflict: compare, onRetry: submit });
+  const attaching = useAttaching(nodeId, editing, submit);
   const shownConflict = deleted ? null : conflict;
   const valid = titleError(draft.title) === null && bodyProblem(draft.body_md) === null;
   const page = links.page(wiki.id, draft.added_id ?? nodeId);
@@ -81,7 +83,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
 
   function submit(): void {
     setSubmitted(true);
-    if (valid) save.run();
+    if (valid && attaching.readyToSave()) save.run();
   }
 
   function keepMine(current: NodeText): void {
@@ -90,6 +92,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
   }
 
   const discard = onFirstTap(() => {
+    attaching.dropAll();
     editing.discard();
     goBack(page);
   });
@@ -147,7 +150,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
               compact
               kind="primary"
               label={t(deleted ? "saveAsNew" : "common:save")}
-              pending={save.pending}
+              pending={save.pending || attaching.saveWaits}
               disabled={!online}
               onPress={onFirstTap(submit)}
             />
@@ -169,6 +172,7 @@ export function Editor({ nodeId, start, onAdded }: Props): ReactNode {
           <SourceForm
             text={draft}
             titleError={submitted ? titleError(draft.title) : null}
+            attaching={attaching}
             onChange={editing.edit}
           />
         </>

@@ -1,22 +1,31 @@
-import { useLocalSearchParams } from "expo-router";
+import { useIsFocused, useLocalSearchParams } from "expo-router";
 import Link from "lucide-react-native/icons/link-2";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, type TextInput, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Sheet } from "@/components/overlays/sheet";
-import { Button } from "@/components/ui/button";
+import { surface } from "@/components/overlays/surface";
 import { Column } from "@/components/ui/column";
 import { Field } from "@/components/ui/field";
 import { AboveKeyboard } from "@/components/ui/keyboard";
 import { Segmented } from "@/components/ui/segmented";
 import { Empty } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
 import { useOnline } from "@/data/online";
 import { bodyProblem, type PageText } from "@/features/drafts/draft";
 import { Markdown } from "@/features/markdown/markdown";
 import { PageFinder } from "@/features/search/page-finder";
-import { font, space } from "@/styles/theme";
+import { font, size, space } from "@/styles/theme";
+import { AttachButton } from "./attach/attach-button";
+import { onOfferedFiles } from "./attach/offered-files";
+import type { Marker } from "./attach/markers";
+import type { PickedFile } from "./attach/pick-files";
+import { UploadList } from "./attach/upload-list";
+import type { Attaching } from "./attach/use-attaching";
 import { insertLink, selectedLabel, type Selection } from "./insert-link";
+import { ToolButton } from "./tool-button";
+import { useSelection } from "./use-selection";
 
 type Mode = "write" | "preview";
 const MODES: Mode[] = ["write", "preview"];
@@ -24,11 +33,12 @@ const MODES: Mode[] = ["write", "preview"];
 interface Props {
   text: PageText;
   titleError: string | null;
+  attaching: Attaching;
   onChange: (text: Partial<PageText>) => void;
 }
 
-export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
-  const { t } = useTranslation(["editor", "nodeActions", "page"]);
+export function SourceForm({ text, titleError, attaching, onChange }: Props): ReactNode {
+  const { t } = useTranslation(["editor", "attach", "nodeActions", "page"]);
   const online = useOnline();
   const [mode, setMode] = useState<Mode>("write");
   const body = useRef<TextInput>(null);
@@ -42,8 +52,7 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
       ? { start, end: start }
       : undefined;
   });
-  // A field reports its selection only once a person moves it.
-  const selection = useRef(caret);
+  const selection = useSelection(body, text.body_md, caret);
   useEffect(() => {
     if (!caret) return undefined;
     // The sheet has to be gone before the field can take the focus.
@@ -57,10 +66,26 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
   function link(place: Selection, nodeId: string): void {
     const inserted = insertLink(text.body_md, place, nodeId);
     onChange({ body_md: inserted.body });
-    selection.current = { start: inserted.caret, end: inserted.caret };
-    setCaret(selection.current);
+    setCaret(selection.putAfter(inserted));
     setLinking(null);
   }
+
+  function mark(markers: Marker[]): void {
+    selection.putAfter(attaching.insert(markers, selection.read()?.end));
+    body.current?.focus();
+  }
+
+  function attach(files: PickedFile[]): void {
+    if (files.length > 0) mark(files.map(attaching.start));
+  }
+
+  const focused = useIsFocused();
+  const [hovering, setHovering] = useState(false);
+  const attachOffered = useEffectEvent(attach);
+  useEffect(
+    () => (focused ? onOfferedFiles((files) => attachOffered(files), setHovering) : undefined),
+    [focused],
+  );
 
   const problem = bodyProblem(text.body_md);
   const end = text.body_md.length;
@@ -86,16 +111,17 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
             value={mode}
             onChange={setMode}
           />
-          <Button
-            compact
-            kind="ghost"
-            icon={Link}
-            label={t("link")}
-            aria-label={t("insertLink")}
-            disabled={!online || mode === "preview"}
-            onPress={() => setLinking(selection.current ?? { start: end, end })}
-          />
+          <View style={styles.inserts}>
+            <AttachButton disabled={!online || mode === "preview"} onPick={attach} />
+            <ToolButton
+              icon={Link}
+              label={t("insertLink")}
+              disabled={!online || mode === "preview"}
+              onPress={() => setLinking(selection.read() ?? { start: end, end })}
+            />
+          </View>
         </View>
+        <UploadList attaching={attaching} onInsert={(marker) => mark([marker])} />
         {/* Hidden and not removed, so that the caret and the undo history outlast a preview. */}
         <View style={[styles.fill, mode === "preview" && styles.hidden]}>
           <Field
@@ -115,11 +141,17 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
             autoCapitalize="none"
             autoCorrect={false}
             smartInsertDelete={false}
-            onChangeText={(body_md) => onChange({ body_md })}
-            onSelectionChange={({ nativeEvent }) => {
-              selection.current = nativeEvent.selection;
+            onChangeText={(body_md) => {
+              selection.noteTyped(body_md);
+              onChange({ body_md });
             }}
+            onSelectionChange={({ nativeEvent }) => selection.noteMoved(nativeEvent.selection)}
           />
+          {hovering && (
+            <View pointerEvents="none" style={[surface.cover, styles.dropArea]}>
+              <Text kind="label">{t("attach:drop")}</Text>
+            </View>
+          )}
         </View>
         {mode === "preview" && (
           <ScrollView
@@ -151,7 +183,7 @@ export function SourceForm({ text, titleError, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((_, runtime) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   form: {
     flex: 1,
     gap: { phone: space.sm, wide: space.md },
@@ -164,6 +196,16 @@ const styles = StyleSheet.create((_, runtime) => ({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+  },
+  inserts: { flexDirection: "row" },
+  dropArea: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: theme.colors.link,
+    borderRadius: size.radius,
+    backgroundColor: theme.colors.fill,
   },
   fill: { flex: 1 },
   hidden: { display: "none" },

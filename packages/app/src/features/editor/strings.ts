@@ -22,7 +22,6 @@ export const editorStrings = defineStrings({
     insertLink: "Insert link",
     keepEditing: "Keep editing",
     keepMine: "Keep mine",
-    link: "Insert link",
     linkHint: "Find the page to link to. The link survives renames and moves.",
     mode: "View",
     modes: {
@@ -64,7 +63,6 @@ export const editorStrings = defineStrings({
     insertLink: "Insertar enlace",
     keepEditing: "Seguir editando",
     keepMine: "Conservar lo mío",
-    link: "Enlace",
     linkHint:
       "Busca la página que quieres enlazar. El enlace resiste cambios de nombre y de lugar.",
     mode: "Vista",
@@ -108,7 +106,6 @@ export const editorStrings = defineStrings({
     insertLink: "Inserir link",
     keepEditing: "Continuar editando",
     keepMine: "Manter o meu",
-    link: "Link",
     linkHint: "Busque a página de destino. O link resiste a mudanças de nome e de lugar.",
     mode: "Exibição",
     modes: {

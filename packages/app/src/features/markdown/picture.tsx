@@ -1,69 +1,52 @@
-import type { Image as BodyImage } from "@aiwiki/protocol/presentation/model";
-import ImageIcon from "lucide-react-native/icons/image";
-import { type ReactNode, useEffect, useState } from "react";
+import { type FilesById, isPicture, type WikiFile } from "@aiwiki/protocol/files";
+import type { Destination, Image } from "@aiwiki/protocol/presentation/model";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { Icon } from "@/components/ui/icon";
-import { Spinner } from "@/components/ui/spinner";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
-import { size, space } from "@/styles/theme";
+import { Words } from "@/components/ui/bare";
+import { FileDetails, fileIn } from "@/features/attachments/file-details";
+import { FileLink } from "@/features/attachments/file-link";
+import type { PicturePress } from "@/features/attachments/picture-frame";
+import { fitsInText, ownSize } from "@/features/attachments/picture-size";
+import { StoredPicture } from "@/features/attachments/stored-picture";
+import { useDownload } from "@/features/attachments/use-download";
+import { useLinkProps } from "./links";
+import { PictureStandIn } from "./picture-stand-in";
+import { RemotePicture } from "./remote-picture";
 
-type State = "waiting" | "loading" | "failed" | { width: number; height: number };
+/** False for what `Picture` draws as part of the text: an icon, or a file that is no picture. */
+export function standsAlone({ fileId, width }: Image, files: FilesById | null): boolean {
+  const file = fileIn(files, fileId);
+  return !file || (isPicture(file) && !fitsInText(ownSize(file), width));
+}
 
-export function Picture({ image }: { image: BodyImage }): ReactNode {
-  const { url: src, alt, loading } = image;
-  const { t } = useTranslation("markdown");
-  const host = loading.when === "on-request" ? loading.host : null;
-  const [state, setState] = useState<State>(loading.when === "at-once" ? "loading" : "waiting");
-  useEffect(() => {
-    if (state !== "loading") return;
-    Image.getSize(
-      src,
-      (width, height) => setState({ width: width || size.column, height: height || size.sidebar }),
-      () => setState("failed"),
-    );
-  }, [state, src]);
-
-  if (typeof state === "object") {
-    return (
-      <View style={styles.frame(state.width, state.height)}>
-        <Image source={{ uri: src }} aria-label={alt} resizeMode="contain" style={styles.image} />
-      </View>
-    );
-  }
-  const hint = state === "failed" ? t("imageFailed") : t("loadImage", { host: host ?? "" });
-  const content = (
-    <>
-      {state === "loading" ? <Spinner /> : <Icon icon={ImageIcon} />}
-      <View style={styles.texts}>
-        <Text kind="small">{alt || t("image")}</Text>
-        <Text kind="caption" tone="quiet">
-          {host === null ? t("imageUnavailable") : hint}
-        </Text>
-      </View>
-    </>
-  );
-  if (host === null) return <View style={styles.standIn}>{content}</View>;
+export function Picture({ image, link }: { image: Image; link?: PicturePress }): ReactNode {
+  const { t } = useTranslation(["attachments", "common"]);
+  const files = use(FileDetails);
+  const { fileId, url, alt, width } = image;
+  if (fileId === null) return <RemotePicture key={url} image={image} link={link} />;
+  const file = fileIn(files, fileId);
+  if (!file)
+    return <PictureStandIn alt={alt} hint={t(files ? "gone" : "common:loading")} link={link} />;
+  if (!isPicture(file)) return <FileLink id={fileId} text={alt} />;
+  const picture = { file, alt, width };
+  if (standsAlone(image, files)) return <StoredPicture {...picture} link={link} />;
+  const icon = <StoredPicture {...picture} inText />;
+  if (!link) return icon;
   return (
-    <Touchable onPress={() => setState("loading")} style={styles.standIn}>
-      {content}
-    </Touchable>
+    <Words role={link.href === undefined ? "button" : "link"} {...link}>
+      {icon}
+    </Words>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  frame: (width: number, height: number) => ({ maxWidth: width, aspectRatio: width / height }),
-  image: { width: "100%", height: "100%" },
-  standIn: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    padding: space.md,
-    borderWidth: 1,
-    borderRadius: size.radius,
-    borderColor: theme.colors.border,
-  },
-  texts: { flex: 1, gap: 2 },
-}));
+export function LinkedPicture({ image, to }: { image: Image; to: Destination }): ReactNode {
+  const link = useLinkProps(to);
+  const file = fileIn(use(FileDetails), to.kind === "file" ? to.id : null);
+  // A link to the picture itself asks for what zooming gives.
+  if (file && file.id !== image.fileId) return <DownloadPicture image={image} file={file} />;
+  return <Picture image={image} link={link} />;
+}
+
+function DownloadPicture({ image, file }: { image: Image; file: WikiFile }): ReactNode {
+  return <Picture image={image} link={{ onPress: useDownload(file).onPress }} />;
+}

@@ -2,6 +2,7 @@ import type { Block } from "@aiwiki/protocol/presentation/model";
 import { type Part, partsWithin } from "@aiwiki/protocol/presentation/parts";
 import type { ReactNode } from "react";
 import { AstRenderer, type RenderFunction } from "react-native-markdown-display";
+import { holdsImage, liftImages } from "./picture-flow";
 
 type PartByKind = { [One in Part as One["kind"]]: One };
 
@@ -27,7 +28,9 @@ interface LibraryNode {
   children: LibraryNode[];
 }
 
-function libraryNode(part: Part, index: number): LibraryNode {
+function libraryNode(written: Part, index: number): LibraryNode {
+  const pictured = "spans" in written && written.spans.some(holdsImage);
+  const part = pictured ? { ...written, spans: liftImages(written.spans) } : written;
   const children = partsWithin(part).map(libraryNode);
   return { type: part.kind, index, attributes: { part }, children };
 }

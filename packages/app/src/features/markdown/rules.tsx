@@ -1,16 +1,18 @@
-import type { Cell, Image, ListItem } from "@aiwiki/protocol/presentation/model";
+import type { Cell, Link, ListItem } from "@aiwiki/protocol/presentation/model";
 import type { Part } from "@aiwiki/protocol/presentation/parts";
+import { spansText, type TextOptions } from "@aiwiki/protocol/presentation/text";
 import type { ReactNode } from "react";
 import { Box, Words } from "@/components/ui/bare";
 import { Gradual } from "@/components/ui/gradual";
-import { TextLink } from "@/components/ui/text-link";
+import { FileLink } from "@/features/attachments/file-link";
 import { CalloutView } from "./callout";
 import { FramedFold } from "./fold";
 import { Highlighted } from "./highlight";
 import { Inline } from "./inline";
 import { LinkView, NodeLinkView } from "./links";
 import { ListItemView } from "./list-item";
-import { Picture } from "./picture";
+import { LinkedPicture, Picture } from "./picture";
+import { imageOf } from "./picture-flow";
 import { PropertiesView, PropertyView } from "./properties";
 import { prose } from "./prose";
 import type { Place, Rules } from "./renderer";
@@ -20,6 +22,7 @@ import { TableCell, TableRow, TableView } from "./table";
 import { TitleView } from "./title";
 
 const ROWS_PER_STEP = 20;
+const LINK_TEXT: TextOptions = { titleOf: () => "", images: false };
 
 function isInTableHead(ancestors: readonly Part[]): boolean {
   return ancestors.some(
@@ -61,19 +64,18 @@ function emphasis(part: Part, { index, children, ancestors }: Place): ReactNode 
   );
 }
 
-function image(part: Image, { index, ancestors }: Place): ReactNode {
-  const kinds = ancestors().map(({ kind }) => kind);
-  const [holder] = kinds;
-  if (holder === "paragraph" || holder === "heading" || holder === "cell") {
-    return <Picture key={index} image={part} />;
-  }
-  // Inside a link or emphasis there is room for text only.
-  const text = part.alt || part.url;
-  if (kinds.includes("link") || part.loading.when !== "on-request") return text;
-  return (
-    <TextLink key={index} href={part.url}>
-      {text}
-    </TextLink>
+function link(part: Link, { index, children }: Place): ReactNode {
+  const { destination, spans } = part;
+  const image = imageOf(part);
+  if (image) return <LinkedPicture key={index} image={image} to={destination} />;
+  return destination.kind === "file" ? (
+    <FileLink key={index} id={destination.id} text={spansText(spans, LINK_TEXT)}>
+      {children}
+    </FileLink>
+  ) : (
+    <LinkView key={index} destination={destination}>
+      {children}
+    </LinkView>
   );
 }
 
@@ -230,11 +232,7 @@ export const rules: Rules = {
       <Highlighted text={text} />
     </Words>
   ),
-  link: ({ destination }, { index, children }) => (
-    <LinkView key={index} destination={destination}>
-      {children}
-    </LinkView>
-  ),
-  "node-link": (link, { index }) => <NodeLinkView key={index} link={link} />,
-  image,
+  link,
+  "node-link": (part, { index }) => <NodeLinkView key={index} link={part} />,
+  image: (image, { index }) => <Picture key={index} image={image} />,
 };

@@ -4,12 +4,15 @@ import { createContext, type ReactNode, use } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Box } from "@/components/ui/bare";
 import { size, space } from "@/styles/theme";
+import { holdsImage } from "./picture-flow";
 import { Sideways } from "./sideways";
 
 const CHARACTER_WIDTH = 8.5;
 const WIDTH_STEP = 8;
 /** A link doesn't hold its title, so a typical one stands in. */
-const MEASURED_TEXT: TextOptions = { titleOf: () => "A page of this wiki", images: true };
+const MEASURED_TEXT: TextOptions = { titleOf: () => "A page of this wiki", images: false };
+/** A picture takes the room of these words, and shrinks to its column. */
+const PICTURE_TEXT = "illustration of middling size ";
 
 /** The room for a table on the narrowest phone. */
 const NARROWEST = 286;
@@ -31,7 +34,8 @@ function columnsOf({ head, rows }: Table): Column[] {
   const longest: { text: number; word: number }[] = [];
   for (const row of [head, ...rows]) {
     row?.cells.forEach((cell, column) => {
-      const text = spansText(cell.spans, MEASURED_TEXT);
+      const text =
+        (cell.spans.some(holdsImage) ? PICTURE_TEXT : "") + spansText(cell.spans, MEASURED_TEXT);
       const most = (longest[column] ??= { text: 0, word: 0 });
       most.text = Math.max(most.text, Math.min(text.length, 80));
       for (const word of text.split(" "))

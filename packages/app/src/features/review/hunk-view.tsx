@@ -22,6 +22,7 @@ import { withNamedLinks } from "@/features/history/diff/named-links";
 import { UndoSheet } from "@/features/history/feed/undo-sheet";
 import { pathText } from "@/features/search/hits";
 import { space } from "@/styles/theme";
+import { AddedFiles } from "./added-files";
 import { Byline } from "./byline";
 import { Passage } from "./passage";
 import { type Reversal, reversalOf } from "./reverting";
@@ -102,6 +103,7 @@ export function HunkView({ hunk, titles, reverting }: Props): ReactNode {
         after={named(hunk.after)}
         below={named(hunk.below)}
       />
+      <AddedFiles hunk={hunk} />
       {undoing && moving && (
         <UndoSheet
           target={{ change_ids: [...new Set([moving.change_id, hunk.change_id])] }}

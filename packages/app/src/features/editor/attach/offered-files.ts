@@ -1,0 +1,10 @@
+import type { PickedFile } from "./pick-files";
+
+// A phone's field takes only text; the web twin does the work.
+
+export function onOfferedFiles(
+  _take: (files: PickedFile[]) => void,
+  _onHover: (hovering: boolean) => void,
+): (() => void) | undefined {
+  return undefined;
+}
