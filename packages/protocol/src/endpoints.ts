@@ -356,4 +356,10 @@ export const endpoints = {
     wiki,
     z.object({ files: z.array(z.object({ path: z.string(), content: z.string() })) }),
   ),
+  exportZip: withBytes("reply", endpoint("GET", `${W}/export.zip`, wiki, done)),
+  issueExportTicket: endpoint("POST", `${W}/export-ticket`, wiki, z.object({ ticket: z.string() })),
+  exportZipByTicket: withBytes(
+    "reply",
+    endpoint("GET", "/api/exports/:ticket", { ticket: z.string() }, done),
+  ),
 };

@@ -77,14 +77,18 @@ export type FilesById = z.infer<typeof filesByIdSchema>;
 export const attachedFileSchema = fileSchema.extend({ markdown: z.string() });
 export type AttachedFile = z.infer<typeof attachedFileSchema>;
 
-/** What draws a picture in a body, or links to any other file. */
-export function fileMarkdown(file: Pick<WikiFile, "id" | "name" | "type">): string {
+/** A name, as the text of a link or image. */
+export function escapeLabel(name: string): string {
   // An underscore between letters or digits marks nothing up.
-  const label = file.name.replace(
+  return name.replace(
     /[\\[\]`*<$~=^|]|&(?=#?\w+;)|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu,
     "\\$&",
   );
-  return `${isPicture(file) ? "!" : ""}[${label}](attachment:${file.id})`;
+}
+
+/** What draws a picture in a body, or links to any other file. */
+export function fileMarkdown(file: Pick<WikiFile, "id" | "name" | "type">): string {
+  return `${isPicture(file) ? "!" : ""}[${escapeLabel(file.name)}](attachment:${file.id})`;
 }
 
 /** Such as "1.4 MB". */

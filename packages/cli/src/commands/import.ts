@@ -9,6 +9,7 @@ import { wikiCommand, type WikiOptions, withWiki } from "../wiki-options";
 const STEP_NAMES: Record<ImportStep, string> = {
   reading: "Reading files",
   splitting: "Splitting files at headings",
+  attaching: "Attaching pictures and files",
   adding: "Adding nodes",
   linking: "Linking nodes",
 };
@@ -20,13 +21,13 @@ function describe({ path, reason }: FileNotice): string {
 
 export function importCommand(): Command {
   return wikiCommand("import")
-    .description("Add markdown files to a wiki")
+    .description("Add markdown to a wiki, with the pictures and files that it names")
     .argument("<source>", "a folder, a zip or one markdown file")
     .option("--under <node>", "the id or address of the node to import under (default: the root)")
     .action((source: string, options: WikiOptions & { under?: string }) =>
       withWiki(options, async (client, wiki) => {
         const status = createStatusLine();
-        const { files, nodes, links, skipped, warnings } = await importMarkdown({
+        const { files, nodes, links, attachments, skipped, warnings } = await importMarkdown({
           client,
           wikiId: wiki.id,
           source,
@@ -43,7 +44,7 @@ export function importCommand(): Command {
           .finally(status.clear);
         for (const warning of warnings) console.log(`Note on ${describe(warning)}`);
         console.log(
-          `Imported ${counted(files, "file")} into ${wiki.slug}: ${counted(nodes, "node")} added, ${counted(links, "link")}, ${skipped.length} skipped.`,
+          `Imported ${counted(files, "file")} into ${wiki.slug}: ${counted(nodes, "node")} added, ${counted(links, "link")}, ${counted(attachments, "attachment")}, ${skipped.length} skipped.`,
         );
         console.log("To take it back, the wiki's owner can undo this run in Recent changes.");
       }),

@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
-import { isUnanswered } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { Operation, Outcome } from "@aiwiki/protocol/operations";
+import { withRetries } from "./retries";
 
 export type ChangeSender = (operations: Operation[]) => Promise<Outcome[]>;
 
-const RETRY_DELAYS_MS = [500, 2000, 5000];
 const TIMEOUT_MS = 120_000;
 
 /**
@@ -26,14 +24,9 @@ export function createChangeSender(client: WikiClient, wikiId: string, note: str
       verbatim: true,
       request_id: randomUUID(),
     };
-    for (let attempt = 0; ; attempt += 1) {
-      try {
-        return (await client.call(endpoints.applyChange, change, { timeoutMs: TIMEOUT_MS })).nodes;
-      } catch (error) {
-        const delay = RETRY_DELAYS_MS[attempt];
-        if (!isUnanswered(error) || !delay) throw error;
-        await sleep(delay);
-      }
-    }
+    const { nodes } = await withRetries(() =>
+      client.call(endpoints.applyChange, change, { timeoutMs: TIMEOUT_MS }),
+    );
+    return nodes;
   };
 }

@@ -3,9 +3,11 @@ import { CallError, isUnanswered } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { createChangeSender } from "./change-sender";
+import { createFileSender } from "./file-sender";
 import { ImportError } from "./import-error";
-import { planImport } from "./plan";
+import { linksOf, planImport } from "./plan";
 import { type FileNotice, readSource } from "./source";
+import { isFile } from "./tree";
 import { Upload, type UploadStep } from "./upload";
 
 export type ImportStep = "reading" | "splitting" | UploadStep;
@@ -18,7 +20,7 @@ export interface ImportOptions {
   /** The id or address of the node to import under. The default is the root. */
   under?: string | undefined;
   onProgress?: (step: ImportStep, done: number, total: number) => void;
-  /** Called for each file that is left out, before anything is written. */
+  /** Called for each file that is left out. Only those that the server refuses come after a write. */
   onSkip?: (file: FileNotice) => void;
 }
 
@@ -26,6 +28,7 @@ export interface ImportReport {
   files: number;
   nodes: number;
   links: number;
+  attachments: number;
   skipped: FileNotice[];
   warnings: FileNotice[];
 }
@@ -48,7 +51,7 @@ export async function importMarkdown(options: ImportOptions): Promise<ImportRepo
   if (plan.pages.length === 0) throw new ImportError(`${source} has no markdown to import.`);
 
   const note = `Import ${basename(resolve(source))}`;
-  const upload = new Upload(createChangeSender(client, wikiId, note), target);
+  const upload = new Upload(createChangeSender(client, wikiId, note), createFileSender(client, wikiId), target);
   try {
     await upload.run(plan, (step, done, total) => onProgress?.(step, done, total));
   } catch (error) {
@@ -63,11 +66,13 @@ export async function importMarkdown(options: ImportOptions): Promise<ImportRepo
       `The import stopped, and may have added its first nodes: ${error.message} If Recent changes shows it, undo it before you run it again.`,
     );
   }
+  for (const file of upload.skipped) onSkip?.(file);
   return {
     files: plan.pages.filter(({ document }) => document).length,
     nodes: upload.added,
-    links: plan.pages.flatMap(({ nodes }) => nodes).reduce((sum, n) => sum + n.links.length, 0),
-    skipped: plan.skipped,
+    links: linksOf(plan.pages).filter(({ target }) => !isFile(target)).length,
+    attachments: upload.attached,
+    skipped: [...plan.skipped, ...upload.skipped],
     warnings: [...plan.warnings, ...upload.warnings],
   };
 }

@@ -5,6 +5,16 @@ import type { PlannedNode, PlannedPage } from "./tree";
 
 const EXTERNAL = /^(?:[a-z][a-z0-9+.-]*:|\/\/)/i;
 
+/** Null for an address on the network, or with any other scheme. */
+export function readDestination(destination: string): { path: string; anchor: string } | null {
+  if (EXTERNAL.test(destination)) return null;
+  const [path = "", anchor = ""] = destination
+    .replace(/\?[^#]*/, "")
+    .split("#")
+    .map((part) => decodePercents(part).normalize("NFC"));
+  return { path, anchor };
+}
+
 /** Names in `[[…]]` are blind to case, and GitHub's wikis write spaces as hyphens. */
 function nameKey(name: string): string {
   return name.toLowerCase().replace(/[\s_-]+/g, " ");
@@ -95,11 +105,9 @@ export class LinkTargets {
 
   /** The target of `[text](destination)`. */
   ofDestination(destination: string, from: Document): PlannedNode | undefined {
-    if (EXTERNAL.test(destination)) return undefined;
-    const [path = "", anchor = ""] = destination
-      .replace(/\?[^#]*/, "")
-      .split("#")
-      .map((part) => decodePercents(part).normalize("NFC"));
+    const local = readDestination(destination);
+    if (!local) return undefined;
+    const { path, anchor } = local;
     const keys = anchor === "" ? [] : [anchorKey(anchor)];
     if (path === "") return this.#ownSection(keys, from);
     return this.#section(this.#atPath(path, from), keys);

@@ -6,21 +6,19 @@ import type { Env } from "markdown-it";
 import type { Document } from "./document";
 import type { LinkTargets } from "./link-targets";
 import type { PlannedLink, PlannedNode } from "./tree";
+import { writeLinks } from "./write-links";
 
 const TEXT = String.raw`\[(?<text>(?:[^[\]\\]|\\[^]|\[[^[\]]{0,200}\]){0,1000})\]`;
-const DESTINATION = String.raw`<(?<bracketed>[^<>\n]{0,2000})>|(?<bare>(?:[^\s()\\]|\\.|\([^\s()]{0,200}\)){0,2000})`;
+export const DESTINATION = String.raw`<(?<bracketed>[^<>\n]{0,2000})>|(?<bare>(?:[^\s()\\]|\\.|\([^\s()]{0,200}\)){0,2000})`;
 const TOOLTIP = String.raw`\s{1,99}(?:"(?<tooltip>[^"\n]{0,500})"|'(?<quoted>[^'\n]{0,500})')`;
 const INLINE = String.raw`\(\s{0,99}(?:${DESTINATION})(?:${TOOLTIP})?\s{0,99}\)`;
 const REFERENCE = String.raw`\[(?<reference>[^[\]]{0,999})\]`;
 // A citation such as [[1]](https://example.com) is a markdown link with brackets in its text.
 const NO_ADDRESS = String.raw`(?!\([^\s()]{0,2000}[/#.][^\s()])`;
-const PAGE_NAME = String.raw`\[\[(?!node:)(?<name>[^[\]|\n]{1,500}?)(?:\\?\|(?<alias>[^[\]\n]{0,500}))?\]\]${NO_ADDRESS}`;
+export const PAGE_NAME = String.raw`\[\[(?!node:)(?<name>[^[\]|\n]{1,500}?)(?:\\?\|(?<alias>[^[\]\n]{0,500}))?\]\]${NO_ADDRESS}`;
 
 /** What may be a link. The parser has the last word, in `outsideCode`. */
 const MAYBE_LINK = new RegExp(`${PAGE_NAME}|${TEXT}(?:${INLINE}|${REFERENCE})?`, "g");
-
-/** As long as any id, for measuring a body before its links' targets exist. */
-export const STAND_IN_ID = "00000000-0000-0000-0000-000000000000";
 
 interface Reading {
   body: string;
@@ -74,7 +72,7 @@ function markdownLink(match: RegExpExecArray, reading: Reading): PlannedLink | n
   const inline = bracketed ?? bare;
   const isDefinition = match[0] === `[${text}]` && body[match.index + match[0].length] === ":";
   // A label has no room for an image or a comment, and no link spans paragraphs.
-  if (isDefinition || /!\[|<!--|\n\s*\n/.test(text)) return null;
+  if (isDefinition || /!\[|<img\s|<!--|\n\s*\n/.test(text)) return null;
   const destination =
     inline === undefined
       ? env.references?.[normalizeReference(reference || text)]?.href
@@ -103,23 +101,6 @@ function readLink(match: RegExpExecArray, reading: Reading): PlannedLink | null 
     return exportedLink(match, reading) ?? (mayBeAddress ? markdownLink(match, reading) : null);
   }
   return isPageName ? pageNameLink(match, reading) : markdownLink(match, reading);
-}
-
-/** A body with node links in place of its links. One for which `idOf` has no id stays as it was. */
-export function writeLinks(
-  body: string,
-  links: readonly PlannedLink[],
-  idOf: (target: PlannedNode, index: number) => string | undefined,
-): string {
-  let written = "";
-  let from = 0;
-  links.forEach(({ start, end, target, label, before, after }, index) => {
-    const id = idOf(target, index);
-    if (id === undefined) return;
-    written += `${body.slice(from, start)}${before}[[node:${id}${label}]]${after}`;
-    from = end;
-  });
-  return written + body.slice(from);
 }
 
 /** Keeps the links that the parser reads as node links once they are written, label and all. */

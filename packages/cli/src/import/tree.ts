@@ -2,15 +2,22 @@ import { posix } from "node:path";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { firstCharacters } from "@aiwiki/protocol/text";
 import { asTitle, type Document } from "./document";
+import type { LocalFile } from "./source";
 
-/** A place in a body where a node link goes. */
+export type LinkTarget = PlannedNode | LocalFile;
+
+export function isFile(target: LinkTarget): target is LocalFile {
+  return "size" in target;
+}
+
+/** A place in a body where a node link goes, or a file's address. */
 export interface PlannedLink {
   start: number;
   end: number;
-  target: PlannedNode;
-  /** What follows the id: nothing, or a pipe and the label. */
+  target: LinkTarget;
+  /** What follows a node's id: nothing, or a pipe and the label. */
   label: string;
-  /** What stands on either side of the node link, within the same place. */
+  /** What stands on either side of the link or address, within the same place. */
   before: string;
   after: string;
 }

@@ -2,15 +2,15 @@ import { CallError } from "@aiwiki/client/call-error";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import type { Operation } from "@aiwiki/protocol/operations";
-import { fitsInBytes } from "@aiwiki/protocol/text";
 import type { ChangeSender } from "./change-sender";
+import type { FileSender } from "./file-sender";
 import { ImportError } from "./import-error";
-import { STAND_IN_ID, writeLinks } from "./links";
 import type { ImportPlan } from "./plan";
-import type { FileNotice } from "./source";
-import type { PlannedNode } from "./tree";
+import type { FileNotice, LocalFile } from "./source";
+import { isFile, type LinkTarget, type PlannedLink, type PlannedNode } from "./tree";
+import { fitsWithLinks, standInId, writeLinks } from "./write-links";
 
-export type UploadStep = "adding" | "linking";
+export type UploadStep = "attaching" | "adding" | "linking";
 
 interface Rewrite {
   node: PlannedNode;
@@ -49,25 +49,34 @@ function* inBatches<Item>(groups: Item[][], sizeOf: (item: Item) => number): Gen
  */
 export class Upload {
   added = 0;
+  attached = 0;
+  readonly skipped: FileNotice[] = [];
   readonly warnings: FileNotice[] = [];
-  readonly #ids = new Map<PlannedNode, string>();
+  readonly #ids = new Map<LinkTarget, string>();
   readonly #rewrites: Rewrite[] = [];
   readonly #send: ChangeSender;
+  readonly #sendFile: FileSender;
   readonly #target: WikiNode;
 
-  constructor(send: ChangeSender, target: WikiNode) {
+  constructor(send: ChangeSender, sendFile: FileSender, target: WikiNode) {
     this.#send = send;
+    this.#sendFile = sendFile;
     this.#target = target;
   }
 
   async run(
-    { pages, exportedRoot }: ImportPlan,
+    { pages, attachments, exportedRoot }: ImportPlan,
     onProgress: (step: UploadStep, done: number, total: number) => void,
   ): Promise<void> {
     if (exportedRoot) this.#placeRoot(exportedRoot);
     const groups = pages.map(({ nodes }) => nodes.filter((node) => !this.#ids.has(node)));
     const nodes = groups.flat();
     this.#checkDepth(nodes, exportedRoot);
+    for (const [index, file] of attachments.entries()) {
+      await this.#attach(file);
+      onProgress("attaching", index + 1, attachments.length);
+    }
+    for (const page of pages) for (const node of page.nodes) this.#unlinkSkippedFiles(node);
     for (const batch of inBatches(groups, (node) => node.body.length)) {
       await this.#add(batch, exportedRoot);
       onProgress("adding", this.added, nodes.length);
@@ -99,15 +108,32 @@ export class Upload {
     );
   }
 
+  async #attach(file: LocalFile): Promise<void> {
+    const sent = await this.#sendFile(file);
+    if ("reason" in sent) return void this.skipped.push(sent);
+    this.#ids.set(file, sent.id);
+    this.attached += 1;
+  }
+
+  /** Such a link stays as written. In an exported node too full for its path, it leads to no file. */
+  #unlinkSkippedFiles(node: PlannedNode): void {
+    const isSkipped = ({ target }: PlannedLink): boolean => isFile(target) && !this.#ids.has(target);
+    if (!node.links.some(isSkipped)) return;
+    const kept = node.links.filter((link) => !isSkipped(link));
+    if (fitsWithLinks(node.body, kept)) node.links = kept;
+  }
+
+  #idOf(target: LinkTarget): string | undefined {
+    return this.#ids.get(target) ?? (isFile(target) ? standInId(target) : undefined);
+  }
+
   async #add(batch: PlannedNode[], root: PlannedNode | null): Promise<void> {
-    const refs = new Map(batch.map((node, index) => [node, `@import-${index}`]));
-    const idOf = (node: PlannedNode): string | undefined => this.#ids.get(node) ?? refs.get(node);
+    const refs = new Map<LinkTarget, string>(batch.map((node, index) => [node, `@import-${index}`]));
+    const idOf = (target: LinkTarget): string | undefined => this.#idOf(target) ?? refs.get(target);
     const unfinished = new Set(batch.filter(({ links }) => links.some((l) => !idOf(l.target))));
 
-    function fitsMeanwhile({ body, links }: PlannedNode): boolean {
-      const measured = writeLinks(body, links, (target) => idOf(target) && STAND_IN_ID);
-      return fitsInBytes(measured, LIMITS.bodyBytes);
-    }
+    const fitsMeanwhile = ({ body, links }: PlannedNode): boolean =>
+      fitsWithLinks(body, links.filter(({ target }) => idOf(target)));
 
     const outcomes = await this.#send(
       batch.map((node): Operation => ({
@@ -138,7 +164,7 @@ export class Upload {
           node_id: this.#ids.get(node) ?? "",
           expected_version: version,
           title,
-          body_md: writeLinks(node.body, node.links, (target) => this.#ids.get(target)),
+          body_md: writeLinks(node.body, node.links, (target) => this.#idOf(target)),
         })),
       );
     } catch (error) {

@@ -15,11 +15,22 @@ function escapeText(text: string): string {
   return text.replace(/[\\*_[\]<|~]|&(?=#?\w+;)/g, "\\$&").replaceAll("`", "&#96;");
 }
 
+function percentEncoded(character: string): string {
+  return `%${character.charCodeAt(0).toString(16).toUpperCase()}`;
+}
+
 function encodePath(path: string): string {
-  return path.replace(
-    /[ ()&]/g,
-    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
-  );
+  return path.replace(/[ ()&]/g, percentEncoded);
+}
+
+/** The address of one of the wiki's files, which must hold in a link and in a tag's attribute alike. */
+export function writeAttachmentPath(path: string): string {
+  return path.replace(/[^\w./\P{ASCII}-]/gu, percentEncoded);
+}
+
+/** What takes the place of `<attachment:id>`, since only a whole URL may stand in angle brackets. */
+export function writeAttachmentLink(name: string, path: string): string {
+  return `[${escapeText(name)}](${writeAttachmentPath(path)})`;
 }
 
 /** The markdown link that stands for a node link, given its target's title and relative path. */

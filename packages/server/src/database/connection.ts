@@ -20,6 +20,16 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
+/**
+ * pg's own promise hangs on a callback that V8 allocates in the old generation. Every result would
+ * then stay in memory until a full collection, tens of megabytes during a long read.
+ */
+function send(client: PoolClient, query: QueryConfig): Promise<PgResult> {
+  return new Promise((resolve, reject) => {
+    client.query(query, (error, result) => (error ? reject(error) : resolve(result)));
+  });
+}
+
 /** A connection while it is lent. Kysely's own parses and plans every statement anew; this prepares each once. */
 export class PreparingConnection implements DatabaseConnection {
   readonly #client: PoolClient;
@@ -80,13 +90,15 @@ export class PreparingConnection implements DatabaseConnection {
     this.#running++;
     try {
       const result = await this.#watchdog.watch(
-        this.#client.query(query),
+        send(this.#client, query),
         () => this.hangUp(),
         this.#pid,
       );
       this.#watchdog.noteAnswer();
       return result;
     } catch (error) {
+      // Its own stack leads to the socket, not to whoever sent the statement.
+      if (error instanceof Error) Error.captureStackTrace(error);
       const isAboutStatement = error instanceof DatabaseError && !AWAY_CODES.test(error.code ?? "");
       throw isAboutStatement ? error : new DatabaseAwayError(error);
     } finally {

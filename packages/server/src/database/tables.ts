@@ -107,6 +107,14 @@ export interface Tables extends ContentTables, FileTables {
     /** With the spent token, gives the pair that replaced it. */
     salt: string | null;
   };
+  /** Each lets a browser download one export in a session's name. */
+  export_tickets: {
+    ticket_hash: string;
+    session_hash: string;
+    user_id: string;
+    wiki_id: string;
+    expires_at: Timestamp;
+  };
   search_queries: {
     id: Generated<string>;
     user_id: string;

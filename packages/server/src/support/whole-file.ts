@@ -4,17 +4,17 @@ import type { Writable } from "node:stream";
 import { errorCode, isDiskFull } from "./system-error";
 import { SetupError } from "./setup-error";
 
-type Write = (output: Writable) => Promise<void>;
+type Write<Result> = (output: Writable) => Promise<Result>;
 
 /** A failure leaves no half of a file, and spoils no earlier one. */
-export async function writeWholeFile(file: string, mode: number, write: Write): Promise<void> {
+export async function writeWholeFile<Result>(file: string, mode: number, write: Write<Result>): Promise<Result> {
   try {
     const existing = await stat(file).catch(() => undefined);
-    if (!existing) await writeThenRename(file, mode, write);
-    else if (existing.isFile())
-      await writeThenRename(await realpath(file), mode & existing.mode, write);
+    if (!existing) return await writeThenRename(file, mode, write);
+    if (existing.isFile())
+      return await writeThenRename(await realpath(file), mode & existing.mode, write);
     // A pipe or a device is written to, and never replaced.
-    else await writeAndClose((await open(file, "w")).createWriteStream(), write);
+    return await writeAndClose((await open(file, "w")).createWriteStream(), write);
   } catch (error) {
     if (!(error instanceof Error && "syscall" in error)) throw error;
     const reason = isDiskFull(error) ? "the disk is full" : errorCode(error);
@@ -22,17 +22,18 @@ export async function writeWholeFile(file: string, mode: number, write: Write): 
   }
 }
 
-async function writeThenRename(file: string, mode: number, write: Write): Promise<void> {
+async function writeThenRename<Result>(file: string, mode: number, write: Write<Result>): Promise<Result> {
   const unfinished = `${file}.${randomUUID().slice(0, 8)}.partial`;
   const opened = await open(unfinished, "wx", mode);
   try {
-    await writeAndClose(opened.createWriteStream({ flush: true }), write);
+    const result = await writeAndClose(opened.createWriteStream({ flush: true }), write);
     await rename(unfinished, file);
+    return result;
   } finally {
     await rm(unfinished, { force: true });
   }
 }
 
-function writeAndClose(output: Writable, write: Write): Promise<void> {
+function writeAndClose<Result>(output: Writable, write: Write<Result>): Promise<Result> {
   return write(output).finally(() => output.destroy());
 }

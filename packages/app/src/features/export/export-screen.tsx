@@ -1,4 +1,4 @@
-import { type ExportProgress, exportZip } from "@aiwiki/client/export-zip";
+import type { ExportCounts } from "@aiwiki/protocol/export-format";
 import Download from "lucide-react-native/icons/download";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,15 +10,20 @@ import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { api } from "@/data/session";
 import { links } from "@/navigation/links";
-import { offerZip } from "./offer-zip";
+import { saveExport } from "./save-export";
 
-type Stage = ExportProgress | { step: "done"; files: number };
+type Stage =
+  | { step: "downloading"; bytes: number }
+  | { step: "in-browser" }
+  | ({ step: "done" } & ExportCounts);
 
 function StageText({ stage }: { stage: Stage }): ReactNode {
   const { t } = useTranslation("export");
-  if (stage.step === "done") return t("done", { count: stage.files });
-  if (stage.step === "zipping") return t("zipping", { percent: stage.percent });
-  return t("downloading", { megabytes: Math.round(stage.bytes / 100_000) / 10 });
+  if (stage.step === "in-browser") return t("inBrowser");
+  if (stage.step === "downloading")
+    return t("downloading", { megabytes: Math.round(stage.bytes / 100_000) / 10 });
+  const pages = t("done", { count: stage.pages });
+  return stage.files === 0 ? pages : t("withFiles", { pages, count: stage.files });
 }
 
 export function ExportScreen(): ReactNode {
@@ -33,13 +38,12 @@ export function ExportScreen(): ReactNode {
   const exporting = useAction(
     async () => {
       running.current = new AbortController();
-      setStage({ step: "downloading", bytes: 0 });
-      const { bytes, fileCount } = await exportZip(api(), wiki.id, {
+      setStage(null);
+      const counts = await saveExport(api(), wiki, {
         signal: running.current.signal,
-        onProgress: setStage,
+        onBytesReceived: (bytes) => setStage({ step: "downloading", bytes }),
       });
-      await offerZip(`${wiki.slug}.zip`, bytes);
-      setStage({ step: "done", files: fileCount });
+      setStage(counts ? { step: "done", ...counts } : { step: "in-browser" });
     },
     {
       refresh: false,

@@ -6,26 +6,32 @@ export const exportStrings = defineStrings({
     done_other: "Exported {{count}} pages",
     downloading: "Downloading: {{megabytes, number}} MB",
     explanation:
-      "A zip with one markdown file for each page, in folders that match the tree. Links between pages keep working. History is not included.",
+      "A zip with one markdown file for each page, in folders that match the tree, and all of the wiki’s pictures and files. Links keep working. History is not included.",
+    inBrowser: "The download has started. Your browser shows its progress.",
     start: "Export zip",
-    zipping: "Zipping: {{percent}}%",
+    withFiles_one: "{{pages}}, with {{count}} file",
+    withFiles_other: "{{pages}}, with {{count}} files",
   },
   es: {
     done_one: "Se exportó {{count}} página",
     done_other: "Se exportaron {{count}} páginas",
     downloading: "Descargando: {{megabytes, number}} MB",
     explanation:
-      "Un zip con un archivo markdown por página, en carpetas que siguen el árbol. Los enlaces entre páginas siguen funcionando. No incluye el historial.",
+      "Un zip con un archivo markdown por página, en carpetas que siguen el árbol, y todas las imágenes y archivos de la wiki. Los enlaces siguen funcionando. No incluye el historial.",
+    inBrowser: "La descarga ha comenzado. Tu navegador muestra el progreso.",
     start: "Exportar zip",
-    zipping: "Comprimiendo: {{percent}} %",
+    withFiles_one: "{{pages}}, con {{count}} archivo",
+    withFiles_other: "{{pages}}, con {{count}} archivos",
   },
   "pt-BR": {
     done_one: "{{count}} página exportada",
     done_other: "{{count}} páginas exportadas",
     downloading: "Baixando: {{megabytes, number}} MB",
     explanation:
-      "Um zip com um arquivo markdown por página, em pastas que seguem a árvore. Os links entre páginas continuam funcionando. O histórico não é incluído.",
+      "Um zip com um arquivo markdown por página, em pastas que seguem a árvore, e todas as imagens e arquivos da wiki. Os links continuam funcionando. O histórico não é incluído.",
+    inBrowser: "O download começou. Seu navegador mostra o progresso.",
     start: "Exportar zip",
-    zipping: "Compactando: {{percent}}%",
+    withFiles_one: "{{pages}}, com {{count}} arquivo",
+    withFiles_other: "{{pages}}, com {{count}} arquivos",
   },
 });

@@ -10,6 +10,7 @@ import * as review from "./0008-review";
 import * as merges from "./0009-merges";
 import * as searchLookups from "./0010-search-lookups";
 import * as files from "./0011-files";
+import * as exportTickets from "./0012-export-tickets";
 
 /** In the order in which they run. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   "0009-merges": merges,
   "0010-search-lookups": searchLookups,
   "0011-files": files,
+  "0012-export-tickets": exportTickets,
 };

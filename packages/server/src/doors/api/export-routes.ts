@@ -1,27 +1,39 @@
-import { pipeline } from "node:stream/promises";
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import { type ExportedFile, exportFiles } from "../../features/export/export-files";
-import { type Route, STREAMED, wikiRoute } from "./route";
+import type { Response } from "express";
+import { type ExportedPage, exportPages } from "../../features/export/export-pages";
+import { exportZip, type ExportZip } from "../../features/export/export-zip";
+import { issueExportTicket, redeemExportTicket } from "../../features/export/tickets";
+import { sendStream } from "../http/send-stream";
+import { openRoute, type Route, STREAMED, wikiRoute } from "./route";
 
-type Batches = AsyncGenerator<ExportedFile[]>;
-
-async function* asJson(first: ExportedFile[], rest: Batches): AsyncGenerator<string> {
-  yield `{"files":[${JSON.stringify(first).slice(1, -1)}`;
-  for await (const files of rest) yield `,${JSON.stringify(files).slice(1, -1)}`;
+async function* asJson(batches: AsyncIterable<ExportedPage[]>): AsyncGenerator<string> {
+  let before = `{"files":[`;
+  for await (const pages of batches) {
+    yield before + JSON.stringify(pages).slice(1, -1);
+    before = ",";
+  }
   yield "]}";
+}
+
+async function sendZip(response: Response, { name, bytes }: ExportZip): Promise<typeof STREAMED> {
+  // Otherwise nginx takes up to a gigabyte onto its own disk for a slow reader.
+  await sendStream(response.attachment(name).set("X-Accel-Buffering", "no"), bytes);
+  return STREAMED;
 }
 
 export const exportRoutes: Route[] = [
   wikiRoute(endpoints.exportWiki, async ({ db, access, response }) => {
-    const batches = exportFiles(db, access);
-    // Until the first batch is read, a failure can still be answered as an error.
-    const { value: first = [] } = await batches.next();
-    response.type("json");
-    await pipeline(asJson(first, batches), response).catch((error: unknown) => {
-      const wasCancelled =
-        error instanceof Error && "code" in error && error.code === "ERR_STREAM_PREMATURE_CLOSE";
-      if (!wasCancelled) throw error;
-    });
+    const batches = await exportPages(db, access);
+    await sendStream(response.type("json"), asJson(batches));
     return STREAMED;
   }),
+  wikiRoute(endpoints.exportZip, async ({ db, access, response }) =>
+    sendZip(response, await exportZip(db, access)),
+  ),
+  wikiRoute(endpoints.issueExportTicket, async ({ db, access }) => ({
+    ticket: await issueExportTicket(db, access),
+  })),
+  openRoute(endpoints.exportZipByTicket, async ({ db, input, response }) =>
+    sendZip(response, await exportZip(db, await redeemExportTicket(db, input.ticket))),
+  ),
 ];

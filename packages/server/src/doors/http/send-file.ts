@@ -1,10 +1,9 @@
-import { pipeline } from "node:stream/promises";
 import { isPicture } from "@aiwiki/protocol/files";
 import { create as contentDisposition } from "content-disposition";
 import type { Request, Response } from "express";
 import type { ByteRange } from "../../features/files/chunks";
 import type { OpenFile } from "../../features/files/open-file";
-import { errorCode } from "../../support/system-error";
+import { sendStream } from "./send-stream";
 
 // Opened by itself, a file has an origin of its own, runs no script and loads nothing.
 const CONTENT_SECURITY_POLICY =
@@ -45,8 +44,5 @@ export async function sendFile(
     response.status(206).set("Content-Range", `bytes ${range.start}-${range.end - 1}/${file.size}`);
   response.set("Content-Length", String(range.end - range.start));
   if (request.method === "HEAD") return void response.end();
-  await pipeline(file.read(range), response).catch((error: unknown) => {
-    const hasHungUp = errorCode(error)?.startsWith("ERR_STREAM_");
-    if (!hasHungUp) throw error;
-  });
+  await sendStream(response, file.read(range));
 }

@@ -36,6 +36,7 @@ const PERMISSIONS = {
   check: { roles: MEMBERS, agents: true, what: "check this wiki" },
   export: { roles: MEMBERS, agents: true, what: "export this wiki" },
   read_files: { roles: MEMBERS, agents: true, what: "read this wiki's files" },
+  export_by_ticket: { roles: MEMBERS, agents: false, what: "export through a browser" },
   keep_queries: { roles: MEMBERS, agents: false, what: "keep recent queries" },
   review: { roles: MEMBERS, agents: false, what: "review edits" },
   write: { roles: ["owner", "editor"], agents: true, what: "change this wiki" },

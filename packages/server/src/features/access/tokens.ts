@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomBytes } from "node:crypto";
 
-type SecretKind = "session" | "agent" | "refresh" | "code" | "client" | "upload";
+type SecretKind = "session" | "agent" | "refresh" | "code" | "client" | "upload" | "export";
 
 /** The prefix says which table to look in, and lets secret scanners spot a leaked token. */
 export function newSecret(kind: SecretKind, bytes: Buffer = randomBytes(32)): string {
