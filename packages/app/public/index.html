@@ -153,11 +153,18 @@
         cursor: grab;
       }
       .reading {
+        display: flex;
+        align-items: flex-start;
+        justify-content: center;
         flex: 1;
         min-height: 0;
         overflow: hidden auto;
         outline-offset: -2px;
         will-change: scroll-position;
+      }
+      /* These take the focus only so that the keyboard goes on from them. */
+      [role="main"] :is(div, span)[tabindex="-1"] {
+        outline: none;
       }
       .even-list {
         flex: 1;

@@ -156,7 +156,12 @@ export const endpoints = {
     },
     outlineSchema,
   ),
-  readPage: endpoint("GET", `${N}/page`, { ...node, ...paged }, pageSchema),
+  readPage: endpoint(
+    "GET",
+    `${N}/page`,
+    { ...node, ...paged, anchor: z.string().max(2000).optional() },
+    pageSchema,
+  ),
   listBacklinks: endpoint(
     "GET",
     `${N}/backlinks`,

@@ -86,12 +86,21 @@ const sectionSchema = outlineNodeSchema.extend({
 });
 export type Section = z.infer<typeof sectionSchema>;
 
+/** Where `[text](#anchor)` leads, when that is not on the page. */
+const headingLinkSchema = nodeLabelSchema.extend({
+  anchor: z.string(),
+  /** The anchor of the place in that node's body. Null where its title is meant. */
+  place: z.string().nullable(),
+});
+export type HeadingLink = z.infer<typeof headingLinkSchema>;
+
 export const pageSchema = z.object({
   node: nodeSchema,
   /** In reading order. With `cursor`, the next batch. */
   sections: z.array(sectionSchema),
   /** The current title of each live node that these bodies link to. Other links are missing. */
   link_titles: z.record(z.string(), z.string()),
+  heading_links: z.array(headingLinkSchema).optional(),
   /** The files that these bodies name. A server from before files leaves it out. */
   files: filesByIdSchema.optional(),
   next_cursor: nextCursorSchema,

@@ -4,6 +4,7 @@ import "./features/check/find-flaws";
 import "./features/erasing/sweep-history";
 import "./features/history/changed-lines";
 import "./features/history/undo/decide";
+import "./features/links/anchors";
 import "./features/links/stored-links";
 import "./features/review/replay";
 import "./features/search/hit-text";

@@ -7,6 +7,20 @@ function withQuery(path: string, query: Record<string, string | undefined>): str
   return pairs.length > 0 ? `${path}?${pairs.join("&")}` : path;
 }
 
+function withAnchor(path: string, anchor: string | undefined): string {
+  return anchor ? `${path}#${anchor}` : path;
+}
+
+/** Where a page opens. */
+export interface PageEntry {
+  /** Words to highlight and scroll to. */
+  find?: string | undefined;
+  /** The passage in which they are meant, as a search showed it. */
+  near?: string | undefined;
+  /** A heading's anchor, as an address holds it. */
+  anchor?: string | undefined;
+}
+
 /** The address of every screen. */
 export const links = {
   /** `next` is where to go once signed in. */
@@ -16,11 +30,10 @@ export const links = {
   newWiki: () => "/new",
   settings: () => "/settings",
   connect: (request: string) => withQuery("/connect", { request }),
-  node: (nodeId: string) => `/n/${nodeId}`,
+  node: (nodeId: string, anchor?: string) => withAnchor(`/n/${nodeId}`, anchor),
   tree: (wikiId: string) => `/wikis/${wikiId}`,
-  /** `find` is text to scroll to and highlight. */
-  page: (wikiId: string, nodeId: string, find?: string) =>
-    withQuery(`/wikis/${wikiId}/pages/${nodeId}`, { find }),
+  page: (wikiId: string, nodeId: string, { anchor, ...query }: PageEntry = {}) =>
+    withAnchor(withQuery(`/wikis/${wikiId}/pages/${nodeId}`, query), anchor),
   /** `at` is where in the body to put the caret. */
   editSource: (wikiId: string, nodeId: string, at?: number) =>
     withQuery(`/wikis/${wikiId}/pages/${nodeId}/edit`, { at: at?.toString() }),

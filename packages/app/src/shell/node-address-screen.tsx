@@ -16,7 +16,8 @@ import { NotFoundScreen } from "./not-found-screen";
 /** A node's permanent address names no wiki, so this finds it and opens the Page there. */
 export function NodeAddressScreen(): ReactNode {
   const { t } = useTranslation("screens");
-  const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
+  const { id: given, "#": anchor } = useLocalSearchParams<{ id: string; "#"?: string }>();
+  const id = given.toLowerCase();
   const query = useQuery({
     enabled: isUuid(id),
     queryKey: queryKeyOf(endpoints.locateNode, { node_id: id }),
@@ -24,7 +25,7 @@ export function NodeAddressScreen(): ReactNode {
       readOrRecall(endpoints.locateNode, { node_id: id }, signal, () => recallLocation(id)),
   });
   if (!isUuid(id) || isGone(query.error)) return <NotFoundScreen />;
-  if (query.data) return <Redirect href={links.page(query.data.wiki_id, id)} />;
+  if (query.data) return <Redirect href={links.page(query.data.wiki_id, id, { anchor })} />;
   return (
     <Screen title={t("opening")} back={links.wikis()}>
       <QueryState query={query} />

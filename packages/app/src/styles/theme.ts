@@ -10,6 +10,9 @@ export const size = {
   column: 720,
   sidebar: 320,
   wideFrom: 720,
+  /** The contents list beside a page, and the window that has room for it. */
+  contents: 208,
+  contentsFrom: 1200,
 };
 
 /** A browser draws the fallback until the font arrives; a phone takes one name only. */

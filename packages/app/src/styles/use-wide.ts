@@ -15,3 +15,7 @@ export function isWide(): boolean {
 export function useWide(): boolean {
   return useSyncExternalStore(subscribe, isWide);
 }
+
+export function useRoomForContents(): boolean {
+  return useSyncExternalStore(subscribe, () => Dimensions.get("window").width >= size.contentsFrom);
+}

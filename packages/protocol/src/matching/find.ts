@@ -1,4 +1,4 @@
-import { matchesIn, type Range, type Sought } from "./matches";
+import { matchesIn, type Match, type Sought } from "./matches";
 import { isLoneCharacter, isUnspaced, repeatsPair, wordsOf } from "./words";
 
 const MOST_TERMS = 32;
@@ -14,18 +14,8 @@ export function findTerms(find: string): Sought[] {
 }
 
 /** Each word, or part of an identifier, that is a term or starts with one. */
-export function findMatches(text: string, terms: readonly Sought[]): (Range & { term: Sought })[] {
+export function findMatches(text: string, terms: readonly Sought[]): Match<Sought>[] {
   return matchesIn(text, terms, (term, word) =>
     term.isPrefix ? word.startsWith(term.text) : word === term.text,
   );
-}
-
-/** The index of the first text with the most different matches, or -1 if none has any. */
-export function bestMatch(texts: readonly string[], terms: readonly Sought[]): number {
-  let best = { index: -1, count: 0 };
-  texts.forEach((text, index) => {
-    const count = new Set(findMatches(text, terms).map(({ term }) => term)).size;
-    if (count > best.count) best = { index, count };
-  });
-  return best.index;
 }

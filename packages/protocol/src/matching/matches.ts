@@ -13,7 +13,7 @@ export interface Range {
   end: number;
 }
 
-interface Match<Term> extends Range {
+export interface Match<Term> extends Range {
   term: Term;
   /** The word, or the part of one, that matched. */
   text: string;

@@ -85,9 +85,12 @@ export function findPlace(places: readonly Place[], anchor: string): Place | und
 }
 
 /** The top two levels of a page's sections and headings. None where there are too few to need a list. */
-export function contentsOf(places: readonly Place[]): Place[] {
+export function contentsOf<Entry extends Pick<Place, "level" | "text">>(
+  places: readonly Entry[],
+  fewest = FEWEST_CONTENTS,
+): Entry[] {
   const headings = places.filter(({ level, text }) => (level ?? 0) > 1 && text.trim() !== "");
   const [top = 0, second = top] = [...new Set(headings.map(({ level }) => level ?? 0))].sort();
   const listed = headings.filter(({ level }) => (level ?? 0) <= second);
-  return listed.length < FEWEST_CONTENTS ? [] : listed;
+  return listed.length < fewest ? [] : listed;
 }

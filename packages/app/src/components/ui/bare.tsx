@@ -29,6 +29,7 @@ export interface PressEvent {
 }
 
 export interface WordsProps extends Pick<BoxProps, "role" | "testID" | "style" | "children"> {
+  ref?: ((view: unknown) => void) | undefined;
   "aria-level"?: number;
   "aria-hidden"?: boolean;
   selectable?: boolean;

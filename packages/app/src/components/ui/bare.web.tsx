@@ -20,12 +20,12 @@ export function Box(props: BoxProps): ReactNode {
 }
 
 export function Words(props: WordsProps): ReactNode {
-  const { href, numberOfLines: lines, children } = props;
+  const { ref, href, numberOfLines: lines, children } = props;
   const cut = lines === 1 ? " line" : " lines";
   const className = `words${lines ? cut : ""} ${classOf(props.style)}`;
   if (href !== undefined) {
     return (
-      <a href={href} {...props.hrefAttrs} onClick={props.onPress} className={className}>
+      <a ref={ref} href={href} {...props.hrefAttrs} onClick={props.onPress} className={className}>
         {children}
       </a>
     );
@@ -51,7 +51,9 @@ export function Words(props: WordsProps): ReactNode {
   const heading = props.role === "heading";
   return createElement(
     heading ? `h${props["aria-level"] ?? 1}` : "span",
+    // oxlint-disable-next-line react/refs -- It is handed on, not read.
     {
+      ref,
       role: heading ? undefined : props.role,
       "aria-hidden": props["aria-hidden"],
       "data-testid": props.testID,

@@ -11,6 +11,8 @@ export interface EvenListProps<Item> {
   rowHeight: number;
   /** The key of a row to bring into view, once, as soon as the list has it. */
   reveal: string | null;
+  /** Each new value brings that row into view again. */
+  revealRound?: number;
   footer?: ReactElement | null;
   /** For pulling down, which only a phone has. */
   refresh?: { pending: boolean; run: () => void };
@@ -22,18 +24,19 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
   const { items, keyOf, renderRow, reveal } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const revealed = useRef<string | null>(null);
+  const request = `${reveal} ${props.revealRound}`;
   const index = items.findIndex((item) => keyOf(item) === reveal);
   useEffect(() => {
-    if (index === -1 || revealed.current === reveal) return undefined;
+    if (index === -1 || revealed.current === request) return undefined;
     // The list lays its new rows out first.
     const timer = setTimeout(() => {
-      revealed.current = reveal;
+      revealed.current = request;
       const visible = list.current?.computeVisibleIndices();
       if (!visible || (index >= visible.startIndex && index < visible.endIndex)) return;
       void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
     }, 100);
     return () => clearTimeout(timer);
-  }, [index, reveal]);
+  }, [index, request]);
   return (
     <FlashList
       ref={list}

@@ -82,11 +82,13 @@ export function EvenList<Item>(props: EvenListProps<Item>): ReactNode {
   }, [rowHeight, shift]);
 
   const revealed = useRef<string | null>(null);
+  // Deferred with the rows that it is about.
+  const request = `${reveal} ${useDeferredValue(props.revealRound)}`;
   useEffect(() => {
-    if (revealed.current === reveal || !list.range) return;
+    if (revealed.current === request || !list.range) return;
     const index = items.findIndex((item) => keyOf(item) === reveal);
     if (index === -1) return;
-    revealed.current = reveal;
+    revealed.current = request;
     const { startIndex, endIndex } = list.range;
     if (index >= startIndex && index < endIndex) return;
     const above = Math.floor((endIndex - startIndex) * ABOVE_REVEALED);

@@ -4,6 +4,13 @@ import { afterPaint } from "./after-paint";
 /** How often a scroll view has found its first screen unfilled. Each time doubles what is drawn. */
 export const TimesUnfilled = createContext(0);
 
+export const AtOnce = createContext(false);
+
+/** Draws all that is within in one go, for a reader who is about to be taken far down. */
+export function DrawAtOnce({ when, children }: { when: boolean; children: ReactNode }): ReactNode {
+  return <AtOnce value={use(AtOnce) || when}>{children}</AtOnce>;
+}
+
 /**
  * How much of something long to draw now. It starts at one `step` and grows by another after each
  * paint, so the first screen comes at once and no task is long. It ends a step past `total`, so
@@ -13,6 +20,7 @@ function useDrawBudget(total: number, step: number): number {
   const timesUnfilled = use(TimesUnfilled);
   const [timesAtFirst] = useState(timesUnfilled);
   const [grown, setGrown] = useState(total <= step ? total + step : step);
+  if (use(AtOnce) && grown < total) setGrown(total + step);
   const budget = Math.max(grown, step * 2 ** (timesUnfilled - timesAtFirst));
   useEffect(() => {
     if (budget >= total) return undefined;

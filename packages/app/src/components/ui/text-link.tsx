@@ -4,7 +4,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { type PressEvent, Words } from "./bare";
+import { type PressEvent, Words, type WordsProps } from "./bare";
 import { showToast } from "./toast-store";
 
 export interface LinkProps {
@@ -35,20 +35,28 @@ function openOutside(url: string): void {
 
 const NEW_TAB = { target: "_blank", rel: "noopener noreferrer" };
 
+/** A browser follows an outside link by itself. */
+export type AnyLinkProps = Pick<LinkProps, "role" | "href"> &
+  Pick<WordsProps, "hrefAttrs" | "onPress">;
+
 interface Props {
   children: ReactNode;
   /** A screen of this app, or an address outside it. */
   href: string;
 }
 
+/** Props for a link to a screen of this app, or to an address outside it. */
+export function anyLinkProps(href: string): AnyLinkProps {
+  if (href.startsWith("/")) return linkProps(href);
+  return Platform.OS === "web"
+    ? { role: "link", href, hrefAttrs: NEW_TAB }
+    : linkProps(href, openOutside);
+}
+
 /** A link within a run of text. */
 export function TextLink({ href, children }: Props): ReactNode {
-  const outside = Platform.select<object>({
-    web: { role: "link", href, hrefAttrs: NEW_TAB },
-    default: linkProps(href, openOutside),
-  });
   return (
-    <Words {...(href.startsWith("/") ? linkProps(href) : outside)} style={linkStyles.link}>
+    <Words {...anyLinkProps(href)} style={linkStyles.link}>
       {children}
     </Words>
   );

@@ -109,3 +109,20 @@ test("replies from before and after a move may form a ring", () => {
   const wiki = stored(page("root/a/b"), outline("a", "b", ["b"]));
   expect(wiki.isDeleted("b")).toBe(false);
 });
+
+test("a section has Previous and Next from the page that it was read in, but none that is deleted", () => {
+  const sections = [
+    section("a", "doc", 1, { child_count: 1 }),
+    section("a1", "a", 2),
+    section("b", "doc", 1),
+  ];
+  const doc = { ...page("root/doc", sections), previous: label("root"), next: label("after") };
+  function around(wiki, id) {
+    const { previous, next } = wiki.page(id, undefined);
+    return [previous?.id, next?.id];
+  }
+  expect(around(stored(doc), "a")).toEqual(["doc", "b"]);
+  expect(around(stored(doc), "a1")).toEqual(["a", "b"]);
+  expect(around(stored(doc), "b")).toEqual(["a", "after"]);
+  expect(around(stored(doc, "after"), "b")).toEqual(["a", undefined]);
+});

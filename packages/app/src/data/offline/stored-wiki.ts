@@ -110,7 +110,9 @@ export class StoredWiki {
       sections: holder.sections.map((below) => ({ ...below, depth: below.depth - section.depth })),
       link_titles: holder.link_titles,
       files: holder.files,
+      heading_links: holder.heading_links,
       next_cursor: null,
+      ...this.neighboursWithin(holder, section),
     });
   }
 
@@ -120,7 +122,29 @@ export class StoredWiki {
     const sections = page.sections.filter(
       ({ id, parent_id }) => kept.has(parent_id) && this.isUnder(id, parent_id) && kept.add(id),
     );
-    return { ...page, sections: sections.map((section) => this.withPresentLinks(section)) };
+    const [previous, next] = [page.previous, page.next].map((neighbour) =>
+      neighbour && this.isDeleted(neighbour.id) ? null : neighbour,
+    );
+    return {
+      ...page,
+      previous,
+      next,
+      sections: sections.map((section) => this.withPresentLinks(section)),
+    };
+  }
+
+  /** A section's own Previous and Next, from the page that it was read in. */
+  private neighboursWithin(holder: Page, section: Section): Pick<Page, "previous" | "next"> {
+    const { node, sections, next } = holder;
+    const index = sections.indexOf(section);
+    const earlier = sections.slice(0, index).filter((one) => one.parent_id === section.parent_id);
+    const later = sections.slice(index + 1).find(({ depth }) => depth <= section.depth);
+    // A large page's Next leads back into it.
+    const beyond = next && !this.isUnder(next.id, node.id) ? next : null;
+    return {
+      previous: earlier.at(-1) ?? this.nodes.get(section.parent_id ?? ""),
+      next: section.children[0] ?? later ?? beyond,
+    };
   }
 
   private withPresentLinks(section: Section): Section {

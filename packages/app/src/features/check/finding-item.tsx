@@ -58,7 +58,7 @@ export function FindingItem(props: Props): ReactNode {
           </>
         }
         opens
-        onPress={() => router.push(links.page(wiki.id, node.id, find))}
+        onPress={() => router.push(links.page(wiki.id, node.id, { find }))}
       />
     );
   });

@@ -48,7 +48,7 @@ export function CalloutView({ callout, title, children }: Props): ReactNode {
           {content}
         </>
       ) : (
-        <Fold open={callout.open} title={head}>
+        <Fold part={callout} open={callout.open} title={head}>
           {content}
         </Fold>
       )}

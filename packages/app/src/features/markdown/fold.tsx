@@ -1,3 +1,4 @@
+import type { Block } from "@aiwiki/protocol/presentation/model";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
@@ -6,8 +7,12 @@ import { Box, type BoxProps } from "@/components/ui/bare";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { size, space } from "@/styles/theme";
+import { useSpotWithin } from "./arrival";
+import type { Spot } from "./spot";
 
 interface Props {
+  /** It opens when the reader is taken to something within this. */
+  part?: Block;
   /** As it was written. */
   open: boolean;
   title: ReactNode;
@@ -16,8 +21,14 @@ interface Props {
 }
 
 /** A title that shows and hides what is under it. */
-export function Fold({ open, title, titleStyle, children }: Props): ReactNode {
+export function Fold({ part, open, title, titleStyle, children }: Props): ReactNode {
   const [chosen, choose] = useState<boolean>();
+  const spot = useSpotWithin(part);
+  const [openedFor, setOpenedFor] = useState<Spot>();
+  if (spot && spot !== openedFor) {
+    setOpenedFor(spot);
+    choose(true);
+  }
   const isOpen = chosen ?? open;
   return (
     <>

@@ -4,7 +4,12 @@ import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Words } from "@/components/ui/bare";
-import { linkStyles, TextLink } from "@/components/ui/text-link";
+import {
+  type AnyLinkProps,
+  anyLinkProps,
+  type LinkProps,
+  linkStyles,
+} from "@/components/ui/text-link";
 import { usePageLink } from "@/components/ui/use-page-link";
 import { useWiki } from "@/data/current-wiki";
 import { links } from "@/navigation/links";
@@ -12,6 +17,11 @@ import { Highlighted } from "./highlight";
 
 /** Null until they are known. */
 export const LinkTitles = createContext<Titles | null>(null);
+
+export type LinkToHeading = (anchor: string) => LinkProps;
+
+/** How `[text](#anchor)` is followed where a body is shown. */
+export const HeadingLinks = createContext<LinkToHeading | null>(null);
 
 export function NodeLinkView({ link }: { link: NodeLink }): ReactNode {
   const linkTo = usePageLink();
@@ -42,22 +52,29 @@ export function LinkView({
   destination: Destination;
   children: ReactNode;
 }): ReactNode {
-  const href = hrefOf(destination, useWiki().wiki.origin);
-  return href === null ? children : <TextLink href={href}>{children}</TextLink>;
+  const link = useLinkProps(destination);
+  return link ? (
+    <Words {...link} style={linkStyles.link}>
+      {children}
+    </Words>
+  ) : (
+    children
+  );
 }
 
-function hrefOf(destination: Destination, origin: string): string | null {
+export function useLinkProps(destination: Destination): AnyLinkProps | undefined {
+  const { origin } = useWiki().wiki;
   switch (destination.kind) {
     case "outside":
-      return destination.url;
+      return anyLinkProps(destination.url);
     case "node":
-      return links.node(destination.id);
+      return anyLinkProps(links.node(destination.id, destination.anchor));
     case "public-page":
-      return origin + destination.path;
-    // A page here has no anchors to scroll to.
+      return anyLinkProps(origin + destination.path);
     case "heading":
+      return use(HeadingLinks)?.(destination.anchor);
     case "file":
-      return null;
+      return undefined;
   }
 }
 

@@ -1,13 +1,17 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
-import { type ReactNode, useMemo } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, use, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { linkProps } from "@/components/ui/text-link";
 import { useWiki } from "@/data/current-wiki";
 import { useRead } from "@/data/queries";
+import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { Body } from "./body";
-import { LinkTitles } from "./links";
+import { HeadingLinks, LinkTitles, type LinkToHeading } from "./links";
+import { findJump, type Spot } from "./spot";
 
 /** Any markdown of the current wiki, such as a draft or a snapshot. It looks its links' titles up. */
 export function Markdown({ source }: { source: string }): ReactNode {
@@ -24,9 +28,32 @@ export function Markdown({ source }: { source: string }): ReactNode {
   return (
     <LinkTitles value={data?.link_titles ?? null}>
       <View style={styles.body}>
-        <Body source={source} />
+        <LinkedBody source={source} />
       </View>
     </LinkTitles>
+  );
+}
+
+/** A link to a heading that the text lacks opens the saved page, whose sections may have it. */
+function LinkedBody({ source }: { source: string }): ReactNode {
+  const { wiki } = useWiki();
+  const { nodeId = wiki.root_node_id } = useLocalSearchParams<{ nodeId?: string }>();
+  const titles = use(LinkTitles);
+  const [spot, setSpot] = useState<Spot>();
+  const linkToHeading = useCallback<LinkToHeading>(
+    (anchor) =>
+      linkProps(links.page(wiki.id, nodeId, { anchor }), (href) => {
+        const nodes = [{ id: nodeId, title: "", depth: 0, body_md: source }];
+        const found = findJump({ nodes, titles: titles ?? {} }, anchor)?.spot;
+        if (!found) router.push(href);
+        else setSpot(found.kind === "title" ? { kind: "landmark", block: 0, nth: -1 } : found);
+      }),
+    [wiki.id, nodeId, source, titles],
+  );
+  return (
+    <HeadingLinks value={linkToHeading}>
+      <Body source={source} spot={spot} />
+    </HeadingLinks>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Properties } from "@aiwiki/protocol/presentation/model";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
@@ -8,12 +9,16 @@ import { Highlighted } from "./highlight";
 import { prose } from "./prose";
 
 export function PropertiesView({
-  open,
+  part,
   children,
-}: PropsWithChildren<{ open: boolean }>): ReactNode {
+}: PropsWithChildren<{ part: Properties }>): ReactNode {
   const { t } = useTranslation("markdown");
   return (
-    <FramedFold open={open} title={<Words style={styles.label}>{t("properties")}</Words>}>
+    <FramedFold
+      part={part}
+      open={part.open}
+      title={<Words style={styles.label}>{t("properties")}</Words>}
+    >
       <Box role="list" style={prose.stack}>
         {children}
       </Box>

@@ -77,9 +77,8 @@ export const prose = StyleSheet.create((theme) => ({
   // Each level takes 28 points, which would leave a deep one no room on a phone.
   deepList: (levels: number) => ({ gap: 6, marginLeft: levels < 10 ? -18 : -28 }),
   footnotes: {
-    gap: 6,
     marginTop: space.sm,
-    paddingTop: space.lg,
+    paddingTop: space.md,
     borderTopWidth: 1,
     borderColor: theme.colors.border,
   },

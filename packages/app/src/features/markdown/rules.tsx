@@ -5,8 +5,10 @@ import type { ReactNode } from "react";
 import { Box, Words } from "@/components/ui/bare";
 import { Gradual } from "@/components/ui/gradual";
 import { FileLink } from "@/features/attachments/file-link";
+import { LandmarkView } from "./arrival";
 import { CalloutView } from "./callout";
 import { FramedFold } from "./fold";
+import { FootnoteMarkView, FootnoteView } from "./footnotes";
 import { Highlighted } from "./highlight";
 import { Inline } from "./inline";
 import { LinkView, NodeLinkView } from "./links";
@@ -121,16 +123,17 @@ export const rules: Rules = {
       {children}
     </Inline>
   ),
-  heading: ({ level, spans }, { index, children }) => (
-    <Inline
-      key={index}
-      spans={spans}
-      role="heading"
-      aria-level={level}
-      style={prose.heading(level)}
-    >
-      {children}
-    </Inline>
+  heading: (part, { index, children }) => (
+    <LandmarkView key={index} part={part}>
+      <Inline
+        spans={part.spans}
+        role="heading"
+        aria-level={part.level}
+        style={prose.heading(part.level)}
+      >
+        {children}
+      </Inline>
+    </LandmarkView>
   ),
   quote: (_, { index, children }) => (
     <Box key={index} style={prose.quote}>
@@ -141,15 +144,15 @@ export const rules: Rules = {
   "code-block": codeBlock,
   diagram: codeBlock,
   "formula-block": ({ tex }, place) => codeBlock({ text: tex }, place),
-  anchor: () => null,
+  anchor: (part, { index }) => <LandmarkView key={index} part={part} />,
 
   callout: (callout, { index, children: [title, ...blocks] }) => (
     <CalloutView key={index} callout={callout} title={title}>
       <Gradual step={ROWS_PER_STEP}>{blocks}</Gradual>
     </CalloutView>
   ),
-  details: ({ open }, { index, children: [title, ...blocks] }) => (
-    <FramedFold key={index} open={open} title={title}>
+  details: (part, { index, children: [title, ...blocks] }) => (
+    <FramedFold key={index} part={part} open={part.open} title={title}>
       <Gradual step={ROWS_PER_STEP}>{blocks}</Gradual>
     </FramedFold>
   ),
@@ -165,8 +168,8 @@ export const rules: Rules = {
       </TitleView>
     );
   },
-  properties: ({ open }, { index, children }) => (
-    <PropertiesView key={index} open={open}>
+  properties: (part, { index, children }) => (
+    <PropertiesView key={index} part={part}>
       <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
     </PropertiesView>
   ),
@@ -183,16 +186,12 @@ export const rules: Rules = {
       <Gradual step={ROWS_PER_STEP}>{children}</Gradual>
     </Box>
   ),
-  footnote: ({ number }, { index, children }) => (
-    <ListItemView key={index} task={null} number={number}>
+  footnote: (note, { index, children }) => (
+    <FootnoteView key={index} note={note}>
       {children}
-    </ListItemView>
+    </FootnoteView>
   ),
-  "footnote-mark": ({ number }, { index }) => (
-    <Shifted key={index} to="superscript">
-      [{number}]
-    </Shifted>
-  ),
+  "footnote-mark": (mark, { index }) => <FootnoteMarkView key={index} mark={mark} />,
 
   list: (_, { index, children, ancestors }) => {
     const levels = ancestors().filter(({ kind }) => kind === "list").length;

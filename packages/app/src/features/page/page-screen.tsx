@@ -8,7 +8,7 @@ import { QueryState } from "@/components/ui/states";
 import { useWiki } from "@/data/current-wiki";
 import { failureCode, isGone } from "@/data/failure";
 import { useNodeActions } from "@/features/node-actions/use-node-actions";
-import { links } from "@/navigation/links";
+import { links, type PageEntry } from "@/navigation/links";
 import { useWide } from "@/styles/use-wide";
 import { Article } from "./article";
 import { DeletedToolbar, PageToolbar } from "./page-toolbar";
@@ -16,13 +16,17 @@ import { type PageRead, usePage } from "./use-page";
 import { itemsBeyond, usePageActions } from "./use-page-actions";
 
 export function PageScreen(): ReactNode {
-  const { nodeId, find } = useLocalSearchParams<{ nodeId: string; find?: string }>();
-  return <PageView key={nodeId} nodeId={nodeId} find={find} />;
+  const {
+    nodeId,
+    find,
+    near,
+    "#": anchor,
+  } = useLocalSearchParams<{ nodeId: string; find?: string; near?: string; "#"?: string }>();
+  return <PageView key={nodeId} nodeId={nodeId} find={find} near={near} anchor={anchor} />;
 }
 
-interface Props {
+interface Props extends PageEntry {
   nodeId: string;
-  find?: string | undefined;
   /** The page stands in for the Tree beside the sidebar, with nothing to go back to. */
   home?: boolean;
 }
@@ -33,7 +37,7 @@ export function PageView(props: Props): ReactNode {
 
 // Being covered or uncovered changes nothing here.
 const DrawnPage = memo(function DrawnPage(props: Props & PageRead): ReactNode {
-  const { nodeId, find = "", home = false, batches, query } = props;
+  const { nodeId, find = "", near = "", anchor = "", home = false, batches, query } = props;
   const { t } = useTranslation(["common", "screens"]);
   const { wiki } = useWiki();
   const wide = useWide();
@@ -70,6 +74,8 @@ const DrawnPage = memo(function DrawnPage(props: Props & PageRead): ReactNode {
           node={node}
           batches={batches}
           find={find}
+          near={near}
+          anchor={anchor}
           paging={query}
           sectionMenu={sectionMenu}
           onPastTitle={setPastTitle}

@@ -1,16 +1,13 @@
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { ReadingPosition } from "./reading-position";
 
-vi.stubGlobal("requestAnimationFrame", (callback) => callback());
-
-test.each([
-  [200, []],
-  [1000, [904]],
-])("a match at %i, measured before the viewport is, scrolls to %j", (top, expected) => {
+test("a page that is drawn again follows its growth back to the reader's place, then lets go", () => {
   const offsets = [];
   const position = new ReadingPosition(() => {});
+  const detach = position.attach(() => {});
+  position.scrolled(3000);
+  detach();
   position.attach((offset) => offsets.push(offset));
-  position.showMatch({ measure: (report) => report(0, top) });
-  position.resized({ content: 5000, viewport: 800 });
-  expect(offsets).toEqual(expected);
+  for (const content of [1800, 5000, 9000]) position.resized({ content, viewport: 800 });
+  expect(offsets).toEqual([1000, 3000]);
 });

@@ -1,7 +1,5 @@
-import type { View } from "react-native";
-
-/** Room above a match, so that it is read in its context. */
-const MATCH_MARGIN = 96;
+/** A browser may move the page back by a little without the reader. */
+const DELIBERATE = 96;
 const PAST_TITLE = 96;
 
 /**
@@ -15,9 +13,6 @@ export class ReadingPosition {
   private content = 0;
   private viewport = 0;
   private wanted: number | null = null;
-  private matchShown = false;
-  /** Where the match is, until the viewport is known to say whether that is in view. */
-  private matchTop: number | null = null;
   private onNearEnd: (() => unknown) | null = null;
 
   constructor(onPastTitle: (past: boolean) => void) {
@@ -35,7 +30,7 @@ export class ReadingPosition {
 
   scrolled(offset: number): void {
     // Scrolling up can only be the reader, who then no longer wants to be taken anywhere.
-    if (offset < this.offset - MATCH_MARGIN) this.wanted = null;
+    if (offset < this.offset - DELIBERATE) this.wanted = null;
     this.offset = offset;
     this.onPastTitle(offset > PAST_TITLE);
     this.checkEnd();
@@ -48,17 +43,6 @@ export class ReadingPosition {
     this.seek();
     this.checkEnd();
   }
-
-  readonly showMatch = (block: View | null): void => {
-    if (!block || this.matchShown) return;
-    requestAnimationFrame(() =>
-      block.measure((_x, top) => {
-        this.matchShown = true;
-        this.matchTop = top;
-        this.seek();
-      }),
-    );
-  };
 
   whenNearEnd(callback: () => unknown): () => void {
     // What was just drawn has to be measured first.
@@ -77,11 +61,6 @@ export class ReadingPosition {
   }
 
   private seek(): void {
-    if (this.matchTop !== null && this.viewport > 0) {
-      if (this.matchTop >= this.viewport / 2)
-        this.wanted = Math.max(0, this.matchTop - MATCH_MARGIN);
-      this.matchTop = null;
-    }
     if (this.wanted === null || this.content === 0) return;
     this.offset = Math.min(this.wanted, this.reachable());
     this.scrollTo?.(this.offset);

@@ -1,6 +1,5 @@
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect, useId, useState } from "react";
-import type { View } from "react-native";
 import { create } from "zustand";
 import { ReadingPosition } from "./reading-position";
 import { Scroller } from "./scroller";
@@ -26,15 +25,20 @@ function useKeptDrawn(): boolean {
 interface Props {
   /** Only the first one given is called. */
   onPastTitle: (past: boolean) => void;
+  /** The contents list, where there is room for it beside the text. */
+  beside: ReactNode;
   children: ReactNode;
 }
 
-export function ReadingScroll({ onPastTitle, children }: Props): ReactNode {
+export function ReadingScroll({ onPastTitle, beside, children }: Props): ReactNode {
   const [position] = useState(() => new ReadingPosition(onPastTitle));
   return (
     useKeptDrawn() && (
       <Position value={position}>
-        <Scroller position={position}>{children}</Scroller>
+        {beside}
+        <Scroller position={position} roomBeside={Boolean(beside)}>
+          {children}
+        </Scroller>
       </Position>
     )
   );
@@ -45,10 +49,3 @@ export function useNearEnd(enabled: boolean, load: () => unknown): void {
   const position = use(Position);
   useEffect(() => (enabled ? position?.whenNearEnd(load) : undefined), [enabled, load, position]);
 }
-
-/** A ref for the block to open the page at. Only the first one given is scrolled to. */
-export function useScrollToMatch(): (view: View | null) => void {
-  return use(Position)?.showMatch ?? ignore;
-}
-
-function ignore(): void {}

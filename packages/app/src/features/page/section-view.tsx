@@ -6,8 +6,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { Box, Words } from "@/components/ui/bare";
 import { type Menu, MenuButton } from "@/components/ui/menu";
 import { usePageLink } from "@/components/ui/use-page-link";
+import { arriveAt } from "@/features/markdown/arrival";
 import { Body } from "@/features/markdown/body";
 import { prose } from "@/features/markdown/prose";
+import type { Spot } from "@/features/markdown/spot";
 import { space } from "@/styles/theme";
 import { PageLinks } from "./page-links";
 import { SectionStanding } from "./standing";
@@ -15,15 +17,20 @@ import { SectionStanding } from "./standing";
 interface Props {
   section: Section;
   menuFor: (section: Section) => Menu;
+  spot: Spot | undefined;
 }
 
 /** A descendant, read as part of the page. Its heading opens it as a page of its own. */
-export const SectionView = memo(function SectionView({ section, menuFor }: Props): ReactNode {
+export const SectionView = memo(function SectionView({ section, menuFor, spot }: Props): ReactNode {
   const linkTo = usePageLink();
   const level = titleLevel(section.depth);
   return (
     <>
-      <Box collapsable={false} style={styles.head(level === 2)}>
+      <Box
+        ref={spot?.kind === "title" ? arriveAt(spot) : undefined}
+        collapsable={false}
+        style={styles.head(level === 2)}
+      >
         <Words role="heading" aria-level={level} style={[prose.heading(level), styles.title]}>
           <Words {...linkTo(section.id)} style={styles.titleLink}>
             {section.title}
@@ -32,7 +39,7 @@ export const SectionView = memo(function SectionView({ section, menuFor }: Props
         {(section.unchecked || section.locked) && <SectionStanding node={section} />}
         <MenuButton menu={menuFor(section)} />
       </Box>
-      <Body source={section.body_md} level={level} />
+      <Body source={section.body_md} level={level} spot={spot} />
       <Subpages section={section} />
     </>
   );

@@ -7,6 +7,11 @@ export function matchedWords(hit: SearchHit, query: string): string {
   return [...new Set(highlightsOf(hit).map((word) => word.toLowerCase()))].join(" ") || query;
 }
 
+/** The passage for the Page to open at. None is needed where the snippet is the whole text. */
+export function shownPassage({ snippet }: SearchHit): string | undefined {
+  return snippet.ranges.length > 0 && /^…|…$/.test(snippet.text) ? snippet.text : undefined;
+}
+
 export function pathText(path: readonly NodeLabel[]): string {
   return path.map(({ title }) => title).join(" / ");
 }

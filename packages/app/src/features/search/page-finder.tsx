@@ -7,6 +7,7 @@ import { Empty, QueryState } from "@/components/ui/states";
 import { HitRow } from "./hit-row";
 import { SearchField } from "./search-field";
 import { useChoice } from "./use-choice";
+import { useEnter } from "./use-enter";
 import { useSearch } from "./use-search";
 
 interface Props {
@@ -25,6 +26,10 @@ export function PageFinder({ initialText = "", allows, onPick, ...props }: Props
   const { query, read, settled } = useSearch(text);
   const hits = read.data?.results.filter((hit) => allows?.(hit) ?? true) ?? [];
   const choice = useChoice(query, hits.length);
+  const pickChosen = useEnter({ query, settled }, () => {
+    const hit = hits[choice.index];
+    if (hit) onPick(hit);
+  });
 
   function results(): ReactNode {
     if (!read.data) return <QueryState query={read} />;
@@ -53,10 +58,7 @@ export function PageFinder({ initialText = "", allows, onPick, ...props }: Props
         blurOnSubmit={false}
         onChangeText={setText}
         onKeyPress={choice.onKeyPress}
-        onSubmitEditing={() => {
-          const hit = hits[choice.index];
-          if (hit && settled) onPick(hit);
-        }}
+        onSubmitEditing={pickChosen}
       />
       <Bleed fill>{query === null ? props.children : results()}</Bleed>
     </>

@@ -23,10 +23,11 @@ import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { useWide } from "@/styles/use-wide";
 import { HitRow } from "./hit-row";
-import { matchedWords } from "./hits";
+import { matchedWords, shownPassage } from "./hits";
 import { RecentQueries } from "./recent-queries";
 import { SearchField } from "./search-field";
 import { useChoice } from "./use-choice";
+import { useEnter } from "./use-enter";
 import { useSearch } from "./use-search";
 
 export function SearchScreen(): ReactNode {
@@ -63,7 +64,10 @@ export function SearchScreen(): ReactNode {
   }
 
   function hrefOf(hit: SearchHit): string {
-    return links.page(wiki.id, hit.id, matchedWords(hit, query ?? ""));
+    return links.page(wiki.id, hit.id, {
+      find: matchedWords(hit, query ?? ""),
+      near: shownPassage(hit),
+    });
   }
 
   function open(hit: SearchHit): void {
@@ -71,10 +75,15 @@ export function SearchScreen(): ReactNode {
     router.push(hrefOf(hit));
   }
 
+  const openChosen = useEnter({ query: focused ? query : null, settled }, () => {
+    const hit = hits[choice.index];
+    if (hit) open(hit);
+    else if (query !== null) remember(query);
+  });
+
   function submit(): void {
-    const hit = settled ? hits[choice.index] : undefined;
     if (query === null) setText(recentTexts[choice.index] ?? text);
-    else if (hit) open(hit);
+    else if (choice.opensFirst || settled) openChosen();
     else remember(query);
   }
 
@@ -123,7 +132,7 @@ export function SearchScreen(): ReactNode {
             value={text}
             autoFocus={q === ""}
             selectTextOnFocus
-            blurOnSubmit={!wide && query !== null}
+            blurOnSubmit={!choice.opensFirst && query !== null}
             onChangeText={setText}
             onKeyPress={choice.onKeyPress}
             onSubmitEditing={submit}

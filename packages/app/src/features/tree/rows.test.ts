@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { layOutTree } from "./rows";
+import { layOutTree, lineageOf, wasMoved } from "./rows";
 
 /** `children` is the tree; `loaded` names the branches that have arrived. */
 function layOut(children, open, loaded) {
@@ -33,4 +33,24 @@ test("branches from before and after a move show each node once", () => {
   const halfway = { root: ["a"], a: ["b"], b: ["a"] };
   const all = ["root", "a", "b"];
   expect(layOut(halfway, all, all).rows).toEqual(["0 root open", "1 a open", "2 b open"]);
+});
+
+/** Each row is its depth in dots, its id and its version. */
+function lineageIn(outline) {
+  const rows = outline.split(" ").map((row) => {
+    const [, dots, id, version] = /^(\.*)(\D+)(\d)$/.exec(row);
+    return { depth: dots.length, node: { id, version: Number(version) } };
+  });
+  return lineageOf(rows, "open");
+}
+
+test.each([
+  ["it has a new parent", "root1 .a1 ..x1 .b1 ..open2", true],
+  ["it goes before its sibling", "root1 .a1 ..open2 ..x1 .b1", true],
+  ["its parent goes after a sibling", "root1 .b1 .a2 ..x1 ..open1", true],
+  ["it is edited", "root1 .a1 ..x1 ..open2 .b1", false],
+  ["a page is added before it", "root1 .a1 ..x1 ..y1 ..open1 .b1", false],
+  ["a branch opens above it", "root1 .a1 ..x1 ...y1 ..open1 .b1", false],
+])("whether the open page counts as moved when %s", (_, outline, moved) => {
+  expect(wasMoved(lineageIn("root1 .a1 ..x1 ..open1 .b1"), lineageIn(outline))).toBe(moved);
 });

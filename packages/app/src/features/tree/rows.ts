@@ -37,3 +37,33 @@ export function layOutTree(
   if (root) visit(root, 0);
   return { rows, needed };
 }
+
+interface Standing {
+  id: string;
+  version: number;
+  /** The sibling before it. */
+  follows: string | null;
+}
+
+/** Where a node's row stands, then each row above it up to the root. Empty if it doesn't show. */
+export function lineageOf(rows: readonly TreeRow[], nodeId: string | null): Standing[] {
+  const lineage: Standing[] = [];
+  let level = Infinity;
+  const upTo = rows.findIndex(({ node }) => node.id === nodeId);
+  for (const { node, depth } of rows.slice(0, upTo + 1).reverse()) {
+    const below = lineage.at(-1);
+    if (depth === level && below) below.follows ??= node.id;
+    if (depth >= level) continue;
+    level = depth;
+    lineage.push({ id: node.id, version: node.version, follows: null });
+  }
+  return lineage;
+}
+
+/** An edit raises a version too, and a new neighbour raises none, so a move among siblings takes both. */
+export function wasMoved(before: readonly Standing[], after: readonly Standing[]): boolean {
+  return after.some(({ id, version, follows }, index) => {
+    const was = before[index];
+    return was?.id !== id || (was.version !== version && was.follows !== follows);
+  });
+}

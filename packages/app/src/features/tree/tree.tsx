@@ -14,6 +14,7 @@ import { NodeRow } from "./node-row";
 import { rememberRows } from "./row-motion";
 import type { TreeRow } from "./rows";
 import { toggleNode, useTreeState } from "./tree-state";
+import { useTimesMoved } from "./use-times-moved";
 import { useTreeRows } from "./use-tree-rows";
 
 function idOf(row: TreeRow): string {
@@ -33,6 +34,7 @@ export function Tree({ inFront, refresh, itemsFor }: Props): ReactNode {
   const wide = useWide();
   const { rows, reads } = useTreeRows(inFront);
   const current = useTreeState((state) => state.current);
+  const timesMoved = useTimesMoved(rows, current);
 
   const shown = useRef(rows);
   useEffect(() => {
@@ -67,6 +69,7 @@ export function Tree({ inFront, refresh, itemsFor }: Props): ReactNode {
       keyOf={idOf}
       rowHeight={wide ? size.pointer : size.touch}
       reveal={inFront ? current : null}
+      revealRound={timesMoved}
       refresh={refresh}
       footer={!wide && rows[0]?.state === "leaf" ? <FirstSteps /> : null}
       renderRow={(item, index) => (

@@ -45,7 +45,7 @@ export const nodeRoutes: Route[] = [
     },
   ),
   wikiRoute(endpoints.readPage, async ({ db, access, input }) => {
-    const page = await readPage(db, access, input.node_id, input.cursor);
+    const page = await readPage(db, access, input.node_id, input.cursor, input.anchor);
     await flagUnchecked(db, access, [page.node, ...page.sections]);
     return page;
   }),

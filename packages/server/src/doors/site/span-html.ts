@@ -1,6 +1,7 @@
 import { nodeAtAddress, nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
 import { isPicture } from "@aiwiki/protocol/files";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
+import type { HeadingLink } from "@aiwiki/protocol/nodes";
 import { type LinkTitles, linkTitle, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
 import type {
   Destination,
@@ -26,6 +27,7 @@ export interface PageLinks extends PageFiles {
   titles: LinkTitles;
   anchors: PageAnchors;
   isInLink?: boolean;
+  headingLinks?: readonly HeadingLink[] | undefined;
 }
 
 const EMPHASIS_TAGS: Record<Emphasis, string> = {
@@ -39,10 +41,13 @@ const EMPHASIS_TAGS: Record<Emphasis, string> = {
   key: "kbd",
 };
 
-function hrefOf(
-  destination: Exclude<Destination, { kind: "file" }>,
-  { anchors }: PageLinks,
-): string {
+function headingHref(anchor: string, { anchors, headingLinks, wikiSlug }: PageLinks): string {
+  const elsewhere = headingLinks?.find((link) => link.anchor === anchor);
+  if (!elsewhere) return `#${anchors.meantBy(anchor) ?? anchor}`;
+  return publicPagePath(wikiSlug, elsewhere) + (elsewhere.place ? `#${elsewhere.place}` : "");
+}
+
+function hrefOf(destination: Exclude<Destination, { kind: "file" }>, page: PageLinks): string {
   switch (destination.kind) {
     case "outside":
       return destination.url;
@@ -51,7 +56,7 @@ function hrefOf(
     case "public-page":
       return destination.path;
     case "heading":
-      return `#${anchors.meantBy(destination.anchor) ?? destination.anchor}`;
+      return headingHref(destination.anchor, page);
   }
 }
 

@@ -7,6 +7,7 @@ import { type Database, rowsOf } from "../../database/connect";
 import { nodeAt } from "../../database/node-fragments";
 import { readFilesNamedIn } from "../files/file-details";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
+import { readHeadingLinks } from "./heading-links";
 import { type SizedNode, walkOutline } from "./outline";
 import { readNode } from "./read-node";
 import { firstBranch, readNeighbours, wholeArticle } from "./reading-order";
@@ -80,6 +81,7 @@ export async function readPage(
   reader: Reader,
   nodeId: string,
   cursor?: string,
+  anchor?: string,
 ): Promise<Page> {
   const node = await readNode(db, reader, nodeId);
   const [{ unfinished, ...batch }, { previous, following }] = await Promise.all([
@@ -87,10 +89,11 @@ export async function readPage(
     readNeighbours(db, reader, node),
   ]);
   const bodies = [node, ...batch.sections].map(({ body_md }) => body_md);
+  const link_titles = await readLinkTitles(db, reader, possibleTargets(bodies));
+  const texts = { node, ...batch, link_titles };
   return {
-    node,
-    ...batch,
-    link_titles: await readLinkTitles(db, reader, possibleTargets(bodies)),
+    ...texts,
+    heading_links: await readHeadingLinks(db, reader, texts, anchor),
     files: await readFilesNamedIn(db, reader, bodies),
     previous,
     next: batch.next_cursor === null ? (unfinished ?? following) : null,

@@ -54,7 +54,7 @@ async function largestWhole(
 }
 
 /** A neighbour that was deleted this instant is no fault of the page that was asked for. */
-function unlessGone(error: unknown): null {
+export function unlessGone(error: unknown): null {
   if (error instanceof WikiError && error.code === "node_deleted") return null;
   throw error;
 }

@@ -35,7 +35,7 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
   const path = publicPagePath(wiki.slug, node);
   const writer = new ProseWriter(
     origin,
-    { wikiSlug: wiki.slug, titles: link_titles, files: page.files, labels },
+    { wikiSlug: wiki.slug, titles: link_titles, files: page.files, labels, headingLinks: page.heading_links },
     [
       { ...node, depth: 0, body_md: from.after === undefined ? node.body_md : "" },
       ...page.sections,
