@@ -24,6 +24,7 @@ import {
 import { LIMITS } from "./limits";
 import {
   actorSchema,
+  bodySchema,
   lockSchema,
   nextCursorSchema,
   nodeIdSchema,
@@ -181,6 +182,7 @@ export const endpoints = {
     { ...wiki, ids: z.array(z.string().max(65)).max(5000) },
     pageSchema.pick({ link_titles: true }),
   ),
+  readDrawings: endpoint("POST", `${W}/drawings`, { ...wiki, body_md: bodySchema }, pageSchema.pick({ drawings: true })),
 
   applyChange: endpoint(
     "POST",

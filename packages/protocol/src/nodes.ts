@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { readNodeId } from "./addresses";
+import { drawingsSchema } from "./drawings/model";
 import { filesByIdSchema } from "./files";
 import { LIMITS } from "./limits";
 import { fitsInBytes, lineOfText, markdownText } from "./text";
@@ -101,6 +102,8 @@ export const pageSchema = z.object({
   /** The current title of each live node that these bodies link to. Other links are missing. */
   link_titles: z.record(z.string(), z.string()),
   heading_links: z.array(headingLinkSchema).optional(),
+  /** Left out where these bodies have no code to colour, diagram or formula. */
+  drawings: drawingsSchema.optional(),
   /** The files that these bodies name. A server from before files leaves it out. */
   files: filesByIdSchema.optional(),
   next_cursor: nextCursorSchema,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { readNodeId } from "./addresses";
+import { undrawnDiagramSchema } from "./drawings/model";
 import { LIMITS } from "./limits";
 import { bodySchema, nodeLabelSchema, nodeNameSchema, titleSchema } from "./nodes";
 import { fitsInBytes, lineOfText, markdownText, storableText } from "./text";
@@ -185,6 +186,8 @@ const outcomeSchema = z.object({
   sections: z.array(nodeLabelSchema).optional(),
   /** The kinds of credential that the written text seems to hold. */
   credentials: z.array(z.string()).optional(),
+  /** The diagrams that it wrote and that are shown as code. */
+  undrawn_diagrams: z.array(undrawnDiagramSchema).optional(),
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 

@@ -1,6 +1,8 @@
 // What a worker thread runs. It loads every module that defines a job.
 import "./features/check/digest";
 import "./features/check/find-flaws";
+import "./features/drawings/check-diagrams";
+import "./features/drawings/find-drawables";
 import "./features/erasing/sweep-history";
 import "./features/history/changed-lines";
 import "./features/history/undo/decide";

@@ -1,6 +1,7 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
+import { drawBodies, withDrawings } from "../../features/drawings/draw-bodies";
 import { flagUnchecked } from "../../features/review/unchecked";
 import { resultsOf } from "../../features/search/search";
 import { searchTree } from "../../features/tree/search-tree";
@@ -47,13 +48,16 @@ export const nodeRoutes: Route[] = [
   wikiRoute(endpoints.readPage, async ({ db, access, input }) => {
     const page = await readPage(db, access, input.node_id, input.cursor, input.anchor);
     await flagUnchecked(db, access, [page.node, ...page.sections]);
-    return page;
+    return withDrawings(access, page);
   }),
   wikiRoute(endpoints.listBacklinks, ({ db, access, input }) =>
     listBacklinks(db, access, input.node_id, input.cursor),
   ),
   wikiRoute(endpoints.readLinkTitles, async ({ db, access, input }) => ({
     link_titles: await readLinkTitles(db, access, input.ids),
+  })),
+  wikiRoute(endpoints.readDrawings, async ({ access, input }) => ({
+    drawings: await drawBodies(access, [input.body_md]),
   })),
   wikiRoute(endpoints.applyChange, ({ db, access, input: { wiki_id: _wikiId, ...change } }) =>
     applyChange(db, access, change),

@@ -1,4 +1,5 @@
 import { shortId } from "@aiwiki/protocol/addresses";
+import type { UndrawnDiagram } from "@aiwiki/protocol/drawings/model";
 import type { Operation, Outcome, ReplaceCounts } from "@aiwiki/protocol/operations";
 import { mention, nodeLine, shortTitle } from "./format";
 import { fitting, sizeOf } from "./reply-size";
@@ -28,6 +29,15 @@ export function countsText({ matches, nodes, in_link_targets }: ReplaceCounts): 
   return `${matches} ${matches === 1 ? "match" : "matches"} in ${nodes} ${nodes === 1 ? "node" : "nodes"}${left}`;
 }
 
+function undrawnText({ node_id, number, reason, line }: UndrawnDiagram): string {
+  const why = {
+    unsupported: "only flowchart, sequence, state, class and ER are drawn",
+    not_understood: `syntax error on its line ${line}`,
+    too_large: "too large; split it",
+  };
+  return `diagram ${number} of [${shortId(node_id)}] (${why[reason]})`;
+}
+
 /** What the caller may not have meant. */
 function remarksOn({
   same_title_id,
@@ -38,6 +48,7 @@ function remarksOn({
   broken_links,
   sections,
   credentials,
+  undrawn_diagrams,
 }: Outcome): string {
   const missing = listed(missing_links);
   const [linked, unknown, ambiguous] = ["one", "none", "several"].map((kind) =>
@@ -60,6 +71,7 @@ function remarksOn({
     ambiguous && `Left as text, naming several nodes: ${ambiguous}`,
     broken_links &&
       `Links broken: ${broken_links}; check_wiki lists them. To remove a duplicate and keep its links, use merge_node`,
+    undrawn_diagrams && `Shown as code: ${listed(undrawn_diagrams.map(undrawnText))}`,
     sections && `New children: ${listed(sections.map(mention), SECTIONS_SHOWN)}`,
   ]
     .filter(Boolean)

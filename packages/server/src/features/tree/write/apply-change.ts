@@ -10,6 +10,7 @@ import { type Access, requirePermission } from "../../access/permissions";
 import { createBreather } from "../../../support/breather";
 import type { Database } from "../../../database/connect";
 import { missingFilesIn } from "../../links/file-uses";
+import { type BodyEdit, checkDiagrams } from "../../drawings/check-diagrams";
 import { possibleTargets } from "../../links/link-targets";
 import { nameOf } from "../refusals";
 import { addNodes } from "./add-node";
@@ -200,6 +201,7 @@ export async function applyUnderLock(
   await prepare(tree, operations, newNodes);
   const breathe = createBreather();
   const applied: Applied[] = [];
+  const diagramEdits: BodyEdit[][] = [];
   for (const [index, operation] of operations.entries()) {
     try {
       const one = await applyOne(tree, operation, newNodes[index] ?? []);
@@ -216,6 +218,7 @@ export async function applyUnderLock(
         ),
       });
       tree.namedLinks.clear();
+      diagramEdits.push(tree.log.diagramEdits.splice(0));
     } catch (error) {
       if (!(error instanceof WikiError)) throw error;
       const which =
@@ -240,6 +243,8 @@ export async function applyUnderLock(
     deletes.map(({ node }) => node.id),
   );
   for (const one of deletes) one.broken_links = brokenLinks.get(one.node.id) || undefined;
+  const undrawn = await checkDiagrams(wiki.wikiId, diagramEdits);
+  for (const [index, one] of applied.entries()) one.undrawn_diagrams = unlessEmpty(undrawn[index] ?? []);
   return {
     change_id,
     revision: wiki.revision,

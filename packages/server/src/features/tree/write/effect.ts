@@ -13,6 +13,7 @@ export interface Effect extends Pick<
   | "broken_links"
   | "replaced"
   | "sections"
+  | "undrawn_diagrams"
 > {
   /** The targets of the links that it wrote. */
   targets?: string[];

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { createBreather } from "../../../support/breather";
+import { type BodyEdit, mayHoldDiagrams } from "../../drawings/check-diagrams";
 import { type LinkingNode, toLinkingNode } from "../../links/stored-links";
 import { indexNodes, unindexNodes } from "../../search/search-index";
 import { requireUnlocked } from "./lock-guard";
@@ -54,6 +55,8 @@ export class StepLog {
   readonly sameTitles = new Map<string, string>();
   /** The kinds of the credentials that the steps have written. */
   readonly credentials: string[] = [];
+  /** The edits of bodies that may hold a diagram. */
+  readonly diagramEdits: BodyEdit[] = [];
   readonly #lines: LineCounts = { added_lines: 0, removed_lines: 0 };
   /** An agent's steps that have yet to be held against the locks. */
   readonly #unjudged: Step[] = [];
@@ -74,6 +77,7 @@ export class StepLog {
 
   async add(step: Step): Promise<void> {
     const facts = await this.#count(step);
+    this.#noteDiagrams(step);
     if (this.#wiki.hasLocks && this.#wiki.actor.kind === "agent") this.#unjudged.push(step);
     if (this.#pending.size >= BATCH_NODES || this.#pendingCharacters >= BATCH_CHARACTERS) {
       await this.flush();
@@ -116,6 +120,12 @@ export class StepLog {
       ...this.#lines,
     });
     return id;
+  }
+
+  #noteDiagrams({ id, op, text, bodyBefore }: Step): void {
+    const before = op === "create" ? "" : bodyBefore;
+    if (text && before !== undefined && [before, text.body_md].some(mayHoldDiagrams))
+      this.diagramEdits.push({ id, before, after: text.body_md });
   }
 
   async #count(step: Step): Promise<StepFacts> {

@@ -1,0 +1,98 @@
+// The Content-Security-Policy allows no style attribute, so colours and fonts are classes.
+import { piecesOf } from "@aiwiki/protocol/drawings/code-runs";
+import { type Drawable, drawingKey, sourceOf } from "@aiwiki/protocol/drawings/drawables";
+import { languageLabel } from "@aiwiki/protocol/drawings/languages";
+import {
+  centredBox,
+  type Drawings,
+  type Figure,
+  type FigurePath,
+  type FigureText,
+  FORMULA_UNITS_PER_EM,
+  glyphTransform,
+} from "@aiwiki/protocol/drawings/model";
+import { markdownParser } from "@aiwiki/protocol/markdown/parser";
+import type { Labels } from "./labels";
+
+const { escapeHtml } = markdownParser.utils;
+
+const ICONS = { enlarge: "M15 3h6v6M21 3l-7 7M9 21H3v-6M3 21l7-7", close: "M18 6 6 18M6 6l12 12" };
+
+function pathHtml({ d, fill, stroke, weight, dash }: FigurePath): string {
+  const classes = `fill-${fill ?? "none"}${stroke ? ` stroke-${stroke}` : ""}`;
+  return `<path d="${escapeHtml(d)}" class="${classes}"${weight ? ` stroke-width="${weight}"` : ""}${dash ? ` stroke-dasharray="${dash}"` : ""}/>`;
+}
+
+function textHtml({ text, x, y, size, face, ink }: FigureText): string {
+  return `<text x="${x}" y="${y}" font-size="${size}" class="face-${face} fill-${ink}">${escapeHtml(text)}</text>`;
+}
+
+function marksHtml({ paths, glyphs, texts }: Figure): string {
+  // No heading's anchor has a capital letter.
+  const uses = glyphs.map((glyph) => `<use href="#Glyph-${glyph[0]}" transform="${glyphTransform(glyph)}"/>`);
+  return [...paths.map(pathHtml), ...uses, ...texts.map(textHtml)].join("");
+}
+
+function formulaHtml(figure: Figure, box: Figure["box"], tex: string): string {
+  const [width, height] = box.slice(2).map((units) => (units / FORMULA_UNITS_PER_EM).toFixed(3));
+  return `<svg class="drawn" role="img" aria-label="${escapeHtml(tex)}" viewBox="${box.join(" ")}" width="${width}em" height="${height}em">${marksHtml(figure)}</svg>`;
+}
+
+function codeHtml(text: string, label: string | null, runs = ""): string {
+  const pieces = piecesOf(runs, text.length).map(({ start, end, tone }) => {
+    const piece = escapeHtml(text.slice(start, end));
+    return tone ? `<span class="code-${tone}">${piece}</span>` : piece;
+  });
+  const pre = `<pre tabindex="0" dir="ltr"><code>${pieces.join("")}\n</code></pre>`;
+  return label ? `<div class="code" dir="ltr" data-language="${escapeHtml(label)}">${pre}</div>` : pre;
+}
+
+/** Writes the code, diagrams and formulas of one page. */
+export class DrawingWriter {
+  readonly #drawings: Drawings | undefined;
+  readonly #labels: Labels;
+  #diagrams = 0;
+
+  constructor(drawings: Drawings | undefined, labels: Labels) {
+    this.#drawings = drawings;
+    this.#labels = labels;
+  }
+
+  /** The letters that its formulas refer to, which the page must hold once. */
+  glyphs(): string {
+    return Object.entries(this.#drawings?.glyphs ?? {})
+      .map(([key, d]) => `<path id="Glyph-${key}" d="${escapeHtml(d)}"/>`)
+      .join("");
+  }
+
+  write(part: Drawable): string {
+    const key = this.#drawings ? drawingKey(part) : "";
+    const figure = this.#drawings?.figures[key];
+    const source = sourceOf(part);
+    switch (part.kind) {
+      case "code-block":
+        return codeHtml(source, languageLabel(part.language), this.#drawings?.code[key]);
+      case "diagram":
+        return figure ? this.#diagram(figure) : codeHtml(source, "Mermaid");
+      case "formula":
+        return figure ? formulaHtml(figure, centredBox(figure), source) : `<code>${escapeHtml(source)}</code>`;
+      case "formula-block":
+        return figure
+          ? `<div class="formula" tabindex="0" dir="ltr">${formulaHtml(figure, figure.box, source)}</div>\n`
+          : codeHtml(source, "LaTeX");
+    }
+  }
+
+  /** A popover shows it again at full size, which takes no script. */
+  #diagram(figure: Figure): string {
+    const id = `Diagram-${(this.#diagrams += 1)}`;
+    const [, , width, height] = figure.box;
+    const svg = `<svg class="drawn" viewBox="${figure.box.join(" ")}" width="${width}" height="${height}">`;
+    const button = (action: keyof typeof ICONS): string =>
+      `<button popovertarget="${id}-large" aria-label="${this.#labels[action]}" title="${this.#labels[action]}"><svg viewBox="0 0 24 24" width="16" height="16"><path d="${ICONS[action]}"/></svg></button>`;
+    return (
+      `<figure class="diagram" dir="ltr" aria-label="${this.#labels.diagram}">${svg}<g id="${id}">${marksHtml(figure)}</g></svg>${button("enlarge")}` +
+      `<div id="${id}-large" popover tabindex="0">${button("close")}${svg}<use href="#${id}"/></svg></div></figure>\n`
+    );
+  }
+}
