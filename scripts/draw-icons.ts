@@ -1,7 +1,7 @@
 // Draws the app's icons from its mark: npm run draw-icons
 import { palette } from "@aiwiki/protocol/palette";
 import { chromium } from "@playwright/test";
-import { MARK } from "../packages/app/src/features/account/mark";
+import { MARK } from "@aiwiki/protocol/mark";
 import playwrightConfig from "../playwright.config";
 
 const { primary, onFill } = palette.light;

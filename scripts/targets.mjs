@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { fail, npm, ROOT } from "./run.mjs";
 import { whenStale } from "./when-stale.mjs";
@@ -16,8 +16,24 @@ const COMMON_SOURCES = [
 const REQUIRE_SHIM = `import { createRequire as createBundleRequire } from "node:module";
 const require = createBundleRequire(import.meta.url);`;
 
+/** @satisfies {import("esbuild").BuildOptions} */
+const BUNDLING = {
+  absWorkingDir: ROOT,
+  outExtension: { ".js": ".mjs" },
+  bundle: true,
+  // piscina starts its threads from a file of its own package, and sharp is native.
+  external: ["piscina", "sharp"],
+  platform: "node",
+  format: "esm",
+  target: "node20.19",
+  banner: { js: REQUIRE_SHIM },
+  define: { "process.env.NODE_ENV": '"production"' },
+  legalComments: "none",
+  metafile: true,
+};
+
 /**
- * Bundles the command line and the server, libraries included, into one file, and the worker into another.
+ * Bundles the command line and the server, libraries included, into one file, and their threads beside it.
  * @returns {Promise<void>}
  */
 export function ensureCommand() {
@@ -25,24 +41,27 @@ export function ensureCommand() {
   return whenStale({ output: COMMAND_FILE, sources }, async () => {
     // Imported late, because this file is loaded before anything is installed.
     const { build } = await import("esbuild");
-    const { metafile } = await build({
-      absWorkingDir: ROOT,
-      entryPoints: { aiwiki: "packages/cli/src/main.ts", worker: "packages/server/src/worker.ts" },
-      outdir: path.dirname(COMMAND_FILE),
-      outExtension: { ".js": ".mjs" },
-      bundle: true,
-      // piscina starts its threads from a file of its own package, and sharp is native.
-      external: ["piscina", "sharp"],
-      platform: "node",
-      format: "esm",
-      target: "node20.19",
-      banner: { js: REQUIRE_SHIM },
-      define: { "process.env.NODE_ENV": '"production"' },
-      legalComments: "none",
-      metafile: true,
-    }).catch(() => fail("The server did not build. Fix what esbuild reports above."));
-    const notices = path.join(path.dirname(COMMAND_FILE), "third-party-licences.txt");
-    writeFileSync(notices, licencesOf(Object.keys(metafile.inputs)));
+    const folder = path.dirname(COMMAND_FILE);
+    rmSync(path.join(folder, "drawing"), { recursive: true, force: true });
+    const results = await Promise.all([
+      build({
+        ...BUNDLING,
+        entryPoints: {
+          aiwiki: "packages/cli/src/main.ts",
+          worker: "packages/server/src/worker.ts",
+        },
+        outdir: folder,
+      }),
+      // In pieces, so that a thread loads only the grammars and libraries that it needs.
+      build({
+        ...BUNDLING,
+        entryPoints: ["packages/server/src/features/drawings/thread.ts"],
+        outdir: path.join(folder, "drawing"),
+        splitting: true,
+      }),
+    ]).catch(() => fail("The server did not build. Fix what esbuild reports above."));
+    const bundled = results.flatMap(({ metafile }) => Object.keys(metafile.inputs));
+    writeFileSync(path.join(folder, "third-party-licences.txt"), licencesOf(bundled));
   });
 }
 

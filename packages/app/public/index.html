@@ -121,6 +121,19 @@
       .overlay[inert] {
         opacity: 0;
       }
+      .formula {
+        display: inline-block;
+        flex: none;
+        max-width: 100%;
+      }
+      .formula > svg {
+        display: block;
+      }
+      svg text {
+        direction: ltr;
+        font-variant-ligatures: none;
+        text-rendering: geometricPrecision;
+      }
       .picture {
         position: relative;
         display: inline-block;

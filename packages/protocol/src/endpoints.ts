@@ -128,6 +128,12 @@ export const endpoints = {
     { node_id: nodeIdSchema },
     z.object({ wiki_id: z.string() }),
   ),
+  locatePublicPage: endpoint(
+    "GET",
+    "/api/nodes/:node_id/public",
+    { node_id: nodeIdSchema },
+    z.object({ path: z.string().startsWith("/w/") }),
+  ),
   listWikis: endpoint("GET", "/api/wikis", {}, z.object({ wikis: z.array(wikiSchema) })),
   createWiki: endpoint(
     "POST",
@@ -182,7 +188,12 @@ export const endpoints = {
     { ...wiki, ids: z.array(z.string().max(65)).max(5000) },
     pageSchema.pick({ link_titles: true }),
   ),
-  readDrawings: endpoint("POST", `${W}/drawings`, { ...wiki, body_md: bodySchema }, pageSchema.pick({ drawings: true })),
+  readDrawings: endpoint(
+    "POST",
+    `${W}/drawings`,
+    { ...wiki, body_md: bodySchema },
+    pageSchema.pick({ drawings: true }),
+  ),
 
   applyChange: endpoint(
     "POST",

@@ -80,10 +80,7 @@ export type AttachedFile = z.infer<typeof attachedFileSchema>;
 /** A name, as the text of a link or image. */
 export function escapeLabel(name: string): string {
   // An underscore between letters or digits marks nothing up.
-  return name.replace(
-    /[\\[\]`*<$~=^|]|&(?=#?\w+;)|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu,
-    "\\$&",
-  );
+  return name.replace(/[\\[\]`*<$~=^|]|&(?=#?\w+;)|(?<![\p{L}\d])_|_(?![\p{L}\d])/gu, "\\$&");
 }
 
 /** What draws a picture in a body, or links to any other file. */

@@ -8,6 +8,8 @@ import "./features/history/changed-lines";
 import "./features/history/undo/decide";
 import "./features/links/anchors";
 import "./features/links/stored-links";
+import "./features/publishing/markdown/bodies";
+import "./features/publishing/summary";
 import "./features/review/replay";
 import "./features/search/hit-text";
 import "./features/search/index-rows";

@@ -7,3 +7,7 @@ export function setWindowLanguage(_language: string): void {}
 export function windowOrigin(): string | null {
   return null;
 }
+
+export function windowFragment(): string {
+  return "";
+}

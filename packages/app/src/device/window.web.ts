@@ -9,3 +9,8 @@ export function setWindowLanguage(language: string): void {
 export function windowOrigin(): string | null {
   return location.origin;
 }
+
+/** The end of the address from its "#", if it has one. */
+export function windowFragment(): string {
+  return location.hash;
+}

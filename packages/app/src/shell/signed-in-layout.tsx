@@ -1,7 +1,9 @@
+import { readNodeId } from "@aiwiki/protocol/addresses";
 import { Redirect, useUnstableGlobalHref } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useSession } from "@/data/session";
 import { links } from "@/navigation/links";
+import { PublicPageRedirect } from "./public-page-redirect";
 import { ScreenStack } from "./screen-stack";
 
 export function SignedInLayout(): ReactNode {
@@ -20,5 +22,7 @@ function leadsBackTo(href: string): boolean {
 function ToSignIn(): ReactNode {
   const href = useUnstableGlobalHref();
   const [next] = useState(() => (leadsBackTo(href) ? href : undefined));
-  return <Redirect href={links.signIn(next)} />;
+  const signIn = <Redirect href={links.signIn(next)} />;
+  const nodeId = next?.startsWith(links.node("")) && readNodeId(next);
+  return nodeId ? <PublicPageRedirect nodeId={nodeId} otherwise={signIn} /> : signIn;
 }

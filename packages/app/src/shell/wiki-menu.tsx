@@ -14,7 +14,6 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { openMenu } from "@/components/ui/menu";
@@ -25,6 +24,7 @@ import { useOnline } from "@/data/online";
 import { eraseMenuItem } from "@/features/erase/erase-host";
 import { LeaveConfirmation } from "@/features/members/leave-confirmation";
 import { copyPublicAddress } from "@/features/wikis/public-address";
+import { PublicBadge } from "@/features/wikis/public-badge";
 import { links } from "@/navigation/links";
 import { size, space } from "@/styles/theme";
 import { useWide } from "@/styles/use-wide";
@@ -93,7 +93,7 @@ export function WikiMenu(): ReactNode {
         </Text>
         <Icon icon={ChevronDown} size={16} />
       </Touchable>
-      {isPublic && <Badge icon={Globe} label={t("wikis:visibility.public")} />}
+      {isPublic && <PublicBadge />}
       {leaving && <LeaveConfirmation onClose={() => setLeaving(false)} />}
     </>
   );

@@ -24,7 +24,11 @@ type Candidate = FileMention & Pick<PlannedLink, "start" | "end" | "before" | "a
 const { escapeHtml, unescapeAll } = markdownParser.utils;
 
 /** What goes around the address, for `[[name|alias]]`. Only a tag can hold a width. */
-function frameOf(name: string, alias: string, isEmbed: boolean): Pick<Candidate, "before" | "after"> {
+function frameOf(
+  name: string,
+  alias: string,
+  isEmbed: boolean,
+): Pick<Candidate, "before" | "after"> {
   const isPicture = isEmbed && PICTURE_EXTENSION.test(name);
   const sized = isPicture ? WITH_WIDTH.exec(alias) : null;
   const text = (sized ? (sized[1] ?? "") : alias).trim() || posix.basename(name);
@@ -33,13 +37,19 @@ function frameOf(name: string, alias: string, isEmbed: boolean): Pick<Candidate,
   return { before: '<img src="', after: `" alt="${alt}" width="${sized[2]}">` };
 }
 
-function readCandidate(match: RegExpExecArray, from: Document, targets: FileTargets): Candidate | null {
+function readCandidate(
+  match: RegExpExecArray,
+  from: Document,
+  targets: FileTargets,
+): Candidate | null {
   const { embed, name, alias = "", opening, attribute, ...forms } = match.groups ?? {};
   const end = match.index + match[0].length;
   if (name !== undefined) {
     const isEmbed = embed !== undefined;
     const mention = targets.ofName(name, isEmbed, from);
-    return mention && { ...mention, ...frameOf(mention.name, alias, isEmbed), start: match.index, end };
+    return (
+      mention && { ...mention, ...frameOf(mention.name, alias, isEmbed), start: match.index, end }
+    );
   }
   const destination = Object.values(forms).find((form) => form !== undefined) ?? "";
   const mention = targets.ofDestination(unescapeAll(destination).trim(), from);

@@ -54,7 +54,9 @@ export class FileTargets {
 
   /** As Obsidian does: beside the note, or else anywhere. */
   #named(name: string, from: Document): LocalFile | undefined {
-    return this.#at(posix.dirname(from.path), name) ?? this.#at(".", name) ?? this.#endingWith(name)[0];
+    return (
+      this.#at(posix.dirname(from.path), name) ?? this.#at(".", name) ?? this.#endingWith(name)[0]
+    );
   }
 
   #atPath(path: string, from: Document): LocalFile | undefined {
@@ -86,7 +88,8 @@ export class FileTargets {
     const name = reference.replace(/#.*/, "").trim();
     if (from.exported || !/\.\w+$/.test(name)) return null;
     const file = this.#named(name, from);
-    const isMissing = (): boolean => isEmbed && isFileName(name) && !this.#pages.ofName(reference, from);
+    const isMissing = (): boolean =>
+      isEmbed && isFileName(name) && !this.#pages.ofName(reference, from);
     return file || isMissing() ? { name, file } : null;
   }
 }

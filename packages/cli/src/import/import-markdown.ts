@@ -51,7 +51,11 @@ export async function importMarkdown(options: ImportOptions): Promise<ImportRepo
   if (plan.pages.length === 0) throw new ImportError(`${source} has no markdown to import.`);
 
   const note = `Import ${basename(resolve(source))}`;
-  const upload = new Upload(createChangeSender(client, wikiId, note), createFileSender(client, wikiId), target);
+  const upload = new Upload(
+    createChangeSender(client, wikiId, note),
+    createFileSender(client, wikiId),
+    target,
+  );
   try {
     await upload.run(plan, (step, done, total) => onProgress?.(step, done, total));
   } catch (error) {

@@ -42,4 +42,3 @@ export function* folderEntries(
     else yield diskEntry(location, path, "folder");
   }
 }
-

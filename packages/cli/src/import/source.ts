@@ -130,6 +130,7 @@ export async function readSource(
     else if ("size" in read) localFiles.push(read);
     else skipped.set(read.path, read);
   }
-  for (const path of absent) skipped.set(path, { path, reason: "in the export's list, but missing" });
+  for (const path of absent)
+    skipped.set(path, { path, reason: "in the export's list, but missing" });
   return { files, localFiles, skipped: [...skipped.values()], isVault: skipped.has(".obsidian/") };
 }

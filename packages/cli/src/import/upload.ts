@@ -117,7 +117,8 @@ export class Upload {
 
   /** Such a link stays as written. In an exported node too full for its path, it leads to no file. */
   #unlinkSkippedFiles(node: PlannedNode): void {
-    const isSkipped = ({ target }: PlannedLink): boolean => isFile(target) && !this.#ids.has(target);
+    const isSkipped = ({ target }: PlannedLink): boolean =>
+      isFile(target) && !this.#ids.has(target);
     if (!node.links.some(isSkipped)) return;
     const kept = node.links.filter((link) => !isSkipped(link));
     if (fitsWithLinks(node.body, kept)) node.links = kept;
@@ -128,12 +129,17 @@ export class Upload {
   }
 
   async #add(batch: PlannedNode[], root: PlannedNode | null): Promise<void> {
-    const refs = new Map<LinkTarget, string>(batch.map((node, index) => [node, `@import-${index}`]));
+    const refs = new Map<LinkTarget, string>(
+      batch.map((node, index) => [node, `@import-${index}`]),
+    );
     const idOf = (target: LinkTarget): string | undefined => this.#idOf(target) ?? refs.get(target);
     const unfinished = new Set(batch.filter(({ links }) => links.some((l) => !idOf(l.target))));
 
     const fitsMeanwhile = ({ body, links }: PlannedNode): boolean =>
-      fitsWithLinks(body, links.filter(({ target }) => idOf(target)));
+      fitsWithLinks(
+        body,
+        links.filter(({ target }) => idOf(target)),
+      );
 
     const outcomes = await this.#send(
       batch.map((node): Operation => ({

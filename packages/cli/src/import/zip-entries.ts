@@ -22,7 +22,9 @@ class DirectReader extends RandomAccessReader {
     this.#file = file;
   }
 
-  override read(...[buffer, offset, length, position, done]: Parameters<RandomAccessReader["read"]>): void {
+  override read(
+    ...[buffer, offset, length, position, done]: Parameters<RandomAccessReader["read"]>
+  ): void {
     void Promise.resolve()
       .then(() => readWhole(this.#file, buffer.subarray(offset, offset + length), position))
       .then(() => done(null), done);
@@ -51,7 +53,8 @@ function toSourceEntry(location: string, name: string, entry: Entry, start: numb
     size: () => size,
     // Never takes much more memory than the size that the entry states.
     async read() {
-      if (!isReadable) throw new Error("it has a password or an unusual compression; unzip it first");
+      if (!isReadable)
+        throw new Error("it has a password or an unusual compression; unzip it first");
       if (compressedSize > 2 * size + 1024) throw new Error("it is damaged");
       const packed = Buffer.allocUnsafe(compressedSize);
       withOpenFile(location, (file) => readWhole(file, packed, start));

@@ -1,4 +1,5 @@
 import type { Part } from "../presentation/parts";
+import { languageLabel } from "./languages";
 
 const KINDS = ["code-block", "diagram", "formula", "formula-block"] as const;
 
@@ -16,6 +17,12 @@ export function mayHoldDrawables(markdown: string): boolean {
 
 export function sourceOf(part: Drawable): string {
   return "tex" in part ? part.tex : part.text;
+}
+
+/** What stands above its source. */
+export function labelOf(part: Drawable): string | null {
+  if (part.kind === "code-block") return languageLabel(part.language);
+  return part.kind === "diagram" ? "Mermaid" : "LaTeX";
 }
 
 /** All that its drawing depends on. */

@@ -1,6 +1,9 @@
 import type { CalloutType } from "./model";
 
-type Words = Record<CalloutType | "details" | "properties" | "footnotes" | "backToText", string>;
+type Words = Record<
+  CalloutType | "details" | "properties" | "footnotes" | "backToText" | "diagram" | "enlarge",
+  string
+>;
 
 /** The words that the dialect's parts bring with them, in the app and on public pages. */
 export const DIALECT_WORDS = {
@@ -24,6 +27,8 @@ export const DIALECT_WORDS = {
     properties: "Properties",
     footnotes: "Footnotes",
     backToText: "Back to the text",
+    diagram: "Diagram",
+    enlarge: "Enlarge",
   },
   es: {
     note: "Nota",
@@ -45,6 +50,8 @@ export const DIALECT_WORDS = {
     properties: "Propiedades",
     footnotes: "Notas al pie",
     backToText: "Volver al texto",
+    diagram: "Diagrama",
+    enlarge: "Ampliar",
   },
   "pt-BR": {
     note: "Nota",
@@ -66,5 +73,7 @@ export const DIALECT_WORDS = {
     properties: "Propriedades",
     footnotes: "Notas de rodapé",
     backToText: "Voltar ao texto",
+    diagram: "Diagrama",
+    enlarge: "Ampliar",
   },
 } satisfies Record<string, Words>;

@@ -140,7 +140,9 @@ async function workload() {
     await call(endpoints.readNetDiff, { node_id: id, since: "2000-01-01T00:00:00Z" });
   }
   await call(endpoints.exportWiki);
-  await fetch(`${server.url}/w/${wiki.wiki.slug}/sitemap.xml`);
+  const unknown = "abcdef12-0000-4000-8000-000000000000";
+  for (const name of ["sitemap.xml", "llms.txt", book, node_id, unknown])
+    await fetch(`${server.url}/w/${wiki.wiki.slug}/${name}`);
   await server.db.updateTable("wikis").set({ derived_version: 0 }).execute();
   await rebuildStaleWikis(server.db, pino({ level: "silent" }));
   await call(endpoints.deleteWiki, { slug: wiki.wiki.slug });

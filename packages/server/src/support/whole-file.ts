@@ -7,7 +7,11 @@ import { SetupError } from "./setup-error";
 type Write<Result> = (output: Writable) => Promise<Result>;
 
 /** A failure leaves no half of a file, and spoils no earlier one. */
-export async function writeWholeFile<Result>(file: string, mode: number, write: Write<Result>): Promise<Result> {
+export async function writeWholeFile<Result>(
+  file: string,
+  mode: number,
+  write: Write<Result>,
+): Promise<Result> {
   try {
     const existing = await stat(file).catch(() => undefined);
     if (!existing) return await writeThenRename(file, mode, write);
@@ -22,7 +26,11 @@ export async function writeWholeFile<Result>(file: string, mode: number, write: 
   }
 }
 
-async function writeThenRename<Result>(file: string, mode: number, write: Write<Result>): Promise<Result> {
+async function writeThenRename<Result>(
+  file: string,
+  mode: number,
+  write: Write<Result>,
+): Promise<Result> {
   const unfinished = `${file}.${randomUUID().slice(0, 8)}.partial`;
   const opened = await open(unfinished, "wx", mode);
   try {

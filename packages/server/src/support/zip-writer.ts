@@ -46,7 +46,8 @@ function record(...fields: Field[]): Buffer {
   const bytes = Buffer.allocUnsafe(fields.reduce((sum, [width]) => sum + width, 0));
   let at = 0;
   for (const [width, value] of fields) {
-    at = width === 8 ? bytes.writeBigUInt64LE(BigInt(value), at) : bytes.writeUIntLE(value, at, width);
+    at =
+      width === 8 ? bytes.writeBigUInt64LE(BigInt(value), at) : bytes.writeUIntLE(value, at, width);
   }
   return bytes;
 }

@@ -29,7 +29,7 @@ export function linkProps(href: string, go: (href: string) => void = router.push
   };
 }
 
-function openOutside(url: string): void {
+export function openOutside(url: string): void {
   openURL(url).catch(() => showToast({ text: t("openFailed"), failed: true }));
 }
 

@@ -110,6 +110,7 @@ export class StoredWiki {
       sections: holder.sections.map((below) => ({ ...below, depth: below.depth - section.depth })),
       link_titles: holder.link_titles,
       files: holder.files,
+      drawings: holder.drawings,
       heading_links: holder.heading_links,
       next_cursor: null,
       ...this.neighboursWithin(holder, section),
@@ -127,6 +128,8 @@ export class StoredWiki {
     );
     return {
       ...page,
+      // Asking again would give no more of them.
+      drawings: page.drawings && { ...page.drawings, pending: false },
       previous,
       next,
       sections: sections.map((section) => this.withPresentLinks(section)),

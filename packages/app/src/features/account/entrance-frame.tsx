@@ -10,7 +10,7 @@ import { useSession } from "@/data/session";
 import { setWindowTitle } from "@/device/window";
 import { afterSignIn } from "@/navigation/links";
 import { space } from "@/styles/theme";
-import { APP_NAME, MARK } from "./mark";
+import { APP_NAME, MARK } from "@aiwiki/protocol/mark";
 
 interface Props {
   title: string;

@@ -12,7 +12,7 @@ import { useWikiForm } from "@/features/wikis/use-wiki-form";
 import { useWikiList } from "@/features/wikis/use-wiki-list";
 import { links } from "@/navigation/links";
 import { ConsentSheet } from "./consent-sheet";
-import { returnToClient } from "./return-to-client";
+import { leaveAppFor } from "@/device/leave-app";
 
 type Stage = "asking" | "put-aside" | "switching" | "answered" | "invalid";
 
@@ -47,7 +47,7 @@ function Request({ request }: { request: string }): ReactNode {
 
   function answer(url: string): void {
     setStage("answered");
-    returnToClient(url);
+    leaveAppFor(url);
   }
 
   // Closing the sheet is no answer, so that a stray tap sends nobody to a stranger's address.

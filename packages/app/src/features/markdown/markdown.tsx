@@ -1,4 +1,5 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
+import { possibleAttachments } from "@aiwiki/protocol/markdown/attachments";
 import { findNodeLinks } from "@aiwiki/protocol/markdown/node-links";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, use, useCallback, useMemo, useState } from "react";
@@ -7,13 +8,15 @@ import { StyleSheet } from "react-native-unistyles";
 import { linkProps } from "@/components/ui/text-link";
 import { useWiki } from "@/data/current-wiki";
 import { useRead } from "@/data/queries";
+import { WithFiles } from "@/features/attachments/file-details";
 import { links } from "@/navigation/links";
 import { space } from "@/styles/theme";
 import { Body } from "./body";
+import { PageDrawings, useDrawings } from "./drawings/page-drawings";
 import { HeadingLinks, LinkTitles, type LinkToHeading } from "./links";
 import { findJump, type Spot } from "./spot";
 
-/** Any markdown of the current wiki, such as a draft or a snapshot. It looks its links' titles up. */
+/** Any markdown of the current wiki, such as a draft or a snapshot. It asks for what it refers to. */
 export function Markdown({ source }: { source: string }): ReactNode {
   const { wiki } = useWiki();
   const ids = useMemo(
@@ -25,11 +28,17 @@ export function Markdown({ source }: { source: string }): ReactNode {
     { wiki_id: wiki.id, ids },
     { enabled: ids.length > 0 },
   );
+  const fileIds = useMemo(() => [...new Set(possibleAttachments(source))], [source]);
+  const drawings = useDrawings(source);
   return (
     <LinkTitles value={data?.link_titles ?? null}>
-      <View style={styles.body}>
-        <LinkedBody source={source} />
-      </View>
+      <WithFiles ids={fileIds}>
+        <PageDrawings value={drawings}>
+          <View style={styles.body}>
+            <LinkedBody source={source} />
+          </View>
+        </PageDrawings>
+      </WithFiles>
     </LinkTitles>
   );
 }

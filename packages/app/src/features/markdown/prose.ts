@@ -55,15 +55,6 @@ export const prose = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.fill,
     _web: { fontSize: "0.875em", padding: "1px 4px", borderRadius: 4 },
   },
-  codeBlock: { borderRadius: size.radius, backgroundColor: theme.colors.fill, overflow: "hidden" },
-  code: {
-    padding: space.lg,
-    color: theme.colors.text,
-    fontFamily: font.mono,
-    fontSize: 13,
-    lineHeight: 21,
-    _web: { whiteSpace: "pre", unicodeBidi: "normal", tabSize: 4, fontVariantLigatures: "none" },
-  },
   block: { gap: space.lg, paddingTop: space.lg },
   headingBlock: { gap: space.lg, paddingTop: space.xl },
   quote: {

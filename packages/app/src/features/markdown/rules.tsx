@@ -7,6 +7,9 @@ import { Gradual } from "@/components/ui/gradual";
 import { FileLink } from "@/features/attachments/file-link";
 import { LandmarkView } from "./arrival";
 import { CalloutView } from "./callout";
+import { CodeBlockView } from "./drawings/code-block";
+import { DiagramView } from "./drawings/diagram";
+import { FormulaView } from "./drawings/formula";
 import { FramedFold } from "./fold";
 import { FootnoteMarkView, FootnoteView } from "./footnotes";
 import { Highlighted } from "./highlight";
@@ -19,7 +22,6 @@ import { PropertiesView, PropertyView } from "./properties";
 import { prose } from "./prose";
 import type { Place, Rules } from "./renderer";
 import { Shifted } from "./shifted";
-import { Sideways } from "./sideways";
 import { TableCell, TableRow, TableView } from "./table";
 import { TitleView } from "./title";
 
@@ -100,16 +102,8 @@ function shifted({ kind }: { kind: "subscript" | "superscript" }, place: Place):
   );
 }
 
-function codeBlock({ text }: { text: string }, { index }: Place): ReactNode {
-  return (
-    <Box key={index} style={prose.codeBlock}>
-      <Sideways>
-        <Words selectable style={prose.code}>
-          <Highlighted text={text} />
-        </Words>
-      </Sideways>
-    </Box>
-  );
+function formula(part: Extract<Part, { tex: string }>, { index }: Place): ReactNode {
+  return <FormulaView key={index} part={part} />;
 }
 
 /** How each part of the presentation model is drawn. */
@@ -141,9 +135,9 @@ export const rules: Rules = {
     </Box>
   ),
   rule: (_, { index }) => <Box key={index} role="separator" style={prose.rule} />,
-  "code-block": codeBlock,
-  diagram: codeBlock,
-  "formula-block": ({ tex }, place) => codeBlock({ text: tex }, place),
+  "code-block": (part, { index }) => <CodeBlockView key={index} part={part} />,
+  diagram: (part, { index }) => <DiagramView key={index} part={part} />,
+  "formula-block": formula,
   anchor: (part, { index }) => <LandmarkView key={index} part={part} />,
 
   callout: (callout, { index, children: [title, ...blocks] }) => (
@@ -225,7 +219,7 @@ export const rules: Rules = {
   key: styled,
   subscript: shifted,
   superscript: shifted,
-  formula: ({ tex }, place) => rules.code({ kind: "code", text: tex }, place),
+  formula,
   code: ({ text }, { index }) => (
     <Words key={index} style={prose.inlineCode}>
       <Highlighted text={text} />

@@ -4,6 +4,7 @@ import { defineStrings } from "@/i18n/define-strings";
 export const markdownStrings = defineStrings({
   en: {
     ...DIALECT_WORDS.en,
+    copyCode: "Copy code",
     done: "Done",
     image: "Image",
     imageUnavailable: "This image is not available",
@@ -11,9 +12,16 @@ export const markdownStrings = defineStrings({
     missing: "missing",
     openLink: "Open link",
     toDo: "To do",
+    undrawn: {
+      atLine: "error on line {{line}}",
+      not_understood: "has an error",
+      too_large: "too large to draw",
+      unsupported: "this kind is not drawn",
+    },
   },
   es: {
     ...DIALECT_WORDS.es,
+    copyCode: "Copiar código",
     done: "Hecho",
     image: "Imagen",
     imageUnavailable: "Esta imagen no está disponible",
@@ -21,9 +29,16 @@ export const markdownStrings = defineStrings({
     missing: "no existe",
     openLink: "Abrir enlace",
     toDo: "Pendiente",
+    undrawn: {
+      atLine: "error en la línea {{line}}",
+      not_understood: "tiene un error",
+      too_large: "demasiado grande para dibujarse",
+      unsupported: "este tipo no se dibuja",
+    },
   },
   "pt-BR": {
     ...DIALECT_WORDS["pt-BR"],
+    copyCode: "Copiar código",
     done: "Feito",
     image: "Imagem",
     imageUnavailable: "Esta imagem não está disponível",
@@ -31,5 +46,11 @@ export const markdownStrings = defineStrings({
     missing: "ausente",
     openLink: "Abrir link",
     toDo: "A fazer",
+    undrawn: {
+      atLine: "erro na linha {{line}}",
+      not_understood: "contém um erro",
+      too_large: "grande demais para desenhar",
+      unsupported: "este tipo não é desenhado",
+    },
   },
 });

@@ -11,6 +11,7 @@ import { useNodeActions } from "@/features/node-actions/use-node-actions";
 import { links, type PageEntry } from "@/navigation/links";
 import { useWide } from "@/styles/use-wide";
 import { Article } from "./article";
+import { WithFilesAndDrawings } from "./files-and-drawings";
 import { DeletedToolbar, PageToolbar } from "./page-toolbar";
 import { type PageRead, usePage } from "./use-page";
 import { itemsBeyond, usePageActions } from "./use-page-actions";
@@ -70,16 +71,18 @@ const DrawnPage = memo(function DrawnPage(props: Props & PageRead): ReactNode {
       }
     >
       {batches && node ? (
-        <Article
-          node={node}
-          batches={batches}
-          find={find}
-          near={near}
-          anchor={anchor}
-          paging={query}
-          sectionMenu={sectionMenu}
-          onPastTitle={setPastTitle}
-        />
+        <WithFilesAndDrawings batches={batches}>
+          <Article
+            node={node}
+            batches={batches}
+            find={find}
+            near={near}
+            anchor={anchor}
+            paging={query}
+            sectionMenu={sectionMenu}
+            onPastTitle={setPastTitle}
+          />
+        </WithFilesAndDrawings>
       ) : (
         <QueryState query={query} />
       )}

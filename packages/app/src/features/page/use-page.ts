@@ -12,6 +12,7 @@ import { recallPage } from "@/data/offline/recall";
 import type { ReadableNode, ReadablePage } from "@/data/offline/stored-wiki";
 import { UNTIL_REVISED } from "@/data/queries";
 import { queryKeyOf } from "@/data/query-client";
+import { ASK_AGAIN_MS } from "@/features/markdown/drawings/page-drawings";
 import { revealInTree } from "@/features/tree/tree-state";
 import { links } from "@/navigation/links";
 
@@ -35,6 +36,10 @@ export function usePage(nodeId: string): PageRead {
     },
     initialPageParam: "",
     getNextPageParam: (last) => last.next_cursor,
+    refetchInterval: ({ state }) =>
+      state.status === "success" &&
+      state.data?.pages.some(({ drawings }) => drawings?.pending) &&
+      ASK_AGAIN_MS,
   });
   const { error, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = read;
   const latest = isGone(error) ? undefined : read.data?.pages;

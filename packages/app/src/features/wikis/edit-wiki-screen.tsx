@@ -1,19 +1,17 @@
 import { useNavigation } from "expo-router";
-import Copy from "lucide-react-native/icons/copy";
-import Globe from "lucide-react-native/icons/globe";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWhileOpen } from "@/actions/use-while-open";
 import { Card } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
 import { useWiki } from "@/data/current-wiki";
 import { useOnline } from "@/data/online";
 import { goBack, links } from "@/navigation/links";
 import { DeleteWikiConfirmation } from "./delete-wiki-confirmation";
 import { OwnerScreen } from "./owner-screen";
-import { announceSaved, copyPublicAddress, publicAddress } from "./public-address";
+import { announceSaved } from "./public-address";
+import { PublicAddressRow } from "./public-badge";
 import { useWikiForm } from "./use-wiki-form";
 import { WikiFormBody } from "./wiki-form-body";
 
@@ -34,20 +32,7 @@ export function EditWikiScreen(): ReactNode {
     <OwnerScreen title={t("screens:editWiki")}>
       <WikiFormBody form={form} />
       <Card>
-        {wiki.visibility === "public" && (
-          <Row
-            icon={Globe}
-            title={t("publicAddress")}
-            detail={publicAddress(wiki)}
-            action={
-              <IconButton
-                icon={Copy}
-                label={t("copyPublicAddress")}
-                onPress={() => copyPublicAddress(wiki)}
-              />
-            }
-          />
-        )}
+        {wiki.visibility === "public" && <PublicAddressRow />}
         <Row
           icon={Trash2}
           title={t("delete")}

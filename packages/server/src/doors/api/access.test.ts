@@ -63,6 +63,8 @@ const ROUTES = [
   ["POST /auth/password", PEOPLE, () => ({ password: TEST_PASSWORD, new_password: TEST_PASSWORD })],
   ["GET /auth/sign-up-link", PEOPLE],
   ["GET /api/nodes/:node_id", READERS],
+  // The wiki is private.
+  ["GET /api/nodes/:node_id/public", expecting(...ACTORS.map(() => 404))],
   ["GET /api/wikis", ANY_TOKEN],
   ["POST /api/wikis", PEOPLE, () => ({ title: "New", slug: `new-${(serial += 1)}` })],
   [`GET ${W}`, READERS],

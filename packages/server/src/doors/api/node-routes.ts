@@ -2,6 +2,7 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { WikiNode } from "@aiwiki/protocol/nodes";
 import { clearQueries, listQueries, saveQuery } from "../../features/accounts/recent-queries";
 import { drawBodies, withDrawings } from "../../features/drawings/draw-bodies";
+import { locatePublicPage } from "../../features/publishing/locate-page";
 import { flagUnchecked } from "../../features/review/unchecked";
 import { resultsOf } from "../../features/search/search";
 import { searchTree } from "../../features/tree/search-tree";
@@ -14,11 +15,14 @@ import { readPage } from "../../features/tree/page";
 import { readNode } from "../../features/tree/read-node";
 import { applyChange } from "../../features/tree/write/apply-change";
 import { previewReplace } from "../../features/tree/write/replace/preview";
-import { callerRoute, type Route, wikiRoute } from "./route";
+import { callerRoute, openRoute, type Route, wikiRoute } from "./route";
 
 export const nodeRoutes: Route[] = [
   callerRoute(endpoints.locateNode, async ({ db, caller, input }) => ({
     wiki_id: await locateNode(db, caller, input.node_id),
+  })),
+  openRoute(endpoints.locatePublicPage, async ({ db, input }) => ({
+    path: await locatePublicPage(db, input.node_id),
   })),
   wikiRoute(endpoints.readNode, ({ db, access, input }) => readNode(db, access, input.node_id)),
   wikiRoute(endpoints.readNodes, async ({ db, access, input }) => {

@@ -8,10 +8,9 @@ const STALL_MS = 120_000;
 /** Sends a reply as fast as it is read, and hangs up on a reader who has stopped reading. */
 export async function sendStream(
   response: Response,
-  pieces: AsyncIterable<string | Uint8Array>,
-  stallMs = STALL_MS,
+  pieces: AsyncIterable<string | Uint8Array> | Iterable<Uint8Array>,
 ): Promise<void> {
-  response.setTimeout(stallMs, () => response.destroy());
+  response.setTimeout(STALL_MS, () => response.destroy());
   await pipeline(pieces, response).catch((error: unknown) => {
     const hasHungUp = errorCode(error)?.startsWith("ERR_STREAM_");
     if (!hasHungUp) throw error;

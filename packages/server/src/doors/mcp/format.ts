@@ -8,10 +8,11 @@ const MENTION_CHARACTERS = 80;
 
 /** `Title [a1b2c3d4 v3]`, with ` +12` for children that the reply leaves out, and ` locked`. */
 export function nodeLine(
-  node: NodeLabel & { version: number; locked?: boolean | undefined },
+  node: NodeLabel & { version?: number; locked?: boolean | undefined },
   hiddenChildren = 0,
 ): string {
-  return `${node.title} [${shortId(node.id)} v${node.version}${hiddenChildren > 0 ? ` +${hiddenChildren}` : ""}${node.locked ? " locked" : ""}]`;
+  const version = node.version === undefined ? "" : ` v${node.version}`;
+  return `${node.title} [${shortId(node.id)}${version}${hiddenChildren > 0 ? ` +${hiddenChildren}` : ""}${node.locked ? " locked" : ""}]`;
 }
 
 export function shortTitle(title: string): string {

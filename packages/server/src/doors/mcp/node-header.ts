@@ -25,7 +25,11 @@ export function backlinkLines({ backlinks, next_cursor }: Backlinks, room: numbe
   return [`Linked from: ${mentions.join(", ")}`, ...(cursor ? [goOn(LINKS_CURSOR + cursor)] : [])];
 }
 
-function childLines(node: WikiNode, children: readonly ChildNode[], room: number): string[] {
+export function childLines(
+  node: Pick<WikiNode, "child_count">,
+  children: readonly Omit<ChildNode, "version">[],
+  room: number,
+): string[] {
   if (children.length === 0) return [];
   const lines = children.map(
     (child) => `  ${nodeLine({ ...child, title: shortTitle(child.title) }, child.child_count)}`,
@@ -35,7 +39,7 @@ function childLines(node: WikiNode, children: readonly ChildNode[], room: number
   return ["Children:", ...shown, ...(hidden > 0 ? [`  and ${hidden} more: see read_outline`] : [])];
 }
 
-function listLine(name: string, items: readonly string[], room: number): string[] {
+export function listLine(name: string, items: readonly string[], room: number): string[] {
   if (items.length === 0) return [];
   const shown = fitting(items.slice(0, LINKS_SHOWN), room);
   return [`${name}: ${shown.join(", ")}${shown.length < items.length ? ", and more" : ""}`];

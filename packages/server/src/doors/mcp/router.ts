@@ -9,8 +9,9 @@ import { bearerToken, hangUpSignal, originOf, type ServerContext } from "../http
 import { allowAnyOrigin } from "../http/cors";
 import { admitWithBody, readJsonBody } from "../http/json-body";
 import { isRecord } from "../../support/read-input";
+import { openEndpoint } from "./open/endpoint";
 import { roomFor } from "./reply-size";
-import { createToolServer, TOOLS } from "./server";
+import { createToolServer, offerFor, TOOLS } from "./server";
 import { answerMcp } from "./transport";
 
 /**
@@ -60,22 +61,26 @@ async function admit(
   }
 }
 
-/** Stateless Streamable HTTP. The token selects the wiki. */
+function agentEndpoint(context: ServerContext): RequestHandler {
+  return async (request, response) => {
+    const { access, message } = await admit(context, request, response);
+    const tools = {
+      db: context.db,
+      access,
+      origin: originOf(context, request),
+      room: roomFor(request.get("User-Agent")),
+      fileBytesPerWiki: context.fileBytesPerWiki,
+    };
+    await answerMcp(request, response, message, () =>
+      createToolServer(tools, offerFor(access), context.logger),
+    );
+  };
+}
+
+/** Stateless Streamable HTTP. The token selects the wiki, or else a public wiki's address does. */
 export function mcpRouter(context: ServerContext): Router {
-  return Router().all(
-    "/mcp",
-    requireValidOrigin(context),
-    allowAnyOrigin,
-    async (request, response) => {
-      const { access, message } = await admit(context, request, response);
-      const tools = {
-        db: context.db,
-        access,
-        origin: originOf(context, request),
-        room: roomFor(request.get("User-Agent")),
-        fileBytesPerWiki: context.fileBytesPerWiki,
-      };
-      await answerMcp(request, response, message, () => createToolServer(tools, context.logger));
-    },
-  );
+  const guards = [requireValidOrigin(context), allowAnyOrigin];
+  return Router()
+    .all("/mcp", guards, agentEndpoint(context))
+    .all("/w/:slug/mcp", guards, openEndpoint(context));
 }

@@ -75,14 +75,18 @@ function taskLines(tasks: readonly string[], room: number): string {
   );
 }
 
-function headingOf(hit: Hit, previous: Hit | undefined): { text: string; tokens: number } {
+function headingOf(
+  hit: Hit,
+  previous: Hit | undefined,
+  lineOf: typeof nodeLine,
+): { text: string; tokens: number } {
   const divider = hit.partial && !previous?.partial ? "Partial matches:\n" : "";
   const title = clip(hit.title, TOKENS.title);
   const place = hit.path.length > 0 ? ` in ${pathLine(hit.path)}` : "";
   const day = (hit.written_at ?? hit.updated_at).slice(0, 10);
   const date = ` (${day}${hit.outside_period ? "; text below is not from then" : ""})`;
   return {
-    text: divider + nodeLine({ ...hit, title }) + place + date,
+    text: divider + lineOf({ ...hit, title }) + place + date,
     tokens: tokensIn(divider + title + place + date) + TOKENS.id,
   };
 }
@@ -96,13 +100,13 @@ function moreLines(found: Findings, shown: number): string[] {
     : [`${total_is_estimate ? "About " : ""}${total} hits. ${goOn(cursor)}`];
 }
 
-export function searchReply(found: Findings, room: number): string {
+export function searchReply(found: Findings, room: number, lineOf = nodeLine): string {
   const { results, corrections, place } = found;
   if (results.length === 0) {
     return place.offset > 0 ? "No more hits." : "No matches. Try other words, or read_outline.";
   }
   const notes = corrections.map(({ from, to }) => `No "${from}"; searched for "${to}".`);
-  const headings = results.map((hit, index) => headingOf(hit, results[index - 1]));
+  const headings = results.map((hit, index) => headingOf(hit, results[index - 1], lineOf));
   const frame = tokensIn([...notes, ...moreLines(found, results.length)].join(" "));
   const spent = headings.reduce((total, { tokens }) => total + tokens, frame);
   const texts = results.some(({ open_tasks }) => open_tasks)

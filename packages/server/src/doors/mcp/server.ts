@@ -13,7 +13,7 @@ import { VERSION } from "../../support/version";
 import { attachTool } from "./attach-tool";
 import { readTools } from "./read-tools";
 import { sizeOf } from "./reply-size";
-import type { ToolContext, ToolReply, WikiTool } from "./tool";
+import type { ReadingContext, ToolContext, ToolReply, WikiTool } from "./tool";
 import { writeTools } from "./write-tools";
 
 export const TOOLS = new Map<string, WikiTool>(
@@ -60,26 +60,44 @@ function errorResult(
   };
 }
 
+/** What an endpoint offers one caller. */
+interface Offer<Context> {
+  tools: ReadonlyMap<string, WikiTool<Context>>;
+  instructions: string;
+  mayWrite: boolean;
+}
+
+export function offerFor(access: Access): Offer<ToolContext> {
+  return {
+    tools: TOOLS,
+    instructions: instructionsFor(access),
+    mayWrite: isAllowed(access, "write"),
+  };
+}
+
 /** Serves one request. The low-level `Server` lets us check arguments, and word the errors, ourselves. */
-export function createToolServer(context: ToolContext, logger: Logger): Server {
+export function createToolServer<Context extends ReadingContext>(
+  context: Context,
+  { tools, instructions, mayWrite }: Offer<Context>,
+  logger: Logger,
+): Server {
   const server = new Server(
     { name: "aiwiki", title: "AI Editable Wiki", version: VERSION },
-    { capabilities: { tools: {} }, instructions: instructionsFor(context.access) },
+    { capabilities: { tools: {} }, instructions },
   );
   server.setRequestHandler("tools/list", () => {
-    const mayWrite = isAllowed(context.access, "write");
     return {
-      tools: [...TOOLS.values()]
+      tools: [...tools.values()]
         .filter(({ writes }) => mayWrite || !writes)
         .map(({ listing }) => listing),
     };
   });
   server.setRequestHandler("tools/call", async ({ params }) => {
-    const tool = TOOLS.get(params.name);
+    const tool = tools.get(params.name);
     if (!tool) {
       throw new ProtocolError(
         ProtocolErrorCode.InvalidParams,
-        `There is no such tool. The tools are: ${[...TOOLS.keys()].join(", ")}.`,
+        `There is no such tool. The tools are: ${[...tools.keys()].join(", ")}.`,
       );
     }
     try {

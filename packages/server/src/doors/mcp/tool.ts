@@ -1,6 +1,6 @@
 import type { Tool } from "@modelcontextprotocol/server";
 import { z } from "zod";
-import type { Access } from "../../features/access/permissions";
+import type { Access, Reader } from "../../features/access/permissions";
 import type { Scaled } from "../../features/files/pictures";
 import { readByName } from "../../features/tree/names";
 import type { Database } from "../../database/connect";
@@ -8,31 +8,35 @@ import { readInput } from "../../support/read-input";
 import { advertise } from "./advertise";
 import { loosen } from "./loosen";
 
-export interface ToolContext {
+export interface ReadingContext {
   db: Database;
-  access: Access;
+  access: Reader;
   origin: string;
   /** How large a reply this client takes whole, as `sizeOf` counts. */
   room: number;
+}
+
+export interface ToolContext extends ReadingContext {
+  access: Access;
   fileBytesPerWiki: number;
 }
 
 export type ToolReply = string | { text: string; picture: Scaled };
 
-export interface WikiTool {
+export interface WikiTool<Context = ToolContext> {
   listing: Tool;
   writes: boolean;
   /** Gives the reply, or throws a `WikiError`. */
-  call(context: ToolContext, given: unknown): Promise<ToolReply>;
+  call(context: Context, given: unknown): Promise<ToolReply>;
 }
 
-interface ToolDefinition<Shape extends z.ZodRawShape> {
+interface ToolDefinition<Shape extends z.ZodRawShape, Context> {
   name: string;
   description: string;
   /** "adds" never removes or replaces anything; "changes" may. */
   effect: "reads" | "adds" | "changes";
   input: Shape;
-  reply(context: ToolContext, input: z.output<z.ZodObject<Shape>>): Promise<string>;
+  reply(context: Context, input: z.output<z.ZodObject<Shape>>): Promise<string>;
 }
 
 const HINTS = {
@@ -41,13 +45,10 @@ const HINTS = {
   changes: { destructiveHint: true },
 };
 
-export function defineTool<Shape extends z.ZodRawShape>({
-  name,
-  description,
-  effect,
-  input,
-  reply,
-}: ToolDefinition<Shape>): WikiTool {
+export function defineTool<
+  Shape extends z.ZodRawShape,
+  Context extends ReadingContext = ToolContext,
+>({ name, description, effect, input, reply }: ToolDefinition<Shape, Context>): WikiTool<Context> {
   const schema = z.strictObject(input);
   return {
     listing: {

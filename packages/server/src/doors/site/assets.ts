@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { MARK } from "@aiwiki/protocol/mark";
+import { palette } from "@aiwiki/protocol/palette";
 import { type Prepared, prepare } from "./replies";
 import { STYLES } from "./styles";
 
@@ -22,12 +24,24 @@ const FACES = [
   },
 ];
 
+export const MARK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 28 28"><rect width="28" height="28" rx="6" fill="${palette.light.primary}"/><path transform="translate(2 2)" d="${MARK.path}" fill="none" stroke="${palette.light.onFill}" stroke-width="${MARK.strokeWidth}" stroke-linecap="round"/></svg>`;
+
+export interface AssetPaths {
+  stylesheet: string;
+  textFont: string;
+  icon: string;
+}
+
 export interface Assets {
-  stylesheetPath: string;
+  paths: AssetPaths;
   byPath: ReadonlyMap<string, Prepared>;
 }
 
-/** The stylesheet and fonts. Each path names its content, so browsers may keep it for ever. */
+export function readFont(file: string): Buffer {
+  return readFileSync(createRequire(import.meta.url).resolve(`@fontsource-variable/${file}`));
+}
+
+/** The stylesheet, fonts and icon. Each path names its content, so browsers may keep it for ever. */
 export function loadAssets(): Assets {
   const byPath = new Map<string, Prepared>();
   function add(extension: string, asset: Prepared): string {
@@ -37,11 +51,16 @@ export function loadAssets(): Assets {
     return path;
   }
 
-  const { resolve } = createRequire(import.meta.url);
-  const faces = FACES.map(({ family, file, rules }) => {
-    const font = readFileSync(resolve(`@fontsource-variable/${file}`));
-    const url = add("woff2", prepare("font/woff2", font));
-    return `@font-face { font-family: "${family}"; src: url(${url}); font-weight: 100 900; font-display: swap; ${rules} }`;
-  });
-  return { stylesheetPath: add("css", prepare("text/css", faces.join("\n") + STYLES)), byPath };
+  const fonts = FACES.map(({ file }) => add("woff2", prepare("font/woff2", readFont(file))));
+  // A font that comes late is kept for the next page, and moves no text on this one.
+  const faces = FACES.map(
+    ({ family, rules }, index) =>
+      `@font-face { font-family: "${family}"; src: url(${fonts[index]}); font-weight: 100 900; font-display: optional; ${rules} }`,
+  );
+  const paths = {
+    stylesheet: add("css", prepare("text/css", faces.join("\n") + STYLES)),
+    textFont: fonts[0] ?? "",
+    icon: add("svg", prepare("image/svg+xml", MARK_SVG)),
+  };
+  return { paths, byPath };
 }

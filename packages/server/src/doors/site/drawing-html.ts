@@ -1,7 +1,6 @@
 // The Content-Security-Policy allows no style attribute, so colours and fonts are classes.
 import { piecesOf } from "@aiwiki/protocol/drawings/code-runs";
-import { type Drawable, drawingKey, sourceOf } from "@aiwiki/protocol/drawings/drawables";
-import { languageLabel } from "@aiwiki/protocol/drawings/languages";
+import { type Drawable, drawingKey, labelOf, sourceOf } from "@aiwiki/protocol/drawings/drawables";
 import {
   centredBox,
   type Drawings,
@@ -29,7 +28,9 @@ function textHtml({ text, x, y, size, face, ink }: FigureText): string {
 
 function marksHtml({ paths, glyphs, texts }: Figure): string {
   // No heading's anchor has a capital letter.
-  const uses = glyphs.map((glyph) => `<use href="#Glyph-${glyph[0]}" transform="${glyphTransform(glyph)}"/>`);
+  const uses = glyphs.map(
+    (glyph) => `<use href="#Glyph-${glyph[0]}" transform="${glyphTransform(glyph)}"/>`,
+  );
   return [...paths.map(pathHtml), ...uses, ...texts.map(textHtml)].join("");
 }
 
@@ -38,13 +39,24 @@ function formulaHtml(figure: Figure, box: Figure["box"], tex: string): string {
   return `<svg class="drawn" role="img" aria-label="${escapeHtml(tex)}" viewBox="${box.join(" ")}" width="${width}em" height="${height}em">${marksHtml(figure)}</svg>`;
 }
 
-function codeHtml(text: string, label: string | null, runs = ""): string {
+function codeHtml(part: Drawable, runs = ""): string {
+  const text = sourceOf(part);
+  const label = labelOf(part);
   const pieces = piecesOf(runs, text.length).map(({ start, end, tone }) => {
     const piece = escapeHtml(text.slice(start, end));
     return tone ? `<span class="code-${tone}">${piece}</span>` : piece;
   });
   const pre = `<pre tabindex="0" dir="ltr"><code>${pieces.join("")}\n</code></pre>`;
-  return label ? `<div class="code" dir="ltr" data-language="${escapeHtml(label)}">${pre}</div>` : pre;
+  return label
+    ? `<div class="code" dir="ltr" data-language="${escapeHtml(label)}">${pre}</div>`
+    : pre;
+}
+
+/** The letters that a page's formulas refer to, which it must hold once. */
+export function glyphsHtml(drawings: Drawings | undefined): string {
+  return Object.entries(drawings?.glyphs ?? {})
+    .map(([key, d]) => `<path id="Glyph-${key}" d="${escapeHtml(d)}"/>`)
+    .join("");
 }
 
 /** Writes the code, diagrams and formulas of one page. */
@@ -58,28 +70,23 @@ export class DrawingWriter {
     this.#labels = labels;
   }
 
-  /** The letters that its formulas refer to, which the page must hold once. */
-  glyphs(): string {
-    return Object.entries(this.#drawings?.glyphs ?? {})
-      .map(([key, d]) => `<path id="Glyph-${key}" d="${escapeHtml(d)}"/>`)
-      .join("");
-  }
-
   write(part: Drawable): string {
     const key = this.#drawings ? drawingKey(part) : "";
     const figure = this.#drawings?.figures[key];
     const source = sourceOf(part);
     switch (part.kind) {
       case "code-block":
-        return codeHtml(source, languageLabel(part.language), this.#drawings?.code[key]);
+        return codeHtml(part, this.#drawings?.code[key]);
       case "diagram":
-        return figure ? this.#diagram(figure) : codeHtml(source, "Mermaid");
+        return figure ? this.#diagram(figure) : codeHtml(part);
       case "formula":
-        return figure ? formulaHtml(figure, centredBox(figure), source) : `<code>${escapeHtml(source)}</code>`;
+        return figure
+          ? formulaHtml(figure, centredBox(figure), source)
+          : `<code>${escapeHtml(source)}</code>`;
       case "formula-block":
         return figure
           ? `<div class="formula" tabindex="0" dir="ltr">${formulaHtml(figure, figure.box, source)}</div>\n`
-          : codeHtml(source, "LaTeX");
+          : codeHtml(part);
     }
   }
 

@@ -6,7 +6,8 @@ function variables(theme: keyof typeof inks): string {
 }
 
 const inkClasses = INKS.map(
-  (ink) => `.fill-${ink} { fill: var(--ink-${ink}); } .stroke-${ink} { stroke: var(--ink-${ink}); }`,
+  (ink) =>
+    `.fill-${ink} { fill: var(--ink-${ink}); } .stroke-${ink} { stroke: var(--ink-${ink}); }`,
 );
 const toneClasses = Object.entries<ToneLook>(TONES).map(
   ([tone, { ink, tint }]) =>
@@ -16,7 +17,7 @@ const toneClasses = Object.entries<ToneLook>(TONES).map(
 /** Code, diagrams and formulas. */
 export const DRAWING_STYLES = `
 :root { ${variables("light")} }
-@media (prefers-color-scheme: dark) { :root { ${variables("dark")} } }
+@media screen and (prefers-color-scheme: dark) { :root { ${variables("dark")} } }
 ${[...inkClasses, ...toneClasses].join("\n")}
 .fill-none { fill: none; }
 .face-strong { font-weight: 600; }

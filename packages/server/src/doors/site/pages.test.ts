@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { visit } from "../../testing/public-site";
 import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki } from "../../testing/test-wiki";
-import { PUBLIC_SEARCHES } from "../../features/publishing/reading";
+import { PUBLIC_SEARCHES } from "../../features/publishing/searching";
 
 const server = await serverForFile();
 
@@ -137,7 +137,7 @@ test("one request's Host never reaches another reader", async () => {
   }
 });
 
-test("plain links reach every section and backlink of a large page, once", async () => {
+test("plain links reach every subpage and backlink of a large page, once", async () => {
   const wiki = await publicWiki();
   const hub = await wiki.add("Hub");
   const { nodes } = await wiki.change(
@@ -159,7 +159,7 @@ test("plain links reach every section and backlink of a large page, once", async
   }
   const ids = nodes.map(({ id }) => id);
   const sections = await follow(/"more" href="([^"]+\?after=\w+)"/, (html) =>
-    html.match(/(?<=<section id=")[^"]+/g),
+    html.match(/(?<=<li id=")[^"]+/g),
   );
   expect(sections).toEqual(ids);
   const backlinks = await follow(/"more" href="([^"]+\?links=[\w-]+)/, (html) =>

@@ -1,38 +1,19 @@
 import { CALLOUT_TONES } from "@aiwiki/protocol/presentation/callouts";
-import { titleLevel } from "@aiwiki/protocol/presentation/headings";
-import { linkTitle } from "@aiwiki/protocol/presentation/links";
 import type {
   Block,
   Callout,
   Footnote,
+  Heading,
   List,
   ListItem,
   Properties,
   Row,
-  Span,
   Table,
 } from "@aiwiki/protocol/presentation/model";
-import { landmarksIn, type Place, placesOf } from "@aiwiki/protocol/presentation/places";
-import { presentBody } from "@aiwiki/protocol/presentation/present";
-import { spansText } from "@aiwiki/protocol/presentation/text";
+import type { Place } from "@aiwiki/protocol/presentation/places";
+import { type PageNode, presentPage } from "../../features/publishing/present-page";
 import { PageAnchors } from "./page-anchors";
 import { concat, escapeHtml, type PageLinks, spansHtml } from "./span-html";
-
-export interface Prose {
-  html: string;
-  /** Its paragraphs as plain text, for a page's description. */
-  opening: string;
-}
-
-interface PageNode {
-  id: string;
-  title: string;
-  /** 0 for the page's own node. */
-  depth: number;
-  body_md: string;
-}
-
-const OPENING_CHARACTERS = 300;
 
 function fold(classes: string, open: boolean, title: string, content: string): string {
   return `<details class="${classes}"${open ? " open" : ""}><summary><span>${title}</span></summary>${content}</details>\n`;
@@ -45,24 +26,16 @@ export class ProseWriter {
   readonly places: Place[];
   readonly anchors: PageAnchors;
   private readonly page: PageLinks;
-  private opening = "";
 
   constructor(origin: string, page: Omit<PageLinks, "anchors">, nodes: readonly PageNode[]) {
-    const shown = nodes.map((node) => {
-      const level = titleLevel(node.depth);
-      const blocks = presentBody(node.body_md, { level, origin, audience: "public" });
-      return { ...node, blocks, landmarks: [landmarksIn(blocks)] };
-    });
-    this.bodies = new Map(shown.map(({ id, blocks }) => [id, blocks]));
-    this.places = placesOf(shown, page.titles);
+    ({ bodies: this.bodies, places: this.places } = presentPage(nodes, origin, page.titles));
     this.anchors = new PageAnchors(this.places);
     this.page = { ...page, anchors: this.anchors };
   }
 
-  write(nodeId: string): Prose {
-    this.opening = "";
+  write(nodeId: string): string {
     this.anchors.startBody(nodeId);
-    return { html: this.blocks(this.bodies.get(nodeId) ?? []), opening: this.opening };
+    return this.blocks(this.bodies.get(nodeId) ?? []);
   }
 
   private blocks(blocks: readonly Block[]): string {
@@ -73,14 +46,13 @@ export class ProseWriter {
     const { labels } = this.page;
     switch (block.kind) {
       case "paragraph":
-        return `<p>${this.prose(block.spans)}</p>\n`;
+        return `<p>${spansHtml(block.spans, this.page)}</p>\n`;
       case "heading":
-        return `<h${block.level} id="${escapeHtml(this.anchors.of(block))}">${spansHtml(block.spans, this.page)}</h${block.level}>\n`;
+        return this.heading(block);
       case "code-block":
       case "diagram":
-        return `<pre tabindex="0" dir="ltr"><code>${escapeHtml(block.text)}\n</code></pre>`;
       case "formula-block":
-        return `<pre tabindex="0" dir="ltr"><code>${escapeHtml(block.tex)}\n</code></pre>`;
+        return this.page.drawings.write(block);
       case "quote":
         return `<blockquote>${this.blocks(block.blocks)}</blockquote>\n`;
       case "callout":
@@ -104,12 +76,11 @@ export class ProseWriter {
     }
   }
 
-  private prose(spans: readonly Span[]): string {
-    if (this.opening.length < OPENING_CHARACTERS) {
-      const titleOf = (id: string): string => linkTitle(id, this.page.titles) ?? "";
-      this.opening += `${spansText(spans, { titleOf, images: false })} `;
-    }
-    return spansHtml(spans, this.page);
+  private heading(heading: Heading): string {
+    const { level, spans } = heading;
+    const id = escapeHtml(this.anchors.of(heading));
+    const link = `<a class="anchor" href="#${id}" aria-label="${this.page.labels.sectionLink}"></a>`;
+    return `<div class="head"><h${level} id="${id}">${spansHtml(spans, this.page)}</h${level}>${link}</div>\n`;
   }
 
   private callout({ type, title, open, blocks }: Callout): string {
@@ -145,7 +116,7 @@ export class ProseWriter {
     return concat(blocks, (block) => {
       if (block.kind !== "paragraph") return this.block(block);
       const text =
-        (block === blocks[0] && task ? this.taskBox(task) : "") + this.prose(block.spans);
+        (block === blocks[0] && task ? this.taskBox(task) : "") + spansHtml(block.spans, this.page);
       return tight ? `${text}\n` : `<p>${text}</p>\n`;
     });
   }

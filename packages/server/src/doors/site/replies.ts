@@ -11,9 +11,13 @@ export interface Prepared {
   etag: string;
   /** For a page, the one address at which it is served. */
   path?: string;
+  /** Some of its drawings were not ready, so it is not worth keeping. */
+  isUnfinished?: boolean | undefined;
 }
 
 export type ReplyCache = (key: string, make: () => Promise<Prepared>) => Promise<Prepared>;
+
+export const MARKDOWN = "text/markdown";
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const BYTES_PER_ENTRY = 1024;
@@ -46,7 +50,18 @@ export function createReplyCache(): ReplyCache {
     fetchMethod: (_key, _stale, { context: make }) => make(),
     ignoreFetchAbort: true,
   });
-  return (key, make) => cache.forceFetch(key, { context: make });
+  return async (key, make) => {
+    const prepared = await cache.forceFetch(key, { context: make });
+    if (prepared.isUnfinished) cache.delete(key);
+    return prepared;
+  };
+}
+
+export function wantsMarkdown(request: Request): boolean {
+  if (request.path.endsWith(".md")) return true;
+  // A browser's header is not worth parsing.
+  const namesIt = /markdown/i.test(request.headers.accept ?? "");
+  return namesIt && request.accepts("text/html", `${MARKDOWN}; charset=utf-8`) !== "text/html";
 }
 
 /** By default a browser or proxy may keep a reply, but must ask before each use whether it still holds. */
@@ -57,7 +72,7 @@ export function send(
   cacheControl = "no-cache",
 ): void {
   response.setHeader("Cache-Control", cacheControl);
-  response.setHeader("Vary", "Accept-Encoding, Accept-Language");
+  response.setHeader("Vary", "Accept, Accept-Encoding, Accept-Language");
   response.setHeader("ETag", etag);
   if (request.fresh) {
     response.status(304).end();

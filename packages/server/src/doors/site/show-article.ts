@@ -1,56 +1,56 @@
 import { unescape as decodePercents } from "node:querystring";
-import { isShortId, isUuid, publicPagePath } from "@aiwiki/protocol/addresses";
+import { publicPagePath } from "@aiwiki/protocol/addresses";
 import { WikiError } from "@aiwiki/protocol/errors";
-import { noSuchPage } from "../../features/publishing/public-wiki";
-import { readPublicPage } from "../../features/publishing/reading";
+import {
+  type Continuation,
+  drawPublicPage,
+  readPublicPage,
+} from "../../features/publishing/reading";
+import { continuationQuery, readContinuation } from "./page-address";
+import { pageMarkdown } from "./page-markdown";
 import { articleHtmlJob } from "./pages/article-html";
-import { type Continuation, continuationQuery } from "./pages/article-page";
-import { type Prepared, prepare, redirect, send } from "./replies";
+import { MARKDOWN, type Prepared, prepare, redirect, send, wantsMarkdown } from "./replies";
 import type { Visit } from "./visit";
-
-const UUID_LENGTH = 36;
-const CURSOR = /^[\w-]{1,200}$/;
-
-/** The node that the last part of an address names: nothing for the root, or an id and any words. */
-function nodeIdIn(name: string, rootId: string): string {
-  if (name === "") return rootId;
-  const start = name.slice(0, UUID_LENGTH);
-  if (isUuid(start) || isShortId(start)) return start.toLowerCase();
-  throw noSuchPage();
-}
-
-function readContinuation({ request }: Visit): Continuation {
-  const { after, links } = request.query;
-  if (typeof after === "string" && CURSOR.test(after)) return { after };
-  return typeof links === "string" && CURSOR.test(links) ? { links } : {};
-}
 
 async function renderArticle(visit: Visit, nodeId: string, from: Continuation): Promise<Prepared> {
   const { wiki, origin, setting } = visit;
-  const page = await readPublicPage(visit, nodeId, from);
+  const page = await drawPublicPage(visit, await readPublicPage(visit, nodeId, from));
   return {
     ...prepare("text/html", await articleHtmlJob({ setting, origin, wiki, page, from })),
+    isUnfinished: page.drawings?.pending,
     path: publicPagePath(wiki.slug, page.node),
   };
 }
 
-export async function showArticle(visit: Visit, name: string): Promise<void> {
+async function renderMarkdown(visit: Visit, nodeId: string, from: Continuation): Promise<Prepared> {
+  const { wiki, origin } = visit;
+  const page = await readPublicPage(visit, nodeId, from);
+  return {
+    ...prepare(MARKDOWN, await pageMarkdown(origin, wiki.slug, page)),
+    path: publicPagePath(wiki.slug, page.node),
+  };
+}
+
+export async function showArticle(visit: Visit, nodeId: string, extension: string): Promise<void> {
   const { cached, wiki, origin, setting, request, response } = visit;
-  const nodeId = nodeIdIn(name, wiki.root_node_id);
-  const from = readContinuation(visit);
+  const from = readContinuation(request);
   const query = continuationQuery(from);
+  const asMarkdown = wantsMarkdown(request);
+  const [form, render] = asMarkdown ? ["md", renderMarkdown] : [setting.language, renderArticle];
   // The origin may come from the Host header, so each one has pages of its own.
-  const key = `${wiki.id} ${wiki.revision} ${setting.language} ${origin} ${nodeId}${query}`;
+  const key = `${wiki.id} ${wiki.revision} ${form} ${origin} ${nodeId}${query}`;
   try {
-    const article = await cached(key, () => renderArticle(visit, nodeId, from));
+    const article = await cached(key, () => render(visit, nodeId, from));
     const { path = "" } = article;
     // Clients differ in what they escape, and in the case of an escape's letters.
-    if (decodePercents(request.path) === decodePercents(path)) send(request, response, article);
-    else redirect(response, path + query);
+    if (decodePercents(request.path) !== decodePercents(path + extension))
+      return redirect(response, path + extension + query);
+    if (asMarkdown) response.setHeader("Link", `<${origin}${path}>; rel="canonical"`);
+    send(request, response, article);
   } catch (error) {
-    // The section that a batch began after has moved away, or all that followed it have.
+    // The subpage that a batch began after has moved away, or all that followed it have.
     if (error instanceof WikiError && error.code === "invalid_cursor") {
-      redirect(response, `/w/${wiki.slug}/${nodeId}`);
+      redirect(response, `/w/${wiki.slug}/${nodeId}${extension}`);
     } else throw error;
   }
 }

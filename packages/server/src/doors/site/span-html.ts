@@ -1,16 +1,12 @@
-import { nodeAtAddress, nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
+import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
 import { isPicture } from "@aiwiki/protocol/files";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import type { HeadingLink } from "@aiwiki/protocol/nodes";
-import { type LinkTitles, linkTitle, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
-import type {
-  Destination,
-  Emphasis,
-  Image,
-  Link,
-  NodeLink,
-  Span,
-} from "@aiwiki/protocol/presentation/model";
+import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
+import type { Destination, Image, Link, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
+import { EMPHASIS_TAGS } from "../../features/publishing/emphasis-tags";
+import { headingElsewhere, publicHrefOf } from "../../features/publishing/page-links";
+import type { DrawingWriter } from "./drawing-html";
 import {
   fileIn,
   fileLinkHtml,
@@ -26,25 +22,9 @@ export const { escapeHtml } = markdownParser.utils;
 export interface PageLinks extends PageFiles {
   titles: LinkTitles;
   anchors: PageAnchors;
+  drawings: DrawingWriter;
   isInLink?: boolean;
   headingLinks?: readonly HeadingLink[] | undefined;
-}
-
-const EMPHASIS_TAGS: Record<Emphasis, string> = {
-  strong: "strong",
-  italic: "em",
-  struck: "s",
-  underlined: "u",
-  marked: "mark",
-  subscript: "sub",
-  superscript: "sup",
-  key: "kbd",
-};
-
-function headingHref(anchor: string, { anchors, headingLinks, wikiSlug }: PageLinks): string {
-  const elsewhere = headingLinks?.find((link) => link.anchor === anchor);
-  if (!elsewhere) return `#${anchors.meantBy(anchor) ?? anchor}`;
-  return publicPagePath(wikiSlug, elsewhere) + (elsewhere.place ? `#${elsewhere.place}` : "");
 }
 
 function hrefOf(destination: Exclude<Destination, { kind: "file" }>, page: PageLinks): string {
@@ -56,23 +36,11 @@ function hrefOf(destination: Exclude<Destination, { kind: "file" }>, page: PageL
     case "public-page":
       return destination.path;
     case "heading":
-      return headingHref(destination.anchor, page);
+      return (
+        headingElsewhere(destination.anchor, page) ??
+        `#${page.anchors.meantBy(destination.anchor) ?? destination.anchor}`
+      );
   }
-}
-
-/** The address of one of this wiki's nodes leads to its public page, and not to Sign in. */
-function publicHrefOf(destination: Destination, { wikiSlug, titles }: PageLinks): string | null {
-  const { id, anchor } =
-    destination.kind === "node"
-      ? destination
-      : {
-          id: destination.kind === "outside" ? nodeAtAddress(destination.url) : null,
-          anchor: undefined,
-        };
-  const title = id && linkTitle(id, titles);
-  return id && title
-    ? publicPagePath(wikiSlug, { id, title }) + (anchor ? `#${anchor}` : "")
-    : null;
 }
 
 /** `label` is HTML. */
@@ -131,7 +99,7 @@ function spanHtml(span: Span, page: PageLinks): string {
     case "break":
       return "<br>";
     case "formula":
-      return `<code>${escapeHtml(span.tex)}</code>`;
+      return page.drawings.write(span);
     case "footnote-mark":
       return footnoteMarkHtml(span.number, page);
     case "anchor":

@@ -20,7 +20,9 @@ export function mayHoldDiagrams(markdown: string): boolean {
 }
 
 function diagramsIn(markdown: string): Found[] {
-  return mayHoldDiagrams(markdown) ? findDrawables(markdown).filter(({ part }) => part.kind === "diagram") : [];
+  return mayHoldDiagrams(markdown)
+    ? findDrawables(markdown).filter(({ part }) => part.kind === "diagram")
+    : [];
 }
 
 function sortNewDiagrams(edits: BodyEdit[]): { sound: Found[]; undrawn: UndrawnDiagram[] } {
@@ -61,5 +63,7 @@ export async function checkDiagrams(
   if (byNode.size === 0) return [];
   const { sound, undrawn } = await sortJob([...byNode.values()]);
   sound.forEach(orderDrawings(wikiId));
-  return editsByOperation.map((_, index) => undrawn.filter(({ node_id }) => byNode.get(node_id)?.operation === index));
+  return editsByOperation.map((_, index) =>
+    undrawn.filter(({ node_id }) => byNode.get(node_id)?.operation === index),
+  );
 }

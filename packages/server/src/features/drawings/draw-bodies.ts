@@ -40,7 +40,10 @@ async function waitFor(wanted: readonly Wanted[], milliseconds: number): Promise
   const awaited = wanted.flatMap(({ order }) => (order && !order.result ? [order.ready] : []));
   if (awaited.length === 0) return;
   let timer: NodeJS.Timeout | undefined;
-  await Promise.race([Promise.all(awaited), new Promise((resolve) => (timer = setTimeout(resolve, milliseconds)))]);
+  await Promise.race([
+    Promise.all(awaited),
+    new Promise((resolve) => (timer = setTimeout(resolve, milliseconds))),
+  ]);
   clearTimeout(timer);
 }
 
@@ -54,7 +57,10 @@ function gather(wanted: readonly Wanted[]): Drawings {
     }
     const { drawing, characters } = order.result;
     const glyphs = ("glyphs" in drawing && drawing.glyphs) || {};
-    const cost = Object.keys(glyphs).reduce((sum, glyph) => sum - (drawings.glyphs[glyph]?.length ?? 0), characters);
+    const cost = Object.keys(glyphs).reduce(
+      (sum, glyph) => sum - (drawings.glyphs[glyph]?.length ?? 0),
+      characters,
+    );
     if ("fault" in drawing) drawings.faults[key] = drawing.fault;
     else if (cost > room) drawings.faults[key] = { reason: "too_large" };
     else {
@@ -87,7 +93,11 @@ export async function drawBodies(
   return gather([...figures, ...code]);
 }
 
-export async function withDrawings<Read extends Page>(reader: Reader, page: Read, patience?: Patience): Promise<Read> {
+export async function withDrawings<Read extends Page>(
+  reader: Reader,
+  page: Read,
+  patience?: Patience,
+): Promise<Read> {
   const bodies = [page.node, ...page.sections].map(({ body_md }) => body_md);
   return { ...page, drawings: await drawBodies(reader, bodies, patience) };
 }

@@ -1,7 +1,7 @@
 import { type Drawable, sourceOf } from "@aiwiki/protocol/drawings/drawables";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { LRUCache } from "lru-cache";
-import pLimit from "p-limit";
+import pLimit, { type LimitFunction } from "p-limit";
 import { type Drawing, GAVE_UP } from "./drawing";
 import type { Found } from "./find-drawables";
 
@@ -31,7 +31,7 @@ const WAITING_CHARACTERS_PER_WIKI = 4_000_000;
 const finished = new LRUCache<string, Order>({ maxSize: CACHE_CHARACTERS });
 const underWay = new Map<string, Order>();
 
-const lanes = new Map<string, { inTurn: pLimit.Limit; characters: number }>();
+const lanes = new Map<string, { inTurn: LimitFunction; characters: number }>();
 
 async function draw(part: Drawable, page: { spentMs: number }): Promise<Drawing> {
   if (sourceOf(part).length > LONGEST[part.kind]) return { fault: { reason: "too_large" } };
@@ -47,7 +47,10 @@ function finish(id: string, order: Order, drawing: Drawing): void {
   const characters = JSON.stringify(drawing).length;
   order.result = { drawing, characters };
   underWay.delete(id);
-  finished.set(id, order, { size: characters + OVERHEAD, ttl: "mayPass" in drawing ? RETRY_AFTER_MS : 0 });
+  finished.set(id, order, {
+    size: characters + OVERHEAD,
+    ttl: "mayPass" in drawing ? RETRY_AFTER_MS : 0,
+  });
 }
 
 /**

@@ -1,5 +1,10 @@
 import { createHash } from "node:crypto";
-import { contentOf, type Drawable, drawingKey, isDrawable } from "@aiwiki/protocol/drawings/drawables";
+import {
+  contentOf,
+  type Drawable,
+  drawingKey,
+  isDrawable,
+} from "@aiwiki/protocol/drawings/drawables";
 import { languageOf } from "@aiwiki/protocol/drawings/languages";
 import { allParts } from "@aiwiki/protocol/presentation/parts";
 import { presentBody } from "@aiwiki/protocol/presentation/present";
@@ -25,6 +30,11 @@ export function findDrawables(markdown: string): Found[] {
     .map((part) => ({ part, key: drawingKey(part), digest: digestOf(contentOf(part)) }));
 }
 
-export const findDrawablesJob = defineJob("find what to draw", findDrawables, ({ length }) => length, {
-  isForReader: true,
-});
+export const findDrawablesJob = defineJob(
+  "find what to draw",
+  findDrawables,
+  ({ length }) => length,
+  {
+    isForReader: true,
+  },
+);

@@ -6,6 +6,7 @@ import {
   writeFileAddress,
   writeFileLink,
 } from "@aiwiki/protocol/markdown/file-links";
+import { findAttachmentsJob } from "../links/file-uses";
 import { findAddressesJob, findLinksJob } from "../links/stored-links";
 import type { Layout, PlacedNode } from "./layout";
 

@@ -56,7 +56,11 @@ async function admit(
   return found;
 }
 
-function confirmation(db: Database, exporter: Exporter, erasedRevision: number): () => Promise<void> {
+function confirmation(
+  db: Database,
+  exporter: Exporter,
+  erasedRevision: number,
+): () => Promise<void> {
   return async () => {
     if ((await admit(db, exporter)).erased_revision === erasedRevision) return;
     throw new WikiError("unavailable", "Something was erased during the export. Export again.");

@@ -1,4 +1,4 @@
-import { possibleAttachments } from "@aiwiki/protocol/markdown/attachments";
+import { findAttachments, possibleAttachments } from "@aiwiki/protocol/markdown/attachments";
 import type { Block } from "@aiwiki/protocol/presentation/model";
 import { allParts } from "@aiwiki/protocol/presentation/parts";
 import { presentBody } from "@aiwiki/protocol/presentation/present";
@@ -29,14 +29,21 @@ function mayNameFiles(body: string): boolean {
   return body.includes("attachment:");
 }
 
+function parsingCost(body: string): number {
+  return mayNameFiles(body) ? body.length : 0;
+}
+
 export const findFilesJob = defineJob(
   "find files",
   (body: string): string[] =>
     mayNameFiles(body)
       ? filesShownIn(presentBody(body, { level: 1, origin: "", audience: "public" }))
       : [],
-  (body) => (mayNameFiles(body) ? body.length : 0),
+  parsingCost,
 );
+
+/** With their places in the source. */
+export const findAttachmentsJob = defineJob("place files", findAttachments, parsingCost);
 
 /** The names of the files that these texts may show. One that is not among them is missing. */
 export async function readFileNames(

@@ -2,9 +2,11 @@ import { endpoints } from "@aiwiki/protocol/endpoints";
 import { expect, test } from "vitest";
 import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki } from "../../testing/test-wiki";
+import { readNearestPages } from "./nearest-pages";
 import { PageLists } from "./page-lists";
 import { createWikiFinder } from "./public-wiki";
-import { readPublicPage, searchPublicWiki } from "./reading";
+import { readPublicPage } from "./reading";
+import { searchPublicWiki } from "./searching";
 
 const server = await serverForFile();
 
@@ -18,7 +20,8 @@ test("a wiki that was found while public gives nothing once it is private", asyn
   const reads = [
     () => readPublicPage(publication, wiki.rootId, {}),
     () => readPublicPage(publication, gone, {}),
-    () => searchPublicWiki(publication, "notes", "127.0.0.1"),
+    () => searchPublicWiki(publication, { query: "notes", limit: 5 }, "127.0.0.1"),
+    () => readNearestPages(publication, { nodeId: gone, words: "" }, "127.0.0.1"),
     () => lists.count(publication),
     () => lists.list(publication, 0, 10),
   ];
@@ -32,8 +35,8 @@ test("a wiki that was found while public gives nothing once it is private", asyn
       ),
     );
 
-  expect(await statuses()).toEqual([200, 410, 200, 200, 200]);
+  expect(await statuses()).toEqual([200, 410, 200, 200, 200, 200]);
   await wiki.owner.client.call(endpoints.updateWiki, { wiki_id: wiki.id, visibility: "team" });
-  expect(await statuses()).toEqual([404, 404, 404, 404, 404]);
+  expect(await statuses()).toEqual([404, 404, 404, 404, 404, 404]);
   expect(await lists.countAll()).toEqual([]);
 });

@@ -1,54 +1,106 @@
-import { LIMITS } from "@aiwiki/protocol/limits";
-import type { Page } from "@aiwiki/protocol/nodes";
-import type { SearchResults } from "@aiwiki/protocol/search";
-import type { Reader } from "../access/permissions";
-import { countAttempt, type RateLimit } from "../accounts/rate-limit";
-import { invalidCursor } from "../../support/paging";
+import type { Page, WikiNode } from "@aiwiki/protocol/nodes";
+import { sql } from "kysely";
+import { permittedWikiId, type Reader } from "../access/permissions";
+import { type Database, rowsOf } from "../../database/connect";
+import { nodeAt } from "../../database/node-fragments";
+import { ALL_AT_ONCE, withDrawings } from "../drawings/draw-bodies";
 import { type FileRequest, type OpenFile, openFile } from "../files/open-file";
-import { searchWiki } from "../search/search";
 import { listBacklinks } from "../tree/links";
-import { readPage } from "../tree/page";
-import { type Publication, whilePublic } from "./public-wiki";
+import { assemblePage, type Batch, readSections } from "../tree/page";
+import { readNode } from "../tree/read-node";
+import { type ArticleSize, wholeArticle } from "../tree/reading-order";
+import type { Publication } from "./public-wiki";
+import { readSubpages, type Subpages } from "./subpages";
+import { readTreeAround, type TreeLevel } from "./tree-around";
+import { asVisitor } from "./visitor";
 
-export const PUBLIC_SEARCHES: RateLimit = { what: "public searches", attempts: 60, seconds: 60 };
-
-function visitorOf({ wiki }: Publication): Reader {
-  return { role: "visitor", wiki };
+/** Where a page's long lists go on. */
+export interface Continuation {
+  /** The cursor of its subpages. */
+  after?: string | undefined;
+  /** The cursor of its backlinks. */
+  links?: string | undefined;
 }
 
-/** A page, from its start or from the cursor of its sections (`after`) or backlinks (`links`). */
+/** A small subtree comes whole, as `sections`. A large one has none, and lists its `subpages`. */
+export interface PublicPage extends Page {
+  subpages: Subpages | null;
+  tree: TreeLevel[];
+  /** When the node or any of its sections last changed. */
+  changedAt: string;
+}
+
+/** A home page stands for the whole wiki, and shows it all only while there is next to nothing. */
+const HOME_ARTICLE: ArticleSize = { nodes: 10, bytes: 10_000 };
+
+async function readBelow(
+  db: Database,
+  visitor: Reader,
+  node: WikiNode,
+  after: string | undefined,
+): Promise<[Batch, Subpages | null]> {
+  const nothing = { sections: [], next_cursor: null };
+  if (after === undefined) {
+    if (node.child_count === 0) return [nothing, null];
+    const most = node.parent_id === null ? HOME_ARTICLE : undefined;
+    const whole = await wholeArticle(db, visitor, node.id, most);
+    if (whole) return [{ ...nothing, sections: await readSections(db, visitor, whole, 0) }, null];
+  }
+  const subpages = await readSubpages(db, visitor, node.id, after);
+  return [{ ...nothing, unfinished: subpages.entries[0] }, subpages];
+}
+
+async function readLastChange(
+  db: Database,
+  visitor: Reader,
+  { node, sections }: Pick<Page, "node" | "sections">,
+): Promise<string> {
+  const wikiId = permittedWikiId(visitor, "read");
+  if (sections.length === 0) return node.updated_at;
+  const [row] = await rowsOf(
+    db,
+    sql<{ at: string | null }>`
+    select max(n.updated_at) as at
+    from unnest(${[node, ...sections].map(({ id }) => id)}::uuid[]) as shown (id), ${nodeAt(wikiId, "shown.id")} n`,
+  );
+  return row?.at ?? node.updated_at;
+}
+
+async function readOwnNode(
+  db: Database,
+  visitor: Reader,
+  nodeId: string,
+  { after, links }: Continuation,
+): Promise<WikiNode> {
+  const node = await readNode(db, visitor, nodeId);
+  if (after !== undefined) return { ...node, body_md: "" };
+  if (links === undefined) return node;
+  const { backlinks, next_cursor } = await listBacklinks(db, visitor, node.id, links);
+  return { ...node, backlinks, backlinks_cursor: next_cursor };
+}
+
 export function readPublicPage(
   publication: Publication,
   nodeId: string,
-  { after, links }: { after?: string | undefined; links?: string | undefined },
-): Promise<Page> {
+  from: Continuation,
+): Promise<PublicPage> {
   const { db } = publication;
-  return whilePublic(publication, async () => {
-    const page = await readPage(db, visitorOf(publication), nodeId, after);
-    if (after !== undefined && page.sections.length === 0) throw invalidCursor();
-    if (links === undefined) return page;
-    const { backlinks, next_cursor } = await listBacklinks(
-      db,
-      visitorOf(publication),
-      nodeId,
-      links,
-    );
-    return { ...page, node: { ...page.node, backlinks, backlinks_cursor: next_cursor } };
+  return asVisitor(publication, async (visitor) => {
+    const node = await readOwnNode(db, visitor, nodeId, from);
+    const [batch, subpages] = await readBelow(db, visitor, node, from.after);
+    const [page, tree, changedAt] = await Promise.all([
+      assemblePage(db, visitor, node, batch),
+      readTreeAround(db, visitor, node),
+      readLastChange(db, visitor, { node, ...batch }),
+    ]);
+    return { ...page, subpages, tree, changedAt };
   });
 }
 
-export function openPublicFile(publication: Publication, request: FileRequest): Promise<OpenFile> {
-  return whilePublic(publication, () => openFile(publication.db, visitorOf(publication), request));
+export function drawPublicPage(publication: Publication, page: PublicPage): Promise<PublicPage> {
+  return asVisitor(publication, (visitor) => withDrawings(visitor, page, ALL_AT_ONCE));
 }
 
-export async function searchPublicWiki(
-  publication: Publication,
-  query: string,
-  readerAddress: string,
-): Promise<SearchResults> {
-  const { db } = publication;
-  await countAttempt(db, PUBLIC_SEARCHES, readerAddress);
-  return whilePublic(publication, () =>
-    searchWiki(db, visitorOf(publication), { query, limit: LIMITS.searchResults }),
-  );
+export function openPublicFile(publication: Publication, request: FileRequest): Promise<OpenFile> {
+  return asVisitor(publication, (visitor) => openFile(publication.db, visitor, request));
 }

@@ -12,7 +12,7 @@ function inNoWiki(): WikiError {
  * The one lookup that knows no wiki. `uuid_send` keeps all others from the index `nodes_by_id`, and
  * ordering a range by it keeps this one from any other index.
  */
-async function wikiOfNode(db: Database, nodeId: string): Promise<string | undefined> {
+export async function wikiOfNode(db: Database, nodeId: string): Promise<string | undefined> {
   const [row] = await rowsOf(
     db,
     sql<{ wiki_id: string }>`

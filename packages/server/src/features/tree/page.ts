@@ -46,8 +46,8 @@ export async function readSections(
   });
 }
 
-interface Batch extends Pick<Page, "sections" | "next_cursor"> {
-  /** With the last batch, the first section of any batch whose children were only listed. */
+export interface Batch extends Pick<Page, "sections" | "next_cursor"> {
+  /** With the last batch, the first child that the page doesn't show whole. */
   unfinished?: NodeLabel | undefined;
 }
 
@@ -76,16 +76,15 @@ async function readBatch(
 }
 
 /** All that a page draws, in the app and on the public site. */
-export async function readPage(
+export async function assemblePage(
   db: Database,
   reader: Reader,
-  nodeId: string,
-  cursor?: string,
+  node: WikiNode,
+  below: Batch | Promise<Batch>,
   anchor?: string,
 ): Promise<Page> {
-  const node = await readNode(db, reader, nodeId);
   const [{ unfinished, ...batch }, { previous, following }] = await Promise.all([
-    readBatch(db, reader, node, cursor),
+    below,
     readNeighbours(db, reader, node),
   ]);
   const bodies = [node, ...batch.sections].map(({ body_md }) => body_md);
@@ -98,4 +97,15 @@ export async function readPage(
     previous,
     next: batch.next_cursor === null ? (unfinished ?? following) : null,
   };
+}
+
+export async function readPage(
+  db: Database,
+  reader: Reader,
+  nodeId: string,
+  cursor?: string,
+  anchor?: string,
+): Promise<Page> {
+  const node = await readNode(db, reader, nodeId);
+  return assemblePage(db, reader, node, readBatch(db, reader, node, cursor), anchor);
 }

@@ -6,11 +6,14 @@ import type { MatchRanges, SearchHit, SearchResults } from "@aiwiki/protocol/sea
 import type { ReactNode } from "react";
 import { LABELS } from "../labels";
 import type { PublicWiki } from "../../../features/publishing/public-wiki";
+import type { TreeLevel } from "../../../features/publishing/tree-around";
 import { Frame, type Setting } from "./frame";
+import { SearchForm } from "./search-form";
 
 interface Props {
   setting: Setting;
   wiki: PublicWiki;
+  tree: TreeLevel[];
   query: string;
   /** Null where the query is too short or too long. */
   found: SearchResults | null;
@@ -22,13 +25,14 @@ const GROUP_LABELS = {
   partial: "partialMatches",
 } as const;
 
-export function SearchPage({ setting, wiki, query, found }: Props): ReactNode {
+export function SearchPage({ setting, wiki, tree, query, found }: Props): ReactNode {
   const labels = LABELS[setting.language];
   const { min, max } = LIMITS.queryCharacters;
   const title = found ? `${labels.search}: ${query}` : labels.search;
   return (
-    <Frame setting={setting} wiki={wiki} title={title} query={query}>
-      <h1>{title}</h1>
+    <Frame setting={setting} wiki={wiki} tree={{ levels: tree }} title={title} holdsSearch>
+      <h1>{labels.search}</h1>
+      <SearchForm wiki={wiki} label={labels.search} query={query} />
       {!found && <p className="quiet">{labels.queryRule(min, max)}</p>}
       {found?.results.length === 0 && <p className="quiet">{labels.noResults}</p>}
       {found?.corrections.map(({ from, to }) => (

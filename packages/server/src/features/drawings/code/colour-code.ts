@@ -25,7 +25,9 @@ const TAGS: Record<Tone, Tag[]> = {
   r: [tags.deleted],
 };
 
-const highlighter = tagHighlighter(Object.entries(TAGS).map(([tone, tag]) => ({ tag, class: tone })));
+const highlighter = tagHighlighter(
+  Object.entries(TAGS).map(([tone, tag]) => ({ tag, class: tone })),
+);
 
 export function colourCode(grammar: Parser, code: string): string {
   const pieces: CodePiece[] = [];

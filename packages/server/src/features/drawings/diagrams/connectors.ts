@@ -1,6 +1,14 @@
 import type { Ink } from "@aiwiki/protocol/drawings/inks";
 import type { EdgeEnd, Stroke } from "../mermaid/graph";
-import { circlePath, curvePath, distance, linePath, type Point, polygonPath, towards } from "./geometry";
+import {
+  circlePath,
+  curvePath,
+  distance,
+  linePath,
+  type Point,
+  polygonPath,
+  towards,
+} from "./geometry";
 import type { Sketch } from "./sketch";
 
 /** A point by how far back from the line's tip it lies, and how far to one side. */
@@ -19,7 +27,10 @@ const rhombus = (near: Near): string =>
 
 const MARKS: Record<EdgeEnd, EndMark> = {
   none: { length: 0, parts: () => [] },
-  arrow: { length: 9, parts: (near) => [[polygonPath([near(1, 0), near(9, 3.5), near(9, -3.5)]), "line"]] },
+  arrow: {
+    length: 9,
+    parts: (near) => [[polygonPath([near(1, 0), near(9, 3.5), near(9, -3.5)]), "line"]],
+  },
   open: { length: 9, parts: (near) => [[linePath(near(9, 5), near(1, 0), near(9, -5))]] },
   circle: { length: 9, parts: (near) => [[circlePath(near(5, 0), 4), "ground"]] },
   cross: {
@@ -33,9 +44,15 @@ const MARKS: Record<EdgeEnd, EndMark> = {
   diamond: { length: 16, parts: (near) => [[rhombus(near), "line"]] },
   "hollow-diamond": { length: 16, parts: (near) => [[rhombus(near), "ground"]] },
   one: { length: 13, parts: (near) => [[bar(near, 8) + bar(near, 13)]] },
-  "zero-or-one": { length: 20, parts: (near) => [[bar(near, 8)], [circlePath(near(16, 0), 4), "ground"]] },
+  "zero-or-one": {
+    length: 20,
+    parts: (near) => [[bar(near, 8)], [circlePath(near(16, 0), 4), "ground"]],
+  },
   "one-or-more": { length: 14, parts: (near) => [[fork(near) + bar(near, 14)]] },
-  "zero-or-more": { length: 20, parts: (near) => [[fork(near)], [circlePath(near(16, 0), 4), "ground"]] },
+  "zero-or-more": {
+    length: 20,
+    parts: (near) => [[fork(near)], [circlePath(near(16, 0), 4), "ground"]],
+  },
 };
 
 /** Drops a bend that would lie under the mark. */
@@ -55,7 +72,10 @@ export function drawConnector(sketch: Sketch, { line, start, end }: Stroke, poin
     weight: line === "thick" ? 2.75 : 1.25,
     dash: line === "dashed" ? 4 : undefined,
   });
-  for (const [mark, [tip, next]] of [[start, route], [end, route.toReversed()]] as const) {
+  for (const [mark, [tip, next]] of [
+    [start, route],
+    [end, route.toReversed()],
+  ] as const) {
     if (!tip || !next) continue;
     for (const [d, fill] of MARKS[mark].parts((back, aside) => towards(tip, next, back, aside)))
       sketch.path(d, { fill, stroke: "line", weight: 1.25 });

@@ -21,7 +21,9 @@ export function loopBends(node: Place, label: Place): Point[] {
 /** Writes an edge's label on a patch of the ground, which hides the lines under it. */
 export function drawEdgeLabel(sketch: Sketch, label: TextBlock, at: Point, ground: Ink): void {
   if (label.lines.length === 0) return;
-  sketch.path(boxPath({ ...at, width: label.width + 8, height: label.height + 2 }, 3), { fill: ground });
+  sketch.path(boxPath({ ...at, width: label.width + 8, height: label.height + 2 }, 3), {
+    fill: ground,
+  });
   sketch.write(label, at);
 }
 

@@ -27,7 +27,12 @@ export function towards(from: Point, to: Point, along: number, across = 0): Poin
 }
 
 export function between(left: number, top: number, right: number, bottom: number): Place {
-  return { x: (left + right) / 2, y: (top + bottom) / 2, width: right - left, height: bottom - top };
+  return {
+    x: (left + right) / 2,
+    y: (top + bottom) / 2,
+    width: right - left,
+    height: bottom - top,
+  };
 }
 
 export function cornersOf({ x, y, width, height }: Place): Point[] {
@@ -78,7 +83,8 @@ export function curvePath(points: readonly Point[]): string {
     .map((point, index) => {
       const [before, after] = [points[index - 1], points[index + 1]];
       if (!before || !after) return (before ? "L" : "M") + at(point);
-      const halfway = (other: Point): string => at(towards(point, other, distance(point, other) / 2));
+      const halfway = (other: Point): string =>
+        at(towards(point, other, distance(point, other) / 2));
       return `${index === 1 ? `L${halfway(before)}` : ""}Q${at(point)} ${halfway(after)}`;
     })
     .join("");

@@ -1,5 +1,11 @@
 import type { Ink } from "@aiwiki/protocol/drawings/inks";
-import { type EdgeLabel, Graph as Layout, type GraphLabel, layout, type NodeLabel } from "@dagrejs/dagre";
+import {
+  type EdgeLabel,
+  Graph as Layout,
+  type GraphLabel,
+  layout,
+  type NodeLabel,
+} from "@dagrejs/dagre";
 import { hueOf } from "../hues";
 import { type Direction, type Edge, type Graph, type GraphNode, isWithin } from "../mermaid/graph";
 import { drawConnector } from "./connectors";
@@ -21,7 +27,10 @@ export class Level {
   readonly size: Size;
   readonly #graph: Graph;
   readonly #direction: Direction;
-  readonly #layout = new Layout<GraphLabel, NodeLabel, EdgeLabel>({ compound: true, multigraph: true });
+  readonly #layout = new Layout<GraphLabel, NodeLabel, EdgeLabel>({
+    compound: true,
+    multigraph: true,
+  });
   /** Dagre keeps nodes in plain objects, where an id such as "constructor" would go astray. */
   readonly #names = new Map<GraphNode, string>();
   readonly #pieces = new Map<GraphNode, Piece>();
@@ -31,7 +40,12 @@ export class Level {
     this.#graph = graph;
     this.#direction = direction;
     const hasRecords = [...graph.nodes.values()].some(({ shape }) => shape === "record");
-    const whole: GraphLabel = { rankdir: direction, nodesep: 36, edgesep: 22, ranksep: hasRecords ? 72 : 48 };
+    const whole: GraphLabel = {
+      rankdir: direction,
+      nodesep: 36,
+      edgesep: 22,
+      ranksep: hasRecords ? 72 : 48,
+    };
     this.#layout.setGraph(whole);
     for (const node of this.#childrenOf(group)) this.#addNode(node);
     // Half of this is all that a group has above its nodes, and its title goes there.
@@ -67,7 +81,10 @@ export class Level {
       // An edge of a group ends at its border, unless the other end lies inside it.
       const start = isWithin(to, edge.from) ? from : edge.from;
       const end = isWithin(from, edge.to) ? to : edge.to;
-      const route = leave(start, leave(end, [placeOf(from), ...bends, placeOf(to)].reverse()).reverse());
+      const route = leave(
+        start,
+        leave(end, [placeOf(from), ...bends, placeOf(to)].reverse()).reverse(),
+      );
       drawConnector(sketch, edge, route);
       drawEndLabels(sketch, edge, route);
     }
@@ -83,7 +100,8 @@ export class Level {
     let inOrder = 0;
     for (const [index, earlier] of nodes.entries())
       for (const later of nodes.slice(index + 1))
-        if (later[along] === earlier[along]) inOrder += Math.sign((later[across] ?? 0) - (earlier[across] ?? 0));
+        if (later[along] === earlier[along])
+          inOrder += Math.sign((later[across] ?? 0) - (earlier[across] ?? 0));
     const breadth = this.#isSideways ? this.size.height : this.size.width;
     return (point) => (inOrder < 0 ? { ...point, [across]: breadth - point[across] } : point);
   }
@@ -110,7 +128,10 @@ export class Level {
     if (!isOpenGroup) {
       const piece = this.#pieceOf(node);
       this.#pieces.set(node, piece);
-      this.#layout.setNode(name, { width: Math.max(piece.width, leastWidth), height: piece.height });
+      this.#layout.setNode(name, {
+        width: Math.max(piece.width, leastWidth),
+        height: piece.height,
+      });
       return;
     }
     this.#layout.setNode(name, { width: 0, height: 0 });
@@ -124,8 +145,7 @@ export class Level {
   #pieceOf(node: GraphNode): Piece {
     const hue = hueOf(this.#graph.colourOf(node));
     if (node.shape === "record") return recordPiece(node, hue);
-    if (node.shape !== "group")
-      return shapePiece(node.shape, node.label, hue, this.#isSideways);
+    if (node.shape !== "group") return shapePiece(node.shape, node.label, hue, this.#isSideways);
     const inner = new Level(this.#graph, node, node.direction ?? this.#direction);
     const { width, height } = inner.size;
     return {

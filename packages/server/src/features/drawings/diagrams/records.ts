@@ -22,7 +22,9 @@ function setRow(cells: readonly string[]): TextBlock[] {
 /** A class or an entity: its name over rows of members. */
 export function recordPiece(node: GraphNode, hue: Hue | undefined): Piece {
   const head = [setText(node.annotation ?? "", STYLES.aside), setText(node.label, STYLES.name)];
-  const compartments = node.compartments.filter((rows) => rows.length > 0).map((rows) => rows.map(setRow));
+  const compartments = node.compartments
+    .filter((rows) => rows.length > 0)
+    .map((rows) => rows.map(setRow));
   const allRows = compartments.flat();
   const columns = (allRows[0] ?? []).map((_, column) => {
     const widest = Math.max(...allRows.map((row) => row[column]?.width ?? 0));

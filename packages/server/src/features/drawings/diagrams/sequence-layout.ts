@@ -28,7 +28,10 @@ function drawBoxes(sketch: Sketch, { boxes }: Sequence, timeline: Timeline): voi
   const { y, height } = sketch.bounds;
   for (const { label, members } of boxes.filter((box) => box.members.length > 0)) {
     const [opening = ""] = /^\w+\([^)]*\)|^\S+/.exec(label) ?? [];
-    const title = setText(isColour(opening) ? label.slice(opening.length).trim() : label, STYLES.heading);
+    const title = setText(
+      isColour(opening) ? label.slice(opening.length).trim() : label,
+      STYLES.heading,
+    );
     const sides = members.flatMap((member) =>
       [-1, 1].map((side) => timeline.xOf(member) + side * (headWidth(member) / 2 + 12)),
     );

@@ -44,7 +44,8 @@ export class Timeline {
     return steps.flatMap((step, index) => {
       if (step.kind === "message") return this.#message(step, steps[index + 1]);
       if (step.kind === "note") return this.#note(step);
-      if (step.kind === "frame") return step.type === "rect" ? this.#tinted(step) : this.#frame(step);
+      if (step.kind === "frame")
+        return step.type === "rect" ? this.#tinted(step) : this.#frame(step);
       if (step.kind === "deactivate") this.#deactivate(step.who);
       else this.#activeSince.set(step.who, [...(this.#activeSince.get(step.who) ?? []), this.y]);
       return [];
@@ -56,7 +57,10 @@ export class Timeline {
     const start = starts.pop();
     if (start === undefined) return;
     const x = this.xOf(who) + starts.length * BAR;
-    this.bars.unshift([between(x - BAR, start, x + BAR, Math.max(this.y, start + 8)), paintOf(undefined)]);
+    this.bars.unshift([
+      between(x - BAR, start, x + BAR, Math.max(this.y, start + 8)),
+      paintOf(undefined),
+    ]);
   }
 
   /** Where a message meets a participant: at its line, or at the side of its topmost bar. */
@@ -70,21 +74,35 @@ export class Timeline {
     const label = setStepLabel(message);
     const side = to.index < from.index ? -1 : 1;
     const start = this.#sideOf(from, side);
-    const end = this.#sideOf(to, from === to ? 1 : -side, next?.kind === "activate" && next.who === to);
+    const end = this.#sideOf(
+      to,
+      from === to ? 1 : -side,
+      next?.kind === "activate" && next.who === to,
+    );
     const top = this.y + GAP;
     if (from === to) {
       this.y = top + Math.max(label.height, 22);
       const x = start + LOOP_WIDTH;
-      const route = [{ x: start, y: top }, { x, y: top }, { x, y: this.y }, { x: end, y: this.y }];
+      const route = [
+        { x: start, y: top },
+        { x, y: top },
+        { x, y: this.y },
+        { x: end, y: this.y },
+      ];
       drawConnector(this.#sketch, message, route);
       this.#sketch.write(label, { x: x + 8 + label.width / 2, y: (top + this.y) / 2 });
       return [start - GAP, x + 8 + label.width];
     }
     this.y = top + label.height + 5;
     const middle = { x: (start + end) / 2, y: top + label.height / 2 };
-    if (Math.abs(to.index - from.index) > 1) drawEdgeLabel(this.#sketch, label, middle, this.#ground);
+    if (Math.abs(to.index - from.index) > 1)
+      drawEdgeLabel(this.#sketch, label, middle, this.#ground);
     else this.#sketch.write(label, middle);
-    drawConnector(this.#sketch, message, [start, end].map((x) => ({ x, y: this.y })));
+    drawConnector(
+      this.#sketch,
+      message,
+      [start, end].map((x) => ({ x, y: this.y })),
+    );
     return [start - side * GAP, end + side * GAP];
   }
 
@@ -117,7 +135,10 @@ export class Timeline {
     const around = this.#ground;
     const fill: Ink = (this.#ground = hue ? `${hue}Tint` : "box");
     const top = (this.y += GAP);
-    const place = this.#close(top, branches.flatMap(({ steps }) => this.#steps(steps)));
+    const place = this.#close(
+      top,
+      branches.flatMap(({ steps }) => this.#steps(steps)),
+    );
     this.#ground = around;
     this.tints.unshift([place, { fill }]);
     return cornersOf(place).map(({ x }) => x);
@@ -135,12 +156,17 @@ export class Timeline {
       return { y, condition, sides: this.#steps(steps) };
     });
     const widest = Math.max(...parts.map(({ condition }) => condition.width));
-    const place = this.#close(top, parts.flatMap(({ sides }) => sides), tab.width + widest + 20);
+    const place = this.#close(
+      top,
+      parts.flatMap(({ sides }) => sides),
+      tab.width + widest + 20,
+    );
     const left = place.x - place.width / 2;
     for (const { y, condition } of parts) {
       const x = left + tab.width + 10 + condition.width / 2;
       drawEdgeLabel(sketch, condition, { x, y: y + 3 + condition.height / 2 }, this.#ground);
-      if (y > top) sketch.path(`M${left} ${y}h${place.width}`, { stroke: "line", weight: 0.75, dash: 3 });
+      if (y > top)
+        sketch.path(`M${left} ${y}h${place.width}`, { stroke: "line", weight: 0.75, dash: 3 });
     }
     const corner = between(left, top, left + tab.width, top + tab.height);
     sketch.path(boxPath(corner, 4), { fill: "box" });

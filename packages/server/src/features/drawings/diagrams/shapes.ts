@@ -1,7 +1,15 @@
 import type { Hue } from "@aiwiki/protocol/drawings/inks";
 import type { FigurePath } from "@aiwiki/protocol/drawings/model";
 import type { Shape } from "../mermaid/graph";
-import { boxPath, circlePath, cornersOf, type Place, type Point, polygonPath, type Size } from "./geometry";
+import {
+  boxPath,
+  circlePath,
+  cornersOf,
+  type Place,
+  type Point,
+  polygonPath,
+  type Size,
+} from "./geometry";
 import type { Sketch } from "./sketch";
 import { setText, STYLES } from "./text-block";
 
@@ -87,12 +95,15 @@ function aroundDiamond({ width, height }: Size): Size {
 
 function cylinderPaths({ x, y, width, height }: Place): string[] {
   const start = `M${x - width / 2} ${y - height / 2 + LID}`;
-  const arc = (sweep: number, across: number): string => `a${width / 2} ${LID} 0 0 ${sweep} ${across} 0`;
+  const arc = (sweep: number, across: number): string =>
+    `a${width / 2} ${LID} 0 0 ${sweep} ${across} 0`;
   return [`${start}${arc(1, width)}v${height - 2 * LID}${arc(1, -width)}Z`, start + arc(0, width)];
 }
 
 function subroutineLines({ x, y, width, height }: Place): string {
-  return [-1, 1].map((side) => `M${x + side * (width / 2 - 8)} ${y - height / 2}v${height}`).join("");
+  return [-1, 1]
+    .map((side) => `M${x + side * (width / 2 - 8)} ${y - height / 2}v${height}`)
+    .join("");
 }
 
 const SOLID = { paint: { fill: "quiet" }, room: 0 } satisfies Partial<Form>;
@@ -109,7 +120,15 @@ const FORMS: Record<Exclude<Shape, "record" | "group">, Form> = {
     room: 120,
   },
   diamond: { ...angular(aroundDiamond, [0, -1, 0], [1, 0, 0], [0, 1, 0], [-1, 0, 0]), room: 150 },
-  hexagon: angular(padded(24), [-1, -1, 1], [1, -1, 1], [1, 0, 0], [1, 1, 1], [-1, 1, 1], [-1, 0, 0]),
+  hexagon: angular(
+    padded(24),
+    [-1, -1, 1],
+    [1, -1, 1],
+    [1, 0, 0],
+    [1, 1, 1],
+    [-1, 1, 1],
+    [-1, 0, 0],
+  ),
   flag: angular(padded(24), [-1, -1, 0], [1, -1, 0], [1, 1, 0], [-1, 1, 0], [-1, 0, 1]),
   "lean-right": slanted(1, 0, 1, 0),
   "lean-left": slanted(0, 1, 0, 1),
@@ -118,7 +137,11 @@ const FORMS: Record<Exclude<Shape, "record" | "group">, Form> = {
   bare: { around: padded(6, 6), outline: cornersOf, paths: () => [] },
   note: { ...rounded(3, padded(12, 8)), paint: NOTE_PAINT, room: 280 },
   start: { ...rounded(Infinity, disc(7)), ...SOLID },
-  stop: { ...rounded(Infinity, disc(9)), ...SOLID, paths: (place) => [circlePath(place, 5), circlePath(place, 9)] },
+  stop: {
+    ...rounded(Infinity, disc(9)),
+    ...SOLID,
+    paths: (place) => [circlePath(place, 5), circlePath(place, 9)],
+  },
   bar: { ...rounded(2, padded(36, 3)), ...SOLID },
 };
 
@@ -132,7 +155,11 @@ export function shapePiece(
   const { around, outline, paths, paint = paintOf(hue), room = ROOM } = FORMS[shape];
   // Where the writer broke the lines, few more breaks are wanted.
   const width = label.includes("\n") ? 1.5 * room : room;
-  const text = setText(room > 0 ? label : "", shape === "note" ? STYLES.message : STYLES.node, width);
+  const text = setText(
+    room > 0 ? label : "",
+    shape === "note" ? STYLES.message : STYLES.node,
+    width,
+  );
   const size = around(text);
   return {
     ...(shape === "bar" && isSideways ? { width: size.height, height: size.width } : size),

@@ -43,7 +43,8 @@ export class Sketch {
     lines.forEach((text, index) => {
       const baseline = y - height / 2 + (index + 0.5) * lineHeightOf(style) + 0.36 * style.size;
       const place = { x: rounded(x), y: rounded(baseline) };
-      if (text) this.#texts.push({ text, ...place, width: Math.ceil(textWidth(text, style)), ...style });
+      if (text)
+        this.#texts.push({ text, ...place, width: Math.ceil(textWidth(text, style)), ...style });
     });
   }
 

@@ -33,7 +33,11 @@ function numbersIn(text: unknown): number[] {
 
 /** Where these points, given as x and y in turn, come to lie. */
 function transformed(transform: string, ...points: number[]): number[] {
-  return numbersIn(svgpath(`M${points.join(" ")}`).transform(transform).round(0));
+  return numbersIn(
+    svgpath(`M${points.join(" ")}`)
+      .transform(transform)
+      .round(0),
+  );
 }
 
 function attributesOf({ attributes }: LiteElement, ...names: string[]): number[] {
@@ -94,9 +98,13 @@ function addRectangle(flat: Flat, element: LiteElement, setting: Setting): void 
   const { hue } = setting;
   const [x, y, width = 0, height] = attributesOf(element, "x", "y", "width", "height");
   const d = `M${x} ${y}h${width}v${height}h${-width}Z`;
-  if (attributes["fill"] === "none" || attributes["data-frame"]) return addLine(flat, d, element, setting);
+  if (attributes["fill"] === "none" || attributes["data-frame"])
+    return addLine(flat, d, element, setting);
   const tint = hue ? (`${hue}Tint` as const) : "box";
-  flat.figure.paths.push({ d: outlineOf(d, setting), fill: attributes["data-bgcolor"] ? tint : (hue ?? "text") });
+  flat.figure.paths.push({
+    d: outlineOf(d, setting),
+    fill: attributes["data-bgcolor"] ? tint : (hue ?? "text"),
+  });
 }
 
 function settingWithin(svg: LiteElement, around: Setting): Setting {
@@ -112,7 +120,12 @@ function settingWithin(svg: LiteElement, around: Setting): Setting {
 
 function addElement(flat: Flat, element: LiteElement, around: Setting): void {
   const { transform = "", fill, d = "" } = element.attributes;
-  const setting = { ...around, transform: `${around.transform} ${transform}`, hue: fill && fill !== "none" ? hueOf(fill) : around.hue, face: faceOf(element) ?? around.face };
+  const setting = {
+    ...around,
+    transform: `${around.transform} ${transform}`,
+    hue: fill && fill !== "none" ? hueOf(fill) : around.hue,
+    face: faceOf(element) ?? around.face,
+  };
   switch (element.kind) {
     case "g":
       return addChildren(flat, element, setting);
@@ -125,7 +138,12 @@ function addElement(flat: Flat, element: LiteElement, around: Setting): void {
     case "rect":
       return addRectangle(flat, element, setting);
     case "line":
-      return addLine(flat, `M${attributesOf(element, "x1", "y1", "x2", "y2").join(" ")}`, element, setting);
+      return addLine(
+        flat,
+        `M${attributesOf(element, "x1", "y1", "x2", "y2").join(" ")}`,
+        element,
+        setting,
+      );
     default:
       throw new Undrawable({ reason: "unsupported" });
   }
@@ -136,7 +154,9 @@ function addChildren(flat: Flat, { children }: LiteElement, setting: Setting): v
 }
 
 export function flatten(svg: LiteElement): Flat {
-  const [left = 0, top = 0, width = 0, height = 0] = numbersIn(svg.attributes["viewBox"]).map(Math.round);
+  const [left = 0, top = 0, width = 0, height = 0] = numbersIn(svg.attributes["viewBox"]).map(
+    Math.round,
+  );
   // It has none where it would fill the page's width.
   if (width <= 0) throw new Undrawable({ reason: "unsupported" });
   requireAtMost(Math.max(width, height), MOST_UNITS_ACROSS);

@@ -1,6 +1,6 @@
 import { type Figure, FORMULA_UNITS_PER_EM } from "@aiwiki/protocol/drawings/model";
 import type { LiteDocument } from "@mathjax/src/js/adaptors/lite/Document.js";
-import { LiteElement } from "@mathjax/src/js/adaptors/lite/Element.js";
+import { LiteElement, type LiteNode } from "@mathjax/src/js/adaptors/lite/Element.js";
 import type { LiteText } from "@mathjax/src/js/adaptors/lite/Text.js";
 import { liteAdaptor } from "@mathjax/src/js/adaptors/liteAdaptor.js";
 import { HTMLDocument } from "@mathjax/src/js/handlers/html/HTMLDocument.js";
@@ -22,7 +22,7 @@ import { Undrawable } from "../fault";
 import { textWidth } from "../text-width";
 import { flatten } from "./flatten";
 
-type Typesetter = HTMLDocument<LiteElement, LiteText, LiteDocument>;
+type Typesetter = HTMLDocument<LiteNode, LiteText, LiteDocument>;
 
 /** Those with `\href`, `\style`, `\class` and `\require` are left out. */
 const PACKAGES =
@@ -35,7 +35,12 @@ const adaptor = liteAdaptor();
 
 /** Words are set in the page's own font, which has the accents that TeX's lacks. */
 class Output extends SVG<LiteElement, LiteText, LiteDocument> {
-  override measureTextNodeWithCache(_node: LiteElement, text: string, _variant: string, font?: CssFontData): { w: number; h: number; d: number } {
+  override measureTextNodeWithCache(
+    _node: LiteElement,
+    text: string,
+    _variant: string,
+    font?: CssFontData,
+  ): { w: number; h: number; d: number } {
     const [, , isBold] = font ?? [];
     const face = isBold ? "strong" : "regular";
     return { w: textWidth(text, { size: FORMULA_UNITS_PER_EM / 1000, face }), h: 0.75, d: 0.2 };
@@ -47,12 +52,20 @@ const output = new Output({ fontCache: "none", mtextFont: "Inter", linebreaks: {
 function createTypesetter(): Typesetter {
   const input = new TeX({
     packages: PACKAGES.split(" "),
-    macros: { bm: String.raw`\boldsymbol`, R: String.raw`\mathbb{R}`, N: String.raw`\mathbb{N}`, Z: String.raw`\mathbb{Z}` },
+    macros: {
+      bm: String.raw`\boldsymbol`,
+      R: String.raw`\mathbb{R}`,
+      N: String.raw`\mathbb{N}`,
+      Z: String.raw`\mathbb{Z}`,
+    },
     formatError() {
       throw new Undrawable({ reason: "not_understood" });
     },
   });
-  return new HTMLDocument(adaptor.createDocument(), adaptor, { InputJax: input, OutputJax: output });
+  return new HTMLDocument(adaptor.createDocument(), adaptor, {
+    InputJax: input,
+    OutputJax: output,
+  });
 }
 
 /** One that no formula has left anything in. */
@@ -60,12 +73,16 @@ let clean: Typesetter | undefined;
 
 /** A tag would stand at the far side of a page whose width is not known here, so it follows the formula. */
 function withTagsInLine(tex: string): string {
-  return tex.replace(/\\tag(\*?)\s*\{([^{}]*)\}/g, (_, star: string, tag: string) =>
-    String.raw`\qquad\text{${star ? tag : `(${tag})`}}`,
+  return tex.replace(
+    /\\tag(\*?)\s*\{([^{}]*)\}/g,
+    (_, star: string, tag: string) => String.raw`\qquad\text{${star ? tag : `(${tag})`}}`,
   );
 }
 
-export function typeset(tex: string, isBlock: boolean): { figure: Figure; glyphs: Record<string, string> } {
+export function typeset(
+  tex: string,
+  isBlock: boolean,
+): { figure: Figure; glyphs: Record<string, string> } {
   const typesetter = clean ?? createTypesetter();
   clean = undefined;
   const container = typesetter.convert(withTagsInLine(tex), { display: isBlock });

@@ -121,7 +121,14 @@ export class Graph {
     const note = Object.assign(this.mention(`\n${this.nodes.size}`), { label: text });
     note.shape = "note";
     if (about)
-      this.connect({ from: about, to: note, label: "", line: "dashed", start: "none", end: "none" });
+      this.connect({
+        from: about,
+        to: note,
+        label: "",
+        line: "dashed",
+        start: "none",
+        end: "none",
+      });
   }
 
   enter(group: GraphNode): void {

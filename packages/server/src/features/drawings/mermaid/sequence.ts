@@ -90,7 +90,9 @@ export function readSequence(scanner: Scanner): Sequence {
       (place, first, last, label) =>
         add({
           kind: "note",
-          side: (["left", "right"] as const).find((side) => place.toLowerCase().startsWith(side)) ?? "over",
+          side:
+            (["left", "right"] as const).find((side) => place.toLowerCase().startsWith(side)) ??
+            "over",
           first: mention(first),
           last: mention(last || first),
           label: readLabel(label),

@@ -244,7 +244,8 @@ export async function applyUnderLock(
   );
   for (const one of deletes) one.broken_links = brokenLinks.get(one.node.id) || undefined;
   const undrawn = await checkDiagrams(wiki.wikiId, diagramEdits);
-  for (const [index, one] of applied.entries()) one.undrawn_diagrams = unlessEmpty(undrawn[index] ?? []);
+  for (const [index, one] of applied.entries())
+    one.undrawn_diagrams = unlessEmpty(undrawn[index] ?? []);
   return {
     change_id,
     revision: wiki.revision,

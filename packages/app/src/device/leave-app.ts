@@ -1,5 +1,5 @@
 import { openURL } from "expo-linking";
 
-export function returnToClient(url: string): void {
+export function leaveAppFor(url: string): void {
   void openURL(url);
 }
