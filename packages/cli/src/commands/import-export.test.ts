@@ -34,8 +34,8 @@ test("import names what it skips, and export writes the zip without replacing a 
   expect(
     (await run(importCommand, token, folder, "--under", inbox.slice(0, 8))).slice(0, 2),
   ).toEqual([
-    "Skipped photo.png: not a markdown file",
-    "Imported 1 file into notes: 2 nodes added, 0 links, 1 skipped.",
+    "Skipped photo.png: not markdown, and no page shows or links it",
+    "Imported 1 file into notes: 2 nodes added, 0 links, 0 attachments, 1 skipped.",
   ]);
   const file = path.join(folder, "notes.zip");
   await run(exportCommand, token, file);

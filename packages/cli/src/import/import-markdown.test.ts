@@ -45,7 +45,14 @@ test("links across changes work both ways, and the import is undone as one run",
   const { wiki, call, topNodes, options } = await setUp();
   const steps = new Set();
   const report = await importMarkdown({ ...options, onProgress: (step) => steps.add(step) });
-  expect(report).toEqual({ files: 3, nodes: 501, links: 2, skipped: [], warnings: [] });
+  expect(report).toEqual({
+    files: 3,
+    nodes: 501,
+    links: 2,
+    attachments: 0,
+    skipped: [],
+    warnings: [],
+  });
   expect([...steps]).toEqual(["reading", "splitting", "adding", "linking"]);
   const [a, , z] = await topNodes();
   expect(await wiki.read(a.id)).toMatchObject({

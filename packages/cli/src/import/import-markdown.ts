@@ -74,7 +74,7 @@ export async function importMarkdown(options: ImportOptions): Promise<ImportRepo
   return {
     files: plan.pages.filter(({ document }) => document).length,
     nodes: upload.added,
-    links: linksOf(plan.pages).filter(({ target }) => !isFile(target)).length,
+    links: linksOf(plan.pages).filter((link) => !isFile(link.target)).length,
     attachments: upload.attached,
     skipped: [...plan.skipped, ...upload.skipped],
     warnings: [...plan.warnings, ...upload.warnings],

@@ -1,11 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { writeLinks } from "./links";
 import { planImport } from "./plan";
+import { writeLinks } from "./write-links";
 
 /** The planned nodes as indented titles with their bodies. A link shows as `[[node:Title]]`. */
 function plan(files, isVault = false) {
   const source = Object.entries(files).map(([path, text]) => ({ path, text }));
-  const { pages } = planImport({ files: source, skipped: [], isVault });
+  const { pages } = planImport({ files: source, localFiles: [], skipped: [], isVault });
   return pages
     .flatMap(({ nodes }) => nodes)
     .map(({ depth, title, body, links }) => [
@@ -210,7 +210,7 @@ describe("links", () => {
       { path: "a.md", text: "[[b]] ".repeat(5000) },
       { path: "b.md", text: "" },
     ];
-    const { pages, warnings } = planImport({ files, skipped: [], isVault: false });
+    const { pages, warnings } = planImport({ files, localFiles: [], skipped: [], isVault: false });
     expect(pages[0].nodes[0].links).toHaveLength(1810);
     expect(warnings).toMatchObject([
       { path: "a.md", reason: expect.stringContaining("3190 links") },

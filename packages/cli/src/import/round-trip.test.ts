@@ -1,8 +1,8 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { exportZip } from "@aiwiki/client/export-zip";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { exportedZip } from "@aiwiki/server/testing/exported-zip";
 import { serverForFile } from "@aiwiki/server/testing/server-for-file";
 import { temporaryFolder } from "@aiwiki/server/testing/temporary-folder";
 import { createTestWiki, signUpPerson } from "@aiwiki/server/testing/test-wiki";
@@ -20,7 +20,7 @@ function newWiki(title) {
 
 async function copy(from, to, under) {
   const source = path.join(await temporaryFolder(), "wiki.zip");
-  await writeFile(source, (await exportZip(client, from.id)).bytes);
+  await writeFile(source, await exportedZip(from));
   return importMarkdown({ client, wikiId: to.id, source, under });
 }
 

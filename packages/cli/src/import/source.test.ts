@@ -92,7 +92,7 @@ test.each([
 });
 
 test.each([folderOf, zipOf])("names each file that it skips, and why (%#)", async (save) => {
-  const { files, skipped, isVault } = await readSource(
+  const { files, localFiles, skipped, isVault } = await readSource(
     await save({
       "..md": "The dot command",
       ".obsidian/app.json": "{}",
@@ -105,13 +105,13 @@ test.each([folderOf, zipOf])("names each file that it skips, and why (%#)", asyn
     }),
   );
   expect(files.map((file) => file.path)).toEqual(["..md"]);
+  expect(localFiles.map((file) => file.path)).toEqual(["photo.png"]);
   expect(isVault).toBe(true);
   expect(skipped.map((file) => `${file.path}: ${file.reason}`)).toEqual([
     ".obsidian/: hidden",
     "huge.md: over 2097152 bytes; split it",
     "latin.md: not UTF-8 text; save it as UTF-8",
     "node_modules/: made by a tool",
-    "photo.png: not a markdown file",
     "wide.md: holds NUL bytes; save it as UTF-8 without them",
   ]);
 });

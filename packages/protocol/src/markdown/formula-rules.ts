@@ -5,7 +5,7 @@ const opensBlock = lineMatcher("$", /\$\$/y);
 const WHOLE_BLOCK = /^\$\$([^]+)\$\$$/;
 const SIGNS = /\\[^]|\$/g;
 /** Signs that the dollars belong to prose, code or a link. A comment must stay one. */
-const NOT_TEX = /<!--|`|:\/\/|^["')\],;]/;
+const NOT_TEX = /<!--|`|:\/\/|\[\[node:|attachment:|^["')\],;]/;
 
 function isTex(text: string): boolean {
   return text.trim() !== "" && !NOT_TEX.test(text);

@@ -1,4 +1,5 @@
 import type { Token } from "markdown-it";
+import { texWithoutComments } from "./hidden-notes";
 
 const FRACTION = /\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g;
 const TEX_LAYOUT =
@@ -6,7 +7,7 @@ const TEX_LAYOUT =
 
 /** The words and signs of a formula, without what only lays them out. */
 export function formulaText(tex: string): string {
-  return tex
+  return texWithoutComments(tex)
     .replace(FRACTION, "$1/$2")
     .replace(/([_^])\{(\w*)\}/g, "$1$2")
     .replace(TEX_LAYOUT, " ")

@@ -1,3 +1,4 @@
+import { diagramWithoutComments } from "../markdown/hidden-notes";
 import { formulaText } from "../markdown/plain-text";
 import type { Block, ListItem, Span } from "./model";
 
@@ -10,7 +11,7 @@ export interface TextOptions {
   boxes?: boolean;
 }
 
-const DIAGRAM_SETTING = /^\s*(?:%%|(?:classDef|linkStyle|style|direction)\s)/;
+const DIAGRAM_SETTING = /^\s*(?:classDef|linkStyle|style|direction)\s/;
 const DIAGRAM_SIGNS =
   /^\s*(?:(?:graph|flowchart)(?: [A-Z]{2})?|\w{1,20}Diagram(?:-v2)?|subgraph|participant|end)\b|<br ?\/?>|[<>=.~-]{2,}|[[\]{}()|";]/g;
 const BOXES = { open: "[ ] ", done: "[x] " };
@@ -45,7 +46,9 @@ export function spansText(spans: readonly Span[], options: TextOptions): string 
 
 /** A diagram's labels, without its arrows, shapes and settings. */
 function diagramText(source: string): string {
-  const lines = source.split("\n").filter((line) => !DIAGRAM_SETTING.test(line));
+  const lines = diagramWithoutComments(source)
+    .split("\n")
+    .filter((line) => !DIAGRAM_SETTING.test(line));
   return joinLines(
     lines.map((line) => line.replace(DIAGRAM_SIGNS, " ").replace(/\s+/g, " ").trim()),
   );

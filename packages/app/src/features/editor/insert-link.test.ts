@@ -16,7 +16,7 @@ test.each([
   ["{the **big** plan}", "the **big** plan[[node:id]]^"],
   ["Run {`make`} now", "Run `make`[[node:id]]^ now"],
   ["Run `{make}` now", "Run `make`[[node:id]]^ now"],
-  ["这是{**重点**}内容", "这是**重点**[[node:id]]^内容"],
+  ["这是{**重点**}内容", "这是**[[node:id|重点]]^**内容"],
 ])("a link goes into %j", (given, expected) => {
   const selection = { start: given.indexOf("{"), end: given.indexOf("}") - 1 };
   const { body, caret } = insertLink(given.replace(/[{}]/g, ""), selection, "id");

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native-unistyles";
 import type { Tone } from "@/components/ui/text";
-import { font, size, space } from "@/styles/theme";
+import { font, space } from "@/styles/theme";
 
 const HEADING_SIZES = [26, 21, 18, 16];
 

@@ -1,4 +1,5 @@
 import { createWikiClient } from "@aiwiki/client/wiki-client";
+import { endpoints } from "@aiwiki/protocol/endpoints";
 import { describe, expect, test } from "vitest";
 import { TOOLS } from "../mcp/server";
 import { consentRequestAt, ManualClient } from "../../testing/oauth-client";
@@ -77,6 +78,7 @@ const ROUTES = [
   [`GET ${W}/nodes/:node_id/versions`, READERS],
   [`GET ${W}/nodes/:node_id/versions/:version`, READERS],
   [`POST ${W}/link-titles`, READERS, (scene) => ({ ids: [scene.node_id] })],
+  [`POST ${W}/drawings`, READERS, () => ({ body_md: "Plain" })],
   [`POST ${W}/read-nodes`, READERS, (scene) => ({ node_ids: [scene.node_id] })],
   [`POST ${W}/replace-preview`, WRITERS, () => ({ find: "secret", replace: "new" })],
   [`POST ${W}/changes`, WRITERS, change({ op: "rename", title: "Renamed" })],
@@ -115,6 +117,10 @@ const ROUTES = [
   [`POST ${W}/connections`, OWNERS, () => ({ name: "New", scope: "read" })],
   [`DELETE ${W}/connections/:connection_id`, OWNERS],
   [`GET ${W}/export`, READERS],
+  [`GET ${W}/export.zip`, READERS],
+  [`POST ${W}/export-ticket`, MEMBERS],
+  // As with an upload address, the ticket is the authority.
+  ["GET /api/exports/:ticket", ANYONE],
   ["GET /api/consent", PEOPLE, () => ({ request: consentRequest })],
   [`POST ${W}/consent`, OWNERS, () => ({ request: consentRequest, scope: "read" })],
 ];
@@ -277,6 +283,13 @@ describe("who may call", () => {
     const statuses = await statusesOf(async (scene) => {
       if (path.includes("/uploads/"))
         scene.secret = await uploadSecretOf(await scene.wiki.createToken());
+      if (path.includes(":ticket"))
+        Object.assign(
+          scene,
+          await scene.wiki.owner.client.call(endpoints.issueExportTicket, {
+            wiki_id: scene.wiki_id,
+          }),
+        );
       return send(
         scene.token,
         method,

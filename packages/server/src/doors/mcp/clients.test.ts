@@ -92,7 +92,7 @@ describe.each(MCP_CLIENTS)("$name", async ({ connect }) => {
 
   test("the tools have plain schemas and hints, and the instructions name the wiki", async () => {
     const { tools } = await agent.client.listTools();
-    expect(tools).toHaveLength(16);
+    expect(tools).toHaveLength(17);
     expect(JSON.stringify(tools)).not.toMatch(/\$ref|anyOf|oneOf|allOf|\$schema/);
     expect(tools.every(({ inputSchema }) => inputSchema.type === "object")).toBe(true);
     const named = (hint) =>

@@ -30,6 +30,7 @@ Your edits go live at once, under your name. To keep the wiki well:
 - Search before adding; extend the node that exists.
 - Keep one topic per node, under the parent where a reader would look.
 - Link related nodes with [[node:ID]]; links survive renames and moves.
+- Bodies are GitHub markdown, with > [!NOTE] callouts, $maths$, mermaid, footnotes and <details>.
 - Patch or append rather than rewrite, and say why in note.
 - To tidy, run check_wiki; mend with merge_node, split_node or replace_text rather than by rewriting.`;
 }

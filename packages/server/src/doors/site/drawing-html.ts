@@ -1,6 +1,7 @@
 // The Content-Security-Policy allows no style attribute, so colours and fonts are classes.
+import { diagramWithoutComments, texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import { piecesOf } from "@aiwiki/protocol/drawings/code-runs";
-import { type Drawable, drawingKey, labelOf, sourceOf } from "@aiwiki/protocol/drawings/drawables";
+import { type Drawable, drawingKey, labelOf } from "@aiwiki/protocol/drawings/drawables";
 import {
   centredBox,
   type Drawings,
@@ -16,6 +17,11 @@ import type { Labels } from "./labels";
 const { escapeHtml } = markdownParser.utils;
 
 const ICONS = { enlarge: "M15 3h6v6M21 3l-7 7M9 21H3v-6M3 21l7-7", close: "M18 6 6 18M6 6l12 12" };
+
+function publicSourceOf(part: Drawable): string {
+  if ("tex" in part) return texWithoutComments(part.tex);
+  return part.kind === "diagram" ? diagramWithoutComments(part.text) : part.text;
+}
 
 function pathHtml({ d, fill, stroke, weight, dash }: FigurePath): string {
   const classes = `fill-${fill ?? "none"}${stroke ? ` stroke-${stroke}` : ""}`;
@@ -40,7 +46,7 @@ function formulaHtml(figure: Figure, box: Figure["box"], tex: string): string {
 }
 
 function codeHtml(part: Drawable, runs = ""): string {
-  const text = sourceOf(part);
+  const text = publicSourceOf(part);
   const label = labelOf(part);
   const pieces = piecesOf(runs, text.length).map(({ start, end, tone }) => {
     const piece = escapeHtml(text.slice(start, end));
@@ -73,7 +79,7 @@ export class DrawingWriter {
   write(part: Drawable): string {
     const key = this.#drawings ? drawingKey(part) : "";
     const figure = this.#drawings?.figures[key];
-    const source = sourceOf(part);
+    const source = publicSourceOf(part);
     switch (part.kind) {
       case "code-block":
         return codeHtml(part, this.#drawings?.code[key]);

@@ -107,6 +107,7 @@ test.each([
 test("an ETag holds until the page changes, and a 3 KB article is under 15 KB", async () => {
   const wiki = await publicWiki();
   const id = await wiki.add("Article", { body_md: "Some *words* in a paragraph.\n\n".repeat(103) });
+  const unrelated = await wiki.add("Unrelated");
   const first = await open(wiki, id);
   expect(first.bytes.length).toBeLessThan(15_000);
   expect(gunzipSync((await open(wiki, id, { "Accept-Encoding": "gzip" })).bytes)).toEqual(
@@ -114,7 +115,7 @@ test("an ETag holds until the page changes, and a 3 KB article is under 15 KB", 
   );
 
   const known = { "If-None-Match": first.headers.etag };
-  await wiki.add("Unrelated");
+  await wiki.change({ op: "append", node_id: unrelated, text: "Elsewhere." });
   expect((await open(wiki, id, known)).status).toBe(304);
   await wiki.change({ op: "append", node_id: id, text: "News." });
   expect(await open(wiki, id, known)).toMatchObject({

@@ -1,12 +1,13 @@
 import { posix } from "node:path";
-import { exportZip } from "@aiwiki/client/export-zip";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import JSZip from "jszip";
 import { expect, test } from "vitest";
+import { exportedZip } from "../../testing/exported-zip";
 import { serverForFile } from "../../testing/server-for-file";
 import { createTestWiki } from "../../testing/test-wiki";
-import { exportFiles } from "./export-files";
+import { authenticate } from "../access/authenticate";
+import { exportPages } from "./export-pages";
 
 const server = await serverForFile();
 
@@ -26,7 +27,7 @@ test("acceptance check 10: export", async () => {
   await wiki.add("B", { parent_id: a });
   const viewer = await wiki.addMember("viewer");
 
-  const zip = await JSZip.loadAsync((await exportZip(viewer.client, wiki.id)).bytes);
+  const zip = await JSZip.loadAsync(await exportedZip(wiki, viewer));
   expect(Object.keys(zip.files)).toEqual([
     "Field Notes.md",
     "Field Notes/A.md",
@@ -121,7 +122,8 @@ test("edits that land during an export do not show in it", async () => {
     })),
   );
   const before = await filesOf(wiki);
-  const batches = exportFiles(server.db, { role: "owner", wiki });
+  const { access } = await authenticate(server.db, wiki.owner.token, wiki.id);
+  const batches = await exportPages(server.db, access);
   const files = (await batches.next()).value;
   expect(files.length).toBeLessThan(298);
 

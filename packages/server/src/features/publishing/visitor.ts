@@ -24,7 +24,7 @@ export function asVisitor<Result>(
 }
 
 /** No cache stands before these, as one does before pages. */
-export const PUBLIC_TOOL_CALLS: RateLimit = {
+const PUBLIC_TOOL_CALLS: RateLimit = {
   what: "calls without a token",
   attempts: 1200,
   seconds: 60,

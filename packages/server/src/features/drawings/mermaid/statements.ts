@@ -1,3 +1,4 @@
+import { INTERACTION } from "@aiwiki/protocol/markdown/hidden-notes";
 import { directionOf, type Graph, type GraphNode } from "./graph";
 import type { Scanner } from "./scanner";
 
@@ -5,7 +6,7 @@ const DIRECTION = /direction (TB|TD|BT|LR|RL)\b/y;
 const STYLE = /(style|classDef) ([^\s,]+(?:, ?[^\s,]+)*) ([\w-]+ ?:[^\n;]*)/y;
 const CLASSES = /(?:class|cssClass) "?([^\s",;]+(?:, ?[^\s",;]+)*)"? ([\w-]+) ?(?=[\n;]|$)/y;
 /** These make a diagram interactive or restyle its lines, and say nothing that a drawing shows. */
-const IGNORED = /(?:click|callback|link) [\p{L}\p{N}_][^\s;]* ["\w].*|linkStyle [^\n;]*/uy;
+const IGNORED = new RegExp(`${INTERACTION.source}|linkStyle [^\\n;]*`, "uy");
 
 function colourIn(properties: string): string | undefined {
   const valueOf = (name: string): string | undefined =>

@@ -1,10 +1,10 @@
+import { texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
 import { type FilesById, isPicture, publicFilePath, type WikiFile } from "@aiwiki/protocol/files";
 import type { HeadingLink } from "@aiwiki/protocol/nodes";
 import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
 import type { Destination, Image, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
 import { publicHrefOf } from "../page-links";
-import { texWithoutComments } from "./hidden-notes";
 import type { PlainSpan } from "./write-spans";
 
 /** What a public wiki's bodies refer to. */

@@ -1,7 +1,7 @@
+import { diagramWithoutComments, texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import { presentBody } from "@aiwiki/protocol/presentation/present";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { diagramWithoutComments, texWithoutComments } from "./hidden-notes";
 import { plainSpans } from "./plain-spans";
 import { blocksMarkdown, propertiesAsList } from "./write-blocks";
 

@@ -1,3 +1,4 @@
+import { diagramWithoutComments, texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import type {
   Block,
   Callout,
@@ -11,7 +12,6 @@ import type {
   Table,
 } from "@aiwiki/protocol/presentation/model";
 import { fenceFor, guardHeading } from "./escapes";
-import { diagramWithoutComments, texWithoutComments } from "./hidden-notes";
 import { type BodyLinks, plainSpans } from "./plain-spans";
 import { lineMarkdown, paragraphMarkdown } from "./write-spans";
 

@@ -1,4 +1,8 @@
-// A drawn formula or diagram doesn't show the comments in its source, so neither does its markdown.
+// A drawn formula or diagram doesn't show the comments in its source, so nothing else does either.
+
+/** A statement that makes a diagram's node a link or a button, which no drawing is. */
+export const INTERACTION = /(?:click|callback|link) [\p{L}\p{N}_][^\s;]* ["\w].*/u;
+const NOTE = new RegExp(`("[^"]*")|%%.*|(?:^|;)[ \\t]{0,99}${INTERACTION.source}`, "gu");
 
 export function texWithoutComments(tex: string): string {
   return tex.replace(/\\[^]|%.*\n?|\\$/g, (found) => (/^\\[^]/.test(found) ? found : ""));
@@ -14,7 +18,7 @@ export function diagramWithoutComments(source: string): string {
       .split("\n"),
   ];
   return lines
-    .map((line) => line.replace(/("[^"]*")|%%.*/g, "$1").trimEnd())
+    .map((line) => line.replace(NOTE, "$1").trimEnd())
     .filter((line) => line !== "")
     .join("\n");
 }
