@@ -17,7 +17,7 @@ test("acceptance check 3: backlinks appear", async ({ wiki, agent, openDevice })
   await save(page);
   await page.getByRole("main").getByRole("link", { name: "Bravo" }).click();
   await expect(shown(page, "Linked from")).toBeVisible();
-  await expect(page.getByRole("main").getByRole("link", { name: /Alpha/ })).toBeVisible();
+  await expect(page.getByRole("main").getByRole("link", { name: /^Alpha/ })).toBeVisible();
 });
 
 test("Insert link labels the selected words, and the preview shows it", async ({ page, wiki }) => {

@@ -112,7 +112,7 @@ test("a deep path is shortened, and the sidebar follows a move", async ({ page, 
   await page.goto(pageOf(wiki, id));
   const row = page.getByTestId("tree").getByRole("link", { name: "Rover" });
   await expect(row).toBeInViewport();
-  await wiki.change({ op: "move", node_id: id, expected_version: 1, new_parent_id: parent_id });
+  await wiki.change({ op: "move", node_id: id, expected_version: 1, parent_id: parent_id });
   const path = page.getByRole("navigation", { name: "Path" }).getByRole("link");
   await expect(path).toHaveText(["Field Notes", "Level 11", "Level 12"]);
   await expect(page.getByTestId("tree").getByRole("link", { name: "Level 12" })).toBeInViewport();

@@ -24,10 +24,10 @@ test("the focus returns from a sheet, and from the next screen", async ({ page, 
   await page.keyboard.press("Escape");
   await expect(button(page, "More actions")).toBeFocused();
 
-  await page.getByRole("link", { name: "Atlas" }).press("Enter");
-  await expect(page.getByRole("heading", { name: "Atlas" })).toBeVisible();
+  await page.getByRole("link", { name: /^Atlas/ }).press("Enter");
+  await expect(page.getByRole("heading", { name: /^Atlas/ })).toBeVisible();
   await button(page, "Back").press("Enter");
-  await expect(page.getByRole("link", { name: "Atlas" })).toBeFocused();
+  await expect(page.getByRole("link", { name: /^Atlas/ })).toBeFocused();
 });
 
 test("the browser's Back closes a menu, and brings back the window's title", async ({
@@ -36,7 +36,7 @@ test("the browser's Back closes a menu, and brings back the window's title", asy
 }) => {
   await wiki.add("Atlas");
   await page.goto(`/wikis/${wiki.id}`);
-  await page.getByRole("link", { name: "Atlas" }).click();
+  await page.getByRole("link", { name: /^Atlas/ }).click();
   await button(page, "More actions").click();
   await expect(page).toHaveTitle("Atlas");
   await page.goBack();

@@ -25,7 +25,7 @@ test("acceptance check 2: link survives a rename", async ({ page, wiki, agent })
   await expect(page.getByRole("link", { name: "B", exact: true })).toBeVisible();
 
   await agent.call("rename_node", { node_id: b, expected_version: 1, title: "Budget 2031" });
-  await page.getByRole("link", { name: "Budget 2031" }).click();
+  await page.getByRole("link", { name: /^Budget 2031/ }).click();
   await expect(title(page, "Budget 2031")).toBeVisible();
   await expect(page.getByText("The body of B.")).toBeVisible();
   await expect(page.getByText("Changed by Claude · just now").last()).toBeVisible();
@@ -36,7 +36,7 @@ test("a link to a deleted page is struck through as missing", async ({ page, wik
   const gone = await wiki.add("Gone");
   const id = await wiki.add("A", { body_md: `[[node:${gone}]] and \`[[node:${gone}]]\`` });
   await page.goto(pageOf(wiki, id));
-  await expect(page.getByRole("link", { name: "Gone" })).toBeVisible();
+  await expect(page.getByRole("link", { name: /^Gone/ })).toBeVisible();
   await wiki.change({ op: "delete", node_id: gone, expected_version: 1 });
   const missing = page.getByText("missing", { exact: true }).last();
   await expect(missing).toHaveCSS("text-decoration-line", "line-through");
@@ -92,7 +92,7 @@ test("a page's first paint fills the screen, however little of its source shows"
     ...["A", "B", "C"].map((name) => ({ op: "add", parent_id, title: name, body_md })),
   );
   await page.goto(pageOf(wiki, await wiki.add("Start", { body_md: `[[node:${parent_id}]]` })));
-  const overflow = await page.getByRole("link", { name: "Template" }).evaluate(async (link) => {
+  const overflow = await page.getByRole("link", { name: /^Template/ }).evaluate(async (link) => {
     link.click();
     for (;;) {
       await new Promise(requestAnimationFrame);
@@ -147,7 +147,7 @@ for (const [size, viewport] of Object.entries({ phone: SMALL_PHONE, desktop: DES
       next = await wiki.add(`Step ${step}`, { body_md });
     }
     await page.goto(pageOf(wiki, next));
-    const link = page.getByRole("link", { name: "Next" });
+    const link = page.getByRole("link", { name: "Next", exact: true });
     for (let step = 1; step <= 7; step += 1) {
       await expect(page.getByText("After 29 of").filter({ visible: true })).toBeAttached();
       await link.scrollIntoViewIfNeeded();

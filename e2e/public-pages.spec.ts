@@ -1,6 +1,8 @@
 import { createTestWiki } from "@aiwiki/server/testing/test-wiki";
 import { expect } from "@playwright/test";
+import { DESKTOP, SMALL_PHONE } from "./devices";
 import { expectAccessible, test } from "./fixtures";
+import { button, sheet } from "./steps";
 
 const BODY = [
   "- [x] Packed\n- [ ] Booked",
@@ -43,3 +45,57 @@ for (const colorScheme of ["light", "dark"] as const) {
     expect(refusals).toEqual([]);
   });
 }
+
+for (const viewport of [SMALL_PHONE, DESKTOP]) {
+  test.describe(`with no script, ${viewport.width} wide`, () => {
+    test.use({ javaScriptEnabled: false, viewport });
+
+    test("a reader gets around by the tree, the contents and Next", async ({ page, server }) => {
+      const wiki = await createTestWiki(server, { visibility: "public" });
+      const body_md = "A paragraph of the chapter.\n\n".repeat(200);
+      const first = await wiki.add("Packing", { body_md });
+      const second = await wiki.add("Going", { body_md: `## Walks\n\n## Buses\n\n${body_md}` });
+      await wiki.add("Trains", {
+        parent_id: second,
+        body_md: "```mermaid\ngraph LR\nHere --> There\n```",
+      });
+      const title = page.getByRole("heading", { level: 1 });
+      const within = (name) => page.getByRole("navigation", { name, exact: true });
+      const isPhone = viewport === SMALL_PHONE;
+
+      await page.goto(`/w/${wiki.wiki.slug}/${first}`);
+      await page.getByRole("link", { name: "Next Going" }).click();
+      await expect(title).toHaveText("Going");
+      if (isPhone) await within("On this page").locator("summary").click();
+      await within("On this page").getByRole("link", { name: "Trains" }).click();
+      await expect(page.getByRole("heading", { name: "Trains" })).toBeInViewport();
+      await button(page, "Enlarge").click();
+      await button(page, "Close").click();
+
+      await expect(within("Pages")).toBeVisible({ visible: !isPhone });
+      if (isPhone) await button(page, "Pages").click();
+      await within("Pages").getByRole("link", { name: "Packing" }).click();
+      await expect(title).toHaveText("Packing");
+    });
+  });
+}
+
+test("a node's address leads a stranger to its public page, and a member sees that it is public", async ({
+  page,
+  server,
+  owner,
+  wiki: closed,
+  openDevice,
+}) => {
+  const wiki = await createTestWiki(server, { visibility: "public" }, owner);
+  const id = await wiki.add("Trains");
+  await page.goto(`/n/${id}#fares`);
+  await expect(page).toHaveURL(`/w/${wiki.wiki.slug}/${id}-trains#fares`);
+  await page.goto(`/n/${closed.rootId}`);
+  await expect(button(page, "Sign in")).toBeVisible();
+
+  const member = await openDevice();
+  await member.goto(`/wikis/${wiki.id}`);
+  await button(member, "Public wiki").click();
+  await expect(sheet(member)).toContainText(`${server.url}/w/${wiki.wiki.slug}`);
+});

@@ -35,7 +35,7 @@ test("acceptance check 10: export", async ({ page, wiki }) => {
   expect(await zip.file("Field Notes/Garden/Seeds.md").async("string")).toContain(
     "Sow in março 🌱",
   );
-  await expect(page.getByText("Exported 3 pages")).toBeVisible();
+  await expect(page.getByText("The download has started")).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -188,7 +188,7 @@ test("a new title shows in the tree, the breadcrumbs and the export", async ({ p
   await expect(page.getByTestId("tree").getByRole("link")).toHaveText(["Handbook1", "B"]);
   await page.getByRole("link", { name: "B", exact: true }).click();
   await expect(page).toHaveURL(pageOf(wiki, b));
-  await expect(page.getByRole("link", { name: "Handbook" })).toBeVisible();
+  await expect(page.getByRole("link", { name: /^Handbook/ })).toBeVisible();
   const { files } = await wiki.owner.client.call(endpoints.exportWiki, { wiki_id: wiki.id });
   expect(files.map(({ path }) => path).sort()).toEqual(["Handbook.md", "Handbook/B.md"]);
 });

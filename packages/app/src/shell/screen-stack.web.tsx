@@ -1,4 +1,4 @@
-import { Navigator } from "expo-router";
+import { Navigator, useNavigation, useRoute } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { returnFocusTo } from "@/device/focus.web";
 import { CrashScreen } from "@/features/crash/crash-screen";
@@ -8,11 +8,26 @@ import { CrashScreen } from "@/features/crash/crash-screen";
  * stack would draw a frame for every screen in it at each step.
  */
 export function ScreenStack(): ReactNode {
+  useWithoutAnchor();
   return (
     <Navigator unstable_screenErrorBoundary={CrashScreen}>
       <Screens />
     </Navigator>
   );
+}
+
+/** A layout gets the params of the screen that it opens on. Its anchor would end every later address. */
+function useWithoutAnchor(): void {
+  const navigation = useNavigation<{ replaceParams: (params: object) => void }>();
+  const { params } = useRoute();
+  useEffect(() => {
+    if (!params || !("#" in params)) return;
+    // With the last two, the router would open that screen once more.
+    const own = Object.entries(params).filter(
+      ([name]) => !["#", "screen", "params"].includes(name),
+    );
+    navigation.replaceParams(Object.fromEntries(own));
+  }, [navigation, params]);
 }
 
 function Screens(): ReactNode {

@@ -19,6 +19,8 @@ export async function honourErasures(
     queryClient.removeQueries({ queryKey: [id], type: "inactive", fetchStatus: "idle" });
     if (Number(await AsyncStorage.getItem(key).catch(() => null)) === revision) continue;
     await Promise.all([cache, pictures].map((store) => store.forget((scope) => scope === id)));
+    // Those on screen were drawn from the copies that are now gone.
+    void queryClient.resetQueries({ queryKey: [id, "picture"] });
     await AsyncStorage.setItem(key, String(revision)).catch(() => undefined);
   }
 }

@@ -1,10 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { createContext, type ReactNode, use, useEffect, useId, useState } from "react";
+import { View } from "react-native";
 import { create } from "zustand";
 import { ReadingPosition } from "./reading-position";
 import { Scroller } from "./scroller";
 
 const PAGES_KEPT_DRAWN = 5;
+const FILL = { flex: 1 };
 
 const Position = createContext<ReadingPosition | null>(null);
 const useRecentPages = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -35,10 +37,12 @@ export function ReadingScroll({ onPastTitle, beside, children }: Props): ReactNo
   return (
     useKeptDrawn() && (
       <Position value={position}>
-        {beside}
-        <Scroller position={position} roomBeside={Boolean(beside)}>
-          {children}
-        </Scroller>
+        <View style={FILL}>
+          {beside}
+          <Scroller position={position} roomBeside={Boolean(beside)}>
+            {children}
+          </Scroller>
+        </View>
       </Position>
     )
   );

@@ -34,7 +34,7 @@ ${[...inkClasses, ...toneClasses].join("\n")}
 .formula { display: flex; overflow-x: auto; padding-block: 4px; }
 .formula > .drawn { flex: none; max-width: none; margin: auto; }
 
-.diagram { position: relative; padding: 16px; border: 1px solid var(--border); border-radius: 8px; background: var(--page); }
+.diagram { position: relative; padding: 32px 16px 16px; border: 1px solid var(--border); border-radius: 8px; background: var(--page); }
 .diagram > .drawn { display: block; height: auto; margin: auto; }
 .diagram button { position: absolute; top: 0; right: 0; display: grid; place-items: center; width: 44px; height: 44px;
   padding: 0; border: 0; background: none; color: var(--quiet); cursor: pointer; }

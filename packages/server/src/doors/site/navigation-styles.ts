@@ -3,7 +3,7 @@ export const NAVIGATION_STYLES = `
 html { scroll-padding-top: 72px; }
 body > header { position: sticky; top: 0; z-index: 2; display: flex; align-items: center; height: 56px;
   padding: 0 16px; border-bottom: 1px solid var(--border); background: var(--page); }
-body > header form { flex: 0 0 min(240px, 40%); margin-inline-start: 12px; }
+body > header form { flex: 0 0 clamp(136px, 40%, 240px); margin-inline-start: 12px; }
 body > header form:focus-within { flex-basis: min(240px, 70%); }
 .wiki { flex: 1; overflow: hidden; color: inherit; font-weight: 600; line-height: 44px; text-overflow: ellipsis; white-space: nowrap; }
 .menu { margin-inline-start: -14px; color: inherit; }

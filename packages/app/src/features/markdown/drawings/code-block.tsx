@@ -25,17 +25,27 @@ export function CodeBlockView({ part }: { part: Drawable }): ReactNode {
     fault &&
     (fault.line ? t("undrawn.atLine", { line: fault.line }) : t(`undrawn.${fault.reason}`));
   const text = sourceOf(part);
-  return (
+  const label = [labelOf(part), why].filter(Boolean).join(" · ");
+  const copy = <IconButton icon={Copy} label={t("copyCode")} onPress={() => void copyText(text)} />;
+  const code = (
+    <Sideways>
+      <Words selectable style={styles.code}>
+        <Coloured text={text} runs={drawings?.code[key] ?? ""} />
+      </Words>
+    </Sideways>
+  );
+  return label ? (
     <Box style={styles.block}>
       <Box style={styles.head}>
-        <Words style={styles.label}>{[labelOf(part), why].filter(Boolean).join(" · ")}</Words>
-        <IconButton icon={Copy} label={t("copyCode")} onPress={() => void copyText(text)} />
+        <Words style={styles.label}>{label}</Words>
+        {copy}
       </Box>
-      <Sideways>
-        <Words selectable style={styles.code}>
-          <Coloured text={text} runs={drawings?.code[key] ?? ""} />
-        </Words>
-      </Sideways>
+      {code}
+    </Box>
+  ) : (
+    <Box style={[styles.block, styles.unlabelled]}>
+      <Box style={styles.beside}>{code}</Box>
+      {copy}
     </Box>
   );
 }
@@ -69,9 +79,12 @@ const styles = StyleSheet.create((theme) => ({
   head: {
     flexDirection: "row",
     alignItems: "center",
-    padding: { phone: 0, wide: 2 },
-    paddingLeft: { phone: space.lg, wide: space.lg },
+    paddingTop: 2,
+    paddingLeft: space.lg,
+    paddingRight: 2,
   },
+  unlabelled: { flexDirection: "row", paddingTop: 2, paddingRight: 2 },
+  beside: { flex: 1, paddingTop: 14 },
   label: {
     flex: 1,
     color: theme.colors.quiet,
