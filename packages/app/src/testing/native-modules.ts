@@ -39,3 +39,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...screen(), height: 44 }),
   };
 });
+
+// The preset's stand-in lacks this method of the real field.
+require("react-native").TextInput.prototype.setSelection = jest.fn();

@@ -96,6 +96,7 @@ test("a section that was read inside its parent opens offline, by its address", 
   link.cut();
   await openApp(links.node(id));
   await screen.findByText("All about Porto.");
-  screen.getByRole("link", { name: "Travel" });
+  // Its path, and Previous.
+  expect(screen.getAllByRole("link", { name: "Travel" })).toHaveLength(2);
   expect(screen.queryByText("No page links here yet.")).toBeNull();
 });

@@ -5,6 +5,7 @@ import { closeApp, newWiki, openApp, press, type } from "@/testing/open-app";
 test("acceptance check 3: backlinks appear", async () => {
   const wiki = await newWiki();
   const a = await wiki.add("Alpha", { body_md: "See " });
+  await wiki.add("In between");
   await wiki.add("Bravo");
   await openApp(links.page(wiki.id, a), await wiki.addMember("editor"));
   await press("Edit source");

@@ -4,7 +4,6 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import * as picker from "expo-image-picker";
-import { requireNativeModule } from "expo";
 import { shareAsync } from "expo-sharing";
 import { currentAccount, signOut } from "@/data/session";
 import { pictureStorage } from "@/device/picture-storage";
@@ -24,9 +23,9 @@ const PLAN = '<svg xmlns="http://www.w3.org/2000/svg" width="600" height="300"/>
 
 // Does what the native task does, against the real server.
 const nativeUpload = jest
-  .spyOn(requireNativeModule("FileSystem").FileSystemUploadTask.prototype, "start")
-  .mockImplementation(async (url, file, { httpMethod: method, headers }) => {
-    const reply = await fetch(url, { method, headers, body: await file.text() });
+  .spyOn(File.prototype, "upload")
+  .mockImplementation(async function (url, { headers }) {
+    const reply = await fetch(url, { method: "POST", headers, body: await this.text() });
     return { status: reply.status, body: await reply.text(), headers: {} };
   });
 

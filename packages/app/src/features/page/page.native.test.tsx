@@ -9,6 +9,7 @@ test("acceptance check 2: link survives a rename", async () => {
   const wiki = await newWiki();
   const agent = await wiki.connectAgent();
   const b = await wiki.add("B", { body_md: "The body of B." });
+  await wiki.add("In between");
   await openApp(links.node(await wiki.add("A", { body_md: `See [[node:${b}]].` })), wiki.owner);
   await screen.findByRole("link", { name: "B" });
   await agent.call("rename_node", { node_id: b, expected_version: 1, title: "Budget" });
@@ -83,6 +84,6 @@ test("a match, a link, a footnote and the contents each bring their place into v
   await expectBroughtIntoView(toView, "Middle");
   await press("below", "link");
   await expectBroughtIntoView(toView, "The end");
-  await press(/Next.*Appendix/, "link");
+  await press("Appendix", "link");
   expect(await screen.findByText("The last word.")).toBeOnTheScreen();
 });
