@@ -126,7 +126,10 @@
         flex: none;
         max-width: 100%;
       }
-      .formula > svg {
+      .formula[tabindex] {
+        overflow: auto hidden;
+      }
+      .formula :is(span, svg) {
         display: block;
       }
       svg text {

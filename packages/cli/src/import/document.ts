@@ -9,6 +9,7 @@ import { titleSchema } from "@aiwiki/protocol/nodes";
 import { firstCharacters, foldText } from "@aiwiki/protocol/text";
 import { type FrontMatter, readFrontMatter } from "./front-matter";
 import { MARKDOWN_EXTENSION, type SourceFile } from "./source";
+import { convertVaultComments } from "./vault-comments";
 
 /** A markdown file, cut into the nodes that it becomes. */
 export interface Document extends Pick<FrontMatter, "order" | "aliases" | "exported"> {
@@ -107,7 +108,8 @@ export function readDocument(
   const folder = folderOfPage(own);
   const place = folder !== null && claimFolder(folder, own) ? folder : own;
   const name = posix.basename(place);
-  const markdown = `${rest}${body.replace(/^\n+/, "").trimEnd()}\n`.normalize("NFC");
+  const shown = isVault ? convertVaultComments(body) : body;
+  const markdown = `${rest}${shown.replace(/^\n+/, "").trimEnd()}\n`.normalize("NFC");
   const heading = title === null && !isVault ? titleHeading(markdown, name) : null;
   const sections = splitDocument(heading ?? asTitle(title ?? name), markdown);
   return { ...fields, path, place, sections, anchors: collectAnchors(sections) };

@@ -104,6 +104,15 @@ describe("titles", () => {
   });
 });
 
+test.each([
+  ["A %%b --> c%% d", "A <!-- b --&gt; c --> d"],
+  ["A %%b\n\n# c%%", "A <!-- b  # c -->"],
+  ["A\n\n%%\nb\n\n# c", "A\n\n<!-- \nb\n\n# c -->"],
+  ["`%%a%%`\n\n```mermaid\n%% b\n```", "`%%a%%`\n\n```mermaid\n%% b\n```"],
+])("in a vault, what %j hides stays hidden", (text, body) => {
+  expect(plan({ "a.md": text }, true)).toEqual([["a", body]]);
+});
+
 describe("front matter", () => {
   test("a title alone leaves no trace, and other fields are kept out of sight", () => {
     expect(plan({ "a.md": "---\ntitle: A\n---\n\nText" })).toEqual(plan({ "a.md": "# A\n\nText" }));

@@ -68,6 +68,9 @@ export type Drawings = z.infer<typeof drawingsSchema>;
 /** How many of a formula's units make the size of the text around it. */
 export const FORMULA_UNITS_PER_EM = 880;
 
+/** A wider formula may not fit a phone's line, and scrolls sideways. */
+export const FORMULA_EMS_THAT_FIT = 14;
+
 /** Half the height of Inter's small letters, on which `vertical-align: middle` centres a box. */
 const MIDDLE = -0.273 * FORMULA_UNITS_PER_EM;
 

@@ -1,8 +1,12 @@
-import type { MarkdownIt, StateBlock, StateInline } from "markdown-it";
+import type { MarkdownIt, StateBlock, StateInline, Token } from "markdown-it";
 import { indentOf, lineMatcher, lineText, startsInComment } from "./block-lines";
+import { holderOf } from "./tokens";
 
 const opensBlock = lineMatcher("$", /\$\$/y);
-const WHOLE_BLOCK = /^\$\$([^]+)\$\$$/;
+/** The formula, the sentence's own punctuation, and the rest of its last line. */
+const WHOLE_BLOCK = /^\$\$([^]+)\$\$([.,;:]?)(.*)$/;
+const TEX_SIGN = /[\\^_=+<>{]/;
+const SMALL_WORD = /[\s(](?:and|or|to|for|per|the|is|of|ou|por|para)\s/;
 const SIGNS = /\\[^]|\$/g;
 /** Signs that the dollars belong to prose, code or a link. A comment must stay one. */
 const NOT_TEX = /<!--|`|:\/\/|\[\[node:|attachment:|^["')\],;]/;
@@ -21,12 +25,19 @@ function formulaBlock(state: StateBlock, start: number, endLine: number, silent:
     if (!silent && indentOf(state, end) < 0) return false;
     lines.push(lineText(state, end++));
   }
-  const tex = WHOLE_BLOCK.exec(lines.join("\n").trimEnd())?.[1] ?? "";
-  if (!isTex(tex) || tex.includes("$$")) return false;
+  const [, tex = "", stop = "", rest = ""] = WHOLE_BLOCK.exec(lines.join("\n").trimEnd()) ?? [];
+  const isInSentence = lines.length === 1 && stop + rest !== "";
+  if (!isTex(tex) || tex.includes("$$") || isInSentence || rest.includes("<!--")) return false;
+  // Two lines of prose can each hold a pair of dollars.
+  if (stop + rest !== "" && !TEX_SIGN.test(tex)) return false;
   if (silent) return true;
   const token = state.push("formula_block", "", 0);
-  token.content = tex.trim();
+  token.content = tex.trim() + stop;
   token.map = [start, end];
+  if (rest !== "") {
+    const place = { map: [end - 1, end], level: state.level } satisfies Partial<Token>;
+    state.tokens.push(...holderOf(state, "paragraph", rest.trim(), place));
+  }
   state.line = end;
   return true;
 }
@@ -42,11 +53,17 @@ function nextDollar(text: string, from: number): number {
 /** Whether two single dollars hold a formula, and are not two prices or shell variables. */
 function holdFormula(before: string, tex: string, after: string): boolean {
   if (tex !== tex.trim() || /\d/.test(after)) return false;
-  // H$_2$O
-  if (/^[_^]/.test(tex)) return true;
+  // H$_2$O, 5$\mu$M
+  if (/^(?:[_^]|\\[a-zA-Z]{2})/.test(tex)) return true;
   // US$5, $HOME/$USER, $name.$ext
   if (/\w/.test(before) || /[A-Z({]/.test(after)) return false;
   return !(/[a-z_]/.test(after) && /[/:,.=_*+"'(<>[-]$/.test(tex));
+}
+
+/** As in "lunch is $$ and dinner is $$$", or "$20 (or 25$)". */
+function isProse(text: string): boolean {
+  if (TEX_SIGN.test(text)) return false;
+  return SMALL_WORD.test(text) || (text !== text.trim() && /\p{L}{3}/u.test(text));
 }
 
 function formula(state: StateInline, silent: boolean): boolean {
@@ -62,6 +79,7 @@ function formula(state: StateInline, silent: boolean): boolean {
     end <= state.posMax &&
     src.startsWith(fence, close) &&
     isTex(tex) &&
+    !isProse(tex) &&
     (fence === "$$" || holdFormula(src.charAt(pos - 1).replace("_", ""), inner, src.charAt(end)));
   if (!silent) {
     if (isFormula) state.push("formula", "", 0).content = tex.trim();

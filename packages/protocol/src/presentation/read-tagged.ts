@@ -5,6 +5,9 @@ import { type Part, partsWithin } from "./parts";
 
 type ReadBlocks = (elements: readonly Element[]) => Block[];
 
+const GAPS_PER_CELL = 4;
+const MOST_SPANNED_COLUMNS = 40;
+
 function isTag({ token }: Element, names: RegExp): boolean {
   return token.type === "element_open" && names.test(token.tag);
 }
@@ -37,6 +40,30 @@ function readList({ token, inner }: Element, read: ReadBlocks): List {
   return { kind: "list", start: token.tag === "ol" ? 1 : null, tight: true, items };
 }
 
+/** Leaves a gap for each further place that a cell spans, so that the others stay in their columns. */
+function withGaps(rows: readonly Element[][]): (Element | null)[][] {
+  const grid = rows.map((): (Element | null)[] => []);
+  let gapsLeft = GAPS_PER_CELL * rows.flat().length;
+  rows.forEach((cells, top) => {
+    const own = grid[top] ?? [];
+    let left = 0;
+    for (const cell of cells) {
+      while (left in own) left += 1;
+      const [width = 1, height = 1] = ["colspan", "rowspan"].map((name) =>
+        Math.max(1, Number.parseInt(String(cell.token.attrGet(name)), 10) || 1),
+      );
+      const right = Math.min(left + width, MOST_SPANNED_COLUMNS);
+      if (width * height - 1 <= gapsLeft) {
+        gapsLeft -= width * height - 1;
+        for (const row of grid.slice(top, top + height))
+          for (let column = left; column < right; column += 1) row[column] = null;
+      }
+      own[left] = cell;
+    }
+  });
+  return grid.map((row) => Array.from(row, (cell) => cell ?? null));
+}
+
 /** What stands outside its cells, such as its caption, comes before it. */
 function readTable({ inner }: Element, read: ReadBlocks): Block[] {
   const children = inner.flatMap((child) =>
@@ -49,12 +76,12 @@ function readTable({ inner }: Element, read: ReadBlocks): Block[] {
   const written = children
     .filter((child) => isTag(child, /^tr$/) && child.inner.some(isCell))
     .map((row) => row.inner.filter(isCell));
-  const readCell = (cell: Element): Cell => ({
+  const readCell = (cell: Element | null): Cell => ({
     kind: "cell",
     align: null,
-    spans: asSpans(read(cell.inner)),
+    spans: asSpans(read(cell?.inner ?? [])),
   });
-  const rows = written.map((cells): Row => ({ kind: "row", cells: cells.map(readCell) }));
+  const rows = withGaps(written).map((cells): Row => ({ kind: "row", cells: cells.map(readCell) }));
   if (rows.length === 0) return read(outside);
   const head = written[0]?.every((cell) => isTag(cell, /^th$/)) ? rows.shift() : undefined;
   return [...read(outside), { kind: "table", head: head ?? null, rows }];

@@ -9,11 +9,10 @@ export interface TextOptions {
   images: boolean;
   /** Whether a task starts with its box. */
   boxes?: boolean;
+  /** Reads a diagram's labels. Without it, a diagram gives its source. */
+  diagramText?: (source: string) => string;
 }
 
-const DIAGRAM_SETTING = /^\s*(?:classDef|linkStyle|style|direction)\s/;
-const DIAGRAM_SIGNS =
-  /^\s*(?:(?:graph|flowchart)(?: [A-Z]{2})?|\w{1,20}Diagram(?:-v2)?|subgraph|participant|end)\b|<br ?\/?>|[<>=.~-]{2,}|[[\]{}()|";]/g;
 const BOXES = { open: "[ ] ", done: "[x] " };
 
 function spanText(span: Span, options: TextOptions): string {
@@ -44,16 +43,6 @@ export function spansText(spans: readonly Span[], options: TextOptions): string 
   return text;
 }
 
-/** A diagram's labels, without its arrows, shapes and settings. */
-function diagramText(source: string): string {
-  const lines = diagramWithoutComments(source)
-    .split("\n")
-    .filter((line) => !DIAGRAM_SETTING.test(line));
-  return joinLines(
-    lines.map((line) => line.replace(DIAGRAM_SIGNS, " ").replace(/\s+/g, " ").trim()),
-  );
-}
-
 function itemText({ task, blocks }: ListItem, options: TextOptions): string {
   return (task && options.boxes ? BOXES[task] : "") + blocksText(blocks, options);
 }
@@ -68,7 +57,7 @@ function blockText(block: Block, options: TextOptions): string {
     case "quote":
       return blocksText(block.blocks, options);
     case "diagram":
-      return diagramText(block.text);
+      return (options.diagramText ?? diagramWithoutComments)(block.text);
     case "formula-block":
       return formulaText(block.tex);
     case "callout":

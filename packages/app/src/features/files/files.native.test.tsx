@@ -22,12 +22,13 @@ jest.mock("expo-image-picker", () => ({
 const PLAN = '<svg xmlns="http://www.w3.org/2000/svg" width="600" height="300"/>';
 
 // Does what the native task does, against the real server.
-const nativeUpload = jest
-  .spyOn(File.prototype, "upload")
-  .mockImplementation(async function (url, { headers }) {
-    const reply = await fetch(url, { method: "POST", headers, body: await this.text() });
-    return { status: reply.status, body: await reply.text(), headers: {} };
-  });
+const nativeUpload = jest.spyOn(File.prototype, "upload").mockImplementation(async function (
+  url,
+  { headers },
+) {
+  const reply = await fetch(url, { method: "POST", headers, body: await this.text() });
+  return { status: reply.status, body: await reply.text(), headers: {} };
+});
 
 function upload(wiki, name, text) {
   return wiki.owner.client.upload({ wiki_id: wiki.id, name }, Buffer.from(text));

@@ -1,3 +1,4 @@
+import { openingOf } from "@aiwiki/protocol/markdown/opening";
 import type { Footnote, FootnoteMark, Surroundings } from "@aiwiki/protocol/presentation/model";
 import type { LazyBlock } from "@aiwiki/protocol/presentation/present";
 import {
@@ -28,13 +29,12 @@ const OPENING_CHARACTERS = 4000;
 
 /** At first, only enough of a long body for one screen, which needn't wait until the rest is parsed. */
 function useOpeningFirst(source: string, wholeAtOnce: boolean): string {
-  const end = source.indexOf("\n", OPENING_CHARACTERS);
-  const [whole, setWhole] = useState(end === -1);
+  const [whole, setWhole] = useState(source.length <= OPENING_CHARACTERS);
   useEffect(
     () => (whole ? undefined : afterPaint(() => startTransition(() => setWhole(true)))),
     [whole],
   );
-  return whole || end === -1 || wholeAtOnce || use(AtOnce) ? source : source.slice(0, end);
+  return whole || wholeAtOnce || use(AtOnce) ? source : openingOf(source, OPENING_CHARACTERS);
 }
 
 const drawMarking = createRenderer(rules);

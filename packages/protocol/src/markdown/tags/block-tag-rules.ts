@@ -71,6 +71,12 @@ function findCuts(state: StateCore): Map<Token, Cut[]> {
     if (found.length === 0) return;
     const pairs = pairTags(found.map(({ tag }) => tag));
     for (const { tag, inline, isAlone } of found) {
+      // It may close what began before its list or quote.
+      const outer = tag.form === "closing" && !pairs.has(tag) && byContainer.at(-1);
+      if (outer) {
+        outer.push({ tag, inline, isAlone });
+        continue;
+      }
       if (!pairs.has(tag) && !(isAlone && isKnownTag(tag.name))) continue;
       const ofParagraph = cuts.get(inline) ?? [];
       ofParagraph.push({ tag, other: pairs.get(tag) });
@@ -90,6 +96,7 @@ function findCuts(state: StateCore): Map<Token, Cut[]> {
     }
   });
   closeContainer();
+  for (const ofParagraph of cuts.values()) ofParagraph.sort((a, b) => a.tag.start - b.tag.start);
   return cuts;
 }
 

@@ -25,6 +25,8 @@ class Cutter {
   readonly tokens: Token[] = [];
   /** The open elements, with null for each of markdown's own blocks among them. */
   private readonly open: (Tag | null)[] = [];
+  /** Those that were closed inside a list or quote, and so end with that. */
+  private readonly closed = new Set<Tag | null>();
   private readonly state: StateCore;
   /** The lines of the paragraph being cut, which only its first token tells. */
   private map: Token["map"] = null;
@@ -40,6 +42,7 @@ class Cutter {
     }
     this.add(token);
     if (token.nesting === 1) this.open.push(null);
+    else if (this.closed.size > 0) this.endClosed();
   }
 
   cut(paragraph: Token, source: string, cuts: readonly Cut[]): void {
@@ -50,7 +53,7 @@ class Cutter {
       if (tag.start < from) continue;
       this.paragraph(source.slice(from, tag.start), paragraph.hidden);
       from = tag.end;
-      if (tag.form === "closing") this.close(tag.name);
+      if (tag.form === "closing") this.close(tag.name, other);
       else if (tag.name === "pre" && other && own.has(other)) {
         this.code(source.slice(tag.end, other.start));
         from = other.end;
@@ -97,15 +100,26 @@ class Cutter {
     if (isLoose || this.open.length >= DEEPEST) return;
     const element = newToken(this.state, "element_open", { tag: name, nesting: 1 });
     element.attrSet("fold", attributes.has("open") ? "+" : "-");
+    for (const span of ["colspan", "rowspan"])
+      if (attributes.has(span)) element.attrSet(span, attributes.get(span) ?? "");
     this.add(element);
     this.open.push(tag);
     if (tag.form === "whole") this.closeLast();
   }
 
-  private close(name: string): void {
-    const at = this.open.findLastIndex((tag) => tag === null || tag.name === name);
-    if (!this.open[at]) return;
-    while (this.open.length > at) this.closeLast();
+  private close(name: string, opening: Tag | undefined): void {
+    const tag = this.open.findLast((open) =>
+      opening ? open === opening : open === null || open.name === name,
+    );
+    if (tag) this.closed.add(tag);
+    this.endClosed();
+  }
+
+  private endClosed(): void {
+    for (let at = this.open.length - 1; this.open[at]; at -= 1) {
+      if (!this.closed.delete(this.open[at] ?? null)) continue;
+      while (this.open.length > at) this.closeLast();
+    }
   }
 
   private closeLast(): void {

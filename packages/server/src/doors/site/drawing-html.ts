@@ -8,6 +8,7 @@ import {
   type Figure,
   type FigurePath,
   type FigureText,
+  FORMULA_EMS_THAT_FIT,
   FORMULA_UNITS_PER_EM,
   glyphTransform,
 } from "@aiwiki/protocol/drawings/model";
@@ -43,6 +44,12 @@ function marksHtml({ paths, glyphs, texts }: Figure): string {
 function formulaHtml(figure: Figure, box: Figure["box"], tex: string): string {
   const [width, height] = box.slice(2).map((units) => (units / FORMULA_UNITS_PER_EM).toFixed(3));
   return `<svg class="drawn" role="img" aria-label="${escapeHtml(tex)}" viewBox="${box.join(" ")}" width="${width}em" height="${height}em">${marksHtml(figure)}</svg>`;
+}
+
+function inlineFormulaHtml(figure: Figure, tex: string): string {
+  const html = formulaHtml(figure, centredBox(figure), tex);
+  const fits = figure.box[2] <= FORMULA_EMS_THAT_FIT * FORMULA_UNITS_PER_EM;
+  return fits ? html : `<span class="formula" tabindex="0" dir="ltr">${html}</span>`;
 }
 
 function codeHtml(part: Drawable, runs = ""): string {
@@ -86,9 +93,7 @@ export class DrawingWriter {
       case "diagram":
         return figure ? this.#diagram(figure) : codeHtml(part);
       case "formula":
-        return figure
-          ? formulaHtml(figure, centredBox(figure), source)
-          : `<code>${escapeHtml(source)}</code>`;
+        return figure ? inlineFormulaHtml(figure, source) : `<code>${escapeHtml(source)}</code>`;
       case "formula-block":
         return figure
           ? `<div class="formula" tabindex="0" dir="ltr">${formulaHtml(figure, figure.box, source)}</div>\n`

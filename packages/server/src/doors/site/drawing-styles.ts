@@ -32,6 +32,7 @@ ${[...inkClasses, ...toneClasses].join("\n")}
 .code::before { content: attr(data-language); display: block; padding: 0 16px; color: var(--quiet); font-size: .75rem; line-height: 36px; }
 .prose .code > pre { margin: 0; padding-top: 0; }
 .formula { display: flex; overflow-x: auto; padding-block: 4px; }
+span.formula { display: inline-flex; max-width: 100%; margin: 0; padding: 0; vertical-align: middle; }
 .formula > .drawn { flex: none; max-width: none; margin: auto; }
 
 .diagram { position: relative; padding: 32px 16px 16px; border: 1px solid var(--border); border-radius: 8px; background: var(--page); }
@@ -44,5 +45,4 @@ ${[...inkClasses, ...toneClasses].join("\n")}
 .diagram :popover-open { display: flex; width: 100%; height: 100%; padding: 44px 16px; border: 0; background: var(--page); overscroll-behavior: contain; }
 .diagram :popover-open .drawn { flex: none; max-width: none; min-width: min(100%, 960px); min-height: 100%; margin: auto; }
 .diagram :popover-open button { position: fixed; top: 8px; right: 20px; border-radius: 22px; background: var(--selected); }
-@media print { .diagram button { display: none; } }
 `;

@@ -1,8 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { publicPagePath } from "@aiwiki/protocol/addresses";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { Client, StreamableHTTPClientTransport } from "@modelcontextprotocol/client";
 import { expect, test } from "vitest";
 import { PUBLIC_SEARCHES } from "../../features/publishing/searching";
+import { UNCACHED_READS } from "../../features/publishing/visitor";
 import { crawl } from "../../testing/crawl";
 import { visit } from "../../testing/public-site";
 import { serverForFile } from "../../testing/server-for-file";
@@ -83,6 +85,8 @@ test("what is private shows at no public address, and no link is dead", async ()
     '[unused]: https://example.com/MARKER "MARKER"',
     "<!--\n\nMARKER\n\n-->",
     '```mermaid\ngraph TD\n%% MARKER\nA[heron] --> B\nclick B "https://example.com/MARKER"\n```',
+    '```mermaid\n---\nconfig: MARKER\n---\nsequenceDiagram\naccDescr: MARKER\nA->>B: heron %% MARKER\nlinks A: {"a": "MARKER"}\n```',
+    '```mermaid\ngraph TD\nA[heron]\nclick  A  "MARKER"\n```',
     "$$\nx % MARKER\n$$",
   ].join("\n\n");
   await wiki.change(
@@ -140,6 +144,14 @@ test("what is private shows at no public address, and no link is dead", async ()
   expect((await agent.attempt("read_node", { node_id: "MARKER deleted" })).text).toMatch(/^404/);
 });
 
+test("a heading's link leads to the same page in markdown and through MCP", async () => {
+  const wiki = await publicWiki();
+  const one = await wiki.add("One", { body_md: "[on](#two)" });
+  const link = `[on](${server.url}${await pathOf(wiki, await wiki.add("Two"))})`;
+  expect((await visit(server, `${await pathOf(wiki, one)}.md`)).text).toContain(link);
+  expect(await (await connectOpenly(wiki)).call("read_node", { node_id: one })).toContain(link);
+});
+
 test("everything stops when the wiki turns private", async () => {
   const wiki = await publicWiki();
   const file = await wiki.attach("a.txt", "Text");
@@ -163,4 +175,14 @@ test("the search page and the open endpoint share one limit", async () => {
     await visit(server, `/w/${wiki.wiki.slug}/search?q=word${count}`);
   const agent = await connectOpenly(wiki);
   await expect(agent.call("search", { query: "word" })).rejects.toThrow("429");
+});
+
+test("made-up cursors, which miss the cache, count against a limit", async () => {
+  const wiki = await publicWiki();
+  const path = `${await pathOf(wiki, wiki.rootId)}.md`;
+  const open = () => visit(server, `${path}?links=${randomUUID()}`);
+  expect((await open()).status).toBe(200);
+  for (let count = 0; count < UNCACHED_READS.attempts; count += 20)
+    await Promise.all(Array.from({ length: 20 }, open));
+  expect([(await open()).status, (await visit(server, path)).status]).toEqual([429, 200]);
 });

@@ -95,6 +95,16 @@ test("each entry of the contents, and each heading's own link, leads to an id of
   expect(new Set(ids).size).toBe(ids.length);
 });
 
+test("deleting a section changes its page's date", async () => {
+  const wiki = await publicWiki();
+  const node_id = await wiki.add("Section");
+  const changedAt = async () =>
+    Date.parse(/dateTime="(.*?)"/.exec(await open(wiki, wiki.rootId))[1]);
+  const before = await changedAt();
+  await wiki.change({ op: "delete", node_id, expected_version: 1 });
+  expect(await changedAt()).toBeGreaterThan(before);
+});
+
 test("a dead address offers search and the nearest pages", async () => {
   const wiki = await publicWiki();
   const [, gone] = await addMany(wiki, await wiki.add("Policies"), "Rule", 3);

@@ -32,7 +32,7 @@ export async function pageMarkdown(
   }
 
   const own = { ...node, depth: 0 };
-  const bodies = await bodiesMarkdownJob([[own, ...sections]], {
+  const bodies = await bodiesMarkdownJob([own, ...sections], {
     origin,
     wikiSlug,
     titles,

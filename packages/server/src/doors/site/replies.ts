@@ -22,8 +22,9 @@ export const MARKDOWN = "text/markdown";
 const CACHE_BYTES = 32 * 1024 * 1024;
 const BYTES_PER_ENTRY = 1024;
 
+// No script of the page's runs. `connect-src` is for audits such as Lighthouse, which read robots.txt from it.
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self' https: data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
+  "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self' https: data:; connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 
 /** Node cuts small buffers out of larger ones, which a cache would keep alive whole. */
 function ownCopy(bytes: Buffer): Buffer {

@@ -6,6 +6,8 @@ import {
   drawPublicPage,
   readPublicPage,
 } from "../../features/publishing/reading";
+import { countUncached } from "../../features/publishing/visitor";
+import { addressOf } from "../http/context";
 import { continuationQuery, readContinuation } from "./page-address";
 import { pageMarkdown } from "./page-markdown";
 import { articleHtmlJob } from "./pages/article-html";
@@ -40,7 +42,11 @@ export async function showArticle(visit: Visit, nodeId: string, extension: strin
   // The origin may come from the Host header, so each one has pages of its own.
   const key = `${wiki.id} ${wiki.revision} ${form} ${origin} ${nodeId}${query}`;
   try {
-    const article = await cached(key, () => render(visit, nodeId, from));
+    const article = await cached(key, async () => {
+      // Cursors can be made up without end, and each would miss the cache.
+      if (query) await countUncached(visit, addressOf(request));
+      return render(visit, nodeId, from);
+    });
     const { path = "" } = article;
     // Clients differ in what they escape, and in the case of an escape's letters.
     if (decodePercents(request.path) !== decodePercents(path + extension))

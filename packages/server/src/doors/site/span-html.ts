@@ -79,9 +79,9 @@ function ownImageHtml(image: Image, page: PageLinks): string {
   return page.isInLink ? alt || escapeHtml(file.name) : fileLinkHtml(file, alt, page);
 }
 
-function imageHtml({ url, alt, loading }: Image, { labels }: PageLinks): string {
+function imageHtml({ url, alt, width, loading }: Image, { labels }: PageLinks): string {
   return loading.when === "at-once"
-    ? `<img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}" loading="lazy" referrerpolicy="no-referrer">`
+    ? `<img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}"${width === null ? "" : ` width="${width}"`} loading="lazy" referrerpolicy="no-referrer">`
     : `<span class="missing">[${escapeHtml(alt) || labels.image}]</span>`;
 }
 

@@ -62,7 +62,7 @@ export async function checkDiagrams(
       byNode.set(edit.id, { ...edit, before: (byNode.get(edit.id) ?? edit).before, operation });
   if (byNode.size === 0) return [];
   const { sound, undrawn } = await sortJob([...byNode.values()]);
-  sound.forEach(orderDrawings(wikiId));
+  orderDrawings(wikiId, sound);
   return editsByOperation.map((_, index) =>
     undrawn.filter(({ node_id }) => byNode.get(node_id)?.operation === index),
   );

@@ -21,8 +21,6 @@ export const ALL_AT_ONCE: Patience = { figures: 2000, colours: 2000 };
 /** What a device can still store beside the page's text. */
 const CHARACTERS_PER_REPLY = 400_000;
 
-type Wanted = Found & { order: Order | undefined };
-
 const parsedBodies = new LRUCache<string, Found[]>({ maxSize: 4_000_000 });
 
 async function drawablesIn(body: string): Promise<Found[]> {
@@ -36,8 +34,8 @@ async function drawablesIn(body: string): Promise<Found[]> {
   return found;
 }
 
-async function waitFor(wanted: readonly Wanted[], milliseconds: number): Promise<void> {
-  const awaited = wanted.flatMap(({ order }) => (order && !order.result ? [order.ready] : []));
+async function waitFor(orders: readonly Order[], milliseconds: number): Promise<void> {
+  const awaited = orders.flatMap(({ result, ready }) => (ready && !result ? [ready] : []));
   if (awaited.length === 0) return;
   let timer: NodeJS.Timeout | undefined;
   await Promise.race([
@@ -47,15 +45,15 @@ async function waitFor(wanted: readonly Wanted[], milliseconds: number): Promise
   clearTimeout(timer);
 }
 
-function gather(wanted: readonly Wanted[]): Drawings {
+function gather(orders: readonly Order[]): Drawings {
   const drawings: Drawings = { code: {}, figures: {}, faults: {}, glyphs: {}, pending: false };
   let room = CHARACTERS_PER_REPLY;
-  for (const { key, order } of wanted) {
-    if (!order?.result) {
+  for (const { key, result } of orders) {
+    if (!result) {
       drawings.pending = true;
       continue;
     }
-    const { drawing, characters } = order.result;
+    const { drawing, characters } = result;
     const glyphs = ("glyphs" in drawing && drawing.glyphs) || {};
     const cost = Object.keys(glyphs).reduce(
       (sum, glyph) => sum - (drawings.glyphs[glyph]?.length ?? 0),
@@ -85,12 +83,14 @@ export async function drawBodies(
     for (const found of await drawablesIn(body)) unique.set(found.key, found);
   if (unique.size === 0) return undefined;
   const all = [...unique.values()].slice(0, LIMITS.drawingsPerPage);
-  const order = orderDrawings(wikiId);
-  const want = (found: Found): Wanted => ({ ...found, order: order(found) });
-  const figures = all.filter(({ part }) => part.kind !== "code-block").map(want);
-  const code = all.filter(({ part }) => part.kind === "code-block").map(want);
-  await Promise.all([waitFor(figures, patience.figures), waitFor(code, patience.colours)]);
-  return gather([...figures, ...code]);
+  const figures = all.filter(({ part }) => part.kind !== "code-block");
+  const code = all.filter(({ part }) => part.kind === "code-block");
+  const orders = orderDrawings(wikiId, [...figures, ...code]);
+  await Promise.all([
+    waitFor(orders.slice(0, figures.length), patience.figures),
+    waitFor(orders.slice(figures.length), patience.colours),
+  ]);
+  return gather(orders);
 }
 
 export async function withDrawings<Read extends Page>(

@@ -2,14 +2,19 @@ import { type Drawable, sourceOf } from "@aiwiki/protocol/drawings/drawables";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import { LRUCache } from "lru-cache";
 import pLimit, { type LimitFunction } from "p-limit";
-import { type Drawing, GAVE_UP } from "./drawing";
-import type { Found } from "./find-drawables";
+import { type Drawing, GAVE_UP, type TimedDrawing } from "./drawing";
+import { digestOf, type Found } from "./find-drawables";
 
-/** A drawing that has been asked for. */
-export interface Order {
-  /** Set once it is `ready`. */
-  result?: { drawing: Drawing; characters: number };
-  ready: Promise<void>;
+interface Result {
+  drawing: Drawing;
+  characters: number;
+}
+
+/** A drawing that a page has asked for. */
+export interface Order extends Found {
+  /** Set once it is `ready`, unless its wiki had too much waiting. */
+  result?: Result | undefined;
+  ready?: Promise<void>;
 }
 
 const LONGEST: Record<Drawable["kind"], number> = {
@@ -27,57 +32,66 @@ const MS_PER_PAGE = 10_000;
 const THREADS_PER_WIKI = 2;
 const WAITING_CHARACTERS_PER_WIKI = 4_000_000;
 
-// Both go by wiki and content. So a drawing is found only through a body that still holds its source.
-const finished = new LRUCache<string, Order>({ maxSize: CACHE_CHARACTERS });
-const underWay = new Map<string, Order>();
+// These go by wiki and content. So a drawing is found only through a body that still holds its source.
+const finished = new LRUCache<string, Result>({ maxSize: CACHE_CHARACTERS });
+const pagesUnderWay = new Map<string, Order[]>();
+const pagesOutOfTime = new LRUCache<string, true>({ max: 1000, ttl: RETRY_AFTER_MS });
 
 const lanes = new Map<string, { inTurn: LimitFunction; characters: number }>();
 
-async function draw(part: Drawable, page: { spentMs: number }): Promise<Drawing> {
-  if (sourceOf(part).length > LONGEST[part.kind]) return { fault: { reason: "too_large" } };
-  if (page.spentMs > MS_PER_PAGE) return GAVE_UP;
-  // Loaded late, so that a server with nothing to draw pays nothing for it.
-  const { drawInThread } = await import("./threads");
-  const { drawing, tookMs } = await drawInThread(part);
-  page.spentMs += tookMs;
-  return drawing;
+const SKIPPED: Result = { drawing: GAVE_UP, characters: 0 };
+
+async function draw(part: Drawable): Promise<TimedDrawing> {
+  if (sourceOf(part).length > LONGEST[part.kind])
+    return { drawing: { fault: { reason: "too_large" } }, tookMs: 0 };
+  const start = performance.now();
+  // Loaded late, so that a server with nothing to draw pays nothing. A thread that runs out of memory dies.
+  return import("./threads")
+    .then(({ drawInThread }) => drawInThread(part))
+    .catch(() => ({ drawing: GAVE_UP, tookMs: performance.now() - start }));
 }
 
-function finish(id: string, order: Order, drawing: Drawing): void {
-  const characters = JSON.stringify(drawing).length;
-  order.result = { drawing, characters };
-  underWay.delete(id);
-  finished.set(id, order, {
-    size: characters + OVERHEAD,
-    ttl: "mayPass" in drawing ? RETRY_AFTER_MS : 0,
+function keep(id: string, drawing: Drawing): Result {
+  const result = { drawing, characters: JSON.stringify(drawing).length };
+  const ttl = "mayPass" in drawing ? RETRY_AFTER_MS : 0;
+  finished.set(id, result, { size: result.characters + OVERHEAD, ttl });
+  return result;
+}
+
+/** Orders the drawings of one page. They are made one after another, so that pages take turns. */
+export function orderDrawings(wikiId: string, wanted: readonly Found[]): Order[] {
+  const idOf = ({ digest }: Found): string => `${wikiId} ${digest}`;
+  const orders = wanted.map((found): Order => ({ ...found, result: finished.get(idOf(found)) }));
+  const open = orders.filter(({ result }) => !result);
+  if (open.length === 0) return orders;
+  const pageId = digestOf(wanted.map(idOf).join());
+  if (pagesOutOfTime.has(pageId))
+    return orders.map((order) => ({ ...order, result: order.result ?? SKIPPED }));
+  const lane = lanes.get(wikiId) ?? { inTurn: pLimit(THREADS_PER_WIKI), characters: 0 };
+  if (pagesUnderWay.has(pageId) || lane.characters > WAITING_CHARACTERS_PER_WIKI)
+    return pagesUnderWay.get(pageId) ?? orders;
+
+  let spentMs = 0;
+  async function make(order: Order): Promise<Result> {
+    if (spentMs > MS_PER_PAGE) return SKIPPED;
+    const { drawing, tookMs } = await lane.inTurn(() => draw(order.part));
+    if ((spentMs += tookMs) > MS_PER_PAGE) pagesOutOfTime.set(pageId, true);
+    return keep(idOf(order), drawing);
+  }
+
+  const weight = open.reduce((sum, { part }) => sum + sourceOf(part).length + OVERHEAD, 0);
+  lane.characters += weight;
+  lanes.set(wikiId, lane);
+  pagesUnderWay.set(pageId, orders);
+  let last = Promise.resolve();
+  for (const order of open) {
+    last = order.ready = last.then(async () => {
+      order.result = finished.get(idOf(order)) ?? (await make(order));
+    });
+  }
+  void last.finally(() => {
+    pagesUnderWay.delete(pageId);
+    if ((lane.characters -= weight) === 0) lanes.delete(wikiId);
   });
-}
-
-/**
- * Gives a function that orders the drawings of one page. They are made one after another, so that
- * pages take turns. It gives nothing while the wiki has too much waiting.
- */
-export function orderDrawings(wikiId: string): (found: Found) => Order | undefined {
-  const page = { spentMs: 0, last: Promise.resolve() };
-  return ({ part, digest }) => {
-    const id = `${wikiId} ${digest}`;
-    const known = finished.get(id) ?? underWay.get(id);
-    if (known) return known;
-    const lane = lanes.get(wikiId) ?? { inTurn: pLimit(THREADS_PER_WIKI), characters: 0 };
-    if (lane.characters > WAITING_CHARACTERS_PER_WIKI) return undefined;
-    const weight = sourceOf(part).length + OVERHEAD;
-    lanes.set(wikiId, lane);
-    lane.characters += weight;
-    const order: Order = {
-      ready: page.last.then(async () => {
-        // A thread that runs out of memory dies.
-        finish(id, order, await lane.inTurn(() => draw(part, page)).catch(() => GAVE_UP));
-        lane.characters -= weight;
-        if (lane.characters === 0) lanes.delete(wikiId);
-      }),
-    };
-    page.last = order.ready;
-    underWay.set(id, order);
-    return order;
-  };
+  return orders;
 }

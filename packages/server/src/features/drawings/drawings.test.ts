@@ -66,6 +66,28 @@ test("a formula's definitions reach no other, and none can link or load", async 
     expect(await typeset(tex), tex).toHaveProperty("fault");
 });
 
+test("a percent sign after a number is no comment", async () => {
+  expect(await typeset("5% n % unseen")).toEqual(await typeset(String.raw`5\% n`));
+});
+
+test("search finds a diagram's labels, and shows nothing else of it", async () => {
+  const flow = 'graph TD\nA["<b>Wombat</b>\\nnumbat"]:::hot -->|digs| B[Burrow]';
+  await wiki.add("Zoo", {
+    body_md: fenced("mermaid", flow) + fenced("mermaid", "stateDiagram\n[*] --> Asleep"),
+  });
+  const { results } = await wiki.owner.client.call(endpoints.search, {
+    wiki_id: wiki.id,
+    q: "numbat",
+  });
+  expect(results[0].snippet.text.match(/[^\s·]+/g)).toEqual([
+    "Wombat",
+    "numbat",
+    "Burrow",
+    "digs",
+    "Asleep",
+  ]);
+});
+
 test("work that doesn't end is given up", () => {
   expect(inTime(() => /^(a+)+$/.test(`${"a".repeat(60)}b`), 20)).toBe(GAVE_UP);
 });

@@ -1,11 +1,12 @@
 import { shortId } from "@aiwiki/protocol/addresses";
-import type { NodeLabel, OutlineNode, WikiNode } from "@aiwiki/protocol/nodes";
+import type { NodeLabel, OutlineNode, Section, WikiNode } from "@aiwiki/protocol/nodes";
 import type { Reader } from "../access/permissions";
 import { readFilesNamedIn } from "../files/file-details";
 import { possibleTargets, readLinkTitles } from "../links/link-targets";
+import { readHeadingLinks } from "../tree/heading-links";
 import { walkOutline } from "../tree/outline";
 import { readSections, takeBytes } from "../tree/page";
-import { readNodeWithChildren } from "../tree/read-node";
+import { readNode, readNodeWithChildren } from "../tree/read-node";
 import { bodiesMarkdownJob } from "./markdown/bodies";
 import { noSuchPage, type Publication } from "./public-wiki";
 import { asVisitor } from "./visitor";
@@ -30,14 +31,17 @@ async function withMarkdown(
   { db, wiki }: Publication,
   visitor: Reader,
   origin: string,
-  nodes: readonly (Omit<PublicNode, "markdown"> & { body_md: string })[],
+  node: WikiNode,
+  sections: Section[],
 ): Promise<PublicNode[]> {
+  const nodes = [node, ...sections];
   const texts = nodes.map(({ body_md }) => body_md);
   const titles = await readLinkTitles(db, visitor, possibleTargets(texts));
   const files = await readFilesNamedIn(db, visitor, texts);
+  const headingLinks = await readHeadingLinks(db, visitor, { node, sections, link_titles: titles });
   const written = await bodiesMarkdownJob(
-    nodes.map(({ id, title, body_md }) => [{ id, title, body_md, depth: 0 }]),
-    { origin, wikiSlug: wiki.slug, titles, files },
+    [{ ...node, depth: 0 }, ...sections.map((section) => ({ ...section, depth: 0 }))],
+    { origin, wikiSlug: wiki.slug, titles, files, headingLinks },
   );
   return nodes.map(({ id, title, parent_id, child_count }, index) => ({
     id,
@@ -60,7 +64,7 @@ export function readPublicNode(
       nodeId,
       CHILDREN,
     );
-    const [shown] = await withMarkdown(publication, visitor, origin, [node]);
+    const [shown] = await withMarkdown(publication, visitor, origin, node, []);
     if (!shown) throw noSuchPage();
     return {
       ...shown,
@@ -88,8 +92,9 @@ export function readPublicDescendants(
     const batch = takeBytes(below, bytes);
     const cutAfter = batch.length < below.length ? batch.at(-1) : undefined;
     const sections = await readSections(db, visitor, batch, 0);
+    const top = { ...(await readNode(db, visitor, request.nodeId)), body_md: "" };
     return {
-      nodes: await withMarkdown(publication, visitor, origin, sections),
+      nodes: (await withMarkdown(publication, visitor, origin, top, sections)).slice(1),
       next_cursor: cutAfter ? shortId(cutAfter.id) : next_cursor,
     };
   });

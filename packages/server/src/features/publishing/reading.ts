@@ -2,7 +2,7 @@ import type { Page, WikiNode } from "@aiwiki/protocol/nodes";
 import { sql } from "kysely";
 import { permittedWikiId, type Reader } from "../access/permissions";
 import { type Database, rowsOf } from "../../database/connect";
-import { nodeAt } from "../../database/node-fragments";
+import { childrenOf, nodeAt } from "../../database/node-fragments";
 import { ALL_AT_ONCE, withDrawings } from "../drawings/draw-bodies";
 import { type FileRequest, type OpenFile, openFile } from "../files/open-file";
 import { listBacklinks } from "../tree/links";
@@ -26,7 +26,7 @@ export interface Continuation {
 export interface PublicPage extends Page {
   subpages: Subpages | null;
   tree: TreeLevel[];
-  /** When the node or any of its sections last changed. */
+  /** When the node or any of its sections last changed, or one was deleted. */
   changedAt: string;
 }
 
@@ -56,11 +56,10 @@ async function readLastChange(
   { node, sections }: Pick<Page, "node" | "sections">,
 ): Promise<string> {
   const wikiId = permittedWikiId(visitor, "read");
-  if (sections.length === 0) return node.updated_at;
   const [row] = await rowsOf(
     db,
     sql<{ at: string | null }>`
-    select max(n.updated_at) as at
+    select max(greatest(n.updated_at, (select max(child.deleted_at) from ${childrenOf(wikiId, "n.id")} child))) as at
     from unnest(${[node, ...sections].map(({ id }) => id)}::uuid[]) as shown (id), ${nodeAt(wikiId, "shown.id")} n`,
   );
   return row?.at ?? node.updated_at;

@@ -10,7 +10,11 @@ const PROSE = new Set<Block["kind"]>(["paragraph", "list", "quote"]);
 
 /** The start of some blocks' prose, as one short line of plain text. */
 export function summaryOf(blocks: Iterable<Block>, titles: LinkTitles): string {
-  const options = { titleOf: (id: string) => linkTitle(id, titles) ?? "", images: false };
+  const options = {
+    titleOf: (id: string) => linkTitle(id, titles) ?? "",
+    images: false,
+    diagramText: () => "",
+  };
   let text = "";
   for (const block of blocks) {
     if (!PROSE.has(block.kind)) continue;

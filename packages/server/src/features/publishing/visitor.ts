@@ -23,18 +23,22 @@ export function asVisitor<Result>(
   );
 }
 
-/** No cache stands before these, as one does before pages. */
-const PUBLIC_TOOL_CALLS: RateLimit = {
+export const UNCACHED_READS: RateLimit = {
   what: "calls without a token",
   attempts: 1200,
   seconds: 60,
 };
+
+/** For what no cache stands before, as one does before pages. */
+export async function countUncached({ db }: Publication, readerAddress: string): Promise<void> {
+  await countAttempt(db, UNCACHED_READS, readerAddress);
+}
 
 export async function answerPublicCall<Result>(
   publication: Publication,
   readerAddress: string,
   answer: () => Promise<Result>,
 ): Promise<Result> {
-  await countAttempt(publication.db, PUBLIC_TOOL_CALLS, readerAddress);
+  await countUncached(publication, readerAddress);
   return asVisitor(publication, answer);
 }

@@ -2,6 +2,7 @@ import { createMarkdownParser } from "@aiwiki/protocol/markdown/parser";
 import type { Block, Surroundings } from "@aiwiki/protocol/presentation/model";
 import { readBlocks } from "@aiwiki/protocol/presentation/read-blocks";
 import { blocksText, type TextOptions } from "@aiwiki/protocol/presentation/text";
+import { diagramText } from "../drawings/diagram-text";
 import { type FileNames, filesShownIn } from "../links/file-uses";
 
 // A bare URL reads the same whether or not it is a link, and finding them is slow.
@@ -17,7 +18,7 @@ export function blocksOf(markdown: string): Block[] {
 }
 
 function textOptions(linkTitles?: LinkTitles): TextOptions {
-  return { titleOf: (id) => linkTitles?.get(id) ?? " ", images: true };
+  return { titleOf: (id) => linkTitles?.get(id) ?? " ", images: true, diagramText };
 }
 
 /** The words of a body itself, one block to a line. */

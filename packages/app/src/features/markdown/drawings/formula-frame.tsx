@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { space } from "@/styles/theme";
+import { Sideways } from "../sideways";
 
 /** Its measures are in ems of the text around it. */
 export interface FormulaFrameProps {
@@ -21,9 +23,13 @@ export function FormulaFrame({
   tex,
   children,
 }: FormulaFrameProps): ReactNode {
+  const room = useWindowDimensions().width - 2 * space.xl;
+  const drawn = <View style={{ width: width * EM, height: height * EM }}>{children}</View>;
   return (
     <View accessible role="img" aria-label={tex}>
-      <View style={{ width: width * EM, height: height * EM, top: depth * EM }}>{children}</View>
+      <View style={{ maxWidth: room, top: depth * EM }}>
+        {width * EM > room ? <Sideways>{drawn}</Sideways> : drawn}
+      </View>
     </View>
   );
 }

@@ -1,21 +1,18 @@
+import { FORMULA_EMS_THAT_FIT } from "@aiwiki/protocol/drawings/model";
 import type { ReactNode } from "react";
 import type { FormulaFrameProps } from "./formula-frame";
 
-export function FormulaFrame({
-  width,
-  height,
-  depth,
-  tex,
-  children,
-}: FormulaFrameProps): ReactNode {
+export function FormulaFrame(props: FormulaFrameProps): ReactNode {
+  const { width, height, depth } = props;
   return (
     <span
       role="img"
-      aria-label={tex}
+      aria-label={props.tex}
+      tabIndex={width > FORMULA_EMS_THAT_FIT ? 0 : undefined}
       className="formula"
-      style={{ width: `${width}em`, height: `${height}em`, verticalAlign: `${-depth}em` }}
+      style={{ verticalAlign: `${-depth}em` }}
     >
-      {children}
+      <span style={{ width: `${width}em`, height: `${height}em` }}>{props.children}</span>
     </span>
   );
 }

@@ -6,7 +6,6 @@ import { Box, Words } from "@/components/ui/bare";
 import { space } from "@/styles/theme";
 import { Highlighted } from "../highlight";
 import { prose } from "../prose";
-import { Sideways } from "../sideways";
 import { CodeBlockView } from "./code-block";
 import { FigureView } from "./figure-view";
 import { FormulaFrame } from "./formula-frame";
@@ -33,14 +32,9 @@ export function FormulaView({ part }: { part: Extract<Drawable, { tex: string }>
       <FigureView figure={figure} glyphs={drawings.glyphs} width="100%" height="100%" />
     </FormulaFrame>
   );
-  if (!isBlock) return drawn;
-  return (
-    <Sideways>
-      <Box style={styles.block}>{drawn}</Box>
-    </Sideways>
-  );
+  return isBlock ? <Box style={styles.block}>{drawn}</Box> : drawn;
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 1, alignItems: "center", paddingVertical: space.xs },
+  block: { alignItems: "center", paddingVertical: space.xs },
 });

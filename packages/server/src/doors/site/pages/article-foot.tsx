@@ -21,11 +21,12 @@ function dayOf(time: string, language: Language): string {
 interface Props {
   wiki: PublicWiki;
   page: PublicPage;
+  markdownPath: string;
   language: Language;
 }
 
 /** All that follows a page's text. */
-export function ArticleFoot({ wiki, page, language }: Props): ReactNode {
+export function ArticleFoot({ wiki, page, markdownPath, language }: Props): ReactNode {
   const { node, previous, next, changedAt } = page;
   const labels = LABELS[language];
   const path = publicPagePath(wiki.slug, node);
@@ -40,7 +41,7 @@ export function ArticleFoot({ wiki, page, language }: Props): ReactNode {
         <span>
           {labels.lastChanged} <time dateTime={changedAt}>{dayOf(changedAt, language)}</time>
         </span>
-        <a href={`${path}.md`}>{labels.asMarkdown}</a>
+        <a href={markdownPath}>{labels.asMarkdown}</a>
       </footer>
       {(previous || next) && (
         <nav className="turns" aria-label={labels.previousAndNext}>

@@ -18,6 +18,7 @@ interface Props {
   page: PublicPage;
   /** The page's canonical address. */
   url: string;
+  markdownPath: string;
   summary: string;
   /** The page's first picture. Without one, it is shared with a card that bears its title. */
   picture?: SharedPicture | undefined;
@@ -34,7 +35,15 @@ function JsonLd({ data }: { data: object }): ReactNode {
   );
 }
 
-export function ArticleHead({ origin, wiki, page, url, summary, picture }: Props): ReactNode {
+export function ArticleHead({
+  origin,
+  wiki,
+  page,
+  url,
+  markdownPath,
+  summary,
+  picture,
+}: Props): ReactNode {
   const { node, previous, next } = page;
   const addressOf = (target: NodeLabel): string => origin + publicPagePath(wiki.slug, target);
   const description = summary || node.title;
@@ -64,7 +73,7 @@ export function ArticleHead({ origin, wiki, page, url, summary, picture }: Props
   return (
     <>
       <link rel="canonical" href={url} />
-      <link rel="alternate" type="text/markdown" href={`${addressOf(node)}.md`} />
+      <link rel="alternate" type="text/markdown" href={origin + markdownPath} />
       {previous && <link rel="prev" href={publicPagePath(wiki.slug, previous)} />}
       {next && <link rel="next" href={publicPagePath(wiki.slug, next)} />}
       <meta name="description" content={description} />

@@ -63,12 +63,15 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
   const places = contentsOf(writer.places.filter(({ nodeId }) => !subpages || nodeId === node.id));
   const contents = places.length > 0 && { places, label: labels.onThisPage };
   const opensOnContents = sections.length >= (node.parent_id === null ? 1 : MANY_SECTIONS);
+  const batch = continuationQuery({ after: from.after });
+  const markdownPath = `${path}.md${batch}`;
   const head = (
     <ArticleHead
       origin={origin}
       wiki={wiki}
       page={page}
-      url={origin + path + continuationQuery({ after: from.after })}
+      url={origin + path + batch}
+      markdownPath={markdownPath}
       summary={summaryOf(blocks, link_titles) || (subpages?.entries[0]?.summary ?? "")}
       picture={firstPicture(blocks, page.files, wiki.slug)}
     />
@@ -113,7 +116,12 @@ export function ArticlePage({ setting, origin, wiki, page, from }: ArticleProps)
           />
         )}
       </article>
-      <ArticleFoot wiki={wiki} page={page} language={setting.language} />
+      <ArticleFoot
+        markdownPath={markdownPath}
+        wiki={wiki}
+        page={page}
+        language={setting.language}
+      />
     </Frame>
   );
 }

@@ -16,7 +16,7 @@ interface Props {
   labels: Labels;
 }
 
-/** A large page's contents. An entry has a section's anchors, so links to that survive the page's growth. */
+/** A large page's contents. An entry has the anchors that it had as a section, while the page was small. */
 export function SubpageList({ wiki, parent, subpages, anchors, labels }: Props): ReactNode {
   const { entries, next_cursor } = subpages;
   const link = (node: NodeLabel): ReactNode => (
@@ -25,7 +25,7 @@ export function SubpageList({ wiki, parent, subpages, anchors, labels }: Props):
     </a>
   );
   return (
-    <section id="Contents" className="subpages">
+    <section className="subpages">
       <h2 className="label">{labels.contents}</h2>
       <ol>
         {entries.map(({ summary, children, child_count, ...entry }) => (

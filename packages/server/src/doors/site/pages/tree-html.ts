@@ -30,7 +30,7 @@ export function treeHtml({ levels, currentId }: TreeView, slug: string, labels: 
     const listing = publicPagePath(slug, parent);
     const after = shortId(rows.at(-1)?.id ?? "");
     return (
-      (hasEarlier ? more(`${listing}#Contents`, labels.earlierPages) : "") +
+      (hasEarlier ? more(listing, labels.earlierPages) : "") +
       concat(rows, (row) => {
         const below = levels[depth + 1]?.parent.id === row.id ? items(depth + 1) : "";
         return `<li>${link(row, below !== "")}${below && `<ul>${below}</ul>`}</li>`;

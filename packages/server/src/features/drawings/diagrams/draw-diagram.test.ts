@@ -27,6 +27,8 @@ test.each([
     /App.*B.*Hi.*busy/,
   ],
   ["stateDiagram-v2\n[*] --> Idle\nIdle --> Busy : start\nBusy --> [*]", "Busy|Idle|start"],
+  ["stateDiagram\nA --> B %% hidden\nB --> C : 5%% %% hidden", "5%%|A|B|C"],
+  ["sequenceDiagram\nActor ->> DB: **a and **b in C:\\node", "**a and **b in C:\\node|Actor|DB"],
   ["classDiagram\nclass Pet {\n+name\n+feed()\n}\nPet <|-- Cat", "+feed()|+name|Cat|Pet"],
   ["erDiagram\nWIKI ||--o{ NODE : holds\nNODE {\nuuid id PK\n}", /NODE.*PK.*WIKI.*holds.*id/],
 ])("%j shows its labels, inside its box", (source, labels) => {

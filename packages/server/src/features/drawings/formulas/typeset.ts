@@ -1,4 +1,5 @@
 import { type Figure, FORMULA_UNITS_PER_EM } from "@aiwiki/protocol/drawings/model";
+import { texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import type { LiteDocument } from "@mathjax/src/js/adaptors/lite/Document.js";
 import { LiteElement, type LiteNode } from "@mathjax/src/js/adaptors/lite/Element.js";
 import type { LiteText } from "@mathjax/src/js/adaptors/lite/Text.js";
@@ -85,7 +86,9 @@ export function typeset(
 ): { figure: Figure; glyphs: Record<string, string> } {
   const typesetter = clean ?? createTypesetter();
   clean = undefined;
-  const container = typesetter.convert(withTagsInLine(tex), { display: isBlock });
+  const container = typesetter.convert(withTagsInLine(texWithoutComments(tex)), {
+    display: isBlock,
+  });
   if (!DEFINITION.test(tex)) clean = typesetter;
   const [svg] = container instanceof LiteElement ? adaptor.tags(container, "svg") : [];
   if (!svg) throw new Undrawable({ reason: "not_understood" });

@@ -1,6 +1,6 @@
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 
-const BREAK = /<\/?br ?\/?>|\\n(?![a-z]*\\)/gi;
+const BREAK = /<\/?br ?\/?>|(?<!\b[a-z]:)\\n(?![a-z]*\\)/gi;
 const FORMATTING =
   /<\/?(?:b|i|u|s|em|strong|del|code|small|big|sub|sup|mark|span|div|p|font|center|a)(?: [\w-]+=[^<>]*)?>/g;
 const ICON = /\bfa[bklrs]?:fa-[\w-]+ ?/g;
@@ -17,7 +17,7 @@ export function readLabel(written: string): string {
   const unquoted = written.trim().replace(/^"([^"]*)"$/, "$1");
   const markdown = /^`([^`]*)`$/.exec(unquoted)?.[1];
   return (markdown?.replace(/(?<![\w*])([*_])([^*_\n]+)\1(?![\w*])/g, "$2") ?? unquoted)
-    .replace(/\*\*([^*\n]+)\*\*/g, "$1")
+    .replace(/\*\*([^*\n]*[^*\s])\*\*/g, "$1")
     .replace(BREAK, "\n")
     .replace(FORMATTING, "")
     .replace(ICON, "")

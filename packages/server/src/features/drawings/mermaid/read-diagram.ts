@@ -1,4 +1,5 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { blankDiagramNotes } from "@aiwiki/protocol/markdown/hidden-notes";
 import { requireAtMost, Undrawable } from "../fault";
 import { readClasses } from "./classes";
 import { readEntities } from "./entities";
@@ -22,21 +23,22 @@ const KINDS: [RegExp, (scanner: Scanner) => Graph | Sequence][] = [
   [/erDiagram\b/y, readEntities],
 ];
 
-/** Front matter, settings, comments, descriptions for screen readers, and the title. */
-const NO_STATEMENT =
-  /(?<![^])\n*---\n[^]*?\n---$|^%%\{[^%]*\}%%|^%%.*|^accDescr ?\{[^{}]*\}|^acc(?:Title|Descr) ?:.*|^title:? ["\p{L}\p{N}].*/gmu;
+/** In front matter, or as a statement. */
+const TITLE = /(?<![^])\n*---\n[^]*?\n---$|^title:? ["\p{L}\p{N}].*/gmu;
 const LONGEST_LINE = 2000;
 
 /** Reads Mermaid's syntax, or throws `Undrawable`. */
 export function readDiagram(source: string): TitledDiagram {
   requireAtMost(source.length, LIMITS.diagramCharacters);
   // Short lines with single spaces leave the patterns little to try twice.
-  const lines = source.split("\n").map((line) => line.replace(/\s+/g, " ").trim());
+  const lines = blankDiagramNotes(source)
+    .split("\n")
+    .map((line) => line.replace(/\s+/g, " ").trim());
   for (const { length } of lines) requireAtMost(length, LONGEST_LINE);
   const text = lines.join("\n");
   let title = "";
   const scanner = new Scanner(
-    text.replace(NO_STATEMENT, (aside, at: number) => {
+    text.replace(TITLE, (aside, at: number) => {
       // Inside braces, such a line is a class's member or an entity's attribute.
       if (aside.startsWith("title") && text.lastIndexOf("{", at) > text.lastIndexOf("}", at))
         return aside;

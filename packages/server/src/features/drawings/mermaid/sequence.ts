@@ -1,4 +1,5 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { MENU } from "@aiwiki/protocol/markdown/hidden-notes";
 import { requireAtMost } from "../fault";
 import type { EdgeEnd, Stroke } from "./graph";
 import { readLabel } from "./label";
@@ -44,6 +45,7 @@ export interface Sequence {
 }
 
 const MESSAGE = /^([^:<>]+?) ?(<<)?(--?)(>>|>|\)|x(?![^:]*->)) ?([+-]?) ?([^:<>]+?) ?(?::(.*))?$/;
+const IGNORED = new RegExp(`^${MENU.source}|^destroy [^:<>]+$`, "i");
 const ENDS: Record<string, EdgeEnd> = { ">>": "arrow", ")": "open", x: "cross" };
 
 export function readSequence(scanner: Scanner): Sequence {
@@ -77,7 +79,7 @@ export function readSequence(scanner: Scanner): Sequence {
 
   const rules: LineRule[] = [
     [
-      /^(?:create )?(participant|actor) (.+?)(?:@\{[^}]*\})?(?: as (.+))?$/i,
+      /^(?:create )?(participant|actor) (?!--?[>x)])(.+?)(?:@\{[^}]*\})?(?: as (.+))?$/i,
       (keyword, id, label) => {
         const participant = mention(id);
         if (label) participant.label = readLabel(label);
@@ -134,7 +136,7 @@ export function readSequence(scanner: Scanner): Sequence {
       /^autonumber(?: (\d{1,9}))?(?: (\d{1,9}))?$/i,
       (first, by) => (numbering = { next: Number(first || 1), by: Number(by || 1) }),
     ],
-    [/^(?:links?|properties|details) [^:<>]+:|^destroy [^:<>]+$/i, () => undefined],
+    [IGNORED, () => undefined],
     [
       MESSAGE,
       (fromId, back, dashes, head, activation, toId, label) => {

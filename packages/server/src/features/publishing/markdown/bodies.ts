@@ -23,13 +23,12 @@ function bodiesOf(nodes: PageNodes, links: WikiLinks): string[] {
 }
 
 /**
- * The markdown of each body of these pages. It is written anew from what they present, so nothing
+ * The markdown of each body of a page. It is written anew from what that presents, so nothing
  * that a page hides can be in it.
  */
 export const bodiesMarkdownJob = defineJob(
   "write public markdown",
-  (pages: readonly PageNodes[], links: WikiLinks): string[] =>
-    pages.flatMap((nodes) => bodiesOf(nodes, links)),
-  (pages) => pages.flat().reduce((size, { body_md }) => size + body_md.length, 0),
+  bodiesOf,
+  (nodes) => nodes.reduce((size, { body_md }) => size + body_md.length, 0),
   { isForReader: true },
 );

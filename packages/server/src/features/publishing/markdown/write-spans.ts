@@ -64,7 +64,7 @@ function linkMarkdown({ url, title, spans }: PlainLink): string {
 
 function imageMarkdown({ url, alt, width }: PlainImage): string {
   return width === null
-    ? `![${escapeLabel(alt)}](${escapeAddress(url)})`
+    ? `![${escapeText(alt)}](${escapeAddress(url)})`
     : `<img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}" width="${width}">`;
 }
 
