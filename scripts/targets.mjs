@@ -21,8 +21,8 @@ const BUNDLING = {
   absWorkingDir: ROOT,
   outExtension: { ".js": ".mjs" },
   bundle: true,
-  // piscina starts its threads from a file of its own package, and sharp is native.
-  external: ["piscina", "sharp"],
+  // fontkit and piscina read files of their own packages, and sharp is native.
+  external: ["fontkit", "piscina", "sharp"],
   platform: "node",
   format: "esm",
   target: "node20.19",

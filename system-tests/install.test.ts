@@ -3,13 +3,15 @@ import { chmod, chown, mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
+import { endpoints } from "@aiwiki/protocol/endpoints";
+import { lookAt, samplePhoto } from "@aiwiki/server/testing/sample-pictures";
 import { temporaryFolder } from "@aiwiki/server/testing/temporary-folder";
 import { expect, test } from "vitest";
 import { ROOT } from "../scripts/run.mjs";
 import { newDataDir, serve } from "./support/aiwiki-process";
 import { IS_FULL_FORM } from "./support/form";
 import { connectAgent, firstNode } from "./support/mcp-agent";
-import { createAgent, createOwnedWiki } from "./support/owned-wiki";
+import { clientOf, createAgent, createOwnedWiki } from "./support/owned-wiki";
 
 const IS_ROOT = process.getuid?.() === 0;
 const ORDINARY_USER = { uid: 65_534, gid: 65_534 };
@@ -24,7 +26,8 @@ function npm(cwd, args) {
 /** Writes over MCP, restarts, and reads it all back. */
 async function doMainJob(launch) {
   const server = await serve(launch);
-  const { token } = await createAgent(server, await createOwnedWiki(server));
+  const owned = await createOwnedWiki(server);
+  const { token } = await createAgent(server, owned);
   const write = await connectAgent(server, token);
   const birds = firstNode(await write("add_node", { title: "Birds" }));
   const draft = firstNode(await write("add_node", { title: "Heron", body_md: "Tall." }));
@@ -33,6 +36,7 @@ async function doMainJob(launch) {
   // Long enough for a worker thread.
   const body_md = `${"Notes on waders. ".repeat(3000)}\n\n# Egret\n\nWhite.`;
   await write("add_node", { title: "Waders", body_md, split_headings: true });
+  await expectDrawings(server, owned, write);
   expect(await server.stop()).toMatchObject({ status: 0 });
 
   const restarted = await serve(launch);
@@ -42,6 +46,21 @@ async function doMainJob(launch) {
   expect(await read("read_outline", { node_id: birds.node_id })).toContain("Heron");
   await expectWebApp(restarted.url);
   await restarted.stop();
+}
+
+/** These load their libraries only when they are first needed. */
+async function expectDrawings({ url }, { wiki_id, slug, rootId, token }, write) {
+  await clientOf({ url }, token).call(endpoints.updateWiki, { wiki_id, visibility: "public" });
+  const base64 = (await samplePhoto("jpeg")).toString("base64");
+  const picture = (await write("attach_file", { name: "a.jpg", base64 })).split("\n").at(-1);
+  const text = `${picture} $x^2$\n\n~~~mermaid\ngraph TD\nA --> B\n~~~\n\n~~~toml\na = "b"\n~~~`;
+  await write("append_to_node", { node_id: rootId, text });
+  const home = async () => (await fetch(`${url}/w/${slug}`)).text();
+  await expect.poll(home, { timeout: 60_000 }).toMatch(/#Glyph-.*class="diagram".*class="code-s"/s);
+  for (const address of [`${rootId}.png`, /files\/[^" ]*width=160/.exec(await home())[0]]) {
+    const reply = await fetch(`${url}/w/${slug}/${address}`);
+    expect((await lookAt(new Uint8Array(await reply.arrayBuffer()))).width).toBeGreaterThan(100);
+  }
 }
 
 /** npm leaves some paths out of a package, so every built file is asked for. */

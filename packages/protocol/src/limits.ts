@@ -11,6 +11,7 @@ export const LIMITS = {
   picturePixels: 250_000_000,
   pictureSide: 65_500,
   uploadsAtOnce: 32,
+  uploadMinutes: 60,
   treeDepth: 64,
   operationsPerChange: 500,
   nodesAddedPerChange: 5000,

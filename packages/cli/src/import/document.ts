@@ -25,6 +25,7 @@ const FOLDER_PAGE = /^(?:readme|_?index)$/i;
 const NOT_PROSE = /<!--[^]*?(?:-->|$)|<[^<>]*>|\[?!\[[^[\]]*\]\([^()]*\)(?:\]\([^()]*\))?/g;
 // "Setup {#setup}"
 const OWN_ANCHOR = /\{:? ?#([^\s{}]+) ?\}$/;
+const EMBEDS = /!\[\[[^[\]]+\.\w+(?:\|[^[\]]*)?\]\]/g;
 const NAMED_PLACE = /<a (?:id|name)="([^"]*)"/g;
 
 /** The same for a heading and for the anchor that any site generator makes of it. */
@@ -55,6 +56,14 @@ function titleHeading(markdown: string, name: string): string | null {
   // A chapter may close with a summary on the level of its title.
   const echoesName = wordStarts(title).some((word) => wordStarts(name).includes(word));
   return echoesName && reach >= 0.8 ? title : null;
+}
+
+/** A title is plain text, so a picture in its heading moves to the body. */
+function moveEmbeds(section: DocumentSection): void {
+  const embeds = section.title.match(EMBEDS)?.join(" ");
+  if (!embeds) return;
+  section.title = asTitle(section.title.replace(EMBEDS, " "));
+  if (!section.body.includes(embeds)) section.body = `${embeds}\n\n${section.body}`.trimEnd();
 }
 
 /** Also takes anchors that were written into headings out of their titles. */
@@ -112,5 +121,6 @@ export function readDocument(
   const markdown = `${rest}${shown.replace(/^\n+/, "").trimEnd()}\n`.normalize("NFC");
   const heading = title === null && !isVault ? titleHeading(markdown, name) : null;
   const sections = splitDocument(heading ?? asTitle(title ?? name), markdown);
+  sections.forEach(moveEmbeds);
   return { ...fields, path, place, sections, anchors: collectAnchors(sections) };
 }

@@ -23,8 +23,12 @@ async function readList(entry: SourceEntry): Promise<FilesList | null> {
 /** What the exports among these entries say about their files. */
 export async function readExportedFiles(entries: readonly SourceEntry[]): Promise<ExportedFiles> {
   const exported: ExportedFiles = { lists: new Set(), names: new Map() };
-  for (const entry of entries) {
-    if (entry.kind !== "file" || posix.basename(entry.path) !== FILES_LIST) continue;
+  const lists = entries.filter(
+    ({ kind, path }) => kind === "file" && posix.basename(path) === FILES_LIST,
+  );
+  for (const entry of lists.sort((a, b) => a.path.length - b.path.length)) {
+    // Another export's list may be among a wiki's files.
+    if (exported.names.has(entry.path)) continue;
     const list = await readList(entry);
     if (list) exported.lists.add(entry.path);
     for (const { path, name } of list?.files ?? [])

@@ -11,7 +11,7 @@ import type { PlannedLink } from "./tree";
 
 const EMBED = String.raw`(?<embed>!)?${PAGE_NAME}`;
 // After the text of a link or image, or the label of a definition.
-const IN_MARKDOWN = String.raw`(?<opening>\][(:]\s{0,99})(?:${DESTINATION})`;
+const IN_MARKDOWN = String.raw`(?<opening>\][(:](?:[ \t]{0,99}\n[\s>]{0,99}|[ \t]{0,99}))(?:${DESTINATION})`;
 const IN_TAG = String.raw`(?<attribute>\s(?:src|href)\s{0,9}=\s{0,9})(?:"(?<double>[^"\n]{1,2000})"|'(?<single>[^'\n]{1,2000})'|(?<unquoted>[^\s"'<>]{1,2000}))`;
 
 /** What may name a file. The parser has the last word, in `outsideCode`. */

@@ -1,12 +1,13 @@
 import { CallError, type FailureCode } from "@aiwiki/client/call-error";
 import type { WikiClient } from "@aiwiki/client/wiki-client";
+import { LIMITS } from "@aiwiki/protocol/limits";
 import { withRetries } from "./retries";
 import { type FileNotice, type LocalFile, unreadable } from "./source";
 
 /** Gives the file's id in the wiki, or why it is left out. */
 export type FileSender = (file: LocalFile) => Promise<{ id: string } | FileNotice>;
 
-const TIMEOUT_MS = 10 * 60_000;
+const TIMEOUT_MS = LIMITS.uploadMinutes * 60_000;
 /** These are about the one file. Any other refusal would meet the rest of the import too. */
 const REFUSALS = new Set<FailureCode>(["invalid_input", "limit_exceeded", "request_too_large"]);
 

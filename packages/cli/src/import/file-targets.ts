@@ -1,4 +1,5 @@
 import { posix } from "node:path";
+import { FILES_FOLDER } from "@aiwiki/protocol/export-format";
 import type { Document } from "./document";
 import { type LinkTargets, readDestination } from "./link-targets";
 import { type LocalFile, MARKDOWN_EXTENSION, PICTURE_EXTENSION } from "./source";
@@ -8,6 +9,8 @@ export interface FileMention {
   name: string;
   file: LocalFile | undefined;
 }
+
+const EXPORTED_PATH = new RegExp(`^(?:\\.\\./)*${FILES_FOLDER}/[^/]+(?<!\\.md)$`);
 
 /** With no extension, or that of a page, it may mean a page. */
 function isFileName(path: string): boolean {
@@ -75,7 +78,8 @@ export class FileTargets {
     // An export writes whole, exact paths. Any other was text in its wiki, and stays so.
     if (from.exported) {
       const file = this.#byPath.get(posix.join(posix.dirname(from.path), name));
-      return file && !name.startsWith("/") ? { name, file } : null;
+      const isMeant = file ? !name.startsWith("/") : EXPORTED_PATH.test(name);
+      return isMeant ? { name, file } : null;
     }
     const file = this.#atPath(name, from);
     if (file && isFileName(name)) return { name, file };

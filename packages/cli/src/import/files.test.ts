@@ -40,6 +40,8 @@ test.each([
   ['![](<../img/my map.png> "Tip")', '![](<{my map.png}> "Tip")'],
   ["![a][m]\n\n[m]: /img/MY%20MAP.PNG", "![a][m]\n\n[m]: {my map.png}"],
   ['<img alt="a" src="../img/my map.png">', '<img alt="a" src="{my map.png}">'],
+  ["> ![a](\n> prices.csv)", "> ![a](\n> {prices.csv})"],
+  ["# ![[my map.png]] note", "![my map.png]({my map.png})"],
   ["![[my map.png]]", "![my map.png]({my map.png})"],
   ["![[my map.png|Town|200]]", '<img src="{my map.png}" alt="Town" width="200">'],
   ["![[prices.csv]] [them](prices.csv)", "[prices.csv]({prices.csv}) [them]({prices.csv})"],
@@ -80,4 +82,12 @@ test("says which files it leaves out, and takes none from outside the folder", a
     path: "note.md",
     reason: "gone.png is not among the imported files",
   });
+});
+
+test("a part of an export names the files that it came without", async () => {
+  const note = `---\nid: ${crypto.randomUUID()}\ntitle: note\norder: 1\n---\n\n![](../files/a.png)\n`;
+  const { report } = await imported(await folderOf({ "note.md": note }));
+  expect(report.warnings).toEqual([
+    { path: "note.md", reason: "../files/a.png is not among the imported files" },
+  ]);
 });

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import { isIPv6 } from "node:net";
+import { LIMITS } from "@aiwiki/protocol/limits";
 import { isRecord } from "../../support/read-input";
 import { SetupError } from "../../support/setup-error";
 
@@ -12,6 +13,11 @@ export interface Listener {
 }
 
 const GRACE_MS = 30_000;
+const TIMEOUTS = {
+  // Longer than clients and proxies keep a connection idle, so none reuses one that is just closing.
+  keepAliveTimeout: 75_000,
+  requestTimeout: LIMITS.uploadMinutes * 60_000,
+};
 
 function explain(error: unknown, host: string, port: number): unknown {
   const code = isRecord(error) ? error["code"] : undefined;
@@ -32,8 +38,7 @@ function explain(error: unknown, host: string, port: number): unknown {
 }
 
 export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
-  // Longer than clients and proxies keep a connection idle, so none reuses one that is just closing.
-  const server = createServer({ keepAliveTimeout: 75_000 }, app);
+  const server = createServer(TIMEOUTS, app);
   try {
     await once(server.listen(port, host), "listening");
   } catch (error) {

@@ -2,7 +2,11 @@ import { WikiError } from "@aiwiki/protocol/errors";
 import type { Request } from "express";
 import type { Upload } from "../../features/files/upload";
 
+const STALL_MS = 120_000;
+
 async function* bytesOf(request: Request): AsyncGenerator<Buffer> {
+  const { socket } = request;
+  socket.setTimeout(STALL_MS);
   try {
     // The connection stays open after a refusal, so that the sender can read it.
     yield* request.iterator({ destroyOnReturn: false });
@@ -12,6 +16,7 @@ async function* bytesOf(request: Request): AsyncGenerator<Buffer> {
       "The upload broke off, so nothing was stored. Send it again.",
     );
   } finally {
+    socket.setTimeout(0);
     request.resume();
   }
 }

@@ -1,5 +1,5 @@
 import { WikiError } from "@aiwiki/protocol/errors";
-import { fileMarkdown, readFileId } from "@aiwiki/protocol/files";
+import { fileMarkdown, isPicture, readFileId } from "@aiwiki/protocol/files";
 import { z } from "zod";
 import { fileNotFound } from "../../features/files/chunks";
 import { findFiles, type StoredFile } from "../../features/files/file-details";
@@ -20,7 +20,8 @@ async function fileReply(
   const header = `File ${fileLine(file)}\nMarkdown: ${fileMarkdown(file)}`;
   if (!isTextFile(file)) {
     const picture = await pictureForModel(db, file);
-    return picture ? { text: header, picture } : `${header}\nIts content can't be shown here.`;
+    if (picture) return { text: header, picture };
+    return `${header}\n${isPicture(file) ? "It is damaged, or has too many pixels to be shown here." : "Its content can't be shown here."}`;
   }
   const start = numberCursor(cursor, 0);
   const text = await readText(db, file, start, room);

@@ -14,6 +14,8 @@ import { createTestWiki, signUpPerson } from "../../testing/test-wiki";
 import { CHUNK_BYTES } from "./chunks";
 
 const MB = 1024 * 1024;
+import { measurePicture } from "./pictures";
+
 const server = await serverForFile();
 const tight = await serverForFile({ fileBytesPerWiki: 1000 });
 const owner = await signUpPerson(server);
@@ -203,6 +205,28 @@ describe("pictures", () => {
     const file = await (await newWiki()).attach("drawing", `${start}</svg>`);
     expect(file).toMatchObject({ type: "image/svg+xml", width, height });
   });
+
+  test("an SVG gets the namespace that it needs to be drawn, once", async () => {
+    const wiki = await newWiki();
+    const { id } = await wiki.attach("a.svg", '<!-- é --><svg width="9"></svg>');
+    const stored = await (await get(wiki, id)).text();
+    expect(stored).toBe('<!-- é --><svg xmlns="http://www.w3.org/2000/svg" width="9"></svg>');
+    expect((await wiki.attach("a.svg", stored)).id).toBe(id);
+  });
+
+  test.each([
+    [8000, 6000, true],
+    [65_500, 3800, false],
+  ])(
+    "a picture of %i by %i is scaled only if that takes bounded memory",
+    async (width, height, is_scalable) => {
+      expect(await measurePicture(await pngClaiming(width, height))).toEqual({
+        width,
+        height,
+        is_scalable,
+      });
+    },
+  );
 });
 
 describe("bad input", () => {
@@ -211,6 +235,7 @@ describe("bad input", () => {
     ["feed.xml", '<html xmlns="http://www.w3.org/1999/xhtml"><script/></html>', "text/plain"],
     ["cars.bmp", "BMW and others", "text/plain"],
     ["logo.txt", "<svg><script>alert(1)</script></svg>", "image/svg+xml"],
+    ["wide.csv", Buffer.from("\uFEFFa,b", "utf16le"), "application/octet-stream"],
     ["paper.jpg", "%PDF-1.4\n", "application/pdf"],
     ["app.js", Buffer.from([7, 0xff, 0, 7]), "application/octet-stream"],
   ])("%s has the type of its content, and can run no script", async (name, content, type) => {

@@ -5,7 +5,7 @@ import type { StoredFile } from "./file-details";
 import { locationRemover } from "./location/remove-location";
 import { measurePicture, withPictureRoom } from "./pictures";
 import type { Spool } from "./spool";
-import { measureSvg } from "./svg";
+import { measureSvg, namespaceGapIn, SVG_NAMESPACE } from "./svg";
 
 export type Inspection = Pick<
   StoredFile,
@@ -34,15 +34,27 @@ async function hashOf(spool: Spool): Promise<string> {
   return hash.digest("base64url");
 }
 
+function insertAt(spool: Spool, offset: number, text: string): Promise<void> {
+  return withPictureRoom(async (room) => {
+    const given = await spool.readInto(room);
+    await spool.replace(Buffer.concat([given.subarray(0, offset), Buffer.from(text)]));
+    await spool.append(given.subarray(offset));
+  });
+}
+
 async function identify(spool: Spool): Promise<Omit<Inspection, "content_hash">> {
   const head = await spool.readInto(Buffer.allocUnsafe(CHUNK_BYTES));
   // Text goes first, since a note may start with the letters that mark a format, such as "BM".
   if (head.toString("latin1", 0, 5) !== "%PDF-" && (await isText(spool))) {
     const size = measureSvg(head.toString());
+    const gap = namespaceGapIn(head.toString());
+    if (gap !== undefined) await insertAt(spool, gap, SVG_NAMESPACE);
     return { ...NO_PICTURE, ...size, type: size ? "image/svg+xml" : "text/plain" };
   }
   const { fileTypeFromBuffer } = await import("file-type");
-  const found = await fileTypeFromBuffer(head).catch(() => undefined);
+  // The mark that opens UTF-16 text would pass for an MP3's.
+  const isUtf16 = head[0] === 0xff && head[1] === 0xfe;
+  const found = isUtf16 ? undefined : await fileTypeFromBuffer(head).catch(() => undefined);
   const isAnimatedPng = found?.mime === "image/apng";
   const type = isAnimatedPng ? "image/png" : (found?.mime ?? "application/octet-stream");
   const removeLocation = locationRemover(type, head);

@@ -1,7 +1,7 @@
 import { WikiError } from "@aiwiki/protocol/errors";
 import { LIMITS } from "@aiwiki/protocol/limits";
 import pLimit from "p-limit";
-import type { Sharp } from "sharp";
+import type { Metadata, Sharp } from "sharp";
 import type { StoredFile } from "./file-details";
 
 export interface Scaled {
@@ -9,8 +9,11 @@ export interface Scaled {
   type: string;
 }
 
-/** Most pictures are decoded a few rows at a time. The others must fit in memory whole. */
-const MOST_PIXELS_WHOLE = 30_000_000;
+/** What decoding one picture may take. */
+const MOST_MEMORY = 200 * 1024 * 1024;
+/** An animation's first frame, or any picture of this size, takes less. */
+const ALWAYS_DECODED_PIXELS = 4_000_000;
+const ROWS_IN_MEMORY = 1500;
 const TALLEST_WEBP = 16_383;
 const DEADLINE_SECONDS = 20;
 // Models shrink a picture to about the first of these, and some clients take replies of 1 MB at most.
@@ -49,6 +52,21 @@ export function damagedPicture(): WikiError {
   );
 }
 
+/** An estimate. Plain JPEG and PNG are decoded some rows at a time, and AVIF is held several times over. */
+function memoryToDecode({
+  format,
+  isProgressive,
+  width,
+  height,
+  channels,
+  depth,
+}: Metadata): number {
+  const rowBytes = width * channels * (depth === "uchar" ? 1 : 2);
+  if ((format === "jpeg" || format === "png") && !isProgressive)
+    return rowBytes * Math.min(height, ROWS_IN_MEMORY);
+  return rowBytes * height * (format === "heif" ? 4 : 2);
+}
+
 /** Reads the header only. An animation is not scalable, since it would stand still. */
 export async function measurePicture(
   bytes: Buffer,
@@ -56,29 +74,23 @@ export async function measurePicture(
   const header = await (await openPicture(bytes)).metadata().catch(() => {
     throw damagedPicture();
   });
-  const {
-    autoOrient: { width, height },
-    format,
-    isProgressive,
-    pages = 1,
-  } = header;
+  const { width, height } = header.autoOrient;
   if (width * height > LIMITS.picturePixels || Math.max(width, height) > LIMITS.pictureSide) {
     throw new WikiError(
       "invalid_input",
       `The picture states ${width} by ${height} pixels, and the limit is ${LIMITS.picturePixels / 1e6} million, or ${LIMITS.pictureSide} to a side. Nothing was stored; send a smaller one.`,
     );
   }
-  const isByRows = (format === "jpeg" || format === "png") && !isProgressive;
   return {
     width,
     height,
-    is_scalable: pages === 1 && (isByRows || width * height <= MOST_PIXELS_WHOLE),
+    is_scalable: (header.pages ?? 1) === 1 && memoryToDecode(header) <= MOST_MEMORY,
   };
 }
 
 export function canDecode({ type, width, height, is_scalable }: StoredFile): boolean {
   if (width === null || height === null || type === "image/svg+xml") return false;
-  return is_scalable || width * height <= MOST_PIXELS_WHOLE;
+  return is_scalable || width * height <= ALWAYS_DECODED_PIXELS;
 }
 
 /** Nothing where the pixels turn out to be damaged, or take too long. */

@@ -23,9 +23,24 @@ function toPixels(length: string): number {
   return Number(amount) * (PIXELS_PER_UNIT[unit] ?? NaN);
 }
 
+function rootOf(text: string): { tag: string; start: number } | undefined {
+  const rest = text.replace(PROLOGUE_PART, "");
+  const [tag] = /^<svg(?=[\s>])[^>]*/.exec(rest) ?? [];
+  return tag === undefined ? undefined : { tag, start: text.length - rest.length };
+}
+
+export const SVG_NAMESPACE = ' xmlns="http://www.w3.org/2000/svg"';
+
+/** The byte at which an SVG lacks its namespace. One copied out of HTML has none, and no browser would draw it. */
+export function namespaceGapIn(text: string): number | undefined {
+  const root = rootOf(text);
+  if (!root || attribute(root.tag, "xmlns")) return undefined;
+  return Buffer.byteLength(text.slice(0, root.start)) + "<svg".length;
+}
+
 /** The size that an SVG states, or undefined for other text. The server never draws one, which could take any time. */
 export function measureSvg(text: string): Pick<WikiFile, "width" | "height"> | undefined {
-  const [root] = /^<svg[\s>][^>]*/.exec(text.replace(PROLOGUE_PART, "")) ?? [];
+  const root = rootOf(text)?.tag;
   if (root === undefined) return undefined;
   const [, , boxWidth = NaN, boxHeight = NaN] = attribute(root, "viewBox")
     .split(/[\s,]+/)

@@ -11,16 +11,23 @@ test.each([
   ["One\n", undefined, `One\n\n${A.text}|`],
   ["Look! Here", 5, `Look! ${A.text}| Here`],
   ["- \n- b", 2, `- ${A.text}|\n- b`],
-  ["Text", 0, `${A.text}|Text`],
+  ["# Text", 0, `${A.text}|\n\n# Text`],
 ])("a marker goes into %j at %s", (body, at, expected) => {
   const inserted = insertMarkers(body, at, [A]);
   expect(inserted).toEqual({ body: expected.replace("|", ""), caret: expected.indexOf("|") });
 });
 
+test("a label typed during the upload is kept", () => {
+  const body = `${A.text} ${A.text.replace("a.png", "The $& lease")}`;
+  expect(replaceMarker(body, A, "![a.png](attachment:a)")).toBe(
+    "![a.png](attachment:a) ![The $& lease](attachment:a)",
+  );
+});
+
 test("each marker is found and replaced by itself, whatever its file is called", () => {
   const { body } = insertMarkers("", 0, [A, B]);
   expect(markersIn(body)).toEqual([A, B]);
-  expect(replaceMarker(body, B.id, "[$& $1](attachment:b)")).toBe(
+  expect(replaceMarker(body, B, "[$& $1](attachment:b)")).toBe(
     `${A.text}\n\n[$& $1](attachment:b)`,
   );
 });

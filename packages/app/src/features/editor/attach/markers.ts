@@ -17,8 +17,12 @@ export function markersIn(body: string): Marker[] {
   return [...body.matchAll(MARKER)].map(([text, name = "", id = ""]) => ({ id, name, text }));
 }
 
-export function replaceMarker(body: string, id: string, replacement: string): string {
-  return body.replace(MARKER, (text, _name, found) => (found === id ? replacement : text));
+/** Puts a file's markdown in its marker's place, with the label that the writer may have typed there. */
+export function replaceMarker(body: string, marker: Marker, markdown: string): string {
+  return body.replace(MARKER, (text, name, id) => {
+    if (id !== marker.id) return text;
+    return name === marker.name ? markdown : markdown.replace(/\[.*\]/, () => `[${name}]`);
+  });
 }
 
 /** Puts markers at the caret or, where there is none, in a paragraph of their own at the end. */
@@ -30,7 +34,10 @@ export function insertMarkers(
   const before = body.slice(0, caret);
   const head =
     before + gapAfter(before, caret === undefined) + markers.map(({ text }) => text).join("\n\n");
-  return { body: head + body.slice(before.length), caret: head.length };
+  const after = body.slice(before.length);
+  // A heading, item or fence must still start its line.
+  const gap = /(?:^|\n)$/.test(before) && /^./.test(after) ? "\n\n" : "";
+  return { body: head + gap + after, caret: head.length };
 }
 
 /** Right after a `!`, a `]` or a backslash, a link would be read as something else. */

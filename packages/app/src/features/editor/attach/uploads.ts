@@ -98,7 +98,7 @@ async function transfer(
 async function placeInDrafts(account: Account, upload: Upload, markdown: string): Promise<void> {
   const store = draftsOf(account);
   for (const stored of await store.list(upload.wikiId, upload.nodeId)) {
-    const body_md = replaceMarker(stored.draft.body_md, upload.marker.id, markdown);
+    const body_md = replaceMarker(stored.draft.body_md, upload.marker, markdown);
     if (body_md === stored.draft.body_md || !isCurrent(account)) continue;
     // A storage that refuses the draft still holds it for as long as the app is open.
     await store.write(stored, { ...stored.draft, body_md }).catch(() => undefined);

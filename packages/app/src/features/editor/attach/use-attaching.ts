@@ -50,8 +50,8 @@ export function useAttaching(nodeId: string, editing: Editing, onReady: () => vo
 
   useEffect(() => (focused ? takeOverUploads(nodeId) : undefined), [focused, nodeId]);
 
-  function replace({ id }: Marker, text: string): void {
-    editing.edit({ body_md: replaceMarker(editing.latest().body_md, id, text) });
+  function replace(marker: Marker, text: string): void {
+    editing.edit({ body_md: replaceMarker(editing.latest().body_md, marker, text) });
   }
 
   // One at a time, so that the caret can follow each.

@@ -20,7 +20,7 @@ export function readStates(scanner: Scanner): Graph {
     const { openGroup } = graph;
     const region = `${openGroup?.id} ${regions.get(openGroup)}`;
     const node = graph.mention(id === "[*]" ? `\n${terminal} ${region}` : id);
-    if (id === "[*]") node.shape = terminal;
+    if (id === "[*]") Object.assign(node, { shape: terminal, label: "" });
     if (name) node.classes.push(name);
     return node;
   }

@@ -96,3 +96,8 @@ export function placesInVideo(file: Buffer): Buffer[] {
   const inTracks = tracks.flatMap(({ content }) => boxesIn(content));
   return [...free(top, ["meta", "uuid"]), ...free([...movie, ...inTracks], ["meta", "udta"])];
 }
+
+/** A `brob` is one of the other two, compressed. */
+export function placesInJpegXl(file: Buffer): Buffer[] {
+  return free(boxesIn(file), ["Exif", "xml ", "brob"]);
+}

@@ -55,6 +55,23 @@ test("a TIFF loses its coordinates", async () => {
   ]);
 });
 
+test.each([
+  ["image/jxl", (tiff) => [box("JXL ", "1234"), box("Exif", "1234", tiff)]],
+  ["image/x-canon-cr3", (tiff) => [box("ftyp", "crx "), box("moov", box("CMT4", tiff))]],
+  ["image/x-fujifilm-raf", (_, photo) => ["FUJIFILMCCD-RAW ", photo]],
+  ["image/x-olympus-orf", (tiff) => ["IIRO", tiff.subarray(4)]],
+  ["image/tiff", (tiff, photo) => [tiff, photo]],
+  ["image/gif", () => [`GIF89a<x:xmpmeta>${PLACE}</x:xmpmeta>`]],
+])("a file of type %s loses the place in its Exif and XMP", async (type, partsOf) => {
+  const photo = await samplePhoto("jpeg", 40, 60);
+  const tiff = (await sharp(photo).metadata()).exif.subarray("Exif\0\0".length);
+  const file = Buffer.concat(
+    [...partsOf(tiff, photo), box("mdat", "pixels")].map((part) => Buffer.from(part)),
+  );
+  const clean = await cleaned(type, file);
+  expect([clean.includes(PLACE), clean.indexOf("pixels")]).toEqual([false, file.indexOf("pixels")]);
+});
+
 test("a video loses its place, and its frames stay where they are", async () => {
   const track = box("trak", box("tkhd", "turned"), box("udta", PLACE));
   const movie = box("moov", track, box("udta", PLACE), box("meta", PLACE));

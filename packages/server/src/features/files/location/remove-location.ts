@@ -1,7 +1,8 @@
 import { createBreather } from "../../../support/breather";
 import { damagedPicture } from "../pictures";
-import { placesInHeif, placesInVideo } from "./boxes";
-import { isTiff, placesInTiff } from "./exif";
+import { placesInHeif, placesInJpegXl, placesInVideo } from "./boxes";
+import { isTiff } from "./exif";
+import { placesInOtherPicture } from "./other-pictures";
 import { jpegParts, pngParts, webpParts } from "./web-pictures";
 
 /** Works in place, and gives the part of `bytes` that the file then takes. A second pass changes nothing. */
@@ -42,5 +43,6 @@ export function locationRemover(type: string, head: Buffer): Remover | undefined
   if (type === "image/webp") return keeping(webpParts);
   if (/^image\/(?:avif|hei[cf])/.test(type)) return blanking(placesInHeif);
   if (/^video\/(?:mp4|quicktime|3gpp|x-m4v)/.test(type)) return blanking(placesInVideo);
-  return isTiff(head) ? blanking(placesInTiff) : undefined;
+  if (type === "image/jxl") return blanking(placesInJpegXl);
+  return type.startsWith("image/") || isTiff(head) ? blanking(placesInOtherPicture) : undefined;
 }
