@@ -6,10 +6,10 @@ const opensBlock = lineMatcher("$", /\$\$/y);
 /** The formula, the sentence's own punctuation, and the rest of its last line. */
 const WHOLE_BLOCK = /^\$\$([^]+)\$\$([.,;:]?)(.*)$/;
 const TEX_SIGN = /[\\^_=+<>{]/;
-const SMALL_WORD = /[\s(](?:and|or|to|for|per|the|is|of|ou|por|para)\s/;
+const WORD_OR_LINK = /[\s(](?:(?:and|or|to|for|per|the|is|of|ou|por|para)\s|\[\[)/;
 const SIGNS = /\\[^]|\$/g;
 /** Signs that the dollars belong to prose, code or a link. A comment must stay one. */
-const NOT_TEX = /<!--|`|:\/\/|\[\[node:|attachment:|^["')\],;]/;
+const NOT_TEX = /<!--|`|:\/\/|attachment:|^["')\],;]/;
 
 function isTex(text: string): boolean {
   return text.trim() !== "" && !NOT_TEX.test(text);
@@ -63,7 +63,7 @@ function holdFormula(before: string, tex: string, after: string): boolean {
 /** As in "lunch is $$ and dinner is $$$", or "$20 (or 25$)". */
 function isProse(text: string): boolean {
   if (TEX_SIGN.test(text)) return false;
-  return SMALL_WORD.test(text) || (text !== text.trim() && /\p{L}{3}/u.test(text));
+  return WORD_OR_LINK.test(text) || (text !== text.trim() && /\p{L}{3}/u.test(text));
 }
 
 function formula(state: StateInline, silent: boolean): boolean {

@@ -168,10 +168,10 @@ test("plain text holds no markup", () => {
   );
 });
 
-test("links count in properties, titles, tags, footnotes and between dollars, and not in attributes", () => {
+test("links count in properties, titles, tags and footnotes, and not in formulas or attributes", () => {
   const source =
     '---\nk: [[node:a|A]]\n---\n> [!tip] [[node:b]]\n\n<div class="[[node:x]]">[[node:c]]</div> $[[node:y]]$\n\n[^1]: [[node:d]]';
-  expect(findNodeLinks(source).map(({ target }) => target)).toEqual(["a", "b", "c", "y", "d"]);
+  expect(findNodeLinks(source).map(({ target }) => target)).toEqual(["a", "b", "c", "d"]);
 });
 
 test("a file counts where it is drawn or linked", () => {

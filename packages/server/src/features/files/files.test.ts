@@ -209,9 +209,9 @@ describe("pictures", () => {
   test("an SVG gets the namespace that it needs to be drawn, once", async () => {
     const wiki = await newWiki();
     const { id } = await wiki.attach("a.svg", '<!-- é --><svg width="9"></svg>');
-    const stored = await (await get(wiki, id)).text();
-    expect(stored).toBe('<!-- é --><svg xmlns="http://www.w3.org/2000/svg" width="9"></svg>');
-    expect((await wiki.attach("a.svg", stored)).id).toBe(id);
+    const served = await (await get(wiki, id)).text();
+    expect(served).toBe('<!-- é --><svg xmlns="http://www.w3.org/2000/svg" width="9"></svg>');
+    expect((await wiki.attach("a.svg", served)).id).toBe(id);
   });
 
   test.each([

@@ -18,7 +18,7 @@ test.each([
 });
 
 test("a label typed during the upload is kept", () => {
-  const body = `${A.text} ${A.text.replace("a.png", "The $& lease")}`;
+  const body = `${A.text} ${A.text.replace("a.png", () => "The $& lease")}`;
   expect(replaceMarker(body, A, "![a.png](attachment:a)")).toBe(
     "![a.png](attachment:a) ![The $& lease](attachment:a)",
   );

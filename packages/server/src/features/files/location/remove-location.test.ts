@@ -66,7 +66,7 @@ test.each([
   const photo = await samplePhoto("jpeg", 40, 60);
   const tiff = (await sharp(photo).metadata()).exif.subarray("Exif\0\0".length);
   const file = Buffer.concat(
-    [...partsOf(tiff, photo), box("mdat", "pixels")].map((part) => Buffer.from(part)),
+    [...partsOf(tiff, photo), box("mdat", "pixels".repeat(200))].map((part) => Buffer.from(part)),
   );
   const clean = await cleaned(type, file);
   expect([clean.includes(PLACE), clean.indexOf("pixels")]).toEqual([false, file.indexOf("pixels")]);
