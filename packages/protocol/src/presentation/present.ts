@@ -6,6 +6,8 @@ import { type Landmark, landmarksIn } from "./places";
 import { readBlocks } from "./read-blocks";
 
 const CHARACTERS_PER_LINE = 80;
+/** Around code or a diagram. */
+const FRAME_LINES = 3;
 
 /** A whole body at once. */
 export function presentBody(markdown: string, surroundings: Surroundings): Block[] {
@@ -77,8 +79,7 @@ function countLines(tokens: Token[]): number {
   let lines = 0;
   for (const { type, content } of tokens) {
     if (type === "inline") lines += 1 + content.length / CHARACTERS_PER_LINE;
-    // Code is one piece of text, and its lines cost little to draw.
-    else if (content) lines += content.split("\n").length / 2;
+    else if (content) lines += FRAME_LINES + content.split("\n").length;
   }
   return lines;
 }

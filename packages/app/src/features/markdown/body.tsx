@@ -1,18 +1,8 @@
 import { openingOf } from "@aiwiki/protocol/markdown/opening";
 import type { Footnote, FootnoteMark, Surroundings } from "@aiwiki/protocol/presentation/model";
 import type { LazyBlock } from "@aiwiki/protocol/presentation/present";
-import {
-  memo,
-  type ReactNode,
-  startTransition,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
-import { afterPaint } from "@/components/ui/after-paint";
+import { memo, type ReactNode, use, useCallback, useMemo, useRef, useState } from "react";
+import { useIsPainted } from "@/components/ui/after-paint";
 import { Box } from "@/components/ui/bare";
 import { AtOnce, DrawAtOnce, useGradual } from "@/components/ui/gradual";
 import { useWiki } from "@/data/current-wiki";
@@ -29,11 +19,7 @@ const OPENING_CHARACTERS = 4000;
 
 /** At first, only enough of a long body for one screen, which needn't wait until the rest is parsed. */
 function useOpeningFirst(source: string, wholeAtOnce: boolean): string {
-  const [whole, setWhole] = useState(source.length <= OPENING_CHARACTERS);
-  useEffect(
-    () => (whole ? undefined : afterPaint(() => startTransition(() => setWhole(true)))),
-    [whole],
-  );
+  const whole = useIsPainted(source.length > OPENING_CHARACTERS);
   return whole || wholeAtOnce || use(AtOnce) ? source : openingOf(source, OPENING_CHARACTERS);
 }
 

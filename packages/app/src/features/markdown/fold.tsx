@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Box, type BoxProps } from "@/components/ui/bare";
 import { Icon } from "@/components/ui/icon";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { Touchable } from "@/components/ui/touchable";
 import { size, space } from "@/styles/theme";
 import { useSpotWithin } from "./arrival";
@@ -62,3 +63,4 @@ const styles = StyleSheet.create((theme) => ({
   framedTitle: { paddingHorizontal: space.md, paddingVertical: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
 }));
+prepareWhenIdle(styles);

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native-unistyles";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import type { Tone } from "@/components/ui/text";
 import { font, space } from "@/styles/theme";
 
@@ -87,3 +88,4 @@ export const prose = StyleSheet.create((theme) => ({
   },
   taskBox: { width: 20, height: 26, alignItems: "center", justifyContent: "center" },
 }));
+prepareWhenIdle(prose);

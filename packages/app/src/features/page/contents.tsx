@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Box } from "@/components/ui/bare";
 import { Gradual } from "@/components/ui/gradual";
 import { MoreButton, type Paging } from "@/components/ui/more-button";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { Text } from "@/components/ui/text";
 import { linkProps } from "@/components/ui/text-link";
 import { Touchable } from "@/components/ui/touchable";
@@ -141,3 +142,4 @@ const styles = StyleSheet.create({
   },
   indented: { marginLeft: space.md },
 });
+prepareWhenIdle(styles);

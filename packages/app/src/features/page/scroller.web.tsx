@@ -3,6 +3,7 @@ import { flushSync } from "react-dom";
 import { StyleSheet } from "react-native-unistyles";
 import { readingColumn } from "@/components/ui/column";
 import { DrawAtOnce, TimesUnfilled } from "@/components/ui/gradual";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { classOf } from "@/components/ui/style-class";
 import { size, space } from "@/styles/theme";
 import { keepPlaceOnLeaving, placeBeforeReload, returnTo } from "./place-over-reload.web";
@@ -100,3 +101,4 @@ const styles = StyleSheet.create({
     _web: { order: -1 },
   },
 });
+prepareWhenIdle(styles);

@@ -14,7 +14,7 @@ export interface Patience {
 }
 
 /** Figures take room, so a page would jump if they came late. Colours can follow. */
-const LAYOUT_FIRST: Patience = { figures: 2000, colours: 40 };
+const LAYOUT_FIRST: Patience = { figures: 2000, colours: 15 };
 /** For a reader that can't ask again. */
 export const ALL_AT_ONCE: Patience = { figures: 2000, colours: 2000 };
 

@@ -7,9 +7,11 @@ import Copy from "lucide-react-native/icons/copy";
 import { memo, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
+import { useIsPainted } from "@/components/ui/after-paint";
 import { Box, Words } from "@/components/ui/bare";
 import { copyText } from "@/components/ui/copy-text";
 import { IconButton } from "@/components/ui/icon-button";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { font, size, space } from "@/styles/theme";
 import { Matches, Terms } from "../highlight";
 import { Sideways } from "../sideways";
@@ -25,12 +27,15 @@ export function CodeBlockView({ part }: { part: Drawable }): ReactNode {
     fault &&
     (fault.line ? t("undrawn.atLine", { line: fault.line }) : t(`undrawn.${fault.reason}`));
   const text = sourceOf(part);
+  const runs = drawings?.code[key] ?? "";
+  // Colours move nothing, so the first paint needn't wait for them.
+  const isPainted = useIsPainted(runs !== "");
   const label = [labelOf(part), why].filter(Boolean).join(" · ");
   const copy = <IconButton icon={Copy} label={t("copyCode")} onPress={() => void copyText(text)} />;
   const code = (
     <Sideways>
       <Words selectable style={styles.code}>
-        <Coloured text={text} runs={drawings?.code[key] ?? ""} />
+        <Coloured text={text} runs={isPainted ? runs : ""} />
       </Words>
     </Sideways>
   );
@@ -107,3 +112,4 @@ const styles = StyleSheet.create((theme) => ({
     _web: { whiteSpace: "pre" },
   }),
 }));
+prepareWhenIdle(styles);

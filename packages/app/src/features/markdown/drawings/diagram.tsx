@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ZoomViewer } from "@/components/overlays/zoom-viewer";
 import { Box } from "@/components/ui/bare";
 import { IconButton } from "@/components/ui/icon-button";
+import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { size, space } from "@/styles/theme";
 import { CodeBlockView } from "./code-block";
 import { FigureView } from "./figure-view";
@@ -21,7 +22,7 @@ export function DiagramView({ part }: { part: Drawable }): ReactNode {
   const drawn = <FigureView figure={figure} width="100%" height="100%" />;
   const zoom = (): void => setZoomed(true);
   return (
-    <View role="figure" aria-label={t("diagram")} style={styles.frame}>
+    <Box role="figure" aria-label={t("diagram")} style={styles.frame}>
       {/* The button serves the keyboard and screen readers, which can then read the labels. */}
       <Pressable
         accessible={false}
@@ -43,12 +44,13 @@ export function DiagramView({ part }: { part: Drawable }): ReactNode {
           <View style={styles.paper}>{drawn}</View>
         </ZoomViewer>
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   frame: {
+    position: "relative",
     alignItems: "center",
     padding: space.lg,
     paddingTop: { phone: space.xxl, wide: space.xl },
@@ -59,3 +61,4 @@ const styles = StyleSheet.create((theme) => ({
   corner: { position: "absolute", top: 0, right: 0 },
   paper: { flex: 1, padding: "2%", borderRadius: size.radius, backgroundColor: theme.colors.page },
 }));
+prepareWhenIdle(styles);
