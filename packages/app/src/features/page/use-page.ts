@@ -36,16 +36,19 @@ export function usePage(nodeId: string): PageRead {
     },
     initialPageParam: "",
     getNextPageParam: (last) => last.next_cursor,
-    refetchInterval: ({ state }) =>
-      state.status === "success" &&
-      state.data?.pages.some(({ drawings }) => drawings?.pending) &&
-      ASK_AGAIN_MS,
   });
   const { error, isError, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } = read;
   const latest = isGone(error) ? undefined : read.data?.pages;
   // A reply is drawn in slices, between which the page still scrolls. One from memory is not.
   const batches = useDeferredValue(latest);
   const isFetching = read.isFetching || batches !== latest;
+  // Only once the reply is drawn, since the next one would start that again.
+  const asksAgain =
+    focused && !isFetching && !isError && batches?.some(({ drawings }) => drawings?.pending);
+  useEffect(() => {
+    const timer = asksAgain ? setTimeout(() => void refetch(), ASK_AGAIN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [asksAgain, refetch]);
   // An old failure may date from a merge that has been undone since.
   const survivorId = focused && !read.isFetching ? survivorIn(error) : undefined;
   useEffect(() => {

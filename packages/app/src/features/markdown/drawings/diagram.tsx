@@ -2,7 +2,7 @@ import { type Drawable, drawingKey } from "@aiwiki/protocol/drawings/drawables";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ZoomViewer } from "@/components/overlays/zoom-viewer";
 import { Box } from "@/components/ui/bare";
@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { prepareWhenIdle } from "@/components/ui/prepare-styles";
 import { size, space } from "@/styles/theme";
 import { CodeBlockView } from "./code-block";
+import { DiagramFrame } from "./diagram-frame";
 import { FigureView } from "./figure-view";
 import { PageDrawings } from "./page-drawings";
 
@@ -23,15 +24,9 @@ export function DiagramView({ part }: { part: Drawable }): ReactNode {
   const zoom = (): void => setZoomed(true);
   return (
     <Box role="figure" aria-label={t("diagram")} style={styles.frame}>
-      {/* The button serves the keyboard and screen readers, which can then read the labels. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={zoom}
-        style={{ width, maxWidth: "100%" }}
-      >
-        <View style={{ width: "100%", aspectRatio: width / height }}>{drawn}</View>
-      </Pressable>
+      <DiagramFrame width={width} height={height} onPress={zoom}>
+        {drawn}
+      </DiagramFrame>
       <Box style={styles.corner}>
         <IconButton icon={Maximize2} label={t("enlarge")} onPress={zoom} />
       </Box>

@@ -7,7 +7,7 @@ import { useWiki } from "@/data/current-wiki";
 import { readOptions } from "@/data/queries";
 
 /** How soon to ask again while the server is still drawing. */
-export const ASK_AGAIN_MS = 400;
+export const ASK_AGAIN_MS = 250;
 
 /** What the server drew for the text below. Whatever it lacks is shown as its source. */
 export const PageDrawings = createContext<Drawings | undefined>(undefined);
