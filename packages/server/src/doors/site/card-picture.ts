@@ -1,8 +1,11 @@
 import { palette } from "@aiwiki/protocol/palette";
-import { create as parseFont, type Font } from "fontkit";
-import sharp from "sharp";
+import type { Font } from "fontkit";
 import { CARD_SIZE, type CardText } from "./card";
 import { MARK_SVG, readFont } from "./assets";
+
+// In the bundle, a plain import of these would load them at every start.
+const { create: parseFont } = await import("fontkit");
+const { default: sharp } = await import("sharp");
 
 // Letters are drawn as outlines of our own font, since a server may have none installed.
 
