@@ -10,7 +10,7 @@ export interface Batches<Item> {
   item?: Item;
 }
 
-export const BATCH_ITEMS = 1000;
+export const BATCH_ITEMS = 250;
 
 export function sharedText(text: string): Uint8Array {
   const bytes = Buffer.from(new SharedArrayBuffer(Buffer.byteLength(text)));

@@ -1,4 +1,5 @@
 import type { Database } from "../../../database/connect";
+import { createBreather } from "../../../support/breather";
 import { readBatches } from "../../../support/workers/batches";
 import type { PackedFacts, PastStep } from "./facts";
 import { mergeBack } from "./merge-back";
@@ -14,10 +15,12 @@ export async function decide(
   moment: Moment,
 ): Promise<Verdict[]> {
   const obstacles = new Map<string, Verdict["obstacle"]>();
+  const breathe = createBreather();
   let { chosen } = facts;
   for (;;) {
     const verdicts = await readBatches(await planningJob({ ...facts, chosen }, moment));
     for (const verdict of verdicts) {
+      await breathe();
       verdict.obstacle = obstacles.get(verdict.node.id) ?? verdict.obstacle;
       if (!verdict.mayMerge) continue;
       // The text is merged again when it is written, so that a plan of any size holds none.
@@ -29,6 +32,7 @@ export async function decide(
     chosen = chosen.filter((revision) => !torn.has(revision));
     const isTorn = ({ revision }: PastStep): boolean => torn.has(revision);
     for (const verdict of verdicts) {
+      await breathe();
       if (![...verdict.buried, ...verdict.steps].some(isTorn)) continue;
       const ownReason = fatesOf(verdict).taken.some(isTorn) ? undefined : reasonOf(verdict);
       obstacles.set(verdict.node.id, ownReason ?? "shares_text");
