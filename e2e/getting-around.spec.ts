@@ -57,6 +57,15 @@ test("a hit opens with the match of its snippet in view", async ({ page, wiki })
   }
 });
 
+/** Waits for the end, since Chromium adds a key's distance to a scroll that is still under way. */
+async function scrollBy(page, key) {
+  const scroll = await page.evaluateHandle(() => ({
+    ended: new Promise((resolve) => addEventListener("scrollend", () => resolve(), true)),
+  }));
+  await page.keyboard.press(key);
+  await scroll.evaluate(({ ended }) => ended);
+}
+
 test("the keyboard alone finds a page and reads it to its end", async ({ page, wiki }) => {
   await wiki.add("Logbook", { body_md: paragraphs(900) });
   await wiki.add("Other", { body_md: paragraphs(90) });
@@ -74,9 +83,9 @@ test("the keyboard alone finds a page and reads it to its end", async ({ page, w
   await page.getByTestId("tree").getByRole("link", { name: "Other" }).click();
   await expect(title).toHaveText("Other");
   for (const key of ["PageDown", "Space"]) {
-    await page.keyboard.press(key);
+    await scrollBy(page, key);
     await expect(shown(page, "Paragraph 28 of")).toBeInViewport();
-    await page.keyboard.press("Home");
+    await scrollBy(page, "Home");
     await expect(title).toBeInViewport();
   }
 });
