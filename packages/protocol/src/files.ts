@@ -74,6 +74,13 @@ export type WikiFile = z.infer<typeof fileSchema>;
 export const filesByIdSchema = z.record(z.string(), fileSchema);
 export type FilesById = z.infer<typeof filesByIdSchema>;
 
+export function fileIn(
+  files: FilesById | null | undefined,
+  id: string | null,
+): WikiFile | undefined {
+  return files && id !== null && Object.hasOwn(files, id) ? files[id] : undefined;
+}
+
 export const attachedFileSchema = fileSchema.extend({ markdown: z.string() });
 export type AttachedFile = z.infer<typeof attachedFileSchema>;
 

@@ -1,10 +1,10 @@
-import { mkdir, symlink, writeFile } from "node:fs/promises";
+import { symlink } from "node:fs/promises";
 import path from "node:path";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import { exportedZip } from "@aiwiki/server/testing/exported-zip";
 import { samplePhoto } from "@aiwiki/server/testing/sample-pictures";
 import { serverForFile } from "@aiwiki/server/testing/server-for-file";
-import { temporaryFolder } from "@aiwiki/server/testing/temporary-folder";
+import { folderOf } from "@aiwiki/server/testing/temporary-folder";
 import { createTestWiki, signUpPerson } from "@aiwiki/server/testing/test-wiki";
 import { expect, test } from "vitest";
 import { importMarkdown } from "./import-markdown";
@@ -13,15 +13,6 @@ const server = await serverForFile();
 const owner = await signUpPerson(server);
 const { client } = owner;
 const photo = await samplePhoto("png", 20, 20);
-
-async function folderOf(files) {
-  const folder = await temporaryFolder();
-  for (const [name, content] of Object.entries(files)) {
-    await mkdir(path.dirname(path.join(folder, name)), { recursive: true });
-    await writeFile(path.join(folder, name), content);
-  }
-  return folder;
-}
 
 /** A file's address shows as its name in braces. */
 async function imported(source) {

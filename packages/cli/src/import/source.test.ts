@@ -1,6 +1,6 @@
-import { mkdir, symlink, writeFile } from "node:fs/promises";
+import { symlink } from "node:fs/promises";
 import path from "node:path";
-import { temporaryFolder } from "@aiwiki/server/testing/temporary-folder";
+import { folderOf } from "@aiwiki/server/testing/temporary-folder";
 import iconv from "iconv-lite";
 import JSZip from "jszip";
 import { expect, test } from "vitest";
@@ -11,15 +11,6 @@ const CLEAN = {
   "Reunião.md": "# Reunião\n\nVer [[Ação]].\n\n## Decisões\n\n- Uma\n",
   "Notas/Ação.md": "Feita na [reunião](../Reunião.md#decisões).\n",
 };
-
-async function folderOf(files) {
-  const folder = await temporaryFolder();
-  for (const [name, content] of Object.entries(files)) {
-    await mkdir(path.dirname(path.join(folder, name)), { recursive: true });
-    await writeFile(path.join(folder, name), content);
-  }
-  return folder;
-}
 
 /** With `encoding`, the zip does not say how its names are written. */
 async function zipOf(files, encoding) {

@@ -1,4 +1,5 @@
 import { LIMITS } from "@aiwiki/protocol/limits";
+import { replaceLinksIn } from "@aiwiki/protocol/markdown/node-links";
 import { byteLength, fitsInBytes } from "@aiwiki/protocol/text";
 import { isFile, type LinkTarget, type PlannedLink } from "./tree";
 
@@ -17,15 +18,10 @@ export function writeLinks(
   links: readonly PlannedLink[],
   idOf: (target: LinkTarget, index: number) => string | undefined,
 ): string {
-  let written = "";
-  let from = 0;
-  links.forEach((link, index) => {
+  return replaceLinksIn(body, links, (link, source, index) => {
     const id = idOf(link.target, index);
-    if (id === undefined) return;
-    written += body.slice(from, link.start) + writeLink(link, id);
-    from = link.end;
+    return id === undefined ? source : writeLink(link, id);
   });
-  return written + body.slice(from);
 }
 
 export function linkBytes(link: PlannedLink): number {

@@ -46,12 +46,13 @@ export function findNodeLinks(markdown: string): NodeLink[] {
 export function replaceLinksIn<Link extends Pick<NodeLink, "start" | "end">>(
   markdown: string,
   links: readonly Link[],
-  write: (link: Link, source: string) => string,
+  write: (link: Link, source: string, index: number) => string,
 ): string {
   let written = "";
   let from = 0;
-  for (const link of links) {
-    written += markdown.slice(from, link.start) + write(link, markdown.slice(link.start, link.end));
+  for (const [index, link] of links.entries()) {
+    const source = markdown.slice(link.start, link.end);
+    written += markdown.slice(from, link.start) + write(link, source, index);
     from = link.end;
   }
   return written + markdown.slice(from);

@@ -9,6 +9,9 @@ const CHARACTERS_PER_LINE = 80;
 /** Around code or a diagram. */
 const FRAME_LINES = 3;
 
+/** For reading what is the same wherever a body stands, such as its text, anchors or drawings. */
+export const ANYWHERE: Surroundings = { level: 1, origin: "", audience: "members" };
+
 /** A whole body at once. */
 export function presentBody(markdown: string, surroundings: Surroundings): Block[] {
   return readBlocks(markdownParser.parse(markdown, {}), surroundings);

@@ -1,15 +1,11 @@
 import { endpoints } from "@aiwiki/protocol/endpoints";
-import type { FilesById, WikiFile } from "@aiwiki/protocol/files";
+import type { FilesById } from "@aiwiki/protocol/files";
 import { createContext, type ReactNode } from "react";
 import { useWiki } from "@/data/current-wiki";
 import { useRead } from "@/data/queries";
 
 /** The files that the text below names. Null until they are known. */
 export const FileDetails = createContext<FilesById | null>(null);
-
-export function fileIn(files: FilesById | null, id: string | null): WikiFile | undefined {
-  return files && id !== null && Object.hasOwn(files, id) ? files[id] : undefined;
-}
 
 /** For text that didn't come with its files, as a page does. */
 export function WithFiles({ ids, children }: { ids: string[]; children: ReactNode }): ReactNode {

@@ -1,10 +1,10 @@
-import { formatBytes, type WikiFile } from "@aiwiki/protocol/files";
+import { fileIn, formatBytes, type WikiFile } from "@aiwiki/protocol/files";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Words } from "@/components/ui/bare";
 import { linkStyles } from "@/components/ui/text-link";
-import { FileDetails, fileIn } from "./file-details";
+import { FileDetails } from "./file-details";
 import { useDownload } from "./use-download";
 
 interface Props {

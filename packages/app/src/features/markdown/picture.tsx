@@ -1,9 +1,9 @@
-import { type FilesById, isPicture, type WikiFile } from "@aiwiki/protocol/files";
+import { fileIn, type FilesById, isPicture, type WikiFile } from "@aiwiki/protocol/files";
 import type { Destination, Image } from "@aiwiki/protocol/presentation/model";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Words } from "@/components/ui/bare";
-import { FileDetails, fileIn } from "@/features/attachments/file-details";
+import { FileDetails } from "@/features/attachments/file-details";
 import { FileLink } from "@/features/attachments/file-link";
 import type { PicturePress } from "@/features/attachments/picture-frame";
 import { fitsInText, ownSize } from "@/features/attachments/picture-size";

@@ -1,11 +1,11 @@
-import { isPicture } from "@aiwiki/protocol/files";
+import { fileIn, isPicture } from "@aiwiki/protocol/files";
 import { possibleAttachments } from "@aiwiki/protocol/markdown/attachments";
 import type { Hunk } from "@aiwiki/protocol/review";
 import { type ReactNode, use } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Box } from "@/components/ui/bare";
 import { Text } from "@/components/ui/text";
-import { FileDetails, fileIn, WithFiles } from "@/features/attachments/file-details";
+import { FileDetails, WithFiles } from "@/features/attachments/file-details";
 import { FileLink } from "@/features/attachments/file-link";
 import { widthWithin } from "@/features/attachments/picture-size";
 import { StoredPicture } from "@/features/attachments/stored-picture";

@@ -1,4 +1,5 @@
 import {
+  fileIn,
   type FilesById,
   formatBytes,
   isPicture,
@@ -25,13 +26,6 @@ const MARGINS = 32;
 const CARD_WIDTH = 1440;
 /** Link previews ignore a picture with a shorter side. */
 const LEAST_CARD_SIDE = 200;
-
-export function fileIn(
-  { files = {} }: Pick<PageFiles, "files">,
-  id: string | null,
-): WikiFile | undefined {
-  return id !== null && Object.hasOwn(files, id) ? files[id] : undefined;
-}
 
 /** `label` is HTML. */
 export function fileLinkHtml(
@@ -81,7 +75,7 @@ export function firstPicture(
 ): { path: string; width: number; height: number; alt: string } | undefined {
   const pictures = allParts(blocks).flatMap((part) => {
     if (part.kind !== "image") return [];
-    const file = fileIn({ files }, part.fileId);
+    const file = fileIn(files, part.fileId);
     if (!file?.width || !file.height || !isPicture(file) || file.type === "image/svg+xml")
       return [];
     const width = Math.min(file.width, CARD_WIDTH);

@@ -1,5 +1,5 @@
 import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
-import { isPicture } from "@aiwiki/protocol/files";
+import { fileIn, isPicture } from "@aiwiki/protocol/files";
 import { markdownParser } from "@aiwiki/protocol/markdown/parser";
 import type { HeadingLink } from "@aiwiki/protocol/nodes";
 import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
@@ -7,13 +7,7 @@ import type { Destination, Image, Link, NodeLink, Span } from "@aiwiki/protocol/
 import { EMPHASIS_TAGS } from "../../features/publishing/emphasis-tags";
 import { headingElsewhere, publicHrefOf } from "../../features/publishing/page-links";
 import type { DrawingWriter } from "./drawing-html";
-import {
-  fileIn,
-  fileLinkHtml,
-  openablePictureHtml,
-  type PageFiles,
-  pictureHtml,
-} from "./file-html";
+import { fileLinkHtml, openablePictureHtml, type PageFiles, pictureHtml } from "./file-html";
 import type { PageAnchors } from "./page-anchors";
 
 /** Every text and attribute of the model passes through this. */
@@ -51,7 +45,7 @@ function missingHtml(label: string, { labels: { missing } }: PageLinks): string 
 function linkHtml({ destination, title, spans }: Link, page: PageLinks): string {
   const label = spansHtml(spans, { ...page, isInLink: true });
   if (destination.kind === "file") {
-    const file = fileIn(page, destination.id);
+    const file = fileIn(page.files, destination.id);
     return file ? fileLinkHtml(file, label, page) : missingHtml(label, page);
   }
   const tooltip = title === null ? "" : ` title="${escapeHtml(title)}"`;
@@ -71,7 +65,7 @@ function nodeLinkHtml(link: NodeLink, page: PageLinks): string {
 
 /** A file that is no picture, such as an embedded PDF, becomes a link. */
 function ownImageHtml(image: Image, page: PageLinks): string {
-  const file = fileIn(page, image.fileId);
+  const file = fileIn(page.files, image.fileId);
   const alt = escapeHtml(image.alt);
   if (!file) return missingHtml(alt || page.labels.image, page);
   if (isPicture(file))

@@ -7,7 +7,7 @@ import {
 } from "@aiwiki/protocol/drawings/drawables";
 import { languageOf } from "@aiwiki/protocol/drawings/languages";
 import { allParts } from "@aiwiki/protocol/presentation/parts";
-import { presentBody } from "@aiwiki/protocol/presentation/present";
+import { ANYWHERE, presentBody } from "@aiwiki/protocol/presentation/present";
 import { defineJob } from "../../support/workers/jobs";
 
 export interface Found {
@@ -24,7 +24,7 @@ export function digestOf(text: string): string {
 
 /** What there is to draw in a body, in reading order. */
 export function findDrawables(markdown: string): Found[] {
-  return allParts(presentBody(markdown, { level: 1, origin: "", audience: "members" }))
+  return allParts(presentBody(markdown, ANYWHERE))
     .filter(isDrawable)
     .filter((part) => part.kind !== "code-block" || languageOf(part.language))
     .map((part) => ({ part, key: drawingKey(part), digest: digestOf(contentOf(part)) }));

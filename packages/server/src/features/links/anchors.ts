@@ -2,7 +2,7 @@ import type { HeadingLink, NodeLabel } from "@aiwiki/protocol/nodes";
 import type { LinkTitles } from "@aiwiki/protocol/presentation/links";
 import { allParts } from "@aiwiki/protocol/presentation/parts";
 import { landmarksIn, placesOf } from "@aiwiki/protocol/presentation/places";
-import { presentBody } from "@aiwiki/protocol/presentation/present";
+import { ANYWHERE, presentBody } from "@aiwiki/protocol/presentation/present";
 import { defineJob } from "../../support/workers/jobs";
 
 export interface NodeText extends NodeLabel {
@@ -25,7 +25,7 @@ export function mayLinkToHeading(body: string): boolean {
 function anchorsOf(nodes: readonly NodeText[], titles: LinkTitles): Anchors {
   const linked = new Set<string>();
   const shown = nodes.map(({ id, title, body_md }, index) => {
-    const blocks = presentBody(body_md, { level: 1, origin: "", audience: "members" });
+    const blocks = presentBody(body_md, ANYWHERE);
     for (const part of allParts(blocks)) {
       if (part.kind === "link" && part.destination.kind === "heading")
         linked.add(part.destination.anchor);

@@ -1,5 +1,5 @@
 import { linesOf } from "@aiwiki/protocol/diff/lines";
-import { presentBody } from "@aiwiki/protocol/presentation/present";
+import { ANYWHERE, presentBody } from "@aiwiki/protocol/presentation/present";
 import { type Divergence, knownText } from "./ledger";
 
 // Without one of these, a text has no comment, link definition, link title, image, table, tag or fold to hide in.
@@ -17,7 +17,7 @@ function isFolded(part: unknown): boolean {
 /** The values of some fields of all that a reader sees, in order. */
 function shownIn(lines: readonly string[], fields: readonly string[], unfolded = true): string[] {
   const shown: string[] = [];
-  const blocks = presentBody(lines.join("\n"), { level: 1, origin: "", audience: "members" });
+  const blocks = presentBody(lines.join("\n"), ANYWHERE);
   JSON.stringify(blocks, (field, value: unknown) => {
     if (fields.includes(field)) shown.push(String(value));
     return unfolded || !isFolded(value) ? value : undefined;

@@ -1,5 +1,6 @@
 import { createMarkdownParser } from "@aiwiki/protocol/markdown/parser";
-import type { Block, Surroundings } from "@aiwiki/protocol/presentation/model";
+import type { Block } from "@aiwiki/protocol/presentation/model";
+import { ANYWHERE } from "@aiwiki/protocol/presentation/present";
 import { readBlocks } from "@aiwiki/protocol/presentation/read-blocks";
 import { blocksText, type TextOptions } from "@aiwiki/protocol/presentation/text";
 import { diagramText } from "../drawings/diagram-text";
@@ -7,9 +8,6 @@ import { type FileNames, filesShownIn } from "../links/file-uses";
 
 // A bare URL reads the same whether or not it is a link, and finding them is slow.
 const parser = createMarkdownParser().disable("linkify");
-
-/** A body's text is the same wherever it stands. */
-const ANYWHERE: Surroundings = { level: 1, origin: "", audience: "members" };
 
 type LinkTitles = ReadonlyMap<string, string>;
 

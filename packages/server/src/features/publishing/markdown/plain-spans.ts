@@ -1,6 +1,6 @@
 import { texWithoutComments } from "@aiwiki/protocol/markdown/hidden-notes";
 import { nodePath, publicPagePath } from "@aiwiki/protocol/addresses";
-import { type FilesById, isPicture, publicFilePath, type WikiFile } from "@aiwiki/protocol/files";
+import { fileIn, type FilesById, isPicture, publicFilePath } from "@aiwiki/protocol/files";
 import type { HeadingLink } from "@aiwiki/protocol/nodes";
 import { type LinkTitles, resolveNodeLink } from "@aiwiki/protocol/presentation/links";
 import type { Destination, Image, NodeLink, Span } from "@aiwiki/protocol/presentation/model";
@@ -29,10 +29,6 @@ function text(content: string): PlainSpan {
   return { kind: "text", text: content };
 }
 
-function fileOf(id: string, { files }: WikiLinks): WikiFile | undefined {
-  return Object.hasOwn(files, id) ? files[id] : undefined;
-}
-
 function urlOf(destination: Destination, links: BodyLinks): string | undefined {
   const { origin, wikiSlug } = links;
   const page = publicHrefOf(destination, links);
@@ -47,7 +43,7 @@ function urlOf(destination: Destination, links: BodyLinks): string | undefined {
     case "heading":
       return origin + links.headingPath(destination.anchor);
     case "file": {
-      const file = fileOf(destination.id, links);
+      const file = fileIn(links.files, destination.id);
       return file && origin + publicFilePath(wikiSlug, file);
     }
   }
@@ -65,7 +61,7 @@ function plainNodeLink(link: NodeLink, within: Within): PlainSpan {
 }
 
 function plainImage({ url, fileId, alt, width, loading }: Image, within: Within): PlainSpan {
-  const file = fileId === null ? undefined : fileOf(fileId, within);
+  const file = fileIn(within.files, fileId);
   if (loading.when !== "at-once" || (fileId !== null && !file)) return text(`[${alt || "Image"}]`);
   if (!file) return { kind: "image", url, alt, width };
   const address = within.origin + publicFilePath(within.wikiSlug, file);
