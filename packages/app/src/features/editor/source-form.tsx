@@ -20,7 +20,7 @@ import { font, size, space } from "@/styles/theme";
 import { AttachButton } from "./attach/attach-button";
 import { onOfferedFiles } from "./attach/offered-files";
 import type { Marker } from "./attach/markers";
-import type { PickedFile } from "./attach/pick-files";
+import type { FileToAttach } from "./attach/pick-files";
 import { UploadList } from "./attach/upload-list";
 import type { Attaching } from "./attach/use-attaching";
 import { insertLink, selectedLabel, type Selection } from "./insert-link";
@@ -75,7 +75,7 @@ export function SourceForm({ text, titleError, attaching, onChange }: Props): Re
     body.current?.focus();
   }
 
-  function attach(files: PickedFile[]): void {
+  function attach(files: FileToAttach[]): void {
     if (files.length > 0) mark(files.map(attaching.start));
   }
 

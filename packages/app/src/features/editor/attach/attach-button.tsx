@@ -10,13 +10,13 @@ import { openMenu } from "@/components/ui/menu";
 import { showToast } from "@/components/ui/toast-store";
 import { reportError } from "@/device/crash-reports";
 import { ToolButton } from "../tool-button";
-import { FILE_SOURCES, type FileSource, type PickedFile, pickFiles } from "./pick-files";
+import { FILE_SOURCES, type FileSource, type FileToAttach, pickFiles } from "./pick-files";
 
 const ICONS = { camera: Camera, library: Images, file: FileIcon };
 
 interface Props {
   disabled: boolean;
-  onPick: (files: PickedFile[]) => void;
+  onPick: (files: FileToAttach[]) => void;
 }
 
 export function AttachButton({ disabled, onPick }: Props): ReactNode {

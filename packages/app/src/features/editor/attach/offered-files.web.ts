@@ -1,4 +1,4 @@
-import type { PickedFile } from "./pick-files";
+import type { FileToAttach } from "./pick-files";
 
 /** Cells and paragraphs copied from an office program come with a picture of themselves. */
 function isText(data: DataTransfer): boolean {
@@ -7,7 +7,7 @@ function isText(data: DataTransfer): boolean {
 
 /** Takes the files that are pasted, or dropped anywhere on the window. Returns a way to stop. */
 export function onOfferedFiles(
-  take: (files: PickedFile[]) => void,
+  take: (files: FileToAttach[]) => void,
   onHover: (hovering: boolean) => void,
 ): (() => void) | undefined {
   function offer(event: Event, data: DataTransfer | null): void {

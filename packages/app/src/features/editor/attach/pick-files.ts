@@ -10,7 +10,7 @@ import {
 
 export type FileSource = "camera" | "library" | "file";
 
-export interface PickedFile {
+export interface FileToAttach {
   name: string;
   size: number;
   /** On a phone, the address of the picker's copy. */
@@ -26,13 +26,13 @@ const PHOTOS: ImagePickerOptions = {
 };
 const CAMERA_QUALITY = 0.8;
 
-function picked(uri: string, name: string | null | undefined): PickedFile {
+function picked(uri: string, name: string | null | undefined): FileToAttach {
   const file = new File(uri);
   return { name: name || `photo${file.extension}`, size: file.size, content: uri };
 }
 
 /** None where the person cancels. The library and the files need no permission. */
-export async function pickFiles(source: FileSource): Promise<PickedFile[] | "denied"> {
+export async function pickFiles(source: FileSource): Promise<FileToAttach[] | "denied"> {
   if (source === "file") {
     const { assets } = await getDocumentAsync({ multiple: true });
     return (assets ?? []).map(({ uri, name }) => picked(uri, name));
@@ -48,7 +48,7 @@ export async function pickFiles(source: FileSource): Promise<PickedFile[] | "den
 }
 
 /** Removes the picker's copy, which still holds where a photo was taken. */
-export function releasePicked({ content }: PickedFile): void {
+export function releasePicked({ content }: FileToAttach): void {
   if (typeof content !== "string" || !content.startsWith(Paths.cache.uri)) return;
   const file = new File(content);
   if (file.exists) file.delete();

@@ -1,9 +1,9 @@
-import type { FileSource, PickedFile } from "./pick-files";
+import type { FileSource, FileToAttach } from "./pick-files";
 
 /** A phone's browser offers the camera and the library in its own file chooser. */
 export const FILE_SOURCES: readonly FileSource[] = ["file"];
 
-export function pickFiles(): Promise<PickedFile[]> {
+export function pickFiles(): Promise<FileToAttach[]> {
   const input = document.createElement("input");
   Object.assign(input, { type: "file", multiple: true, hidden: true });
   // Safari reports no choice to an input that is outside the document.

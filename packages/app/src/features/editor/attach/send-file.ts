@@ -3,7 +3,7 @@ import type { WikiClient } from "@aiwiki/client/wiki-client";
 import { endpoints } from "@aiwiki/protocol/endpoints";
 import type { AttachedFile } from "@aiwiki/protocol/files";
 import { File } from "expo-file-system";
-import type { PickedFile } from "./pick-files";
+import type { FileToAttach } from "./pick-files";
 
 export interface Sending {
   client: WikiClient;
@@ -14,7 +14,7 @@ export interface Sending {
 
 /** Sent from the disk by native code, so that a large file never passes through JavaScript. */
 export async function sendFile(
-  { name, content }: PickedFile,
+  { name, content }: FileToAttach,
   sending: Sending,
 ): Promise<AttachedFile> {
   const input = { wiki_id: sending.wikiId, name };

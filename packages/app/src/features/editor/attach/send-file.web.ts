@@ -1,9 +1,9 @@
 import type { AttachedFile } from "@aiwiki/protocol/files";
-import type { PickedFile } from "./pick-files";
+import type { FileToAttach } from "./pick-files";
 import type { Sending } from "./send-file";
 
 export function sendFile(
-  { name, content }: PickedFile,
+  { name, content }: FileToAttach,
   { client, wikiId, ...options }: Sending,
 ): Promise<AttachedFile> {
   return client.upload({ wiki_id: wikiId, name }, new Blob([content]), options);

@@ -9,7 +9,7 @@ import { holdTab } from "@/device/browser-exits";
 import { newRequestId } from "@/device/request-id";
 import { draftsOf, refreshDraftList } from "@/features/drafts/use-drafts";
 import { type Marker, newMarker, replaceMarker } from "./markers";
-import { type PickedFile, releasePicked } from "./pick-files";
+import { type FileToAttach, releasePicked } from "./pick-files";
 import { sendFile } from "./send-file";
 
 // Uploads belong to the app and not to an editor, so that they go on after it is left.
@@ -33,7 +33,7 @@ const inTurn = pLimit(2);
 export const useUploads = create<{ uploads: Upload[] }>(() => ({ uploads: [] }));
 
 /** By marker id, what is needed to send a file again or to stop it. */
-const unsent = new Map<string, { file: PickedFile; stop: AbortController }>();
+const unsent = new Map<string, { file: FileToAttach; stop: AbortController }>();
 let editedNodeId: string | null = null;
 
 useSession.subscribe((now, before) => {
@@ -49,7 +49,7 @@ export function takeOverUploads(nodeId: string): () => void {
   };
 }
 
-export function startUpload(wikiId: string, nodeId: string, file: PickedFile): Marker {
+export function startUpload(wikiId: string, nodeId: string, file: FileToAttach): Marker {
   const marker = newMarker(newRequestId().slice(0, 8), file.name);
   const upload: Upload = { marker, wikiId, nodeId, status: { kind: "sending", share: 0 } };
   unsent.set(marker.id, { file, stop: new AbortController() });
@@ -82,7 +82,7 @@ export async function sendUpload(upload: Upload): Promise<void> {
 async function transfer(
   { client }: Account,
   { marker, wikiId }: Upload,
-  file: PickedFile,
+  file: FileToAttach,
   signal: AbortSignal,
 ): Promise<string> {
   if (file.size > LIMITS.fileBytes) throw new CallError("request_too_large", "Too large.", null);

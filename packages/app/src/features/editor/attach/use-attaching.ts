@@ -5,7 +5,7 @@ import { showToast } from "@/components/ui/toast-store";
 import { useWiki } from "@/data/current-wiki";
 import type { Editing } from "../use-draft";
 import { insertMarkers, type Marker, markersIn, replaceMarker } from "./markers";
-import type { PickedFile } from "./pick-files";
+import type { FileToAttach } from "./pick-files";
 import {
   dropUpload,
   setStatus,
@@ -21,7 +21,7 @@ export interface Attaching {
   /** The markers whose upload ended with the app, or runs in another tab. */
   orphans: Marker[];
   saveWaits: boolean;
-  start: (file: PickedFile) => Marker;
+  start: (file: FileToAttach) => Marker;
   insert: (markers: Marker[], caret: number | undefined) => { body: string; caret: number };
   /** Stops an upload, and takes its marker out of the text. */
   remove: (marker: Marker) => void;
